@@ -1,0 +1,2 @@
+export * from './edit/sentenceRules';
+export * from './types';
