@@ -1,0 +1,63 @@
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+
+import { normalizeLineEndings } from '../parse/normalizeText';
+import { findTextEdit } from './textEdit';
+
+export const MIN_SOURCE_LENGTH = 20;
+export const MAX_SOURCE_LENGTH = 20_000;
+
+/** Unrelated texts often share a few first or last characters, such as "The " or ".". */
+const MAX_COINCIDENT_LENGTH = 12;
+
+export interface LimitedSource {
+  text: string;
+  isTrimmed: boolean;
+  isTimingRemoved: boolean;
+}
+
+export function isValidSource(text: string): boolean {
+  const { length } = text.trim();
+  return length >= MIN_SOURCE_LENGTH && length <= MAX_SOURCE_LENGTH;
+}
+
+function truncateAtGrapheme(text: string, maxLength: number): string {
+  // A line start is a grapheme boundary, so only the line at `maxLength` is segmented.
+  const lineStart = text.lastIndexOf('\n', maxLength) + 1;
+  for (const { index, segment } of graphemeSegments(
+    text.slice(lineStart, maxLength + 2)
+  )) {
+    const start = lineStart + index;
+    if (start + segment.length > maxLength) return text.slice(0, start);
+  }
+  return text.slice(0, maxLength);
+}
+
+/**
+ * Applies MAX_SOURCE_LENGTH to an edit from `previousText` to `nextText`. Only inserted
+ * text is cut. Pass an empty `previousText` for a whole replacement.
+ */
+export function limitSourceText(previousText: string, nextText: string): LimitedSource {
+  const text = normalizeLineEndings(nextText);
+  if (text.length <= MAX_SOURCE_LENGTH) {
+    return { text, isTrimmed: false, isTimingRemoved: false };
+  }
+
+  const { prefix, insertedText, suffix } = findTextEdit(
+    normalizeLineEndings(previousText),
+    text
+  );
+  const availableLength = Math.max(0, MAX_SOURCE_LENGTH - prefix.length - suffix.length);
+  return {
+    text: prefix + truncateAtGrapheme(insertedText, availableLength) + suffix,
+    isTrimmed: true,
+    isTimingRemoved: false,
+  };
+}
+
+/** True when one edit overwrote or deleted all of a valid `previousText`. */
+export function isFullReplacement(previousText: string, nextText: string): boolean {
+  if (!isValidSource(previousText)) return false;
+  const { prefix, suffix } = findTextEdit(previousText, nextText);
+  const commonLength = prefix.length + suffix.length;
+  return commonLength <= Math.min(MAX_COINCIDENT_LENGTH, previousText.length / 4);
+}

@@ -1,0 +1,48 @@
+import { splitSentences } from '../sentences/splitSentences';
+import type { Draft, DraftBlock, SourceParser } from './draft';
+import { isEnglishText } from './language';
+import { parseMarkdown } from './markdown/parseMarkdown';
+import { collapseWhitespace, normalizeText } from './normalizeText';
+import { parsePlainText } from './plain/parsePlainText';
+import type { Block, ParsedSource } from './types';
+
+/** Most specific first. Plain text is the fallback. */
+const PARSERS: SourceParser[] = [parseMarkdown];
+
+/** An ASCII letter or digit, or any character outside the symbol and emoji ranges. */
+const WORD_CHARACTER_PATTERN =
+  /[A-Za-z0-9\u00c0-\u1fff\u3040-\ud7ff\uf900-\ufdff\ufe70-\ufefc\uff10-\uff9f]/;
+
+function parseDraft(text: string): Draft {
+  for (const parse of PARSERS) {
+    const draft = parse(text);
+    if (draft) return draft;
+  }
+  return parsePlainText(text);
+}
+
+function splitBlock({ text, boldPrefix, ...block }: DraftBlock): Block {
+  const cleanText = collapseWhitespace(text);
+  const sentences = block.kind === 'heading' ? [cleanText] : splitSentences(cleanText);
+  return {
+    ...block,
+    ...(boldPrefix && cleanText.startsWith(boldPrefix) && { boldPrefix }),
+    sentences: sentences.filter((sentence) => WORD_CHARACTER_PATTERN.test(sentence)),
+  };
+}
+
+/** Reads any pasted text as a title and blocks of clean sentences. Never throws. */
+export function parseSource(sourceText: string): ParsedSource {
+  const draft = parseDraft(normalizeText(sourceText));
+  const blocks = draft.blocks
+    .map(splitBlock)
+    .filter((block) => block.sentences.length > 0);
+  const bodyText = blocks.map((block) => block.sentences.join(' ')).join(' ');
+  return {
+    title: collapseWhitespace(draft.title ?? '') || null,
+    sourceKind: draft.sourceKind,
+    blocks,
+    hasInferredBreaks: draft.hasInferredBreaks ?? false,
+    isEnglish: isEnglishText(bodyText || (draft.title ?? '')),
+  };
+}
