@@ -1,0 +1,55 @@
+import type { Span } from '@/engine';
+
+export function joinSpans(spans: Span[]): string {
+  return spans.map((span) => span.text).join('');
+}
+
+/** Returns the spans that cover `startOffset` to `endOffset` of the joined text. */
+export function sliceSpans(
+  spans: Span[],
+  startOffset: number,
+  endOffset = Infinity
+): Span[] {
+  let spanOffset = 0;
+  return spans.flatMap((span) => {
+    const text = span.text.slice(
+      Math.max(0, startOffset - spanOffset),
+      Math.max(0, endOffset - spanOffset)
+    );
+    spanOffset += span.text.length;
+    return text ? [{ ...span, text }] : [];
+  });
+}
+
+export function trimSpans(spans: Span[]): Span[] {
+  const text = joinSpans(spans);
+  return sliceSpans(spans, text.length - text.trimStart().length, text.trimEnd().length);
+}
+
+/** Returns the trimmed spans of each line. A blank line is an empty array. */
+export function splitSpanLines(spans: Span[]): Span[][] {
+  let lineOffset = 0;
+  return joinSpans(spans)
+    .split('\n')
+    .map((line) => {
+      const lineSpans = sliceSpans(spans, lineOffset, lineOffset + line.length);
+      lineOffset += line.length + 1;
+      return trimSpans(lineSpans);
+    });
+}
+
+/**
+ * Splits `spans` after the lead, which includes any generated connector before it.
+ * Both parts retain their whitespace. `leadSpans` is empty when no lead opens the text.
+ */
+export function splitLeadSpans(spans: Span[]): {
+  leadSpans: Span[];
+  remainingSpans: Span[];
+} {
+  const startIndex = spans.findIndex((span) => span.isLead || span.origin === 'source');
+  let endIndex = 0;
+  for (let index = startIndex; spans[index]?.isLead; index += 1) {
+    endIndex = index + 1;
+  }
+  return { leadSpans: spans.slice(0, endIndex), remainingSpans: spans.slice(endIndex) };
+}
