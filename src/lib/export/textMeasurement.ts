@@ -27,8 +27,8 @@ const DEFAULT_GRAPHEME_CLASS = { regular: 1.4, bold: 1.4 };
 /** A word with its trailing spaces. A line may break after any CJK character. */
 const WORD_PATTERN = new RegExp(`[${CJK_RANGES}] *|[^ ${CJK_RANGES}]+ *| +`, 'g');
 
-/** A word wider than a line breaks early at hyphens and slashes, leaving lines unfilled. */
-const BROKEN_WORD_FILL_RATIO = 0.8;
+/** A word wider than a line breaks early at punctuation: at worst, lines are half full. */
+const BROKEN_WORD_FILL_RATIO = 0.5;
 
 /** Returns an upper estimate, in em, of the width of `text` on one line. */
 export function estimateTextWidth(text: string, weight: FontWeight): number {
