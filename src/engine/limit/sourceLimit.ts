@@ -1,6 +1,7 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
-import { normalizeLineEndings } from '../parse/normalizeText';
+import { normalizeLineEndings, normalizeText } from '../parse/normalizeText';
+import { removeTiming } from '../parse/speech/removeTiming';
 import { findTextEdit } from './textEdit';
 
 export const MIN_SOURCE_LENGTH = 20;
@@ -34,7 +35,8 @@ function truncateAtGrapheme(text: string, maxLength: number): string {
 
 /**
  * Applies MAX_SOURCE_LENGTH to an edit from `previousText` to `nextText`. Only inserted
- * text is cut. Pass an empty `previousText` for a whole replacement.
+ * text is cut, and a timed transcript loses its timing first. Pass an empty
+ * `previousText` for a whole replacement.
  */
 export function limitSourceText(previousText: string, nextText: string): LimitedSource {
   const text = normalizeLineEndings(nextText);
@@ -47,10 +49,15 @@ export function limitSourceText(previousText: string, nextText: string): Limited
     text
   );
   const availableLength = Math.max(0, MAX_SOURCE_LENGTH - prefix.length - suffix.length);
+  const transcript = removeTiming(normalizeText(insertedText));
+  const lineBreak = prefix === '' || prefix.endsWith('\n') ? '' : '\n';
+  const insertion = transcript
+    ? lineBreak + transcript.text + (suffix && '\n')
+    : insertedText;
   return {
-    text: prefix + truncateAtGrapheme(insertedText, availableLength) + suffix,
-    isTrimmed: true,
-    isTimingRemoved: false,
+    text: prefix + truncateAtGrapheme(insertion, availableLength) + suffix,
+    isTrimmed: insertion.length > availableLength,
+    isTimingRemoved: transcript !== null && availableLength > 0,
   };
 }
 

@@ -3,13 +3,13 @@ const NON_ASCII_PATTERN = /[^\n\t -~]/;
 const INVISIBLE_PATTERN =
   /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc\ufffd]/g;
 /** Joiners shape emoji and Arabic or Indic letters, and are noise beside ASCII. */
-const STRAY_JOINER_PATTERN = /[\u200c\u200d]+(?=[\n -~]|$)/g;
+const STRAY_JOINER_PATTERN = /[\u200c\u200d]{1,4}(?=[\n -~]|$)/g;
 const SPACE_PATTERN = /[\u00a0\u1680\u2000-\u200a\u202f\u205f]/g;
 const LINE_SEPARATOR_PATTERN = /[\v\f\u0085\u2028\u2029]/g;
-/** Ligatures and styled mathematical letters. NFKC on all text would turn 10² into 102. */
-const COMPATIBILITY_PATTERN = /[\ufb00-\ufb06]|(?:\ud835[\udc00-\udfff]|\u210e)+/g;
+/** NFKC applies to ligatures only: on all text it would turn 10² into 102. */
+const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g;
 const UNUSUAL_CHARACTER_PATTERN =
-  /[\0-\x08\v\f\x0e-\x1f\x7f-\u00a0\u00ad\u1680\u2000-\u200f\u2028-\u202f\u205f-\u2069\u210e\ud835\ufb00-\ufb06\ufeff\ufffc\ufffd]/;
+  /[\0-\x08\v\f\x0e-\x1f\x7f-\u00a0\u00ad\u1680\u2000-\u200f\u2028-\u202f\u205f-\u2069\ufb00-\ufb06\ufeff\ufffc\ufffd]/;
 
 /** Drops a leading BOM and converts CRLF and CR to LF. */
 export function normalizeLineEndings(text: string): string {
@@ -24,7 +24,7 @@ function replaceUnusualCharacters(text: string): string {
     .replace(SPACE_PATTERN, ' ')
     .replace(LINE_SEPARATOR_PATTERN, '\n')
     .replace(STRAY_JOINER_PATTERN, '')
-    .replace(COMPATIBILITY_PATTERN, (letters) => letters.normalize('NFKC'));
+    .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize('NFKC'));
 }
 
 /** Gives every encoding of the same visible text one form. Indentation is preserved. */

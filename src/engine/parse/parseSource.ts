@@ -1,13 +1,14 @@
 import { splitSentences } from '../sentences/splitSentences';
 import type { Draft, DraftBlock, SourceParser } from './draft';
 import { isEnglishText } from './language';
-import { parseMarkdown } from './markdown/parseMarkdown';
 import { collapseWhitespace, normalizeText } from './normalizeText';
-import { parsePlainText } from './plain/parsePlainText';
+import { parseDocument } from './parseDocument';
+import { parseEarlierPost } from './post/parseEarlierPost';
+import { parseTimedTranscript } from './speech/parseTimedTranscript';
 import type { Block, ParsedSource } from './types';
 
-/** Most specific first. Plain text is the fallback. */
-const PARSERS: SourceParser[] = [parseMarkdown];
+/** Most specific first. `parseDocument` reads any text that these decline. */
+const PARSERS: SourceParser[] = [parseTimedTranscript, parseEarlierPost];
 
 /** An ASCII letter or digit, or any character outside the symbol and emoji ranges. */
 const WORD_CHARACTER_PATTERN =
@@ -18,7 +19,7 @@ function parseDraft(text: string): Draft {
     const draft = parse(text);
     if (draft) return draft;
   }
-  return parsePlainText(text);
+  return parseDocument(text);
 }
 
 function splitBlock({ text, boldPrefix, ...block }: DraftBlock): Block {

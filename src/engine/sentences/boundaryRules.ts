@@ -1,3 +1,4 @@
+import { startsWithLowercase } from './letterCase';
 import {
   AMBIGUOUS_ABBREVIATIONS,
   NUMBER_ABBREVIATIONS,
@@ -21,10 +22,6 @@ export interface BoundaryCandidate {
 
 /** Returns whether the candidate is a boundary, or undefined to defer to the next rule. */
 type BoundaryRule = (candidate: BoundaryCandidate) => boolean | undefined;
-
-function startsWithLowercase(text: string): boolean {
-  return text.charAt(0) !== text.charAt(0).toUpperCase();
-}
 
 function startsWithSentenceStarter(text: string): boolean {
   const match = /^["“‘(]?([A-Z][a-z]*)(?![\w.-])/.exec(text);

@@ -1,4 +1,5 @@
 import { isBoundary } from './boundaryRules';
+import { EMOJI_SOURCE } from './emoji';
 import { markEnclosedOffsets } from './enclosures';
 import { splitInlineList } from './inlineList';
 
@@ -8,8 +9,11 @@ const CONTEXT_LENGTH = 32;
 const TERMINATOR = String.raw`[.!?…。！？؟۔।॥]+(?: \.(?![\w.]))*`;
 const CLOSERS = String.raw`["'”’»)\]」』）]*`;
 /** Emoji and emoticons after a terminator belong to the sentence that they follow. */
-const EMOJI = String.raw`(?: ?(?:[\uD83C-\uD83E][\uDC00-\uDFFF]|[\u2600-\u27BF])[\uFE0F\u200D]*| [:;]-?[()D](?!\w))*`;
-const CANDIDATE_PATTERN = new RegExp(`(${TERMINATOR})(${CLOSERS})${EMOJI}(\\s*)`, 'g');
+const TRAILING_EMOJI = String.raw`(?: ?${EMOJI_SOURCE}| [:;]-?[()D](?!\w))*`;
+const CANDIDATE_PATTERN = new RegExp(
+  `(${TERMINATOR})(${CLOSERS})${TRAILING_EMOJI}(\\s*)`,
+  'g'
+);
 
 function splitAtTerminators(text: string): string[] {
   const sentences: string[] = [];

@@ -1,34 +1,45 @@
-import { Lexer, type Token } from 'marked';
-
 import type { Draft, DraftBlock } from '../draft';
+import { readBlocks } from './blocks';
+import { hasMarkdownSyntax } from './detectMarkdown';
 import { decodeEntities } from './entities';
+import { rewriteExtensions } from './extensions';
 import { extractFrontMatter } from './frontMatter';
 
-function readInline(tokens: Token[]): string {
-  return tokens
-    .map((token) => {
-      if (token.type === 'image' || token.type === 'html' || token.type === 'list')
-        return '';
-      if ('tokens' in token && token.tokens) return readInline(token.tokens);
-      return 'text' in token ? decodeEntities(token.text) : ' ';
-    })
-    .join('');
-}
+/** Notion exports a page's properties as lines under its title. */
+const PROPERTY_PATTERN =
+  /^(?:Created(?: by| time)?|Last edited(?: by| time)?|Tags|Status|Owner|Category|Type|Date|Author): /;
 
-function readBlock(token: Token): DraftBlock[] {
-  if (token.type === 'list') return token.items.flatMap(readBlock);
-  const text = token.type === 'code' ? '' : readInline([token]);
-  if (token.type === 'heading') return [{ kind: 'heading', depth: token.depth, text }];
-  if (token.type === 'list_item') return [{ kind: 'list_item', depth: 0, text }];
-  return [
-    { kind: token.type === 'blockquote' ? 'quotation' : 'paragraph', depth: 0, text },
-  ];
+/** An opening heading is the title unless it is the first of several equal sections. */
+function hasTitleHeading(
+  [firstBlock, ...blocks]: DraftBlock[],
+  frontMatterTitle: string
+): boolean {
+  if (firstBlock?.kind !== 'heading' || firstBlock.isOrdered) return false;
+  if (frontMatterTitle)
+    return firstBlock.text.toLowerCase() === frontMatterTitle.toLowerCase();
+  return (
+    firstBlock.depth === 1 ||
+    !blocks.some(({ kind, depth }) => kind === 'heading' && depth <= firstBlock.depth)
+  );
 }
 
 export function parseMarkdown(text: string): Draft | null {
-  if (!/^#|^---|\*\*|\]\(/m.test(text)) return null;
+  if (!hasMarkdownSyntax(text)) return null;
   const { title, body } = extractFrontMatter(text);
-  const blocks = Lexer.lex(body).flatMap(readBlock);
-  const heading = !title && blocks[0]?.kind === 'heading' ? blocks.shift() : undefined;
-  return { title: heading?.text ?? title, sourceKind: 'markdown', blocks };
+  const frontMatterTitle = decodeEntities(title).replace(
+    /`|\*\*|<\/?(?:em|i|b|code|br)>/g,
+    ''
+  );
+  const blocks = readBlocks(rewriteExtensions(body));
+  if (!hasTitleHeading(blocks, frontMatterTitle)) {
+    return { title: frontMatterTitle || null, sourceKind: 'markdown', blocks };
+  }
+  const bodyStart = blocks.findIndex(
+    (block, index) => index > 0 && !PROPERTY_PATTERN.test(block.text)
+  );
+  return {
+    title: blocks[0].text,
+    sourceKind: 'markdown',
+    blocks: blocks.slice(Math.max(1, bodyStart)),
+  };
 }

@@ -1,13 +1,81 @@
+import { startsWithLowercase } from '../../sentences/letterCase';
 import type { Draft, DraftBlock } from '../draft';
+import {
+  continuesSentence,
+  isFullLine,
+  joinLines,
+  measureWrapWidth,
+  removeWrapHyphen,
+} from '../layout/hardWrap';
+import { readLines, type Line } from '../layout/lines';
+import { matchSpeakerLabel } from '../speech/speakerLabel';
+import { endsWithTerminator } from '../textShape';
+import type { SourceKind } from '../types';
+import { removePageMarks, removeWebMetadata } from './pageMetadata';
 
-export function parsePlainText(text: string): Draft {
-  const blocks = text.split('\n').map((line): DraftBlock => {
-    const marker = /^\s*[•*-]\s+/.exec(line)?.[0] ?? '';
+/** With a smaller share of list items, the text is an article that contains a list. */
+const MIN_NOTES_ITEM_RATIO = 0.4;
+/** A Wikipedia-style citation after punctuation: "in 1998.[4]". */
+const CITATION_PATTERN = /([.,;:!?"”])(?:\[(?:\d{1,3}|citation needed)\])+/g;
+
+function isWrappedLine(line: Line, nextLine: Line, wrapWidth: number): boolean {
+  if (continuesSentence(line, nextLine)) return true;
+  const isFull = isFullLine(line, nextLine, wrapWidth);
+  if (startsWithLowercase(nextLine.text) && !endsWithTerminator(line.text)) {
+    return isFull || !nextLine.followsBlankLine;
+  }
+  if (
+    nextLine.followsBlankLine ||
+    (line.marker && !nextLine.indentWidth && endsWithTerminator(line.text))
+  )
+    return false;
+  return isFull && !(endsWithTerminator(line.text) && matchSpeakerLabel(nextLine.text));
+}
+
+function unwrapLines(lines: Line[], wrapWidth: number, sourceText: string): Line[] {
+  return joinLines(
+    removePageMarks(lines),
+    (line, nextLine) => isWrappedLine(line, nextLine, wrapWidth),
+    (text, nextText) => removeWrapHyphen(text, nextText, sourceText)
+  );
+}
+
+function createBlocks(lines: Line[]): DraftBlock[] {
+  let parentIndents: number[] = [];
+  return lines.map(({ text, marker, indentWidth }): DraftBlock => {
+    if (!marker) {
+      parentIndents = [];
+      return { kind: 'paragraph', depth: 0, text };
+    }
+    parentIndents = [
+      ...parentIndents.filter((width) => width < indentWidth),
+      indentWidth,
+    ];
+    const depth = parentIndents.length - 1;
     return {
-      kind: marker ? 'list_item' : 'paragraph',
-      depth: 0,
-      text: line.slice(marker.length),
+      kind: 'list_item',
+      depth,
+      text,
+      ...(marker === 'number' && { isOrdered: true }),
     };
   });
-  return { title: null, sourceKind: 'prose', blocks };
+}
+
+function getSourceKind(blocks: DraftBlock[], isWrapped: boolean): SourceKind {
+  const itemCount = blocks.filter(({ kind }) => kind === 'list_item').length;
+  if (itemCount > 1 && itemCount >= blocks.length * MIN_NOTES_ITEM_RATIO)
+    return 'bullet_notes';
+  return isWrapped ? 'hard_wrapped' : 'prose';
+}
+
+/** Reads prose, bullet notes and hard-wrapped text. Each unwrapped line is one block. */
+export function parsePlainText(text: string): Draft {
+  const lines = removeWebMetadata(
+    readLines(text.includes('[') ? text.replace(CITATION_PATTERN, '$1') : text)
+  );
+  const wrapWidth = measureWrapWidth(lines);
+  const blocks = createBlocks(
+    wrapWidth ? unwrapLines(lines, wrapWidth, text) : joinLines(lines, continuesSentence)
+  );
+  return { title: null, sourceKind: getSourceKind(blocks, wrapWidth !== null), blocks };
 }

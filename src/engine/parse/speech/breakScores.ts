@@ -1,0 +1,213 @@
+import {
+  AUXILIARIES,
+  BASE_VERBS,
+  CAUSATIVE_VERBS,
+  CLAUSE_TAKING_WORDS,
+  CONNECTIVE_SCORES,
+  DETERMINERS,
+  NON_FINAL_WORDS,
+  OPENING_PHRASES,
+  PREDICATE_WORDS,
+  QUESTION_WORDS,
+  SUBJECTS,
+  SUBORDINATORS,
+} from './speechWords';
+
+/** The score of a position where a break would leave a fragment. */
+export const FORBIDDEN_SCORE = -1;
+const PHRASE_SCORE = 8;
+const SUBJECT_SCORE = 7;
+const CONDITION_SCORE = 6;
+const NOUN_SUBJECT_SCORE = 3;
+const MAX_NOUN_PHRASE_LENGTH = 3;
+const MAX_CONDITION_LENGTH = 18;
+
+const PHRASES_BY_FIRST_WORD = new Map<string, string[][]>();
+for (const phrase of OPENING_PHRASES) {
+  const words = phrase.split(' ');
+  PHRASES_BY_FIRST_WORD.set(words[0], [
+    ...(PHRASES_BY_FIRST_WORD.get(words[0]) ?? []),
+    words,
+  ]);
+}
+
+function startsOpeningPhrase(words: string[], index: number): boolean {
+  const phrases = PHRASES_BY_FIRST_WORD.get(words[index]);
+  return (
+    phrases !== undefined &&
+    phrases.some(
+      (phrase) =>
+        phrase[1] === words[index + 1] &&
+        phrase.every((word, offset) => word === words[index + offset])
+    )
+  );
+}
+
+/** "we", "it's", "you can", "this is": a pronoun that is certainly a subject. */
+function startsPronounClause(words: string[], index: number): boolean {
+  const word = words[index];
+  if (SUBJECTS.has(word)) return true;
+  const nextWord = words[index + 1];
+  switch (word) {
+    case 'you':
+      return (
+        PREDICATE_WORDS.has(nextWord) || BASE_VERBS.has(nextWord) || nextWord === 'know'
+      );
+    case 'it':
+    case 'this':
+      return PREDICATE_WORDS.has(nextWord);
+    case 'there':
+    case 'these':
+    case 'those':
+      return AUXILIARIES.has(nextWord);
+    default:
+      return false;
+  }
+}
+
+/** "the dough is", "most people don't": a short noun phrase before an auxiliary. */
+function startsNounClause(words: string[], index: number): boolean {
+  if (!DETERMINERS.has(words[index])) return false;
+  for (let offset = 1; offset <= MAX_NOUN_PHRASE_LENGTH; offset += 1) {
+    const word = words[index + offset];
+    if (NON_FINAL_WORDS.has(word) || word === 'that' || word === 'you' || word === 'it')
+      return false;
+    if (AUXILIARIES.has(words[index + offset + 1])) return true;
+  }
+  return false;
+}
+
+/** "how do you", "what is the", "can we": the word order of a direct question. */
+export function startsQuestion(words: string[], index: number): boolean {
+  const [word, nextWord] = [words[index], words[index + 1]];
+  if (QUESTION_WORDS.has(word))
+    return word !== 'which' && word !== 'who' && AUXILIARIES.has(nextWord);
+  return (
+    AUXILIARIES.has(word) &&
+    (nextWord === 'you' || nextWord === 'we' || nextWord === 'i') &&
+    word !== 'is' &&
+    word !== 'was'
+  );
+}
+
+/** The evidence that the words after a connective form a clause: 0 (none) to 2 (certain). */
+function getClauseCertainty(words: string[], index: number): number {
+  const word = words[index];
+  if (
+    word === 'you' ||
+    word === 'it' ||
+    word === 'what' ||
+    startsPronounClause(words, index) ||
+    startsOpeningPhrase(words, index) ||
+    startsQuestion(words, index) ||
+    startsNounClause(words, index)
+  ) {
+    return 2;
+  }
+  return SUBORDINATORS.has(word) ? 2 : 0;
+}
+
+/** Scores "so we", "and then you" or "but if" by its strongest connective. */
+function scoreConnectives(words: string[], index: number): number {
+  const word = words[index];
+  const nextWord = words[index + 1];
+  if (
+    word === 'so' &&
+    /^(?:much|many|that|on|far|long|good|hard|easy|important|forth)$/.test(nextWord) &&
+    !AUXILIARIES.has(words[index + 2])
+  )
+    return 0;
+  if (word === 'now' && words[index - 1] === 'right') return 0;
+  if (word === 'well' && words[index - 1] === 'as') return 0;
+
+  let score = 0;
+  let end = index;
+  for (; end < index + 3 && CONNECTIVE_SCORES.has(words[end]); end += 1) {
+    score = Math.max(score, CONNECTIVE_SCORES.get(words[end]) ?? 0);
+  }
+  if (getClauseCertainty(words, end) > 0) return end > index + 1 ? score + 1 : score;
+  const startsPhrase =
+    DETERMINERS.has(words[end]) ||
+    BASE_VERBS.has(words[end]) ||
+    /^(?:in|for|here|that|one|at|with|to|on|just|don't)$/.test(words[end]);
+  if (word === 'so') return startsPhrase ? score - 1 : score - 4;
+  return score >= 7 ? score - (startsPhrase ? 2 : 4) : 1;
+}
+
+function scoreBareClause(words: string[], index: number): number {
+  const previousWord = words[index - 1];
+  if (
+    CLAUSE_TAKING_WORDS.has(previousWord) ||
+    (AUXILIARIES.has(previousWord) && previousWord !== 'do')
+  )
+    return 0;
+  if (startsOpeningPhrase(words, index))
+    return CAUSATIVE_VERBS.has(previousWord) ? 0 : PHRASE_SCORE;
+  if (startsPronounClause(words, index)) {
+    if (!SUBJECTS.has(words[index]) && CAUSATIVE_VERBS.has(previousWord)) return 0;
+    // "the bread we sell" is a relative clause; "the bread it's" cannot be one.
+    const mayBeRelative =
+      DETERMINERS.has(words[index - 2]) &&
+      /^(?:i|we|you|they|he|she)(?:'|$)/.test(words[index]);
+    return mayBeRelative ? SUBJECT_SCORE - 2 : SUBJECT_SCORE;
+  }
+  if (QUESTION_WORDS.has(words[index]) && startsQuestion(words, index))
+    return CONDITION_SCORE;
+  return startsNounClause(words, index) && !CAUSATIVE_VERBS.has(previousWord)
+    ? NOUN_SUBJECT_SCORE
+    : 0;
+}
+
+function scorePosition(words: string[], index: number): number {
+  const previousWord = words[index - 1];
+  if (NON_FINAL_WORDS.has(previousWord)) return FORBIDDEN_SCORE;
+  if (!CONNECTIVE_SCORES.has(words[index])) return scoreBareClause(words, index);
+  return /^(?:okay|ok|alright|yeah|anyway|you)$/.test(previousWord)
+    ? 0
+    : scoreConnectives(words, index);
+}
+
+/** Returns the index of the main clause that follows the subordinate clause at `start`. */
+function findMainClause(words: string[], scores: number[], start: number): number | null {
+  const end = Math.min(words.length, start + MAX_CONDITION_LENGTH);
+  for (let index = start + 3; index < end; index += 1) {
+    const word = words[index];
+    if (word === 'then' && scores[index] > 0) return index;
+    if (CONNECTIVE_SCORES.has(word)) {
+      if (scores[index] >= SUBJECT_SCORE) return null;
+    } else if (scores[index] >= NOUN_SUBJECT_SCORE) {
+      return index;
+    }
+  }
+  return null;
+}
+
+export interface BreakScores {
+  /** The evidence, up to 11, that a sentence starts at each word. */
+  scores: number[];
+  /** Indexes of main clauses that follow their subordinate clause, and so a comma. */
+  commaIndexes: Set<number>;
+}
+
+/** Scores each position in lowercase English `words` as the start of a sentence. */
+export function scoreBreaks(words: string[]): BreakScores {
+  const scores = words.map((_, index) => scorePosition(words, index));
+  const commaIndexes = new Set<number>();
+  words.forEach((word, index) => {
+    if (!SUBORDINATORS.has(word)) return;
+    const isFronted =
+      index === 0 ||
+      CONNECTIVE_SCORES.has(words[index - 1]) ||
+      /^(?:because|that|is)$/.test(words[index - 1]);
+    const canOpenSentence = /^(?:if|when|once|whenever)$/.test(word);
+    if (!isFronted && !canOpenSentence) return;
+    // "If it rains we stay in": the main clause belongs to the same sentence.
+    const mainIndex = findMainClause(words, scores, index);
+    if (mainIndex === null) return;
+    scores.fill(FORBIDDEN_SCORE, index + 1, mainIndex + 1);
+    commaIndexes.add(mainIndex);
+    if (!isFronted && scores[index] === 0 && !CLAUSE_TAKING_WORDS.has(words[index - 1]))
+      scores[index] = CONDITION_SCORE;
+  });
+  return { scores, commaIndexes };
+}

@@ -1,0 +1,39 @@
+import type { Draft, DraftBlock } from '../draft';
+import { isEnglishText } from '../language';
+import { collapseWhitespace } from '../normalizeText';
+import { removeDisfluencies, removeSoundCues } from './disfluencies';
+import { restorePunctuation } from './restorePunctuation';
+
+/** Punctuated speech averages about 90 characters a sentence. */
+const MAX_CHARACTERS_PER_TERMINATOR = 400;
+const TERMINATOR_PATTERN = /[.!?](?![^\s"”])|[。！？؟۔।]/g;
+
+export function isUnpunctuated(text: string): boolean {
+  const maxTerminatorCount = Math.floor(text.length / MAX_CHARACTERS_PER_TERMINATOR);
+  TERMINATOR_PATTERN.lastIndex = 0;
+  for (let count = 0; count <= maxTerminatorCount; count += 1) {
+    if (!TERMINATOR_PATTERN.test(text)) return true;
+  }
+  return false;
+}
+
+/** Turns transcribed speech into written sentences. Headings and quotations are unchanged. */
+export function cleanSpeech(
+  blocks: DraftBlock[]
+): Pick<Draft, 'blocks' | 'hasInferredBreaks'> {
+  const speechText = blocks.map(({ text }) => text).join(' ');
+  // "um" and "er" are words in other languages, and "nous nous" is not a stutter.
+  const isEnglish = isEnglishText(speechText);
+  const hasInferredBreaks = isUnpunctuated(speechText);
+
+  const cleanBlock = (block: DraftBlock): DraftBlock => {
+    if (block.kind !== 'paragraph' && block.kind !== 'speaker_turn') return block;
+    const spokenText = collapseWhitespace(removeSoundCues(block.text));
+    const fluentText = isEnglish ? removeDisfluencies(spokenText) : spokenText;
+    return {
+      ...block,
+      text: hasInferredBreaks ? restorePunctuation(fluentText, isEnglish) : fluentText,
+    };
+  };
+  return { blocks: blocks.map(cleanBlock), hasInferredBreaks };
+}

@@ -1,0 +1,182 @@
+import { createWordSet } from '../../sentences/wordLists';
+import { capitalizeFirstLetter, endsWithTerminator } from '../textShape';
+import { CLAUSE_WORDS, NON_FINAL_WORDS } from './speechWords';
+
+const SOUND =
+  'music|applause|laugh|chuckl|cheer|sigh|cough|inaudible|unintelligible|indistinct|crosstalk|silence|pause|clears throat|noise';
+/** "[Music]", "(audience laughs)", "*kazoo*", "♪" and inline timestamps. */
+const SOUND_CUE_PATTERN = new RegExp(
+  String.raw`\[[^[\]]{1,40}\]|\((?:\w+ ){0,2}(?:${SOUND})\w*(?: [\w:]+)?\)|\(\d+:\d\d(?::\d\d)?\)|\B\*[a-z ]{3,24}\*\B|[♪♫]`,
+  'gi'
+);
+
+const HESITATIONS = createWordSet(
+  'um umm ummm uh uhh uhm er erm ah hmm hm mm mmm mhm mm-hmm uh-huh'
+);
+/** Fillers only when punctuation sets them off: "a bucket, you know, and". */
+const PARENTHETICAL_PATTERN =
+  /(, |[.!?] |^)(?:(?:[Yy]ou know|I mean|[Ll]ike|[Yy]ou see|kind of|sort of), )+(\S+)|, (?:you know|right|okay)(\?)|, you know(?=\.)/g;
+/** Acknowledgements that open a sentence: "Yeah, okay, we tried it". */
+const ACKNOWLEDGEMENT_PATTERN =
+  /([.!?] |^)(?:(?:Yeah|Yep|Okay|OK|All right|Alright|Oh|Well|Right|So),(?: yeah,| okay,| well,)* )+(\S+)/g;
+/** Words whose repetition is grammatical or emphatic: "had had", "very very". */
+const REPEATABLE_WORDS = createWordSet(`
+  had that is do her very really so much many long far no not never yes bye ha blah again
+  more over way too go win zero one two three four five six seven eight nine ten twenty fifty
+`);
+const MAX_REPEAT_LENGTH = 3;
+
+export function removeSoundCues(text: string): string {
+  if (!/[[(*♪♫]/.test(text)) return text;
+  return text.replace(SOUND_CUE_PATTERN, '').replace(/ ([,.?!])(?= |$)/g, '$1');
+}
+
+function getWordKey(word: string): string {
+  const lastCharacter = word[word.length - 1];
+  if (lastCharacter === '-') return word.replace(/-{1,2}$/, '').toLowerCase();
+  return (lastCharacter === ',' ? word.slice(0, -1) : word).toLowerCase();
+}
+
+/** "We, uh, tested" loses both commas, and "moisture, um, and" only one. */
+function removeHesitations(words: string[]): string[] {
+  const result: string[] = [];
+  let isSentenceStart = false;
+  words.forEach((word, index) => {
+    const punctuation = word.length <= 9 ? /^([A-Z]?[a-z-]+)([,.?…]*)$/.exec(word) : null;
+    if (
+      !punctuation ||
+      !HESITATIONS.has(punctuation[1].toLowerCase().replace(/-+$/, '')) ||
+      (/\d$/.test(words[index - 1] ?? '') && word.startsWith('mm'))
+    ) {
+      result.push(isSentenceStart ? capitalizeFirstLetter(word) : word);
+      isSentenceStart = false;
+      return;
+    }
+    const previousWord = result[result.length - 1];
+    if (previousWord === undefined || endsWithTerminator(previousWord)) {
+      isSentenceStart ||= /^[A-Z]/.test(word);
+    } else if (/^[.?]$/.test(punctuation[2])) {
+      result[result.length - 1] = previousWord.replace(/,$/, '') + punctuation[2];
+    } else if (
+      previousWord.endsWith(',') &&
+      !isClauseComma(previousWord, words[index + 1] ?? '')
+    ) {
+      result[result.length - 1] = previousWord.slice(0, -1);
+    }
+  });
+  return result;
+}
+
+/** True when the comma after `previousWord` would be there without the filler that follows. */
+function isClauseComma(previousWord: string, nextWord: string): boolean {
+  const key = getWordKey(previousWord);
+  if (NON_FINAL_WORDS.has(key)) return false;
+  return CLAUSE_WORDS.has(getWordKey(nextWord)) || /\d,$|^[A-Z]/.test(previousWord);
+}
+
+function getRepeatLength(keys: string[], words: string[], start: number): number {
+  for (let length = 1; length <= MAX_REPEAT_LENGTH; length += 1) {
+    if (keys[start] !== keys[start + length]) continue;
+    const phrase = keys.slice(start, start + length).join(' ');
+    if (phrase !== keys.slice(start + length, start + 2 * length).join(' ')) continue;
+    const isBrokenOff = words[start + length - 1].endsWith('-');
+    const isName = /^[A-Z](?!'|’|$)/.test(words[start + length]);
+    const isDeliberate =
+      (length === 1 && REPEATABLE_WORDS.has(phrase)) ||
+      (words[start + length - 1].endsWith(',') &&
+        !NON_FINAL_WORDS.has(keys[start + length - 1])) ||
+      keys[start + 1] === 'and';
+    if (/^[a-z'’ ]+$/.test(phrase) && (isBrokenOff || !(isName || isDeliberate)))
+      return length;
+  }
+  return 0;
+}
+
+/** "th- the" and "impor-- important" start a word and restart it. */
+function isWordFragment(word: string, key: string, nextKey: string | undefined): boolean {
+  return (
+    word.endsWith('-') &&
+    /^[a-z]+$/.test(key) &&
+    nextKey !== undefined &&
+    nextKey.startsWith(key)
+  );
+}
+
+/** Removes the first copy in "the the", "I think I think" and "of-- of this". */
+function removeRepeats(words: string[]): string[] {
+  const keys = words.map(getWordKey);
+  const result: string[] = [];
+  let isCapitalized = false;
+  for (let index = 0; index < words.length;) {
+    const length =
+      getRepeatLength(keys, words, index) ||
+      Number(isWordFragment(words[index], keys[index], keys[index + 1]));
+    if (length > 0) {
+      isCapitalized ||= /^[A-Z]/.test(words[index]);
+      index += length;
+    } else {
+      result.push(isCapitalized ? capitalizeFirstLetter(words[index]) : words[index]);
+      isCapitalized = false;
+      index += 1;
+    }
+  }
+  return result;
+}
+
+/** A sentence abandoned after a few words: "We were-- I sold the van". */
+const FALSE_START_PATTERN = /([.!?] |^)((?:[A-Za-z'’]+,? ){0,3}[A-Za-z'’]+)-- (\S+)/g;
+
+function removeFalseStarts(text: string): string {
+  return text
+    .replace(
+      FALSE_START_PATTERN,
+      (match, boundary: string, start: string, nextWord: string) => {
+        const lastWord = start.slice(start.lastIndexOf(' ') + 1).toLowerCase();
+        const isAbandoned =
+          NON_FINAL_WORDS.has(lastWord) &&
+          CLAUSE_WORDS.has(nextWord.toLowerCase()) &&
+          !/n['’]t|\bn(?:o|ot|ever)\b/i.test(start);
+        return isAbandoned ? boundary + capitalizeFirstLetter(nextWord) : match;
+      }
+    )
+    .replace(/(\w+) ?-- /g, (_, word: string) =>
+      NON_FINAL_WORDS.has(word.toLowerCase()) ? `${word} ` : `${word} – `
+    );
+}
+
+function removeParentheticals(text: string): string {
+  return text.replace(
+    PARENTHETICAL_PATTERN,
+    (_, boundary?: string, nextWord = '', tag?: string, index = 0) => {
+      if (boundary === undefined) return tag ? '.' : '';
+      if (boundary !== ', ') return boundary + capitalizeFirstLetter(nextWord);
+      const previousWord = text.slice(text.lastIndexOf(' ', index) + 1, index + 1);
+      return (isClauseComma(previousWord, nextWord) ? ', ' : ' ') + nextWord;
+    }
+  );
+}
+
+function removeFromUnquotedText(text: string): string {
+  const hasDash = text.includes('--');
+  const words = (hasDash ? text.replace(/([a-zI]) ?-- ?(?=\w)/g, '$1-- ') : text).split(
+    ' '
+  );
+  let result = removeHesitations(words).join(' ');
+  if (result.includes(',')) {
+    result = removeParentheticals(result).replace(
+      ACKNOWLEDGEMENT_PATTERN,
+      (_, boundary: string, nextWord: string) =>
+        boundary + capitalizeFirstLetter(nextWord)
+    );
+  }
+  result = removeRepeats(result.split(' ')).join(' ');
+  return hasDash ? removeFalseStarts(result) : result;
+}
+
+/** Removes English fillers, stutters and false starts outside quotation marks. */
+export function removeDisfluencies(text: string): string {
+  return text
+    .split(/("[^"]{1,240}"|“[^“”]{1,240}”)/)
+    .map((part, index) => (index % 2 === 1 ? part : removeFromUnquotedText(part)))
+    .join('');
+}

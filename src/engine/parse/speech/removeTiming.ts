@@ -1,0 +1,46 @@
+import { readCaptionCues, removeRollingDuplicates } from './captions';
+import { readTimestampedLines } from './timestamps';
+
+/** The line after which text is read as speech, also once its timing is gone. */
+export const TRANSCRIPT_HEADER = 'Transcript';
+
+/** Labels that are copied along with a video site's transcript panel. */
+const PANEL_LABEL_PATTERN =
+  /^(?:transcript:?|search (?:transcript|in video)|follow along using the transcript\.?|show transcript|in this video|chapters|timeline|toggle timestamps|english(?: \(auto-generated\))?)$/i;
+
+export interface UntimedTranscript {
+  sourceKind: 'captions' | 'timed_transcript';
+  /** Any text before the first timestamp, TRANSCRIPT_HEADER, then the lines of speech. */
+  text: string;
+}
+
+function removePanelLabels(lines: string[]): string[] {
+  return lines.filter((line) => !PANEL_LABEL_PATTERN.test(line));
+}
+
+/** Removes timing lines and rolling duplicates. Returns null for any other kind of text. */
+export function removeTiming(text: string): UntimedTranscript | null {
+  if (!/\d:\d\d/.test(text)) return null;
+  const rawLines = text.split('\n');
+  const lines = rawLines.map((line) => line.trim());
+
+  const cues = readCaptionCues(lines);
+  if (cues) {
+    const speechLines = removeRollingDuplicates(cues);
+    return {
+      sourceKind: 'captions',
+      text: [TRANSCRIPT_HEADER, ...speechLines].join('\n'),
+    };
+  }
+
+  const transcript = readTimestampedLines(lines);
+  if (!transcript) return null;
+  const preambleLines = removePanelLabels(
+    rawLines.slice(0, transcript.preambleLineCount)
+  );
+  const speechLines = removePanelLabels(transcript.speechLines);
+  return {
+    sourceKind: 'timed_transcript',
+    text: [...preambleLines, TRANSCRIPT_HEADER, ...speechLines].join('\n'),
+  };
+}

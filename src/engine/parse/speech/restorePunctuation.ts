@@ -1,0 +1,113 @@
+import { capitalizeFirstLetter, endsWithTerminator, isCjk } from '../textShape';
+import {
+  FORBIDDEN_SCORE,
+  scoreBreaks,
+  startsQuestion,
+  type BreakScores,
+} from './breakScores';
+import { CONNECTIVE_SCORES } from './speechWords';
+
+const MIN_SENTENCE_WORD_COUNT = 4;
+/** The longer a run of words, the weaker the evidence that is enough to split it. */
+const SPLIT_THRESHOLDS = [
+  { minWordCount: 46, minScore: 0 },
+  { minWordCount: 32, minScore: 3 },
+  { minWordCount: 18, minScore: 5 },
+  { minWordCount: 0, minScore: 7 },
+];
+const MIN_COMMA_SCORE = 5;
+
+const OPENING_FILLER_PATTERN =
+  /^(?:(?:okay|ok|alright|all right|yeah|well|anyway|oh|and so|so|and|i mean) )+(?=\S+ \S+)/i;
+/** "you know" is a verb phrase after "do" or "if", and before "how" or "that". */
+const YOU_KNOW_PATTERN =
+  /(?<!\b(?:do|did|don't|if|as|when|once|that|what|let|until|than|now|all|how) )\byou know (?!(?:how|what|that|why|where|when|who|which|about|the|your|it|exactly|nothing|a lot) )/g;
+const PROPER_WORD_PATTERN =
+  /\b(?:i(?=['’ ]|$)|(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|april|june|july|september|october|november|december|english|youtube|google)\b(?![./])/g;
+
+/** Appends the sentence starts between `start` and `end` to `breaks`, in order. */
+function selectBreaks(
+  scores: number[],
+  start: number,
+  end: number,
+  breaks: number[]
+): void {
+  const wordCount = end - start;
+  const middle = (start + end) / 2;
+  let bestIndex = -1;
+  let bestScore = FORBIDDEN_SCORE;
+  for (
+    let index = start + MIN_SENTENCE_WORD_COUNT;
+    index <= end - MIN_SENTENCE_WORD_COUNT;
+    index += 1
+  ) {
+    const score = scores[index];
+    if (score < bestScore) continue;
+    if (score > bestScore || Math.abs(index - middle) < Math.abs(bestIndex - middle)) {
+      bestIndex = index;
+      bestScore = score;
+    }
+  }
+  if (
+    !SPLIT_THRESHOLDS.some(
+      ({ minWordCount, minScore }) => wordCount >= minWordCount && bestScore >= minScore
+    )
+  )
+    return;
+  selectBreaks(scores, start, bestIndex, breaks);
+  breaks.push(bestIndex);
+  selectBreaks(scores, bestIndex, end, breaks);
+}
+
+/** With no word list for the language, only a capital letter suggests a sentence start. */
+function scoreForeignBreaks(words: string[]): BreakScores {
+  const scores = words.map((word) =>
+    isCjk(word[0]) ? 7 : Number(word[0] !== word[0].toLowerCase())
+  );
+  return { scores, commaIndexes: new Set() };
+}
+
+function getTerminator(keys: string[], start: number, sentence: string): string {
+  if (endsWithTerminator(sentence)) return '';
+  if (isCjk(sentence.slice(-1))) return '。';
+  let index = start;
+  while (index < start + 3 && CONNECTIVE_SCORES.has(keys[index])) index += 1;
+  return startsQuestion(keys, index) ? '?' : '.';
+}
+
+/** Splits unpunctuated speech into capitalised, terminated sentences. */
+export function restorePunctuation(speech: string, isEnglish: boolean): string {
+  if (!speech) return '';
+  const text = isEnglish
+    ? speech
+        .replace(YOU_KNOW_PATTERN, '')
+        .replace(PROPER_WORD_PATTERN, capitalizeFirstLetter)
+    : speech;
+  const words = text.split(' ');
+  const keys = text.toLowerCase().replace(/’/g, "'").split(' ');
+  const { scores, commaIndexes } = isEnglish
+    ? scoreBreaks(keys)
+    : scoreForeignBreaks(words);
+  const starts = [0];
+  selectBreaks(scores, 0, words.length, starts);
+
+  return starts
+    .map((start, sentenceIndex) => {
+      const sentenceWords = words.slice(start, starts[sentenceIndex + 1]);
+      for (let offset = 2; offset < sentenceWords.length - 2; offset += 1) {
+        const hasComma =
+          commaIndexes.has(start + offset) ||
+          (isEnglish &&
+            scores[start + offset] >= MIN_COMMA_SCORE &&
+            /^(?:and|but|so)$/.test(keys[start + offset]));
+        if (hasComma && /\w$/.test(sentenceWords[offset - 1]))
+          sentenceWords[offset - 1] += ',';
+      }
+      const spokenSentence = sentenceWords.join(' ').replace(/,$/, '');
+      const sentence = isEnglish
+        ? spokenSentence.replace(OPENING_FILLER_PATTERN, '')
+        : spokenSentence;
+      return capitalizeFirstLetter(sentence) + getTerminator(keys, start, sentence);
+    })
+    .join(' ');
+}
