@@ -97,7 +97,7 @@ function renderStyles(theme: CarouselTheme, authorName: string): string {
     white-space: pre-wrap; overflow-wrap: anywhere; tab-size: 2;
   }
   h2 {
-    color: ${theme.heading}; font-weight: 700; letter-spacing: -0.015em;
+    color: ${theme.heading}; font-weight: 700;
     line-height: ${metrics.headingLineHeightRatio};
   }
   p { color: ${theme.body}; line-height: ${metrics.bodyLineHeightRatio}; }
