@@ -10,10 +10,11 @@ import {
   updateCopiedIndexes,
 } from './outputsTable';
 import { getSettings, saveSettings } from './settingsTable';
+import { runTransaction, runTransactionAndVacuum } from './transactions';
 import type { SqlDatabase } from './types';
 
 async function prepareDatabase(database: SqlDatabase): Promise<void> {
-  await database.execAsync('PRAGMA secure_delete = ON');
+  await database.execAsync('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY');
   await migrateDatabase(database, MIGRATIONS);
   // A write-ahead log would retain deleted text until it is overwritten. Foreign keys
   // are enabled last, so that a migration that rebuilds a table does not trigger them.
@@ -45,19 +46,16 @@ export function createSqliteStorage(openDatabase: () => Promise<SqlDatabase>): S
     connection = database;
   }
 
-  /** Returns a method that runs `query` in its own queued transaction. */
+  /** Returns a method that queues `query` and runs it on the open connection. */
   function createMethod<Arguments extends unknown[], Result>(
-    query: (database: SqlDatabase, ...queryArguments: Arguments) => Promise<Result>
+    query: (database: SqlDatabase, ...queryArguments: Arguments) => Promise<Result>,
+    runTask = runTransaction
   ): (...queryArguments: Arguments) => Promise<Result> {
     return (...queryArguments) =>
-      enqueueTask(async () => {
+      enqueueTask(() => {
         const database = connection;
         if (!database) throw new Error(`${query.name} was called before open succeeded`);
-        let result!: Result;
-        await database.withTransactionAsync(async () => {
-          result = await query(database, ...queryArguments);
-        });
-        return result;
+        return runTask(database, () => query(database, ...queryArguments));
       });
   }
 
@@ -67,8 +65,8 @@ export function createSqliteStorage(openDatabase: () => Promise<SqlDatabase>): S
     insertOutput: createMethod(insertOutput),
     insertOutputs: createMethod(insertOutputs),
     updateCopiedIndexes: createMethod(updateCopiedIndexes),
-    deleteOutput: createMethod(deleteOutput),
-    deleteAllOutputs: createMethod(deleteAllOutputs),
+    deleteOutput: createMethod(deleteOutput, runTransactionAndVacuum),
+    deleteAllOutputs: createMethod(deleteAllOutputs, runTransactionAndVacuum),
     getDraft: createMethod(getDraft),
     saveDraft: createMethod(saveDraft),
     getSettings: createMethod(getSettings),
