@@ -1,17 +1,13 @@
 import type { Draft } from './draft';
 import { inferHeadings } from './layout/headings';
+import { removeMetadata } from './layout/metadata';
 import { parseMarkdown } from './markdown/parseMarkdown';
 import { parsePlainText } from './plain/parsePlainText';
 import { parseSpeakerTranscript } from './speech/parseSpeakerTranscript';
-import { parseUnpunctuatedSpeech } from './speech/parseUnpunctuatedSpeech';
 
-/** Reads text with no timing or post marks. Speaker labels can occur in either syntax. */
+/** Reads Markdown or plain text. Speaker labels and unmarked headings occur in both. */
 export function parseDocument(text: string): Draft {
-  const markdownDraft = parseMarkdown(text);
-  const draft = markdownDraft ?? parsePlainText(text);
-  return (
-    parseSpeakerTranscript(draft) ??
-    (markdownDraft ? null : parseUnpunctuatedSpeech(text)) ??
-    inferHeadings(draft)
-  );
+  const rawDraft = parseMarkdown(text) ?? parsePlainText(text);
+  const draft = { ...rawDraft, blocks: removeMetadata(rawDraft.blocks) };
+  return parseSpeakerTranscript(draft) ?? inferHeadings(draft);
 }

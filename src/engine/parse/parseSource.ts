@@ -4,11 +4,15 @@ import { isEnglishText } from './language';
 import { collapseWhitespace, normalizeText } from './normalizeText';
 import { parseDocument } from './parseDocument';
 import { parseEarlierPost } from './post/parseEarlierPost';
-import { parseTimedTranscript } from './speech/parseTimedTranscript';
+import { parseTimedTranscript, parseUntimedTranscript } from './speech/parseTranscript';
 import type { Block, ParsedSource } from './types';
 
 /** Most specific first. `parseDocument` reads any text that these decline. */
-const PARSERS: SourceParser[] = [parseTimedTranscript, parseEarlierPost];
+const PARSERS: SourceParser[] = [
+  parseTimedTranscript,
+  parseEarlierPost,
+  parseUntimedTranscript,
+];
 
 /** An ASCII letter or digit, or any character outside the symbol and emoji ranges. */
 const WORD_CHARACTER_PATTERN =

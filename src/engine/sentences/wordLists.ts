@@ -1,5 +1,7 @@
+import { parseWords } from '../text/wordList';
+
 export function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
+  return new Set(parseWords(words));
 }
 
 /** Abbreviations that always introduce the next word: "Dr. Lee", "e.g. Manitoba". */

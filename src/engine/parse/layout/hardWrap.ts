@@ -1,16 +1,18 @@
 import { startsWithLowercase } from '../../sentences/letterCase';
 import { createWordSet } from '../../sentences/wordLists';
+import { hasCjk } from '../../text/countWords';
 import {
   endsMidPhrase,
   endsWithTerminator,
   getLineSeparator,
   getMedian,
-  isCjk,
 } from '../textShape';
 import type { Line } from './lines';
 
 const MIN_WRAP_WIDTH = 20;
 const MAX_WRAP_WIDTH = 160;
+const MAX_SENTENCE_LINE_COUNT = 6;
+const MIN_BROKEN_LINE_RATIO = 0.125;
 /** Lines in a proportional font differ in length, so a full line is only near the width. */
 const FULL_LINE_RATIO = 0.9;
 
@@ -21,28 +23,42 @@ const COMPOUND_PREFIXES = createWordSet(`
 `);
 
 function isBrokenSentence(line: Line, nextLine: Line): boolean {
-  if (nextLine.marker || endsWithTerminator(line.text)) return false;
-  if (isCjk(line.text.slice(-1)))
+  if (
+    nextLine.marker ||
+    line.text.length > MAX_WRAP_WIDTH ||
+    endsWithTerminator(line.text)
+  )
+    return false;
+  if (hasCjk(line.text.slice(-1)))
     return !nextLine.followsBlankLine && line.text.length > MIN_WRAP_WIDTH;
   if (!startsWithLowercase(nextLine.text)) return false;
   return !nextLine.followsBlankLine || endsMidPhrase(line.text);
 }
 
-/**
- * Returns the typical length of a line that breaks mid-sentence, or null when `lines` are
- * not hard-wrapped. Lowercase notes also have such lines, but close no sentence.
- */
+/** Lowercase notes also break before a lowercase word, but never close their sentences. */
+function isSentenceClosedAfter(lines: Line[], start: number): boolean {
+  const end = Math.min(lines.length, start + MAX_SENTENCE_LINE_COUNT);
+  for (let index = start; index < end; index += 1) {
+    const { text, marker, followsBlankLine } = lines[index];
+    if (index > start && (marker || followsBlankLine)) return false;
+    if (endsWithTerminator(text) || /[.?!] [A-Z]|:$/.test(text)) return true;
+  }
+  return false;
+}
+
+/** Returns the typical length of a line that breaks mid-sentence, or null with too few. */
 export function measureWrapWidth(lines: Line[]): number | null {
   const brokenLines = lines.filter(
-    (line, index) => index + 1 < lines.length && isBrokenSentence(line, lines[index + 1])
+    (line, index) =>
+      index + 1 < lines.length &&
+      isBrokenSentence(line, lines[index + 1]) &&
+      isSentenceClosedAfter(lines, index + 1)
   );
   const width = getMedian(brokenLines.map(({ text }) => text.length));
   const isWrapped =
     width >= MIN_WRAP_WIDTH &&
     width <= MAX_WRAP_WIDTH &&
-    brokenLines.length >= lines.length / 8 &&
-    lines.filter(({ text }) => endsWithTerminator(text) || text.includes('. ')).length >=
-      lines.length / 8;
+    brokenLines.length >= lines.length * MIN_BROKEN_LINE_RATIO;
   return isWrapped ? width : null;
 }
 

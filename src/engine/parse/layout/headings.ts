@@ -1,21 +1,18 @@
+import { countWords } from '../../text/countWords';
 import type { Draft, DraftBlock } from '../draft';
-import { countWords, endsMidPhrase, endsWithTerminator } from '../textShape';
+import { endsMidPhrase, endsWithTerminator } from '../textShape';
+import { markNumberedParagraphs, removeNumberLabel } from './numberLabels';
 
 const MAX_TITLE_LENGTH = 110;
 const MAX_HEADING_LENGTH = 70;
 /** A longer line that ends with a colon is a sentence that introduces its list. */
 const MAX_LABEL_WORD_COUNT = 3;
 const MIN_BODY_LENGTH = 60;
-const MAX_HEADING_DEPTH = 6;
-const INFERRED_HEADING_DEPTH = 2;
-
-/** "2. ", "#3 ", "1.2 ", "Tip 4: " or "Step five – ", but not the count in "10 ways". */
-const HEADING_NUMBER_PATTERN =
-  /^(?:#?\d{1,2}(?:[.):]| [-–—]) +|#\d{1,2} +|\d\.\d\.? (?=[A-Z])|\d\ufe0f?\u20e3 *|(?:[Tt]ip|[Ss]tep|Rule|Lesson|Part|Mistake|Reason|Myth|Principle|Habit|Chapter) #?(?:\d{1,2}|[Oo]ne|[Tt]wo|[Tt]hree|[Ff]our|[Ff]ive|[Ss]ix|[Ss]even|[Ee]ight|[Nn]ine|[Tt]en)(?:[.:)]| ?[-–—]) +)/;
+const MIN_INFERRED_DEPTH = 2;
 
 /** Converts `block` to a heading without its number or final colon. */
 export function createHeading(block: DraftBlock, depth: number): DraftBlock {
-  const text = block.text.replace(HEADING_NUMBER_PATTERN, '');
+  const text = removeNumberLabel(block.text);
   const isOrdered = block.isOrdered || text !== block.text;
   return {
     kind: 'heading',
@@ -29,7 +26,7 @@ export function createHeading(block: DraftBlock, depth: number): DraftBlock {
 function isLabel({ text }: DraftBlock, maxLength: number): boolean {
   if (text.length > maxLength || endsMidPhrase(text)) return false;
   if (/[:：]$/.test(text)) return countWords(text) <= MAX_LABEL_WORD_COUNT;
-  if (/^[—–"“(@]|https?:|[a-z]{4}[.!?] |[;。]/.test(text)) return false;
+  if (/^(?:[—–"“(@]|Note:|P\.?S\b)|https?:|[a-z]{4}[.!?] |[;。]/.test(text)) return false;
   return text.endsWith('?') || !endsWithTerminator(text);
 }
 
@@ -57,41 +54,48 @@ function isNumberedHeading(blocks: DraftBlock[], index: number): boolean {
   return (
     block.kind === 'list_item' &&
     block.isOrdered === true &&
+    block.depth === 0 &&
     !blocks[index - 1]?.isOrdered &&
     isLabel(block, MAX_TITLE_LENGTH) &&
-    nextBlock?.kind === 'paragraph' &&
-    nextBlock.text.length > block.text.length
+    ((nextBlock?.kind === 'paragraph' && nextBlock.text.length > block.text.length) ||
+      (nextBlock?.kind === 'list_item' &&
+        !nextBlock.isOrdered &&
+        nextBlock.depth === block.depth))
   );
 }
 
-/** A line that is all bold is a heading, one level below the marked heading above it. */
-function markBoldHeadings(blocks: DraftBlock[]): DraftBlock[] {
-  let parentDepth = 1;
-  return blocks.map((block, index) => {
-    if (block.kind === 'heading') parentDepth = block.depth;
-    const isBoldLine =
-      block.boldPrefix === block.text.replace(/:$/, '') ||
-      block.boldPrefix === block.text;
-    return isBoldLine && isHeadingLine(block, blocks[index + 1])
-      ? createHeading(block, Math.min(parentDepth + 1, MAX_HEADING_DEPTH))
-      : block;
-  });
+/**
+ * A bold line always qualifies. A plain line does only in a text without marked headings,
+ * and a question only beside other headings, because alone it is rhetoric.
+ */
+function canBeHeading(
+  block: DraftBlock,
+  hasMarkedHeadings: boolean,
+  hasPlainHeading: boolean
+): boolean {
+  const isBoldLine =
+    block.boldPrefix === block.text || `${block.boldPrefix}:` === block.text;
+  return (
+    isBoldLine || (!hasMarkedHeadings && (hasPlainHeading || !block.text.endsWith('?')))
+  );
 }
 
+/** An inferred heading is one level below the marked heading above it. */
 function markHeadings(blocks: DraftBlock[]): DraftBlock[] {
-  const headingFlags = blocks.map(
-    (block, index) =>
-      isHeadingLine(block, blocks[index + 1]) || isNumberedHeading(blocks, index)
+  const lineFlags = blocks.map((block, index) => isHeadingLine(block, blocks[index + 1]));
+  const hasMarkedHeadings = blocks.filter(({ kind }) => kind === 'heading').length > 1;
+  const hasPlainHeading = blocks.some(
+    ({ text }, index) => index > 0 && lineFlags[index] && !text.endsWith('?')
   );
-  // A question on its own line is rhetoric unless the text has other headings.
-  const hasStatementHeading = blocks.some(
-    ({ text }, index) => index > 0 && headingFlags[index] && !text.endsWith('?')
-  );
-  return blocks.map((block, index) =>
-    headingFlags[index] && (hasStatementHeading || !block.text.endsWith('?'))
-      ? createHeading(block, INFERRED_HEADING_DEPTH)
-      : block
-  );
+  let depth = MIN_INFERRED_DEPTH;
+  return blocks.map((block, index) => {
+    if (block.kind === 'heading')
+      depth = hasMarkedHeadings ? block.depth + 1 : block.depth;
+    const isHeading =
+      isNumberedHeading(blocks, index) ||
+      (lineFlags[index] && canBeHeading(block, hasMarkedHeadings, hasPlainHeading));
+    return isHeading ? createHeading(block, depth) : block;
+  });
 }
 
 /** True when the first block is a standalone line above structured or punctuated text. */
@@ -105,10 +109,7 @@ function hasTitleLine([firstBlock, ...blocks]: DraftBlock[]): boolean {
 
 /** Finds the title and the headings of a text that does not mark them. */
 export function inferHeadings(draft: Draft): Draft {
-  const hasMarkedHeading = draft.blocks.some(({ kind }) => kind === 'heading');
-  const blocks = hasMarkedHeading
-    ? markBoldHeadings(draft.blocks)
-    : markHeadings(draft.blocks);
+  const blocks = markHeadings(markNumberedParagraphs(draft.blocks));
   if (draft.title || !hasTitleLine(draft.blocks)) return { ...draft, blocks };
 
   const isListHeading = (index: number): boolean =>

@@ -19,6 +19,7 @@ const MARKER_PATTERN = new RegExp(
 const EMOJI_MARKER_PATTERN = new RegExp(
   String.raw`^(?:${EMOJI_SOURCE}){1,4} *(?=[\w"“$])`
 );
+const BARE_NUMBER_PATTERN = /^(\d{1,2})(?: [-–])? (?=[A-Z][a-z']* .{12})/;
 const DIVIDER_PATTERN = /^[-_=*~—–─━⸻.•· ]+$/;
 
 function readLine(rawLine: string, content: string, followsBlankLine: boolean): Line {
@@ -43,6 +44,21 @@ function readEmojiBullets(lines: Line[]): Line[] {
   });
 }
 
+/** "1 Choose a pot" is numbered only when "2 " and "3 " follow in order. */
+function readBareNumbers(lines: Line[]): Line[] {
+  let itemCount = 0;
+  let lastNumber = 0;
+  const numberedLines = lines.map((line): Line => {
+    const match = BARE_NUMBER_PATTERN.exec(line.text);
+    const number = Number(match?.[1]);
+    if (!match || (number !== 1 && number !== lastNumber + 1)) return line;
+    lastNumber = number;
+    itemCount = Math.max(itemCount, number);
+    return { ...line, marker: 'number', text: line.text.slice(match[0].length) };
+  });
+  return itemCount >= 3 ? numberedLines : lines;
+}
+
 /** Returns the lines with content. Dividers and empty bullets count as blank lines. */
 export function readLines(text: string): Line[] {
   const lines: Line[] = [];
@@ -53,5 +69,5 @@ export function readLines(text: string): Line[] {
     if (!isBlank) lines.push(readLine(rawLine.trimEnd(), content, followsBlankLine));
     followsBlankLine = isBlank;
   }
-  return readEmojiBullets(lines);
+  return lines.length > 1 ? readBareNumbers(readEmojiBullets(lines)) : lines;
 }

@@ -14,6 +14,8 @@ const MAX_SENTENCE_LINE_LENGTH = 160;
 const MIN_WRAPPED_LINE_LENGTH = 55;
 const BOLD_LINE_PATTERN = /^\*\*[^*]+\*\*:?$/;
 const BOLD_LABEL_PATTERN = /^\*\*[^*]+(?::\*\*|\*\*:)/;
+/** An italic line under an image. */
+const CAPTION_PATTERN = /^(?:\*[^*]{1,200}\*|_[^_]{1,200}_)$/;
 const ATTRIBUTION_PATTERN = /^(?:[—–―]|--) ?\S/;
 
 type Container = Pick<DraftBlock, 'kind' | 'depth' | 'isOrdered'>;
@@ -21,6 +23,7 @@ type Container = Pick<DraftBlock, 'kind' | 'depth' | 'isOrdered'>;
 interface Reader {
   lexer: Lexer;
   blocks: DraftBlock[];
+  followsImage: boolean;
 }
 
 function isSoftBreak(line: Line, nextLine: Line, isWrapped: boolean): boolean {
@@ -56,6 +59,8 @@ function readParagraph(markdown: string, container: Container, reader: Reader): 
     const { hasImage, ...content } = readInline(line.text, reader.lexer);
     if (container.kind === 'quotation' && ATTRIBUTION_PATTERN.test(content.text))
       continue;
+    if (reader.followsImage && CAPTION_PATTERN.test(line.text)) continue;
+    reader.followsImage = hasImage === true && !content.text;
     const isItem = line.marker && container.kind === 'paragraph';
     const item = {
       kind: 'list_item',
@@ -92,11 +97,13 @@ function readListItem(item: Tokens.ListItem, container: Container, reader: Reade
 
 /** Word processors indent paragraphs, which Markdown reads as code. */
 function isIndentedProse({ codeBlockStyle, text }: Tokens.Code): boolean {
+  const content = text.trim();
+  const isSentence =
+    /^["“]?[A-Z][a-z'’]*,? /.test(content) && endsWithTerminator(content);
   return (
     codeBlockStyle === 'indented' &&
-    /^(?:- |["“]?[A-Z][a-z']* )/.test(text) &&
-    (text.startsWith('- ') || endsWithTerminator(text.trim())) &&
-    !/[{}=]/.test(text)
+    (isSentence || content.startsWith('- ')) &&
+    !/[{}=]/.test(content)
   );
 }
 
@@ -141,7 +148,7 @@ function readTokens(tokens: Token[], container: Container, reader: Reader): void
 
 /** Lexes block structure first; `readInline` lexes only the blocks that contain markup. */
 export function readBlocks(markdown: string): DraftBlock[] {
-  const reader: Reader = { lexer: new Lexer(), blocks: [] };
+  const reader: Reader = { lexer: new Lexer(), blocks: [], followsImage: false };
   readTokens(
     reader.lexer.blockTokens(markdown, []),
     { kind: 'paragraph', depth: 0 },

@@ -22,6 +22,7 @@ const SYNTAX_PATTERNS: [trigger: string, pattern: RegExp][] = [
   ['<br', /<br ?\/?>/],
   ['<!--', /-->/],
   ['{%', /\{%[^{}]*%\}/],
+  ['{#', /\]\{#/],
   ['{{', /\{\{[<%]/],
   ['&', /&(?:amp|nbsp|quot|[lg]t|[lr][sd]quo|[mn]dash|#\d+);/],
 ];

@@ -27,6 +27,8 @@ const REWRITES: Rewrite[] = [
       /\{%[^{}]*(?:\{\{[^{}]*\}\}[^{}]*)*%\}|\{\{[^{}]*\}\}|\{(?::|#|\.[a-z])[^{}\n]*\}/g,
     replacement: '',
   },
+  // Directives: ":quote[text]"
+  { trigger: '[', pattern: /(?<!\S):{1,3}[a-z]+\[([^[\]]*)\]/g, replacement: '$1' },
   // MDX imports and admonition fences
   { trigger: 'import ', pattern: /^import .* from ['"].*$/gm, replacement: '' },
   { trigger: ':::', pattern: /^:::.*$/gm, replacement: '' },
@@ -34,6 +36,7 @@ const REWRITES: Rewrite[] = [
   // Callout headers
   { trigger: '[!', pattern: /^> ?\[!\w+\].*$/gm, replacement: '>' },
   // Footnote definitions and references
+  { trigger: '^[', pattern: /\^\[[^[\]]*\]/g, replacement: '' },
   {
     trigger: '[^',
     pattern: /^\[\^[^\]\s]+\]:.*(?:\n+ {2,}.*)*|\[\^[^[\]\s]+\]/gm,

@@ -38,10 +38,19 @@ function convertQuotation(content: string): string {
   return `\n\n${lines.map((line) => `> ${line.trim()}`).join('\n')}\n\n`;
 }
 
+/** Removes the tags of MDX components, which are capitalised and, unlike "<T>", closed. */
+function removeComponentTags(text: string): string {
+  const closingTags = new Set(text.match(/<\/[A-Z]\w*>/g));
+  if (closingTags.size === 0) return text;
+  return text.replace(/<\/?([A-Z]\w*)(?:\s[^<>]*)?>/g, (tag, name: string) =>
+    closingTags.has(`</${name}>`) ? '' : tag
+  );
+}
+
 /** Rewrites block-level HTML as Markdown. Inline tags are left to the lexer. */
 export function convertHtmlBlocks(text: string): string {
   if (!text.includes('</') && !text.includes('<hr')) return text;
-  return text
+  return removeComponentTags(text)
     .replace(NON_PROSE_PATTERN, REMOVED_CONTENT)
     .replace(
       HEADING_PATTERN,

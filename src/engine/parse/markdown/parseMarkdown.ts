@@ -5,10 +5,6 @@ import { decodeEntities } from './entities';
 import { rewriteExtensions } from './extensions';
 import { extractFrontMatter } from './frontMatter';
 
-/** Notion exports a page's properties as lines under its title. */
-const PROPERTY_PATTERN =
-  /^(?:Created(?: by| time)?|Last edited(?: by| time)?|Tags|Status|Owner|Category|Type|Date|Author): /;
-
 /** An opening heading is the title unless it is the first of several equal sections. */
 function hasTitleHeading(
   [firstBlock, ...blocks]: DraftBlock[],
@@ -31,15 +27,7 @@ export function parseMarkdown(text: string): Draft | null {
     ''
   );
   const blocks = readBlocks(rewriteExtensions(body));
-  if (!hasTitleHeading(blocks, frontMatterTitle)) {
-    return { title: frontMatterTitle || null, sourceKind: 'markdown', blocks };
-  }
-  const bodyStart = blocks.findIndex(
-    (block, index) => index > 0 && !PROPERTY_PATTERN.test(block.text)
-  );
-  return {
-    title: blocks[0].text,
-    sourceKind: 'markdown',
-    blocks: blocks.slice(Math.max(1, bodyStart)),
-  };
+  return hasTitleHeading(blocks, frontMatterTitle)
+    ? { title: blocks[0].text, sourceKind: 'markdown', blocks: blocks.slice(1) }
+    : { title: frontMatterTitle || null, sourceKind: 'markdown', blocks };
 }

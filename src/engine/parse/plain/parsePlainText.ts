@@ -11,10 +11,11 @@ import { readLines, type Line } from '../layout/lines';
 import { matchSpeakerLabel } from '../speech/speakerLabel';
 import { endsWithTerminator } from '../textShape';
 import type { SourceKind } from '../types';
-import { removePageMarks, removeWebMetadata } from './pageMetadata';
+import { removePageMarks } from './pageMarks';
+import { markUnbulletedItems } from './unbulletedLists';
 
 /** With a smaller share of list items, the text is an article that contains a list. */
-const MIN_NOTES_ITEM_RATIO = 0.4;
+const MIN_NOTES_ITEM_RATIO = 0.35;
 /** A Wikipedia-style citation after punctuation: "in 1998.[4]". */
 const CITATION_PATTERN = /([.,;:!?"”])(?:\[(?:\d{1,3}|citation needed)\])+/g;
 
@@ -61,21 +62,25 @@ function createBlocks(lines: Line[]): DraftBlock[] {
   });
 }
 
-function getSourceKind(blocks: DraftBlock[], isWrapped: boolean): SourceKind {
-  const itemCount = blocks.filter(({ kind }) => kind === 'list_item').length;
-  if (itemCount > 1 && itemCount >= blocks.length * MIN_NOTES_ITEM_RATIO)
+function getSourceKind(lines: Line[], isWrapped: boolean): SourceKind {
+  const itemCount = lines.filter(({ marker }) => marker).length;
+  if (itemCount > 1 && itemCount >= lines.length * MIN_NOTES_ITEM_RATIO)
     return 'bullet_notes';
   return isWrapped ? 'hard_wrapped' : 'prose';
 }
 
 /** Reads prose, bullet notes and hard-wrapped text. Each unwrapped line is one block. */
 export function parsePlainText(text: string): Draft {
-  const lines = removeWebMetadata(
-    readLines(text.includes('[') ? text.replace(CITATION_PATTERN, '$1') : text)
+  const lines = readLines(
+    text.includes('[') ? text.replace(CITATION_PATTERN, '$1') : text
   );
   const wrapWidth = measureWrapWidth(lines);
-  const blocks = createBlocks(
-    wrapWidth ? unwrapLines(lines, wrapWidth, text) : joinLines(lines, continuesSentence)
-  );
-  return { title: null, sourceKind: getSourceKind(blocks, wrapWidth !== null), blocks };
+  const unwrappedLines = wrapWidth
+    ? unwrapLines(lines, wrapWidth, text)
+    : joinLines(lines, continuesSentence);
+  return {
+    title: null,
+    sourceKind: getSourceKind(unwrappedLines, wrapWidth !== null),
+    blocks: createBlocks(markUnbulletedItems(unwrappedLines)),
+  };
 }

@@ -16,6 +16,8 @@ const HASHTAG_BLOCK_PATTERN = new RegExp(
 /** "🧵", "A thread 🧵👇" or "(thread)", and a pointing hand that ends a line. */
 const THREAD_MARK_PATTERN =
   /(?:(?<=^|[.!?:] )(?:A )?[Tt]hread:? ?)?🧵(?: ?(?:A )?(?:[Tt]hread|THREAD)\b[.:]?(?! \w))?|(?:👇|⬇\ufe0f?)(?:\ud83c[\udffb-\udfff])?(?=(?:👇|⬇| ){0,6}$)|[([](?:a )?thread[)\]]/gm;
+/** A pointing hand directly after a word stands for a colon. */
+const POINTER_PATTERN = /(\w) ?(?:👇|⬇\ufe0f?)$/gm;
 /** The name, handle and date above each post that is copied from a timeline. */
 const POST_HEADER_PATTERN = /^.{1,50}\n@\w{1,15}(?:\n·\n| · ).{1,20}$/gm;
 const EXPANDER_PATTERN = /^(?:Show more|Show this thread)$|…(?:see )?more$/gm;
@@ -30,7 +32,7 @@ function removePostMarks(text: string): string {
   if (result.includes('#')) result = result.replace(HASHTAG_BLOCK_PATTERN, '$1');
   if (result.includes('\n@')) result = result.replace(POST_HEADER_PATTERN, '');
   if (['🧵', '👇', '⬇', 'thread)', 'thread]'].some((mark) => result.includes(mark))) {
-    result = result.replace(THREAD_MARK_PATTERN, '');
+    result = result.replace(POINTER_PATTERN, '$1:').replace(THREAD_MARK_PATTERN, '');
   }
   return result;
 }
@@ -43,7 +45,7 @@ export function parseEarlierPost(text: string): Draft | null {
   );
   if (body === text) return null;
   // A note with tags or a formula with styled letters is still a Markdown document.
-  if (/^(?:#{1,6} |---$|```)/m.test(body)) return parseDocument(body);
+  if (/^(?:#{1,6} |```|title:)/m.test(body)) return parseDocument(body);
   const postText = body.replace(EXPANDER_PATTERN, '');
   return {
     ...(parseMarkdown(postText) ?? parsePlainText(postText)),

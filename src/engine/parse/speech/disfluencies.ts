@@ -1,5 +1,6 @@
 import { createWordSet } from '../../sentences/wordLists';
-import { capitalizeFirstLetter, endsWithTerminator } from '../textShape';
+import { capitalize } from '../../text/sentenceCase';
+import { endsWithTerminator } from '../textShape';
 import { CLAUSE_WORDS, NON_FINAL_WORDS } from './speechWords';
 
 const SOUND =
@@ -16,6 +17,12 @@ const HESITATIONS = createWordSet(
 /** Fillers only when punctuation sets them off: "a bucket, you know, and". */
 const PARENTHETICAL_PATTERN =
   /(, |[.!?] |^)(?:(?:[Yy]ou know|I mean|[Ll]ike|[Yy]ou see|kind of|sort of), )+(\S+)|, (?:you know|right|okay)(\?)|, you know(?=\.)/g;
+/** "like" after a determiner, or between a conjunction and its clause. */
+const LIKE_PATTERN =
+  /\b(?:(my|our|your|the|a|very) like (?!button|of|count|and|or|on|if)|([Aa]nd|[Bb]ut|[Ss]o|because) like (?=(?:if|when|we|they|it's|[Ii]'m) (?!said)))/g;
+/** "you know" is a verb phrase after "do" or "if", and before an object. */
+const YOU_KNOW_PATTERN =
+  /\byou know(?<!\b(?:[Dd]o|[Dd]id|[Dd]on't|[Ii]f|[Aa]s|[Ww]hen|[Oo]nce|what|let|until|than|[Nn]ow|all|how|who|people|someone|things?|of) you know)(?:, | (?=(?:i|I|we|you|they|he|she|it's|that's|there's|like|just|and|so|but|a|to|in|if|for|maybe)\b(?! lot)))/g;
 /** Acknowledgements that open a sentence: "Yeah, okay, we tried it". */
 const ACKNOWLEDGEMENT_PATTERN =
   /([.!?] |^)(?:(?:Yeah|Yep|Okay|OK|All right|Alright|Oh|Well|Right|So),(?: yeah,| okay,| well,)* )+(\S+)/g;
@@ -48,7 +55,7 @@ function removeHesitations(words: string[]): string[] {
       !HESITATIONS.has(punctuation[1].toLowerCase().replace(/-+$/, '')) ||
       (/\d$/.test(words[index - 1] ?? '') && word.startsWith('mm'))
     ) {
-      result.push(isSentenceStart ? capitalizeFirstLetter(word) : word);
+      result.push(isSentenceStart ? capitalize(word) : word);
       isSentenceStart = false;
       return;
     }
@@ -115,7 +122,7 @@ function removeRepeats(words: string[]): string[] {
       isCapitalized ||= /^[A-Z]/.test(words[index]);
       index += length;
     } else {
-      result.push(isCapitalized ? capitalizeFirstLetter(words[index]) : words[index]);
+      result.push(isCapitalized ? capitalize(words[index]) : words[index]);
       isCapitalized = false;
       index += 1;
     }
@@ -123,25 +130,24 @@ function removeRepeats(words: string[]): string[] {
   return result;
 }
 
-/** A sentence abandoned after a few words: "We were-- I sold the van". */
-const FALSE_START_PATTERN = /([.!?] |^)((?:[A-Za-z'’]+,? ){0,3}[A-Za-z'’]+)-- (\S+)/g;
+/** A few words that break off at a dash, and the word with which the speaker restarts. */
+const FALSE_START_PATTERN = /([.!?] |^)((?:[A-Za-z'’]+,? ){0,6}([A-Za-z'’]+))-- (\S+)/g;
+const NEGATION_PATTERN = /n['’]t|\bn(?:o|ot|ever)\b/i;
 
+/** "We were-- I sold the van" loses its start. Any other break keeps a dash. */
 function removeFalseStarts(text: string): string {
   return text
     .replace(
       FALSE_START_PATTERN,
-      (match, boundary: string, start: string, nextWord: string) => {
-        const lastWord = start.slice(start.lastIndexOf(' ') + 1).toLowerCase();
+      (match, boundary: string, start: string, lastWord: string, nextWord: string) => {
         const isAbandoned =
-          NON_FINAL_WORDS.has(lastWord) &&
-          CLAUSE_WORDS.has(nextWord.toLowerCase()) &&
-          !/n['’]t|\bn(?:o|ot|ever)\b/i.test(start);
-        return isAbandoned ? boundary + capitalizeFirstLetter(nextWord) : match;
+          NON_FINAL_WORDS.has(lastWord.toLowerCase()) &&
+          CLAUSE_WORDS.has(getWordKey(nextWord)) &&
+          !NEGATION_PATTERN.test(start);
+        return isAbandoned ? boundary + capitalize(nextWord) : match;
       }
     )
-    .replace(/(\w+) ?-- /g, (_, word: string) =>
-      NON_FINAL_WORDS.has(word.toLowerCase()) ? `${word} ` : `${word} – `
-    );
+    .replace(/-- /g, ' – ');
 }
 
 function removeParentheticals(text: string): string {
@@ -149,7 +155,7 @@ function removeParentheticals(text: string): string {
     PARENTHETICAL_PATTERN,
     (_, boundary?: string, nextWord = '', tag?: string, index = 0) => {
       if (boundary === undefined) return tag ? '.' : '';
-      if (boundary !== ', ') return boundary + capitalizeFirstLetter(nextWord);
+      if (boundary !== ', ') return boundary + capitalize(nextWord);
       const previousWord = text.slice(text.lastIndexOf(' ', index) + 1, index + 1);
       return (isClauseComma(previousWord, nextWord) ? ', ' : ' ') + nextWord;
     }
@@ -158,17 +164,21 @@ function removeParentheticals(text: string): string {
 
 function removeFromUnquotedText(text: string): string {
   const hasDash = text.includes('--');
-  const words = (hasDash ? text.replace(/([a-zI]) ?-- ?(?=\w)/g, '$1-- ') : text).split(
-    ' '
-  );
+  const spacedText = text.includes('...')
+    ? text.replace(/\b([Uu][mh])\.\.\.(?=\w)/g, '$1, ')
+    : text;
+  const words = (
+    hasDash ? spacedText.replace(/([a-zI]) ?-- ?(?=\w)/g, '$1-- ') : spacedText
+  ).split(' ');
   let result = removeHesitations(words).join(' ');
+  if (result.includes(' like ')) result = result.replace(LIKE_PATTERN, '$1$2 ');
   if (result.includes(',')) {
     result = removeParentheticals(result).replace(
       ACKNOWLEDGEMENT_PATTERN,
-      (_, boundary: string, nextWord: string) =>
-        boundary + capitalizeFirstLetter(nextWord)
+      (_, boundary: string, nextWord: string) => boundary + capitalize(nextWord)
     );
   }
+  if (result.includes('you know')) result = result.replace(YOU_KNOW_PATTERN, '');
   result = removeRepeats(result.split(' ')).join(' ');
   return hasDash ? removeFalseStarts(result) : result;
 }

@@ -1,4 +1,6 @@
-import { capitalizeFirstLetter, endsWithTerminator, isCjk } from '../textShape';
+import { hasCjk } from '../../text/countWords';
+import { capitalize } from '../../text/sentenceCase';
+import { endsWithTerminator } from '../textShape';
 import {
   FORBIDDEN_SCORE,
   scoreBreaks,
@@ -19,9 +21,6 @@ const MIN_COMMA_SCORE = 5;
 
 const OPENING_FILLER_PATTERN =
   /^(?:(?:okay|ok|alright|all right|yeah|well|anyway|oh|and so|so|and|i mean) )+(?=\S+ \S+)/i;
-/** "you know" is a verb phrase after "do" or "if", and before "how" or "that". */
-const YOU_KNOW_PATTERN =
-  /(?<!\b(?:do|did|don't|if|as|when|once|that|what|let|until|than|now|all|how) )\byou know (?!(?:how|what|that|why|where|when|who|which|about|the|your|it|exactly|nothing|a lot) )/g;
 const PROPER_WORD_PATTERN =
   /\b(?:i(?=['’ ]|$)|(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|april|june|july|september|october|november|december|english|youtube|google)\b(?![./])/g;
 
@@ -62,14 +61,14 @@ function selectBreaks(
 /** With no word list for the language, only a capital letter suggests a sentence start. */
 function scoreForeignBreaks(words: string[]): BreakScores {
   const scores = words.map((word) =>
-    isCjk(word[0]) ? 7 : Number(word[0] !== word[0].toLowerCase())
+    hasCjk(word[0]) ? 7 : Number(word[0] !== word[0].toLowerCase())
   );
   return { scores, commaIndexes: new Set() };
 }
 
 function getTerminator(keys: string[], start: number, sentence: string): string {
   if (endsWithTerminator(sentence)) return '';
-  if (isCjk(sentence.slice(-1))) return '。';
+  if (hasCjk(sentence.slice(-1))) return '。';
   let index = start;
   while (index < start + 3 && CONNECTIVE_SCORES.has(keys[index])) index += 1;
   return startsQuestion(keys, index) ? '?' : '.';
@@ -78,11 +77,7 @@ function getTerminator(keys: string[], start: number, sentence: string): string 
 /** Splits unpunctuated speech into capitalised, terminated sentences. */
 export function restorePunctuation(speech: string, isEnglish: boolean): string {
   if (!speech) return '';
-  const text = isEnglish
-    ? speech
-        .replace(YOU_KNOW_PATTERN, '')
-        .replace(PROPER_WORD_PATTERN, capitalizeFirstLetter)
-    : speech;
+  const text = isEnglish ? speech.replace(PROPER_WORD_PATTERN, capitalize) : speech;
   const words = text.split(' ');
   const keys = text.toLowerCase().replace(/’/g, "'").split(' ');
   const { scores, commaIndexes } = isEnglish
@@ -107,7 +102,7 @@ export function restorePunctuation(speech: string, isEnglish: boolean): string {
       const sentence = isEnglish
         ? spokenSentence.replace(OPENING_FILLER_PATTERN, '')
         : spokenSentence;
-      return capitalizeFirstLetter(sentence) + getTerminator(keys, start, sentence);
+      return capitalize(sentence) + getTerminator(keys, start, sentence);
     })
     .join(' ');
 }

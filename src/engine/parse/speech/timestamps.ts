@@ -1,4 +1,5 @@
-import { countWords, endsWithTerminator, getMedian } from '../textShape';
+import { countWords } from '../../text/countWords';
+import { endsWithTerminator, getMedian } from '../textShape';
 import { SPEAKER_NAME_SOURCE } from './speakerLabel';
 
 const TIME = String.raw`\d{1,2}:[0-5]\d(?::[0-5]\d)?(?:[.,]\d{1,3})?`;
