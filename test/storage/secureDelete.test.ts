@@ -22,11 +22,11 @@ test('the file holds the text of the remaining outputs only', async () => {
   // Deletes make SQLite move rows between pages. With this seed, a move leaves a copy
   // that secure_delete alone does not overwrite.
   const rowArbitrary = fc.record({
-    repeatCount: fc.integer({ min: 1, max: 100 }),
+    repeatCount: fc.integer({ min: 1, max: 2000 }),
     deletionOrder: fc.nat(),
   });
   const rows = fc
-    .sample(fc.noBias(rowArbitrary), { seed: 7, numRuns: 100 })
+    .sample(fc.noBias(rowArbitrary), { seed: 2, numRuns: 100 })
     .map(({ repeatCount, deletionOrder }, index) => ({
       output: createMarkedOutput(index, repeatCount),
       deletionOrder,

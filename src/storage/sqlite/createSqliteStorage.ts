@@ -14,6 +14,8 @@ import { runTransaction, runTransactionAndVacuum } from './transactions';
 import type { SqlDatabase } from './types';
 
 async function prepareDatabase(database: SqlDatabase): Promise<void> {
+  // A full output is about 30 kB. Large pages reduce the I/O calls of a listing or VACUUM.
+  await database.execAsync('PRAGMA page_size = 65536');
   await database.execAsync('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY');
   await migrateDatabase(database, MIGRATIONS);
   // A write-ahead log would retain deleted text until it is overwritten. Foreign keys
