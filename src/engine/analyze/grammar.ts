@@ -1,0 +1,145 @@
+import { EXPLETIVE_IT_PATTERN } from './lexicon/patterns';
+import type { Token } from './vocabulary';
+
+const IMPERATIVE_PREFIXES = new Set([
+  'always',
+  'never',
+  'just',
+  'please',
+  'simply',
+  'only',
+]);
+const OBJECT_OPENERS = new Set(['your', 'yourself', 'every', 'the', 'a', 'an']);
+const QUANTIFIERS = new Set([
+  'most',
+  'some',
+  'many',
+  'few',
+  'none',
+  'each',
+  'all',
+  'several',
+]);
+const COUNT_BY_WORD = new Map(
+  'two three four five six seven eight nine ten eleven twelve'
+    .split(' ')
+    .map((word, index) => [word, index + 2])
+);
+const MAX_PROMISED_COUNT = 30;
+const MAX_FRAGMENT_LENGTH = 9;
+const WEAK_DEPENDENCY = 0.4;
+
+function opensWithCommand(tokens: Token[], start: number): boolean {
+  const offset = IMPERATIVE_PREFIXES.has(tokens[start]?.word) ? start + 1 : start;
+  const [verb, second, third] = tokens.slice(offset, offset + 3);
+  if (!verb) return false;
+  if (verb.word === "don't") return true;
+  if (verb.word === 'do' || verb.word === 'have') return !second?.classes.subjectPronoun;
+  if (second?.classes.auxiliary || second?.word === 'of') return false;
+  if (verb.classes.verb) return true;
+  if (!second || second.isPunctuation) return false;
+  if (verb.classes.nounOrVerb) {
+    // In "Release notes help" and "Work takes time" the first word belongs to the subject.
+    if (second.stem === null) return true;
+    const isSecondPlural = second.word.endsWith('s');
+    if (second.isPastTense || (second.isVerb && isSecondPlural)) return false;
+    return !(
+      third?.classes.auxiliary ||
+      third?.isPastTense ||
+      (isSecondPlural && third?.isVerb)
+    );
+  }
+  const isUninflected =
+    verb.stem !== null && !verb.isPastTense && !/(?:ing|ly|s)$/.test(verb.word);
+  return isUninflected && OBJECT_OPENERS.has(second.word);
+}
+
+/** Matches a command, also after a condition: "If it rains, stay home." */
+export function isImperative(tokens: Token[]): boolean {
+  if (opensWithCommand(tokens, 0)) return true;
+  if (!tokens[0]?.classes.subordinator) return false;
+  const commaIndex = tokens.findIndex(({ word }) => word === ',');
+  return commaIndex > 0 && opensWithCommand(tokens, commaIndex + 1);
+}
+
+/** Matches a short phrase with no verb, and a subordinate clause with no main clause. */
+export function isFragment(tokens: Token[]): boolean {
+  if (tokens[0]?.word === 'because') return !tokens.some((token) => token.isPunctuation);
+  if (tokens.length > MAX_FRAGMENT_LENGTH) return false;
+  return !tokens.some(
+    (token, index) =>
+      token.classes.auxiliary ||
+      token.classes.subjectPronoun ||
+      (index > 0 &&
+        token.isVerb &&
+        (index < tokens.length - 1 || token.isPastTense) &&
+        !tokens[index - 1].classes.determiner &&
+        !tokens[index - 1].classes.preposition)
+  );
+}
+
+/**
+ * Scores how much the pronouns in `tokens` depend on an earlier sentence. A pronoun is
+ * resolved locally only when a possible antecedent precedes it in the same sentence.
+ */
+export function getPronounDependency(tokens: Token[], text: string): number {
+  if (QUANTIFIERS.has(tokens[0]?.word) && tokens[1]?.isVerb && !tokens[2]?.isVerb)
+    return 1;
+  let dependency = 0;
+  let nounCount = 0;
+  let hasName = false;
+  for (let index = 0; index < tokens.length; index += 1) {
+    const token = tokens[index];
+    const { classes } = token;
+    if (token.stem !== null) {
+      const isNoun =
+        !token.isVerb ||
+        tokens[index - 1]?.classes.determiner ||
+        (index > 0 && token.word.endsWith('s'));
+      if (isNoun) nounCount += 1;
+      if (token.isCapitalized && !token.isVerb) hasName = true;
+    } else if (classes.thingPronoun) {
+      const isExpletive = (): boolean =>
+        token.word.startsWith('it') && EXPLETIVE_IT_PATTERN.test(text);
+      if (nounCount === 0 && !isExpletive()) return 1;
+    } else if (classes.personPronoun) {
+      if (!hasName && nounCount < 2) return 1;
+      if (!hasName) dependency = WEAK_DEPENDENCY;
+    } else if (classes.demonstrative) {
+      const next = tokens[index + 1];
+      if (next?.classes.timeNoun || next?.word === 'as' || next?.word === 'who') continue;
+      if (nounCount < 4) return 1;
+      dependency = WEAK_DEPENDENCY;
+    } else if (token.word === 'that' && index === tokens.length - 1) {
+      return 1;
+    }
+  }
+  return dependency;
+}
+
+/** The stems that follow "the" and the stems of names. */
+export function getReferenceStems(tokens: Token[]): string[] {
+  const stems: string[] = [];
+  for (let index = 1; index < tokens.length; index += 1) {
+    const { stem, isCapitalized } = tokens[index];
+    if (stem === null) continue;
+    const isDefinite =
+      tokens[index - 1].word === 'the' && tokens[index + 1]?.word !== 'of';
+    if (isDefinite || (isCapitalized && !tokens[index - 1].isCapitalized))
+      stems.push(stem);
+  }
+  return stems;
+}
+
+/** The number in "seven tips" or "5 common mistakes". */
+export function getPromisedCount(tokens: Token[]): number | null {
+  const nounIndex = tokens.findIndex((token) => token.classes.listNoun);
+  for (let index = nounIndex - 1; index >= Math.max(0, nounIndex - 3); index -= 1) {
+    const { word, isNumber, classes } = tokens[index];
+    if (classes.preposition) return null;
+    if (!isNumber) continue;
+    const count = COUNT_BY_WORD.get(word) ?? Number(word);
+    return count >= 2 && count <= MAX_PROMISED_COUNT ? count : null;
+  }
+  return null;
+}

@@ -1,0 +1,54 @@
+import { parsePhrases } from '../../text/wordList';
+
+const toAlternation = (list: string): string => parsePhrases(list).join('|');
+
+/** Connectives that can be removed with or without a following comma. */
+const BARE_CONNECTIVES = toAlternation(`and so, and then, and yet, but then, and, but,
+  so(?! (?:far|much|many|long|that|do|does|did|is|was|few|little|often)\\b), yet(?! another),
+  also, then, finally, lastly, additionally, furthermore, moreover, of course, in fact,
+  okay, ok, anyway, yeah, alright, basically, fortunately, unfortunately, luckily,
+  instead(?! of), in the end(?!-| of), ultimately`);
+/** Connectives that are also ordinary words, so that a comma is required. */
+const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, last,
+  first off, first of all, first, firstly, second, secondly, third, thirdly, fourth, fifth,
+  last but not least, in addition, that said, that being said, after all, indeed, besides,
+  nevertheless, nonetheless, actually, honestly, all right, right, look, oh, again,
+  you know, i mean, in short, in summary, in conclusion, to sum up, overall, all in all,
+  at the same time, on top of that, more importantly, most importantly, naturally,
+  thankfully, obviously, as such, in any case, either way, by the way, to be clear`);
+const SUMMARY_LABELS = toAlternation(`main point, (?:the )?bottom line, (?:key )?takeaway,
+  (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip`);
+
+export const CONNECTIVE_PATTERN = new RegExp(
+  `^(?:(?:${COMMA_CONNECTIVES}), |(?:${BARE_CONNECTIVES}),? |(?:${SUMMARY_LABELS}): ){1,3}`,
+  'i'
+);
+/** Connectives that qualify or reverse the preceding sentence. */
+export const REVERSAL_PATTERN =
+  /\b(?:but|yet|however|instead|that said|unfortunately)\b/i;
+export const ORDINAL_PATTERN = /\b(?:first|second|third|fourth|fifth|finally|last)/i;
+
+const ORDINALS = 'first|second|third|fourth|fifth|sixth|seventh|next|last|final';
+const ITEM_NOUNS = 'thing|tip|step|rule|lesson|habit|point|one';
+/** "The second thing is", "Tip number two:", "Number three,". */
+export const ENUMERATOR_PATTERN = new RegExp(
+  `^(?:(?:the|my|our) (?:${ORDINALS}) (?:${ITEM_NOUNS})(?: (?:to do|you (?:need to|should|can|want to) do))? is(?: to| that)?[,:]? ` +
+    `|(?:(?:${ITEM_NOUNS}|mistake|reason)(?: number)?|number) #?(?:one|two|three|four|five|six|seven|\\d{1,2})(?:[:,.]| is(?: to| that)?) )`,
+  'i'
+);
+
+/** "It" with no referent: "it is easy to", "it turns out", "it takes time to". */
+export const EXPLETIVE_IT_PATTERN =
+  /\bit(?:(?:['’]s| is| was| (?:can|may|might|would|will)(?: \w+)? (?:be|feel|seem|take)| (?:becomes?|became|feels|takes|helps|pays))(?: (?!\w+ed\b)[\w-]+){0,3} (?:to|that|how|when|whether)\b| turns out| turned out| seems| doesn['’]t matter|['’]s been)|what it takes|\b(?:makes?|made|making|finds?|found) it \w+ (?:to|for)\b/i;
+
+export const INTRODUCTION_HEADING_PATTERN =
+  /^(?:intro(?:duction)?|background|overview|context|summary|abstract|preface|tl;?dr|the problem|motivation|some (?:background|context))\W*$/i;
+export const CONCLUSION_HEADING_PATTERN =
+  /^(?:(?:in )?(?:conclusions?|summary|closing|short)|(?:final|closing|parting|last) \w+|wrap(?:ping)?[ -](?:it )?up|(?:the |key )?takeaways?|(?:the )?bottom line|what['’]?s next|what is next|next steps|(?:looking|moving|going) (?:ahead|forward)|to sum up|recap|conclusi[oó]n|conclusão)\b/i;
+export const BACK_MATTER_HEADING_PATTERN =
+  /^(?:(?:additional |more |other |further |related |useful )?(?:resources|reading|links|posts|articles)|references|footnotes|sources|acknowledge?ments?|credits|thanks|thank you|contributors|about (?:the authors?|me|us)|attendees|participants|(?:table of )?contents|see also|learn more|get involved|get in touch|contact(?: us)?|join us|comments|disclaimer|appendix|agenda)\W*$/i;
+
+/** Code, paths, URLs and handles, which read poorly out of context. */
+export const TECHNICAL_TOKEN_PATTERN = /:\/\/|[_={}<>|\\@`]|\(\)|\[|--/;
+export const STEP_PATTERN =
+  /\b(?:steps?|how to|stages?|phases?|recipe|day \d|week \d)\b/i;

@@ -1,0 +1,60 @@
+import type { Block } from '../parse/types';
+import { countWords } from '../text/countWords';
+import { capitalize, toHeadline, trimSeparator } from '../text/sentenceCase';
+import type { UnitKind, UnitSource } from './types';
+
+const MAX_LABEL_WORD_COUNT = 9;
+const MIN_LABELLED_WORD_COUNT = 4;
+const LIST_LABEL_PATTERN = /^([^:,.!?"“]{3,48})(?::| [–—-]) /;
+const LABEL_SEPARATOR_PATTERN = /^\s*[:：–—-]\s*/;
+
+/** Splits "Use tools: automate the dull work." into its label and the rest. */
+function splitLabel(sentence: string, block: Block): [string, string] | null {
+  const prefix =
+    block.boldPrefix ??
+    (block.kind === 'list_item' ? LIST_LABEL_PATTERN.exec(sentence)?.[1] : undefined);
+  if (!prefix) return null;
+  const label = trimSeparator(prefix);
+  const suffix = sentence.slice(label.length);
+  const separator = LABEL_SEPARATOR_PATTERN.exec(suffix);
+  if (!separator || !sentence.startsWith(label) || /^-\S/.test(suffix)) return null;
+  const remainder = suffix.slice(separator[0].length);
+  const isLabel =
+    countWords(label) <= MAX_LABEL_WORD_COUNT &&
+    countWords(remainder) >= MIN_LABELLED_WORD_COUNT;
+  return isLabel ? [label, remainder] : null;
+}
+
+/** Flattens `blocks` into units. `sentenceTexts` omits headings and keeps labels attached. */
+export function splitUnits(blocks: Block[]): {
+  sources: UnitSource[];
+  sentenceTexts: string[];
+} {
+  const sources: UnitSource[] = [];
+  const sentenceTexts: string[] = [];
+  blocks.forEach((block, blockIndex) => {
+    const firstIndex = sources.length;
+    const addUnit = (kind: UnitKind, text: string): void => {
+      sources.push({
+        index: sources.length,
+        kind,
+        text: capitalize(text),
+        sentenceIndex: kind === 'heading' ? null : sentenceTexts.length - 1,
+        blockIndex,
+        isBlockStart: sources.length === firstIndex,
+        isBlockEnd: false,
+        isListItem: block.kind === 'list_item',
+        speaker: block.speaker,
+      });
+    };
+    block.sentences.forEach((sentence, index) => {
+      if (block.kind === 'heading') return addUnit('heading', toHeadline(sentence));
+      sentenceTexts.push(sentence);
+      const labelParts = index === 0 ? splitLabel(sentence, block) : null;
+      if (labelParts) addUnit('label', labelParts[0]);
+      addUnit('sentence', labelParts ? labelParts[1] : sentence);
+    });
+    if (sources.length > firstIndex) sources[sources.length - 1].isBlockEnd = true;
+  });
+  return { sources, sentenceTexts };
+}

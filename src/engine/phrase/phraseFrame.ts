@@ -1,0 +1,102 @@
+import type { Plan } from '../plan/types';
+import { capitalize, toHeadline } from '../text/sentenceCase';
+import type { TextSize } from '../text/textLimit';
+import type { Span } from '../types';
+import { isHeadline, phrasePassage, type Layout } from './phrasePassage';
+import { createGeneratedSpan, createSourceSpan, markLead } from './spans';
+import {
+  addCallToAction,
+  addFollowUp,
+  addLeadIn,
+  findFitting,
+  rotatePhrases,
+  type Voice,
+} from './voice';
+
+/** A hook from the tone's tables, with the source's topic when it has one. */
+export function phraseTemplateHook(voice: Voice, limit: TextSize): Span[] {
+  const { topic } = voice.analysis;
+  const topicHooks = topic
+    ? rotatePhrases(voice, voice.phrases.topicHooks).map((template) => {
+        const [before, after] = template.split('{topic}');
+        return [
+          createGeneratedSpan(before),
+          createSourceSpan(topic),
+          createGeneratedSpan(after),
+        ];
+      })
+    : [];
+  const [plainHook] = rotatePhrases(voice, voice.phrases.plainHooks);
+  return markLead(findFitting(topicHooks, limit) ?? [createGeneratedSpan(plainHook)]);
+}
+
+/** The hook of a post, a thread or a carousel. */
+export function phraseHook(voice: Voice, { hook }: Plan, limit: TextSize): Span[] {
+  if (hook.length === 0) return phraseTemplateHook(voice, limit);
+  const { hookFollowUps, hookLeadIns } = voice.phrases;
+  if (hook.length === 1 && isHeadline(hook[0])) {
+    return addFollowUp(
+      voice,
+      hookFollowUps,
+      [createSourceSpan(hook[0].text, true)],
+      '\n',
+      limit
+    );
+  }
+  const spans = phrasePassage(voice, hook, 'inline', hook.length);
+  return hook[0].unit.isQuestion || hook[0].text.includes(': ')
+    ? addFollowUp(voice, hookFollowUps, spans, '\n', limit)
+    : addLeadIn(voice, hookLeadIns, spans, limit);
+}
+
+/** A subject or a title: the hook with no final period, or else the topic. */
+export function phraseHeadline(voice: Voice, { hook }: Plan, limit: TextSize): Span[] {
+  const { topic } = voice.analysis;
+  if (hook.length > 0) {
+    const [{ text, unit }] = hook;
+    return [createSourceSpan(unit.kind === 'sentence' ? toHeadline(text) : text, true)];
+  }
+  const [plainHook] = rotatePhrases(voice, voice.phrases.plainHooks);
+  return (
+    findFitting(topic ? [[createSourceSpan(capitalize(topic), true)]] : [], limit) ?? [
+      createGeneratedSpan(toHeadline(plainHook), true),
+    ]
+  );
+}
+
+/** The setup, or the tone's bridge when the source has no sentence for it. */
+export function phraseSetup(voice: Voice, { setup }: Plan, layout: Layout): Span[] {
+  if (setup.length > 0) return phrasePassage(voice, setup, layout);
+  return [createGeneratedSpan(rotatePhrases(voice, voice.phrases.bridges, 2)[0])];
+}
+
+/** The takeaway with no lead-in, for a format whose label already announces it. */
+export function phraseBareTakeaway(
+  voice: Voice,
+  { takeaway }: Plan,
+  layout: Layout
+): Span[] {
+  if (takeaway.length === 0)
+    return [createGeneratedSpan(voice.phrases.fallbacks.takeaway)];
+  return phrasePassage(voice, takeaway, layout);
+}
+
+/** The takeaway with the tone's lead-in, and the user's call to action where it fits. */
+export function phraseTakeaway(voice: Voice, plan: Plan, limit: TextSize): Span[] {
+  const { takeawayLeadIns, closingLeadIns } = voice.phrases;
+  const bare = phraseBareTakeaway(voice, plan, 'inline');
+  const unit = plan.takeaway[0]?.unit;
+  const isLesson =
+    unit &&
+    (unit.role === 'advice' ||
+      unit.role === 'conclusion' ||
+      (unit.cues.has('generalization') && !unit.isNarrative));
+  const takesLeadIn =
+    unit && !plan.takeaway[0].text.includes(': ') && !unit.needsPrevious;
+  const spans = takesLeadIn
+    ? addLeadIn(voice, isLesson ? takeawayLeadIns : closingLeadIns, bare, limit)
+    : bare;
+  return (
+    addCallToAction(voice, spans, limit) ?? addCallToAction(voice, bare, limit) ?? spans
+  );
+}

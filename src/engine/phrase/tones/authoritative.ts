@@ -1,0 +1,80 @@
+import type { TonePhrases } from '../types';
+
+export const AUTHORITATIVE_PHRASES: TonePhrases = {
+  sentenceWordCount: 16,
+  hookLeadIns: [
+    'Let’s be clear:',
+    'Plainly put:',
+    'This deserves attention:',
+    'Take note:',
+  ],
+  spokenLeadIns: ['Plainly:', 'Note:'],
+  hookFollowUps: [
+    'Here is what matters.',
+    'These are the essentials.',
+    'This is what you need to know.',
+    'Here is what counts.',
+  ],
+  topicHooks: [
+    'What to know about {topic}.',
+    'The essentials of {topic}.',
+    'Let’s be clear about {topic}.',
+    'Understand {topic}.',
+  ],
+  plainHooks: [
+    'This deserves your full attention.',
+    'Here is what you need to know.',
+    'Pay close attention to this.',
+  ],
+  contextLeadIns: [
+    'Understand this first:',
+    'Be clear on this:',
+    'It begins with this:',
+    'Note this first:',
+  ],
+  bridges: [
+    'Here is what matters.',
+    'These are the essentials.',
+    'This is what you need to know.',
+    'Here is what counts.',
+  ],
+  transitions: ['Note this too:', 'Do not overlook this:', 'Just as important:'],
+  elaborations: ['To be precise:', 'Look closer:', 'The specifics:'],
+  alwaysElaborates: false,
+  takeawayLeadIns: [
+    'The bottom line:',
+    'Remember this:',
+    'Above all:',
+    'The essential point:',
+    'Be clear on this:',
+  ],
+  closingLeadIns: [
+    'The final word:',
+    'Note this last point:',
+    'The closing point:',
+    'One point remains:',
+    'Last of all:',
+  ],
+  callsToAction: [
+    'Keep this for reference, and share it with your team.',
+    'Save this. Come back to it when it counts.',
+    'Put this in front of someone who needs it.',
+    'Disagree? Make your case in the comments.',
+    'You have the essentials. Now use them.',
+  ],
+  headings: {
+    opening: 'Where things stand',
+    list: 'The essentials',
+    points: [
+      'What matters',
+      'The specifics',
+      'What not to overlook',
+      'The remaining point',
+    ],
+    closing: 'The bottom line',
+  },
+  fallbacks: {
+    body: 'Give that the attention it deserves.',
+    takeaway: 'That is the point. Remember it.',
+  },
+};

@@ -1,0 +1,70 @@
+import type { TonePhrases } from '../types';
+
+export const CASUAL_PHRASES: TonePhrases = {
+  sentenceWordCount: 14,
+  hookLeadIns: ['Real talk:', 'Okay, so:', 'Here’s the thing:', 'Hear me out:'],
+  spokenLeadIns: ['Okay:', 'Listen:'],
+  hookFollowUps: [
+    'Let’s get into it.',
+    'Here’s the short version.',
+    'Okay, here goes.',
+    'Got a minute?',
+  ],
+  topicHooks: [
+    'Let’s talk about {topic}.',
+    'Quick chat about {topic}.',
+    'Can we talk about {topic}?',
+    'So, {topic}.',
+  ],
+  plainHooks: [
+    'Got a minute? Hear me out.',
+    'Okay, here’s a quick one.',
+    'Stick with me on this one.',
+  ],
+  contextLeadIns: [
+    'Here’s the deal:',
+    'Quick backstory:',
+    'So, here’s where it starts:',
+    'First, a bit of background:',
+  ],
+  bridges: [
+    'Let’s get into it.',
+    'Here’s the rundown.',
+    'So, here goes.',
+    'Okay, on to the good part.',
+  ],
+  transitions: ['Oh, and:', 'Next up:', 'Another thing:'],
+  elaborations: ['A bit more on that:', 'Here’s the longer version:', 'To spell it out:'],
+  alwaysElaborates: false,
+  takeawayLeadIns: [
+    'If you keep one thing:',
+    'The bit to remember:',
+    'Long story short:',
+    'If nothing else sticks:',
+    'So, the big one:',
+  ],
+  closingLeadIns: [
+    'One last thing:',
+    'Before you go:',
+    'I’ll leave you with this:',
+    'Last bit:',
+    'And to wrap up:',
+  ],
+  callsToAction: [
+    'Know someone who’d like this? Send it their way.',
+    'What do you think? Tell me in the comments.',
+    'Save this one for later.',
+    'Sound familiar? Drop a comment.',
+    'Send this to a friend who’d get it.',
+  ],
+  headings: {
+    opening: 'Where it starts',
+    list: 'The short list',
+    points: ['Getting into it', 'There’s more', 'And another thing', 'One more bit'],
+    closing: 'Before you go',
+  },
+  fallbacks: {
+    body: 'Yep, that’s the whole idea.',
+    takeaway: 'That’s it. That’s the thought.',
+  },
+};

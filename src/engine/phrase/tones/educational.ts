@@ -1,0 +1,75 @@
+import type { TonePhrases } from '../types';
+
+export const EDUCATIONAL_PHRASES: TonePhrases = {
+  sentenceWordCount: 20,
+  hookLeadIns: [
+    'Let’s start here:',
+    'Here’s something to think through:',
+    'Today’s starting point:',
+    'Let’s unpack this:',
+  ],
+  spokenLeadIns: ['Notice:', 'First:'],
+  hookFollowUps: [
+    'Let’s break it down.',
+    'Here’s a short walk-through.',
+    'Let’s take it one idea at a time.',
+    'Let’s work through it.',
+  ],
+  topicHooks: [
+    'Let’s break down {topic}.',
+    'A quick lesson on {topic}.',
+    'Let’s understand {topic}.',
+    'Explained: {topic}.',
+  ],
+  plainHooks: [
+    'Let’s work through one idea together.',
+    'Here’s a one-minute lesson.',
+    'Let’s break this one down.',
+  ],
+  contextLeadIns: [
+    'Let’s begin with the background:',
+    'To understand it, start here:',
+    'First, the groundwork:',
+    'Here’s what to know first:',
+  ],
+  bridges: [
+    'Let’s take it one idea at a time.',
+    'Let’s break it down.',
+    'Now let’s work through it.',
+    'Let’s look at each part in turn.',
+  ],
+  transitions: ['The next idea:', 'Now for the next part:', 'Here’s another piece:'],
+  elaborations: ['To unpack that:', 'Let’s look closer:', 'To explain:'],
+  alwaysElaborates: true,
+  takeawayLeadIns: [
+    'The lesson:',
+    'What to remember:',
+    'The idea to take with you:',
+    'For your notes:',
+    'The key lesson:',
+  ],
+  closingLeadIns: [
+    'One last thing to notice:',
+    'To finish:',
+    'A final idea to think over:',
+    'Let’s end here:',
+    'The last piece:',
+  ],
+  callsToAction: [
+    'Save this so you can review it later.',
+    'Now try explaining it to someone in your own words.',
+    'Which part should we unpack next? Ask in the comments.',
+    'Write down the one idea you want to remember.',
+    'Share this with someone who’s learning too.',
+  ],
+  headings: {
+    opening: 'First, the background',
+    list: 'One idea at a time',
+    points: ['Breaking it down', 'Going deeper', 'The next piece', 'One more idea'],
+    closing: 'What to remember',
+  },
+  fallbacks: {
+    body: 'Take a moment to think that through.',
+    takeaway: 'That’s the idea to remember.',
+  },
+};

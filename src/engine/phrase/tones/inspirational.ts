@@ -1,0 +1,75 @@
+import type { TonePhrases } from '../types';
+
+export const INSPIRATIONAL_PHRASES: TonePhrases = {
+  sentenceWordCount: 15,
+  hookLeadIns: [
+    'Take a moment with this:',
+    'Let this sink in:',
+    'Pause on this:',
+    'It starts here:',
+  ],
+  spokenLeadIns: ['Pause:', 'Reflect:'],
+  hookFollowUps: [
+    'See where it takes you.',
+    'Take what you need from it.',
+    'Let it spark something.',
+    'Your next step might start here.',
+  ],
+  topicHooks: [
+    'A fresh look at {topic}.',
+    'Take a moment for {topic}.',
+    'See {topic} with fresh eyes.',
+    'Rethink {topic}.',
+  ],
+  plainHooks: [
+    'Give yourself a minute for this.',
+    'Let this be your starting point.',
+    'Pause, and take this in.',
+  ],
+  contextLeadIns: [
+    'It starts here:',
+    'Take a moment with this:',
+    'Here is where it begins:',
+    'Begin with this thought:',
+  ],
+  bridges: [
+    'See where it leads.',
+    'Take what you need from what follows.',
+    'Here is where it opens up.',
+    'Let’s see where this can take you.',
+  ],
+  transitions: ['Keep going:', 'And there’s more:', 'Take this with you too:'],
+  elaborations: ['Stay with that thought:', 'Go a little deeper:', 'Take that further:'],
+  alwaysElaborates: false,
+  takeawayLeadIns: [
+    'Carry this with you:',
+    'Hold on to this:',
+    'Take this into your week:',
+    'Let this stay with you:',
+    'Keep this close:',
+  ],
+  closingLeadIns: [
+    'One parting thought:',
+    'Let’s end on this:',
+    'A thought to leave with:',
+    'And so, to close:',
+    'One more to take with you:',
+  ],
+  callsToAction: [
+    'Share this with someone who needs it today.',
+    'Take one small step today, and see where it leads.',
+    'Save this for a day when you need it.',
+    'What will you do with it? Your move.',
+    'Pass it on. It might be someone’s starting point.',
+  ],
+  headings: {
+    opening: 'Where it begins',
+    list: 'Ideas to take with you',
+    points: ['Where it leads', 'Going further', 'The bigger picture', 'One step more'],
+    closing: 'Carry this with you',
+  },
+  fallbacks: {
+    body: 'Stay with that thought for a moment.',
+    takeaway: 'Carry that with you today.',
+  },
+};

@@ -1,0 +1,80 @@
+import type { TonePhrases } from '../types';
+
+export const PROFESSIONAL_PHRASES: TonePhrases = {
+  sentenceWordCount: 18,
+  hookLeadIns: [
+    'Consider this:',
+    'A point worth considering:',
+    'Worth a moment’s thought:',
+    'One observation to begin:',
+  ],
+  spokenLeadIns: ['Consider:', 'Briefly:'],
+  hookFollowUps: [
+    'The key points, in brief.',
+    'A short overview.',
+    'The main points, summarised.',
+    'A brief look at what matters.',
+  ],
+  topicHooks: [
+    'A closer look at {topic}.',
+    'A short briefing on {topic}.',
+    'Some perspective on {topic}.',
+    'On {topic}.',
+  ],
+  plainHooks: [
+    'This is worth a moment’s thought.',
+    'A short briefing for your day.',
+    'One subject, in under a minute.',
+  ],
+  contextLeadIns: [
+    'For context:',
+    'By way of background:',
+    'The starting point:',
+    'To set the context:',
+  ],
+  bridges: [
+    'Here are the main points.',
+    'The key points follow.',
+    'Here is a closer look.',
+    'The details follow.',
+  ],
+  transitions: ['In addition:', 'A further point:', 'Also worth noting:'],
+  elaborations: ['In more detail:', 'To expand on that:', 'More specifically:'],
+  alwaysElaborates: false,
+  takeawayLeadIns: [
+    'The takeaway:',
+    'The key point:',
+    'Worth keeping in mind:',
+    'The point to take away:',
+    'One to remember:',
+  ],
+  closingLeadIns: [
+    'In closing:',
+    'A final point:',
+    'To close:',
+    'One closing note:',
+    'A last observation:',
+  ],
+  callsToAction: [
+    'If this was useful, share it with a colleague.',
+    'Share your own perspective in the comments.',
+    'Save this for future reference.',
+    'Pass this on to someone who would find it useful.',
+    'How does this compare with your experience?',
+  ],
+  headings: {
+    opening: 'The context',
+    list: 'The key points',
+    points: [
+      'A closer look',
+      'In more detail',
+      'Further considerations',
+      'One more point',
+    ],
+    closing: 'The takeaway',
+  },
+  fallbacks: {
+    body: 'It is a simple point, and worth considering.',
+    takeaway: 'That is the point to keep in mind.',
+  },
+};

@@ -1,0 +1,35 @@
+/** `{topic}` in a template is replaced by the source's topic. */
+export interface TonePhrases {
+  /** The preferred sentence length, in words. */
+  sentenceWordCount: number;
+  /** Before a hook that is a statement. */
+  hookLeadIns: string[];
+  /** One word, before a script's hook. */
+  spokenLeadIns: string[];
+  /** After a hook that is a title or a question. */
+  hookFollowUps: string[];
+  /** A hook for a source with a certain topic. The last one adds a single word. */
+  topicHooks: string[];
+  /** A hook of at most seven words for a source that offers none. */
+  plainHooks: string[];
+  /** Before the first sentence under "Why this matters". */
+  contextLeadIns: string[];
+  /** From the setup to the points. */
+  bridges: string[];
+  /** Before a later point. */
+  transitions: string[];
+  /** Between a point's lead and its support. */
+  elaborations: string[];
+  /** Whether `elaborations` are used outside Expand. */
+  alwaysElaborates: boolean;
+  /** Before a takeaway that is advice or a conclusion. */
+  takeawayLeadIns: string[];
+  /** Before any other closing sentence. */
+  closingLeadIns: string[];
+  /** At most twelve words each. */
+  callsToAction: string[];
+  /** Newsletter headings for a section whose text offers none. */
+  headings: { opening: string; list: string; points: string[]; closing: string };
+  /** Fixed parts for a source that has no sentence left for them. */
+  fallbacks: { body: string; takeaway: string };
+}

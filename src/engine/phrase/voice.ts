@@ -1,0 +1,104 @@
+import type { SourceAnalysis } from '../analyze/types';
+import { lowercaseFirst } from '../text/sentenceCase';
+import { fitsLimit, type TextSize } from '../text/textLimit';
+import type { GenerationRequest, Span } from '../types';
+import { createGeneratedSpan, createSourceSpan, getSpanText, joinSpans } from './spans';
+import { TONE_PHRASES } from './tones';
+import type { TonePhrases } from './types';
+
+/** Everything that decides the wording of one output. */
+export interface Voice {
+  request: GenerationRequest;
+  analysis: SourceAnalysis;
+  phrases: TonePhrases;
+  /** The index of the first phrase to try in each table. */
+  rotation: number;
+  /** The keys of the sentences that the user left out. */
+  excludedKeys: Set<string>;
+}
+
+/** Offsets that keep two operations from choosing the same phrases. */
+const OPERATION_OFFSETS = { repurpose: 0, summarise: 1, expand: 2, rewrite: 3 };
+
+export function createVoice(
+  request: GenerationRequest,
+  analysis: SourceAnalysis,
+  excludedKeys: Set<string>
+): Voice {
+  const rotation = request.variantIndex + OPERATION_OFFSETS[request.operation];
+  return {
+    request,
+    analysis,
+    phrases: TONE_PHRASES[request.tone],
+    rotation,
+    excludedKeys,
+  };
+}
+
+/** The entries of `table` in the order in which this variant tries them. */
+export function rotatePhrases(voice: Voice, table: string[], offset = 0): string[] {
+  return table.map((_, index) => table[(voice.rotation + offset + index) % table.length]);
+}
+
+export function findFitting(candidates: Span[][], limit: TextSize): Span[] | undefined {
+  return candidates.find((spans) => fitsLimit(getSpanText(spans), limit));
+}
+
+function lowercaseOpening(voice: Voice, [first, ...rest]: Span[]): Span[] {
+  const [, word = '', nextInitial = ''] =
+    /^([A-Z][\w'’]*)(?![.\w-])[,]? ?(\w?)/.exec(first.text) ?? [];
+  const continuesName =
+    /[A-HJ-Z]/.test(nextInitial) && !/^(?:The|An?|My|Our|In|On|At|When|If)$/.test(word);
+  const isCommon =
+    first.origin === 'generated' ||
+    (word !== '' && !continuesName && voice.analysis.isCommonWord(word));
+  return [isCommon ? { ...first, text: lowercaseFirst(first.text) } : first, ...rest];
+}
+
+/** Prefixes the first lead-in of `table` that fits `limit`. Other languages get none. */
+export function addLeadIn(
+  voice: Voice,
+  table: string[],
+  spans: Span[],
+  limit: TextSize,
+  offset = 0
+): Span[] {
+  if (!voice.analysis.isEnglish || spans.length === 0) return spans;
+  // Two colons in one sentence read badly, so the lead-in then ends with a dash.
+  const hasColon = /^[^.!?]*:(?:\s|$)/.test(getSpanText(spans));
+  const continuation = lowercaseOpening(voice, spans);
+  const candidates = rotatePhrases(voice, table, offset).map((leadIn) => [
+    createGeneratedSpan(
+      `${hasColon ? leadIn.replace(/:$/, ' —') : leadIn} `,
+      spans[0].isLead
+    ),
+    ...continuation,
+  ]);
+  return findFitting(candidates, limit) ?? spans;
+}
+
+/** Appends the first sentence of `table` that fits `limit`. Other languages get none. */
+export function addFollowUp(
+  voice: Voice,
+  table: string[],
+  spans: Span[],
+  separator: string,
+  limit: TextSize
+): Span[] {
+  if (!voice.analysis.isEnglish) return spans;
+  const candidates = rotatePhrases(voice, table).map((phrase) =>
+    joinSpans([spans, [createGeneratedSpan(phrase)]], separator)
+  );
+  return findFitting(candidates, limit) ?? spans;
+}
+
+/** Appends the user's call to action, verbatim, where the result fits `limit`. */
+export function addCallToAction(
+  voice: Voice,
+  spans: Span[],
+  limit: TextSize
+): Span[] | undefined {
+  const callToAction = voice.request.callToAction?.trim();
+  if (!callToAction) return undefined;
+  return findFitting([joinSpans([spans, [createSourceSpan(callToAction)]], '\n')], limit);
+}

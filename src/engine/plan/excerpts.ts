@@ -1,0 +1,60 @@
+import type { Unit } from '../analyze/types';
+import { measureText, type TextSize } from '../text/textLimit';
+import type { Excerpt, Plan, Point } from './types';
+
+/** The characters of a separator, a bullet and a final period. */
+export const EXCERPT_OVERHEAD = 4;
+
+export function createExcerpt(unit: Unit, text: string, isRequired = false): Excerpt {
+  const isWhole = text === unit.text || text === unit.standaloneText;
+  return {
+    unit,
+    text,
+    size: text === unit.text ? unit.size : measureText(text),
+    isClipped: !isWhole,
+    isRequired,
+  };
+}
+
+export function sumSizes(excerpts: Excerpt[]): TextSize {
+  let wordCount = 0;
+  let characterCount = 0;
+  for (const { size } of excerpts) {
+    wordCount += size.wordCount;
+    characterCount += size.characterCount + EXCERPT_OVERHEAD;
+  }
+  return { wordCount, characterCount };
+}
+
+export function subtractSize(limit: TextSize, excerpts: Excerpt[]): TextSize {
+  const size = sumSizes(excerpts);
+  return {
+    wordCount: limit.wordCount - size.wordCount,
+    characterCount: limit.characterCount - size.characterCount,
+  };
+}
+
+export function getSmallerLimit(left: TextSize, right: TextSize): TextSize {
+  return {
+    wordCount: Math.min(left.wordCount, right.wordCount),
+    characterCount: Math.min(left.characterCount, right.characterCount),
+  };
+}
+
+export function getPointExcerpts({ lead, support }: Point): Excerpt[] {
+  return lead ? [lead, ...support] : support;
+}
+
+export function getPlanExcerpts(plan: Plan): Excerpt[] {
+  return [
+    ...plan.hook,
+    ...plan.setup,
+    ...plan.points.flatMap(getPointExcerpts),
+    ...plan.takeaway,
+    ...plan.closing,
+  ];
+}
+
+export function getPointIndex(point: Point): number {
+  return getPointExcerpts(point)[0].unit.index;
+}

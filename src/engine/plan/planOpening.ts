@@ -1,0 +1,183 @@
+import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
+import type { Outline, Unit } from '../analyze/types';
+import { isWithinLimit } from '../text/textLimit';
+import { createExcerpt, subtractSize, sumSizes } from './excerpts';
+import { findHooks } from './selectHook';
+import {
+  isAvailable,
+  markUsed,
+  namesSubject,
+  pickCandidate,
+  type Selection,
+} from './selection';
+import { findPassage, type Passage } from './selectPassage';
+import type { Excerpt, FormatBudget } from './types';
+
+export interface Opening {
+  hook: Excerpt[];
+  setup: Excerpt[];
+}
+
+const PAIRED_HOOK_COUNT = 4;
+const SETUP_WEIGHT = 0.35;
+const HOOK_TOLERANCE = 0.45;
+/** Below this score, a template with the topic is a better hook than the sentence. */
+const MIN_HOOK_SCORE_WITH_TOPIC = 0.75;
+const MIN_SPOKEN_HOOK_SCORE = 0.3;
+const MIN_BODY_SETUP_SCORE = 0.4;
+
+function findSetup(
+  selection: Selection,
+  outline: Outline,
+  budget: FormatBudget,
+  hook: Excerpt[],
+  listedCount: number
+): Passage | null {
+  const hookUnits = hook.map(({ unit }) => unit);
+  const isCandidate = (unit: Unit): boolean =>
+    !hookUnits.some(({ key }) => key === unit.key) &&
+    (unit.promisedCount === null || unit.promisedCount === listedCount);
+  const firstSentence = outline.introduction.find(
+    (unit) => unit.kind === 'sentence' && unit.quality > 0.5
+  );
+  const request = {
+    wordCount: budget.setupWordCount,
+    limit: budget.setupLimit,
+    previous: hook[0]?.unit.kind === 'title' ? null : hook[hook.length - 1],
+    getStartBonus: (unit: Unit): number =>
+      (unit === firstSentence ? 0.2 : 0) +
+      (unit.role === 'problem' ? 0.12 : 0) +
+      (namesSubject(selection.analysis, unit) ? 0.15 : 0) -
+      (unit.stems.length < 2 ? 0.3 : 0),
+  };
+  const setup = findPassage(selection, {
+    ...request,
+    pool: outline.introduction.filter(isCandidate),
+  });
+  if (setup || outline.kind === 'list') return setup;
+  const pool = outline.segments.slice(0, 2).flatMap(({ units }) => units);
+  const bodySetup = findPassage(selection, {
+    ...request,
+    pool: pool.filter(isCandidate),
+  });
+  return bodySetup && bodySetup.score > MIN_BODY_SETUP_SCORE
+    ? { ...bodySetup, score: 0 }
+    : null;
+}
+
+/** The author's own sentence that introduces the list, such as "Here's why." */
+function findBridge(
+  selection: Selection,
+  outline: Outline,
+  listedCount: number
+): Excerpt | null {
+  const unit = outline.introduction[outline.introduction.length - 1];
+  if (
+    outline.kind !== 'list' ||
+    !unit ||
+    unit.kind !== 'sentence' ||
+    !isAvailable(selection, unit)
+  )
+    return null;
+  const introducesList = unit.cues.has('signpost') || unit.promisedCount === listedCount;
+  const keepsPromise = unit.promisedCount === null || unit.promisedCount === listedCount;
+  if (
+    !introducesList ||
+    !keepsPromise ||
+    unit.quality < 0.7 ||
+    (unit.needsPrevious && !unit.cues.has('signpost'))
+  )
+    return null;
+  const text = endsWithColon(unit)
+    ? closeLeadIn(unit.standaloneText)
+    : unit.standaloneText;
+  return text ? createExcerpt(unit, text) : null;
+}
+
+function createRequiredHook({ analysis, hookIndex }: Selection): Excerpt[] {
+  return analysis.units
+    .filter(({ sentenceIndex }) => sentenceIndex === hookIndex)
+    .map((unit) => createExcerpt(unit, unit.text, true));
+}
+
+function selectPair(
+  selection: Selection,
+  outline: Outline,
+  budget: FormatBudget,
+  listedCount: number,
+  rotation: number
+): Opening {
+  const { topic, isEnglish } = selection.analysis;
+  let minScore = -Infinity;
+  if (budget.hookKind !== 'sentence' && topic) minScore = MIN_HOOK_SCORE_WITH_TOPIC;
+  else if (budget.hookKind === 'spoken' && isEnglish) minScore = MIN_SPOKEN_HOOK_SCORE;
+  const pairs = findHooks(selection, outline, budget, listedCount)
+    .filter(({ score }) => score >= minScore)
+    .sort((left, right) => right.score - left.score)
+    .slice(0, PAIRED_HOOK_COUNT)
+    .map(({ excerpts, score }) => {
+      const setup = findSetup(selection, outline, budget, excerpts, listedCount);
+      return {
+        hook: excerpts,
+        setup: setup?.excerpts ?? [],
+        score: score + SETUP_WEIGHT * (setup?.score ?? -1),
+      };
+    });
+  // With no phrase to vary, only another hook makes a variant differ.
+  const pair = pickCandidate(pairs, rotation, isEnglish ? HOOK_TOLERANCE : Infinity);
+  return (
+    pair ?? {
+      hook: [],
+      setup: findSetup(selection, outline, budget, [], listedCount)?.excerpts ?? [],
+    }
+  );
+}
+
+/** Selects the hook and the setup as a pair, from before the first point. */
+export function planOpening(
+  selection: Selection,
+  outline: Outline,
+  budget: FormatBudget,
+  listedCount: number,
+  rotation: number
+): Opening {
+  const requiredHook = createRequiredHook(selection);
+  const fits = (limit: FormatBudget['hookLimit']): boolean =>
+    requiredHook.length > 0 &&
+    isWithinLimit(
+      requiredHook.length === 1 ? requiredHook[0].size : sumSizes(requiredHook),
+      limit
+    );
+  let opening: Opening;
+  if (budget.hookKind === 'headline' && fits(budget.setupLimit)) {
+    // Under a subject or a title, the hook is the first sentence of the body.
+    markUsed(selection, requiredHook);
+    const { hook } = selectPair(selection, outline, budget, listedCount, rotation);
+    opening = { hook, setup: requiredHook };
+  } else if (fits(budget.requiredHookLimit)) {
+    opening = {
+      hook: requiredHook,
+      setup:
+        findSetup(selection, outline, budget, requiredHook, listedCount)?.excerpts ?? [],
+    };
+  } else {
+    opening = selectPair(selection, outline, budget, listedCount, rotation);
+  }
+  markUsed(selection, [...opening.hook, ...opening.setup]);
+
+  const bridge = findBridge(selection, outline, listedCount);
+  const isBridgeUseful =
+    bridge &&
+    bridge.size.wordCount <=
+      budget.setupWordCount * 0.7 + (opening.setup.length === 0 ? 20 : 0);
+  if (
+    isBridgeUseful &&
+    isWithinLimit(sumSizes([bridge]), subtractSize(budget.setupLimit, opening.setup))
+  ) {
+    return {
+      hook: opening.hook,
+      setup: [...opening.setup, ...markUsed(selection, [bridge])],
+    };
+  }
+  return { hook: opening.hook, setup: opening.setup };
+}

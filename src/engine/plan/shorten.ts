@@ -1,0 +1,101 @@
+import type { Unit } from '../analyze/types';
+import { countWords, hasCjk } from '../text/countWords';
+import { capitalize, terminate } from '../text/sentenceCase';
+import { createExcerpt } from './excerpts';
+import type { Excerpt } from './types';
+
+const MIN_CLAUSE_WORD_COUNT = 5;
+const MAX_SHORTENED_LENGTH = 600;
+const PARENTHESIS_PATTERN = / \([^()]*\)/g;
+const QUALIFIER_PATTERN =
+  /\b(?:but|not|unless|except|only|until|yet|though|although|if)\b|n['’]t/i;
+/** The start of a trailing clause that the main clause does not need. */
+const TRAILING_CLAUSE_PATTERN =
+  /; | ?— ?| [–-] |, (?=which |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then)\b|because |especially |such as |including |even |whether |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can )/g;
+const FOREIGN_TRAILING_CLAUSE_PATTERN = /; | [—–] |[；，]/g;
+const COORDINATION_PATTERN =
+  /; |, (?=(?:and|but|so) (?:I|we|you|it|they|he|she|the|my|our)\b)|[；，]/;
+const OPEN_ENDING_PATTERN =
+  /\b(?:a|an|the|and|or|but|to|of|in|on|for|with|at|by|from|is|are|was|were|be|that|just|simply|mostly|partly|only|not|it['’]s|that['’]s)$/i;
+const INTRODUCTORY_PATTERN =
+  /^(?:if|when|whenever|while|although|though|because|since|after|before|once|as|unless|whether|with|for|to|in|by|despite|instead|rather|even|\w+ing)\b/i;
+const shortFormsByUnit = new WeakMap<Unit, Excerpt[]>();
+
+function hasOpenEnclosure(text: string): boolean {
+  const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+  return count(/"/g) % 2 === 1 || count(/[(“]/g) !== count(/[)”]/g);
+}
+
+/** Reports whether `head`, a prefix of the text of `unit`, contains a main clause. */
+function hasMainClause(head: string, unit: Unit): boolean {
+  const mainClause = INTRODUCTORY_PATTERN.test(head) ? /, (.+)/.exec(head)?.[1] : head;
+  if (!mainClause || countWords(mainClause) < 3 || OPEN_ENDING_PATTERN.test(head))
+    return false;
+  const words = new Set(mainClause.split(/[\s,]+/));
+  return (
+    unit.isImperative ||
+    unit.tokens.some(
+      ({ text, classes }) =>
+        words.has(text) &&
+        (classes.auxiliary ?? classes.irregularPast ?? classes.subjectPronoun)
+    )
+  );
+}
+
+function createShortForms(unit: Unit, isEnglish: boolean): string[] {
+  const { standaloneText } = unit;
+  if (unit.isQuestion || unit.needsNext || standaloneText.length > MAX_SHORTENED_LENGTH)
+    return [];
+  const hasQuotation = /["“]/.test(standaloneText);
+  const text = hasQuotation
+    ? standaloneText
+    : standaloneText.replace(PARENTHESIS_PATTERN, (aside) =>
+        QUALIFIER_PATTERN.test(aside) ? aside : ''
+      );
+  const heads: string[] = [];
+  for (const match of text.matchAll(
+    isEnglish ? TRAILING_CLAUSE_PATTERN : FOREIGN_TRAILING_CLAUSE_PATTERN
+  )) {
+    const head = text.slice(0, match.index);
+    const tail = text.slice(match.index);
+    // "It fails not because X" and "X, so long as not Y" change meaning without their tail.
+    const isQualified =
+      QUALIFIER_PATTERN.test(tail) ||
+      (tail.includes('because') && QUALIFIER_PATTERN.test(head));
+    if (
+      countWords(head) < MIN_CLAUSE_WORD_COUNT ||
+      isQualified ||
+      hasOpenEnclosure(head) ||
+      /[—–]| - /.test(head)
+    )
+      continue;
+    if (!isEnglish || hasMainClause(head, unit)) heads.unshift(terminate(head));
+  }
+  return text === standaloneText ? heads : [text, ...heads];
+}
+
+/** Shorter complete sentences with the meaning of `unit`, longest first. */
+export function getShortForms(unit: Unit, isEnglish: boolean): Excerpt[] {
+  let shortForms = shortFormsByUnit.get(unit);
+  if (!shortForms) {
+    shortForms = createShortForms(unit, isEnglish).map((text) =>
+      createExcerpt(unit, text)
+    );
+    shortFormsByUnit.set(unit, shortForms);
+  }
+  return shortForms;
+}
+
+/** Splits `text` into two independent clauses, or returns null. */
+export function splitClauses(text: string): [string, string] | null {
+  const match = COORDINATION_PATTERN.exec(text);
+  if (!match) return null;
+  const head = text.slice(0, match.index);
+  const tail = text.slice(match.index + match[0].length);
+  const isComplete =
+    Math.min(countWords(head), countWords(tail)) >=
+      (hasCjk(text) ? MIN_CLAUSE_WORD_COUNT : 4) &&
+    !hasOpenEnclosure(head) &&
+    (!INTRODUCTORY_PATTERN.test(head) || head.includes(', '));
+  return isComplete ? [terminate(head), capitalize(tail)] : null;
+}

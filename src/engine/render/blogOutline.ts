@@ -1,0 +1,62 @@
+import { phraseBareTakeaway, phraseHeadline, phraseSetup } from '../phrase/phraseFrame';
+import { phrasePoint } from '../phrase/phrasePoints';
+import { addLeadIn, type Voice } from '../phrase/voice';
+import type { Plan } from '../plan/types';
+import type { Section } from '../types';
+import {
+  createSection,
+  limitWords,
+  measureWords,
+  renderLabelledSection,
+  type FormatDefinition,
+} from './section';
+
+const TITLE_LABEL = 'Title';
+const POINT_LABEL = 'Point';
+const TITLE_LIMIT = { wordCount: 16, characterCount: 110 };
+const NO_LIMIT = limitWords(Infinity);
+
+function createSections(plan: Plan, voice: Voice): Section[] {
+  const setup = phraseSetup(voice, plan, 'inline');
+  return [
+    createSection(TITLE_LABEL, phraseHeadline(voice, plan, TITLE_LIMIT)),
+    createSection(
+      'Why this matters',
+      plan.setup.length > 0
+        ? addLeadIn(voice, voice.phrases.contextLeadIns, setup, NO_LIMIT)
+        : setup
+    ),
+    ...plan.points.map((point, position) =>
+      createSection(POINT_LABEL, phrasePoint(voice, point, position, 'inline', NO_LIMIT))
+    ),
+    createSection('Takeaway', phraseBareTakeaway(voice, plan, 'inline')),
+  ];
+}
+
+export const BLOG_OUTLINE: FormatDefinition = {
+  budget: {
+    wordCount: 260,
+    hookKind: 'headline',
+    hookLimit: TITLE_LIMIT,
+    requiredHookLimit: TITLE_LIMIT,
+    setupLimit: limitWords(100),
+    pointLimit: limitWords(75),
+    bodyLimit: NO_LIMIT,
+    takeawayLimit: limitWords(50),
+    setupWordCount: 40,
+    pointWordCount: 33,
+    takeawayWordCount: 24,
+    minPointCount: 4,
+    maxPointCount: 8,
+    maxListedCount: 8,
+    splitsSentences: false,
+  },
+  createSections,
+  renderSection: (section) => {
+    if (section.label === TITLE_LABEL) return section.text;
+    return section.label === POINT_LABEL
+      ? `- ${section.text}`
+      : renderLabelledSection(section);
+  },
+  measureSection: ({ text }) => measureWords(text),
+};

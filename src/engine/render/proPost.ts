@@ -1,0 +1,76 @@
+import { phraseHook, phraseTakeaway } from '../phrase/phraseFrame';
+import { phrasePassage } from '../phrase/phrasePassage';
+import { phrasePoint } from '../phrase/phrasePoints';
+import { createGeneratedSpan, joinSpans } from '../phrase/spans';
+import type { Voice } from '../phrase/voice';
+import type { Plan } from '../plan/types';
+import type { Section, SectionMeasure, Span } from '../types';
+import { createSection, joinTexts, type FormatDefinition } from './section';
+
+const MAX_LENGTH = 3000;
+const HOOK_LIMIT = { wordCount: 34, characterCount: 300 };
+const POINT_LIMIT = { wordCount: 85, characterCount: 600 };
+
+function phraseInsights(plan: Plan, voice: Voice): Span[][] {
+  let listedCount = 0;
+  const points = plan.points.map((point, position) => {
+    const spans = phrasePoint(voice, point, position, 'flowing', POINT_LIMIT);
+    if (!point.isListed || plan.points.length < 2) return spans;
+    listedCount += 1;
+    return [createGeneratedSpan(`${listedCount}. `), ...spans];
+  });
+  const isBareList = plan.points.every(
+    ({ isListed, support }) => isListed && support.length === 0
+  );
+  const insights = [
+    phrasePassage(voice, plan.setup, 'lines'),
+    ...(isBareList ? [joinSpans(points, '\n')] : points),
+  ].filter((spans) => spans.length > 0);
+  return insights.length > 0
+    ? insights
+    : [[createGeneratedSpan(voice.phrases.fallbacks.body)]];
+}
+
+function createSections(plan: Plan, voice: Voice): Section[] {
+  const sections = [
+    createSection('Hook', phraseHook(voice, plan, HOOK_LIMIT)),
+    ...phraseInsights(plan, voice).map((spans) => createSection('Insight', spans)),
+  ];
+  const characterCount = MAX_LENGTH - joinTexts(sections).length - '\n\n'.length;
+  return [
+    ...sections,
+    createSection(
+      'Takeaway',
+      phraseTakeaway(voice, plan, { wordCount: Infinity, characterCount })
+    ),
+  ];
+}
+
+function measureCharacters(text: string, limit: number | null): SectionMeasure {
+  return { count: text.length, limit, unit: 'characters' };
+}
+
+export const PRO_POST: FormatDefinition = {
+  // The character limits sum to less than MAX_LENGTH, with space for numbers and connectors.
+  budget: {
+    wordCount: 205,
+    hookKind: 'sentence',
+    hookLimit: { wordCount: 28, characterCount: 200 },
+    requiredHookLimit: { wordCount: Infinity, characterCount: 400 },
+    setupLimit: { wordCount: 65, characterCount: 400 },
+    pointLimit: POINT_LIMIT,
+    bodyLimit: { wordCount: Infinity, characterCount: 1750 },
+    takeawayLimit: { wordCount: 40, characterCount: 250 },
+    setupWordCount: 34,
+    pointWordCount: 38,
+    takeawayWordCount: 22,
+    minPointCount: 1,
+    maxPointCount: 7,
+    maxListedCount: 12,
+    splitsSentences: false,
+  },
+  createSections,
+  renderSection: ({ text }) => text,
+  measureSection: ({ text }) => measureCharacters(text, null),
+  measureOutput: (sections) => measureCharacters(joinTexts(sections), MAX_LENGTH),
+};
