@@ -60,8 +60,10 @@ export const savedOutputSchema: z.ZodType<SavedOutput> = z.object({
 
 const revisionSchema = z.object({
   ...variantKeyFields,
-  editedSections: z.array(sectionSchema).nullable(),
-  baseBodyHash: z.string(),
+  editedSections: z
+    .array(sectionSchema.extend({ baseIndex: indexSchema.nullable() }))
+    .nullable(),
+  baseBody: z.string(),
   copiedTexts: z.array(z.string()),
 });
 

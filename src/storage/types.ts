@@ -1,4 +1,11 @@
-import type { Format, Operation, Section, SentenceRule, Tone } from '@/engine';
+import type {
+  EditedSection,
+  Format,
+  Operation,
+  Section,
+  SentenceRule,
+  Tone,
+} from '@/engine';
 
 export const MAX_OUTPUT_COUNT = 200;
 export const MAX_SIGN_OFF_LENGTH = 40;
@@ -31,9 +38,9 @@ export interface VariantKey {
 /** The user's changes to one generated output. */
 export interface Revision extends VariantKey {
   /** Null when the output has not been edited. */
-  editedSections: Section[] | null;
-  /** The hash of the generated body that `editedSections` was derived from. */
-  baseBodyHash: string;
+  editedSections: EditedSection[] | null;
+  /** The generated body that `editedSections` was derived from. */
+  baseBody: string;
   /** The text of each section that was copied individually. */
   copiedTexts: string[];
 }

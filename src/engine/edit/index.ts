@@ -1,0 +1,4 @@
+export * from './editSections';
+export * from './sentenceRules';
+export { getSourceWordRatio } from './sourceWordRatio';
+export { replaceSpans, sliceSpans } from './spans';
