@@ -121,7 +121,7 @@ test.each(['android', 'ios'] as const)('%s does not link expo-updates', (platfor
 });
 
 describe('Android', () => {
-  test("a release has only VIBRATE once the libraries' manifests are merged", async () => {
+  test("a release has no permission once the libraries' manifests are merged", async () => {
     const libraryManifests = findLinkedFiles(
       'android',
       /\/src\/(main|release)\/AndroidManifest\.xml$/
@@ -130,7 +130,7 @@ describe('Android', () => {
     expect(await mergePermissions(libraryManifests)).not.toEqual([]);
     expect(
       await mergePermissions([...libraryManifests, MAIN_MANIFEST, RELEASE_MANIFEST])
-    ).toEqual(['android.permission.VIBRATE']);
+    ).toEqual([]);
   });
 
   test('a debug build retains INTERNET for Metro', async () => {
