@@ -4,6 +4,7 @@ const prettierConfig = require('eslint-plugin-prettier/recommended');
 
 const FEATURES = [
   'create',
+  'editor',
   'library',
   'result',
   'saved',

@@ -1,0 +1,10 @@
+export { ActionBar } from './ActionBar';
+export { DoneButton } from './DoneButton';
+export { FadingViewport } from './FadingViewport';
+export { MessageScreen } from './MessageScreen';
+export { NotFoundScreen } from './NotFoundScreen';
+export { Screen } from './Screen';
+export { StackHeader } from './StackHeader';
+export { TabBar } from './TabBar';
+export { useBottomMargin, useTabBarClearance } from './tabBarMetrics';
+export { TabHeader } from './TabHeader';

@@ -1,0 +1,3 @@
+export { OverlayProvider, useOverlay } from './OverlayProvider';
+export { useConfirm } from './useConfirm';
+export { useMenu, type MenuItem } from './useMenu';

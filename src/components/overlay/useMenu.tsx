@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+
+import { ListRow, type ListRowProps } from '@/components/ui';
+
+import { useOverlay } from './OverlayProvider';
+
+export type MenuItem = Omit<ListRowProps, 'accessory'>;
+
+/** Returns a function that opens a sheet of actions. The sheet closes before an action runs. */
+export function useMenu(): (title: string, items: MenuItem[]) => Promise<void> {
+  const openOverlay = useOverlay();
+  return async (title, items) => {
+    const selectedItem = await openOverlay<MenuItem>({
+      kind: 'sheet',
+      title,
+      renderContent: (close) => (
+        <View>
+          {items.map((item) => (
+            <ListRow key={item.label} {...item} onPress={() => close(item)} />
+          ))}
+        </View>
+      ),
+    });
+    selectedItem?.onPress();
+  };
+}

@@ -1,0 +1,2 @@
+export type { ToastOptions } from './ToastCapsule';
+export { ToastProvider, useToast, useToastInset } from './ToastProvider';

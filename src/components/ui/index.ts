@@ -1,0 +1,14 @@
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { ChipRow } from './ChipRow';
+export { Control } from './Control';
+export { EdgeFade } from './EdgeFade';
+export { EmptyState, type EmptyStateProps } from './EmptyState';
+export { IconButton } from './IconButton';
+export { IconTile } from './IconTile';
+export { ListRow, type ListRowProps } from './ListRow';
+export { Mark } from './Mark';
+export { Option, type OptionItem } from './Option';
+export { SegmentedControl } from './SegmentedControl';
+export { getTextStyle, Text, type TextAppearance } from './Text';
+export { TextField } from './TextField';

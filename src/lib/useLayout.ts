@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_WIDTH = 360;
+const MIN_WIDE_WIDTH = 768;
+
+export interface Layout {
+  /** True on a narrow screen or with large text, where controls omit decoration. */
+  isCompact: boolean;
+  /** True on a tablet, where the tab bar is a sidebar. */
+  isWide: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, fontScale } = useWindowDimensions();
+  return {
+    isCompact: width / fontScale < MIN_REGULAR_WIDTH,
+    isWide: width >= MIN_WIDE_WIDTH,
+  };
+}
