@@ -9,11 +9,10 @@ import { AppRoot } from '@/AppRoot';
 import { launchInBrowser } from './browser/launchInBrowser';
 import { launchOnPhone } from './launchOnPhone';
 
-const { services, safeAreaInsets } =
-  Platform.OS === 'web' ? launchInBrowser() : launchOnPhone();
+const services = Platform.OS === 'web' ? launchInBrowser() : launchOnPhone();
 
 function DevApp(): ReactElement {
-  return <AppRoot services={services} safeAreaInsets={safeAreaInsets} />;
+  return <AppRoot services={services} />;
 }
 
 registerRootComponent(DevApp);

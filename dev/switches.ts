@@ -1,4 +1,3 @@
-import type { EdgeInsets } from 'react-native-safe-area-context';
 import { z } from 'zod/v3';
 
 import { MAX_OUTPUT_COUNT } from '@/storage';
@@ -33,7 +32,7 @@ export interface Switches {
   faultNames: FaultName[];
   storageDelayMs: number;
   incomingShareText?: string;
-  safeAreaInsets?: EdgeInsets;
+  fontScale?: number;
 }
 
 const countSchema = z.coerce.number().int().nonnegative();
@@ -45,12 +44,12 @@ const querySchema = z.object({
   fail: listSchema.pipe(faultNamesSchema).default(''),
   delay: countSchema.default(0),
   incomingShare: z.string().optional(),
-  insets: listSchema.pipe(z.tuple([countSchema, countSchema])).optional(),
+  fontScale: z.coerce.number().positive().optional(),
 });
 
 /** Throws on an invalid value, so that a misspelt fault name is not ignored. */
 export function parseSwitches(query: string): Switches {
-  const { seed, fullSources, fail, delay, incomingShare, insets } = querySchema.parse(
+  const { seed, fullSources, fail, delay, incomingShare, fontScale } = querySchema.parse(
     Object.fromEntries(new URLSearchParams(query))
   );
   return {
@@ -61,6 +60,6 @@ export function parseSwitches(query: string): Switches {
     faultNames: fail,
     storageDelayMs: delay,
     incomingShareText: incomingShare,
-    safeAreaInsets: insets && { top: insets[0], right: 0, bottom: insets[1], left: 0 },
+    fontScale,
   };
 }

@@ -1,12 +1,14 @@
+import type { Services } from '@/lib/services';
+
 import { applySwitches } from '../applySwitches';
 import { faultNamesSchema, parseSwitches } from '../switches';
-import type { LaunchProps } from '../types';
 import { createBrowserServices } from './createBrowserServices';
+import { emulateFontScale } from './emulateFontScale';
 
 /** Removed from the URL at launch, so that a reload does not apply them again. */
 const SINGLE_USE_PARAMETERS = ['seed', 'fullSources', 'incomingShare'];
 
-export function launchInBrowser(): LaunchProps {
+export function launchInBrowser(): Services {
   const url = new URL(window.location.href);
   const switches = parseSwitches(url.search);
   for (const name of SINGLE_USE_PARAMETERS) url.searchParams.delete(name);
@@ -22,8 +24,6 @@ export function launchInBrowser(): LaunchProps {
     },
   };
 
-  return {
-    services: applySwitches(createBrowserServices(window.sixfoldDev), switches),
-    safeAreaInsets: switches.safeAreaInsets,
-  };
+  if (switches.fontScale) emulateFontScale(switches.fontScale);
+  return applySwitches(createBrowserServices(window.sixfoldDev), switches);
 }

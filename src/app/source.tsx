@@ -1,0 +1,1 @@
+export { SourceEditorScreen as default } from '@/features/create';

@@ -1,0 +1,3 @@
+export { CreateScreen } from './components/CreateScreen';
+export { IncomingShareScreen } from './components/IncomingShareScreen';
+export { SourceEditorScreen } from './components/SourceEditorScreen';

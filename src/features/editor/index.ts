@@ -1,0 +1,1 @@
+export { SectionEditorScreen } from './components/SectionEditorScreen';

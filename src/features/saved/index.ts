@@ -1,0 +1,1 @@
+export { SavedDetailScreen } from './components/SavedDetailScreen';

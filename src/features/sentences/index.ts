@@ -1,0 +1,1 @@
+export { SentencesScreen } from './components/SentencesScreen';

@@ -1,0 +1,1 @@
+export { DraftTeleprompter, SavedTeleprompter } from './components/TeleprompterSources';
