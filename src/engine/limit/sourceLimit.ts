@@ -2,10 +2,10 @@ import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
 import { normalizeLineEndings, normalizeText } from '../parse/normalizeText';
 import { removeTiming } from '../parse/speech/removeTiming';
+import { MAX_SOURCE_LENGTH, MIN_SOURCE_LENGTH } from './sourceLength';
 import { findTextEdit } from './textEdit';
 
-export const MIN_SOURCE_LENGTH = 20;
-export const MAX_SOURCE_LENGTH = 20_000;
+export { MAX_SOURCE_LENGTH, MIN_SOURCE_LENGTH };
 
 /** Unrelated texts often share a few first or last characters, such as "The " or ".". */
 const MAX_COINCIDENT_LENGTH = 12;

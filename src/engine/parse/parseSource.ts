@@ -1,10 +1,12 @@
+import { MAX_SOURCE_LENGTH } from '../limit/sourceLength';
 import { splitSentences } from '../sentences/splitSentences';
 import type { Draft, DraftBlock, SourceParser } from './draft';
 import { isEnglishText } from './language';
-import { collapseWhitespace, normalizeText } from './normalizeText';
+import { collapseWhitespace, normalizeLineEndings, normalizeText } from './normalizeText';
 import { parseDocument } from './parseDocument';
 import { parseEarlierPost } from './post/parseEarlierPost';
 import { parseTimedTranscript, parseUntimedTranscript } from './speech/parseTranscript';
+import { endsWithTerminator } from './textShape';
 import type { Block, ParsedSource } from './types';
 
 /** Most specific first. `parseDocument` reads any text that these decline. */
@@ -13,6 +15,9 @@ const PARSERS: SourceParser[] = [
   parseEarlierPost,
   parseUntimedTranscript,
 ];
+
+/** The cut is at a grapheme boundary, so it can fall this far before the limit. */
+const MAX_GRAPHEME_LENGTH = 16;
 
 /** An ASCII letter or digit, or any character outside the symbol and emoji ranges. */
 const WORD_CHARACTER_PATTERN =
@@ -36,12 +41,23 @@ function splitBlock({ text, boldPrefix, ...block }: DraftBlock): Block {
   };
 }
 
+/** A source that fills the limit was cut there, usually inside its last sentence. */
+function isCutMidSentence(sourceText: string): boolean {
+  const text = normalizeLineEndings(sourceText);
+  return (
+    Math.abs(MAX_SOURCE_LENGTH - text.length) <= MAX_GRAPHEME_LENGTH &&
+    !endsWithTerminator(text.trimEnd())
+  );
+}
+
 /** Reads any pasted text as a title and blocks of clean sentences. Never throws. */
 export function parseSource(sourceText: string): ParsedSource {
   const draft = parseDraft(normalizeText(sourceText));
-  const blocks = draft.blocks
-    .map(splitBlock)
-    .filter((block) => block.sentences.length > 0);
+  const allBlocks = draft.blocks.map(splitBlock);
+  const hasOtherSentences = allBlocks.length > 1 || allBlocks[0]?.sentences.length > 1;
+  if (hasOtherSentences && isCutMidSentence(sourceText))
+    allBlocks[allBlocks.length - 1].sentences.pop();
+  const blocks = allBlocks.filter((block) => block.sentences.length > 0);
   const bodyText = blocks.map((block) => block.sentences.join(' ')).join(' ');
   return {
     title: collapseWhitespace(draft.title ?? '') || null,

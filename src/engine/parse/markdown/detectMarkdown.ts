@@ -18,7 +18,7 @@ const SYNTAX_PATTERNS: [trigger: string, pattern: RegExp][] = [
   ['==', /(?:^|\s)==\w[^=\n]*==|\S\n===+$/m],
   ['%%', /%%\w[^%]*%%/],
   ['|', /^\|? ?:?-{3,}:? ?\|/m],
-  ['</', /<\/(?:p|div|a|b|i|em|strong|span|li|h[1-6]|aside|blockquote)>/],
+  ['</', /<\/(?:p|div|a|b|i|em|strong|span|li|h[1-6]|aside|blockquote|[A-Z]\w+)>/],
   ['<br', /<br ?\/?>/],
   ['<!--', /-->/],
   ['{%', /\{%[^{}]*%\}/],

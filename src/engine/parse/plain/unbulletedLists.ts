@@ -41,7 +41,11 @@ export function markUnbulletedItems(lines: Line[]): Line[] {
       (end === index + 1 || lines[end].followsBlankLine === isSpaced)
     )
       end += 1;
-    if (end - index <= 2 || (isSpaced && !lines[index].text.endsWith(':'))) continue;
+    const itemCount = end - index - 1;
+    const isList = isSpaced
+      ? itemCount > 2 && lines[index].text.endsWith(':')
+      : itemCount > 1;
+    if (!isList) continue;
     for (let itemIndex = index + 1; itemIndex < end; itemIndex += 1) {
       markedLines[itemIndex] = { ...lines[itemIndex], marker: 'bullet' };
     }

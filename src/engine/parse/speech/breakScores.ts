@@ -5,6 +5,8 @@ import {
   CLAUSE_TAKING_WORDS,
   CONNECTIVE_SCORES,
   DETERMINERS,
+  FRONTED_OBJECT_WORDS,
+  FRONTING_PREPOSITIONS,
   NON_FINAL_WORDS,
   OPENING_PHRASES,
   PREDICATE_WORDS,
@@ -18,6 +20,7 @@ export const FORBIDDEN_SCORE = -1;
 const PHRASE_SCORE = 8;
 const SUBJECT_SCORE = 7;
 const CONDITION_SCORE = 6;
+const RELATIVE_CLAUSE_SCORE = 4;
 const NOUN_SUBJECT_SCORE = 3;
 const MAX_NOUN_PHRASE_LENGTH = 3;
 const MAX_CONDITION_LENGTH = 18;
@@ -30,6 +33,20 @@ for (const phrase of OPENING_PHRASES) {
     words,
   ]);
 }
+
+const LEADING_CONNECTIVE_PATTERN = /^(?:and|but|so|okay|ok|alright|yeah|anyway)$/;
+const RELATIVE_SUBJECT_PATTERN =
+  /^(?:i|we|you|they|he|she|(?:i|we|you|they)'(?:ve|d)|you're|that's)$/;
+/** Every word with which `scoreBareClause` can find a clause, to skip the others at once. */
+const CLAUSE_START_WORDS = new Set([
+  ...SUBJECTS,
+  ...DETERMINERS,
+  ...QUESTION_WORDS,
+  ...PHRASES_BY_FIRST_WORD.keys(),
+  'you',
+  'it',
+  'there',
+]);
 
 function startsOpeningPhrase(words: string[], index: number): boolean {
   const phrases = PHRASES_BY_FIRST_WORD.get(words[index]);
@@ -118,6 +135,14 @@ function scoreConnectives(words: string[], index: number): number {
   )
     return 0;
   if (word === 'now' && words[index - 1] === 'right') return 0;
+  // An adverb before a conjunction closes the previous clause: "for today | so we".
+  if (
+    !LEADING_CONNECTIVE_PATTERN.test(word) &&
+    /^(?:and|but|so|okay|because)$/.test(nextWord)
+  )
+    return 0;
+  if (word === 'and' && nextWord === 'so' && /^(?:on|forth)$/.test(words[index + 2]))
+    return 0;
   if (word === 'well' && words[index - 1] === 'as') return 0;
 
   let score = 0;
@@ -129,33 +154,39 @@ function scoreConnectives(words: string[], index: number): number {
   const startsPhrase =
     DETERMINERS.has(words[end]) ||
     BASE_VERBS.has(words[end]) ||
-    /^(?:in|for|here|that|one|at|with|to|on|just|don't)$/.test(words[end]);
+    FRONTING_PREPOSITIONS.has(words[end]) ||
+    /^(?:here|that|one|just|don't)$/.test(words[end]);
   if (word === 'so') return startsPhrase ? score - 1 : score - 4;
-  return score >= 7 ? score - (startsPhrase ? 2 : 4) : 1;
+  if (score >= SUBJECT_SCORE) return score - (startsPhrase ? 2 : 4);
+  return startsPhrase && end > index + 1 ? NOUN_SUBJECT_SCORE : 0;
+}
+
+/** "the bread we sell" is a relative clause; "the bread it's" cannot be one. */
+function mayBeRelativeClause(words: string[], index: number): boolean {
+  return (
+    (DETERMINERS.has(words[index - 2]) || DETERMINERS.has(words[index - 3])) &&
+    RELATIVE_SUBJECT_PATTERN.test(words[index])
+  );
 }
 
 function scoreBareClause(words: string[], index: number): number {
+  const word = words[index];
+  if (!CLAUSE_START_WORDS.has(word)) return 0;
   const previousWord = words[index - 1];
-  if (
+  const isComplement =
     CLAUSE_TAKING_WORDS.has(previousWord) ||
-    (AUXILIARIES.has(previousWord) && previousWord !== 'do')
-  )
-    return 0;
-  if (startsOpeningPhrase(words, index))
-    return CAUSATIVE_VERBS.has(previousWord) ? 0 : PHRASE_SCORE;
+    FRONTED_OBJECT_WORDS.has(words[index - 2]) ||
+    (previousWord === 'here' && CONNECTIVE_SCORES.has(words[index - 2])) ||
+    (AUXILIARIES.has(previousWord) && !word.includes("'")) ||
+    (CAUSATIVE_VERBS.has(previousWord) && !SUBJECTS.has(word));
+  if (isComplement) return 0;
+  if (startsOpeningPhrase(words, index)) return PHRASE_SCORE;
   if (startsPronounClause(words, index)) {
-    if (!SUBJECTS.has(words[index]) && CAUSATIVE_VERBS.has(previousWord)) return 0;
-    // "the bread we sell" is a relative clause; "the bread it's" cannot be one.
-    const mayBeRelative =
-      DETERMINERS.has(words[index - 2]) &&
-      /^(?:i|we|you|they|he|she)(?:'|$)/.test(words[index]);
-    return mayBeRelative ? SUBJECT_SCORE - 2 : SUBJECT_SCORE;
+    return mayBeRelativeClause(words, index) ? RELATIVE_CLAUSE_SCORE : SUBJECT_SCORE;
   }
-  if (QUESTION_WORDS.has(words[index]) && startsQuestion(words, index))
-    return CONDITION_SCORE;
-  return startsNounClause(words, index) && !CAUSATIVE_VERBS.has(previousWord)
-    ? NOUN_SUBJECT_SCORE
-    : 0;
+  if (QUESTION_WORDS.has(word) && startsQuestion(words, index))
+    return previousWord === 'out' ? 0 : CONDITION_SCORE;
+  return startsNounClause(words, index) ? NOUN_SUBJECT_SCORE : 0;
 }
 
 function scorePosition(words: string[], index: number): number {
@@ -167,7 +198,7 @@ function scorePosition(words: string[], index: number): number {
     : scoreConnectives(words, index);
 }
 
-/** Returns the index of the main clause that follows the subordinate clause at `start`. */
+/** Returns the index of the main clause that follows the clause or phrase at `start`. */
 function findMainClause(words: string[], scores: number[], start: number): number | null {
   const end = Math.min(words.length, start + MAX_CONDITION_LENGTH);
   for (let index = start + 3; index < end; index += 1) {
@@ -194,20 +225,25 @@ export function scoreBreaks(words: string[]): BreakScores {
   const scores = words.map((_, index) => scorePosition(words, index));
   const commaIndexes = new Set<number>();
   words.forEach((word, index) => {
-    if (!SUBORDINATORS.has(word)) return;
+    const isPhrase = FRONTING_PREPOSITIONS.has(word);
+    if (!isPhrase && !SUBORDINATORS.has(word)) return;
+    const previousWord = words[index - 1];
     const isFronted =
       index === 0 ||
-      CONNECTIVE_SCORES.has(words[index - 1]) ||
-      /^(?:because|that|is)$/.test(words[index - 1]);
-    const canOpenSentence = /^(?:if|when|once|whenever)$/.test(word);
+      CONNECTIVE_SCORES.has(previousWord) ||
+      previousWord === 'because' ||
+      (!isPhrase && (previousWord === 'that' || previousWord === 'is'));
+    const canOpenSentence = isPhrase
+      ? words[index + 1] === 'order'
+      : /^(?:if|when|once|whenever)$/.test(word);
     if (!isFronted && !canOpenSentence) return;
     // "If it rains we stay in": the main clause belongs to the same sentence.
     const mainIndex = findMainClause(words, scores, index);
     if (mainIndex === null) return;
     scores.fill(FORBIDDEN_SCORE, index + 1, mainIndex + 1);
     commaIndexes.add(mainIndex);
-    if (!isFronted && scores[index] === 0 && !CLAUSE_TAKING_WORDS.has(words[index - 1]))
-      scores[index] = CONDITION_SCORE;
+    if (!isFronted && scores[index] === 0 && !CLAUSE_TAKING_WORDS.has(previousWord))
+      scores[index] = word === 'when' ? RELATIVE_CLAUSE_SCORE : CONDITION_SCORE;
   });
   return { scores, commaIndexes };
 }

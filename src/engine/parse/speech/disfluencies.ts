@@ -1,6 +1,7 @@
 import { createWordSet } from '../../sentences/wordLists';
 import { capitalize } from '../../text/sentenceCase';
 import { endsWithTerminator } from '../textShape';
+import { getWordKey, removeFalseStarts, removeRepeats } from './restarts';
 import { CLAUSE_WORDS, NON_FINAL_WORDS } from './speechWords';
 
 const SOUND =
@@ -22,26 +23,14 @@ const LIKE_PATTERN =
   /\b(?:(my|our|your|the|a|very) like (?!button|of|count|and|or|on|if)|([Aa]nd|[Bb]ut|[Ss]o|because) like (?=(?:if|when|we|they|it's|[Ii]'m) (?!said)))/g;
 /** "you know" is a verb phrase after "do" or "if", and before an object. */
 const YOU_KNOW_PATTERN =
-  /\byou know(?<!\b(?:[Dd]o|[Dd]id|[Dd]on't|[Ii]f|[Aa]s|[Ww]hen|[Oo]nce|what|let|until|than|[Nn]ow|all|how|who|people|someone|things?|of) you know)(?:, | (?=(?:i|I|we|you|they|he|she|it's|that's|there's|like|just|and|so|but|a|to|in|if|for|maybe)\b(?! lot)))/g;
+  /\byou know(?<!\b(?:[Dd]o|[Dd]id|[Dd]on't|[Ii]f|[Aa]s|[Ww]hen|[Oo]nce|what|let|until|than|[Nn]ow|all|how|who|people|someone|things?|of) you know)(?:, | (?!(?:how|what|that|why|where|when|who|which|about|the|your|my|it|this|them|him|her|me|exactly|nothing|more|a lot|(?:some|any|every)(?:one|thing)|enough|better) |[A-HJ-Z]))/g;
 /** Acknowledgements that open a sentence: "Yeah, okay, we tried it". */
 const ACKNOWLEDGEMENT_PATTERN =
-  /([.!?] |^)(?:(?:Yeah|Yep|Okay|OK|All right|Alright|Oh|Well|Right|So),(?: yeah,| okay,| well,)* )+(\S+)/g;
-/** Words whose repetition is grammatical or emphatic: "had had", "very very". */
-const REPEATABLE_WORDS = createWordSet(`
-  had that is do her very really so much many long far no not never yes bye ha blah again
-  more over way too go win zero one two three four five six seven eight nine ten twenty fifty
-`);
-const MAX_REPEAT_LENGTH = 3;
+  /([.!?] |^)(?:(?:Yeah|Yep|Okay|OK|All right|Alright|Oh|Well|Right|So),(?: yeah,| okay,| well,| so,)* )+(\S+)/g;
 
 export function removeSoundCues(text: string): string {
   if (!/[[(*♪♫]/.test(text)) return text;
   return text.replace(SOUND_CUE_PATTERN, '').replace(/ ([,.?!])(?= |$)/g, '$1');
-}
-
-function getWordKey(word: string): string {
-  const lastCharacter = word[word.length - 1];
-  if (lastCharacter === '-') return word.replace(/-{1,2}$/, '').toLowerCase();
-  return (lastCharacter === ',' ? word.slice(0, -1) : word).toLowerCase();
 }
 
 /** "We, uh, tested" loses both commas, and "moisture, um, and" only one. */
@@ -81,75 +70,6 @@ function isClauseComma(previousWord: string, nextWord: string): boolean {
   return CLAUSE_WORDS.has(getWordKey(nextWord)) || /\d,$|^[A-Z]/.test(previousWord);
 }
 
-function getRepeatLength(keys: string[], words: string[], start: number): number {
-  for (let length = 1; length <= MAX_REPEAT_LENGTH; length += 1) {
-    if (keys[start] !== keys[start + length]) continue;
-    const phrase = keys.slice(start, start + length).join(' ');
-    if (phrase !== keys.slice(start + length, start + 2 * length).join(' ')) continue;
-    const isBrokenOff = words[start + length - 1].endsWith('-');
-    const isName = /^[A-Z](?!'|’|$)/.test(words[start + length]);
-    const isDeliberate =
-      (length === 1 && REPEATABLE_WORDS.has(phrase)) ||
-      (words[start + length - 1].endsWith(',') &&
-        !NON_FINAL_WORDS.has(keys[start + length - 1])) ||
-      keys[start + 1] === 'and';
-    if (/^[a-z'’ ]+$/.test(phrase) && (isBrokenOff || !(isName || isDeliberate)))
-      return length;
-  }
-  return 0;
-}
-
-/** "th- the" and "impor-- important" start a word and restart it. */
-function isWordFragment(word: string, key: string, nextKey: string | undefined): boolean {
-  return (
-    word.endsWith('-') &&
-    /^[a-z]+$/.test(key) &&
-    nextKey !== undefined &&
-    nextKey.startsWith(key)
-  );
-}
-
-/** Removes the first copy in "the the", "I think I think" and "of-- of this". */
-function removeRepeats(words: string[]): string[] {
-  const keys = words.map(getWordKey);
-  const result: string[] = [];
-  let isCapitalized = false;
-  for (let index = 0; index < words.length;) {
-    const length =
-      getRepeatLength(keys, words, index) ||
-      Number(isWordFragment(words[index], keys[index], keys[index + 1]));
-    if (length > 0) {
-      isCapitalized ||= /^[A-Z]/.test(words[index]);
-      index += length;
-    } else {
-      result.push(isCapitalized ? capitalize(words[index]) : words[index]);
-      isCapitalized = false;
-      index += 1;
-    }
-  }
-  return result;
-}
-
-/** A few words that break off at a dash, and the word with which the speaker restarts. */
-const FALSE_START_PATTERN = /([.!?] |^)((?:[A-Za-z'’]+,? ){0,6}([A-Za-z'’]+))-- (\S+)/g;
-const NEGATION_PATTERN = /n['’]t|\bn(?:o|ot|ever)\b/i;
-
-/** "We were-- I sold the van" loses its start. Any other break keeps a dash. */
-function removeFalseStarts(text: string): string {
-  return text
-    .replace(
-      FALSE_START_PATTERN,
-      (match, boundary: string, start: string, lastWord: string, nextWord: string) => {
-        const isAbandoned =
-          NON_FINAL_WORDS.has(lastWord.toLowerCase()) &&
-          CLAUSE_WORDS.has(getWordKey(nextWord)) &&
-          !NEGATION_PATTERN.test(start);
-        return isAbandoned ? boundary + capitalize(nextWord) : match;
-      }
-    )
-    .replace(/-- /g, ' – ');
-}
-
 function removeParentheticals(text: string): string {
   return text.replace(
     PARENTHETICAL_PATTERN,
@@ -173,10 +93,11 @@ function removeFromUnquotedText(text: string): string {
   let result = removeHesitations(words).join(' ');
   if (result.includes(' like ')) result = result.replace(LIKE_PATTERN, '$1$2 ');
   if (result.includes(',')) {
-    result = removeParentheticals(result).replace(
+    result = result.replace(
       ACKNOWLEDGEMENT_PATTERN,
       (_, boundary: string, nextWord: string) => boundary + capitalize(nextWord)
     );
+    result = removeParentheticals(result);
   }
   if (result.includes('you know')) result = result.replace(YOU_KNOW_PATTERN, '');
   result = removeRepeats(result.split(' ')).join(' ');

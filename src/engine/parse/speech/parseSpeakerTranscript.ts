@@ -31,11 +31,20 @@ function hasSpeakers(labels: (SpeakerLabel | null)[], blocks: DraftBlock[]): boo
   );
 }
 
-/** Rereads a document whose paragraphs open with recurring "Name:" labels as speech. */
-export function parseSpeakerTranscript(draft: Draft): Draft | null {
-  const labels = draft.blocks.map(({ kind, text }) =>
+/** Where the first label is bold, a label that is not bold is part of the speech. */
+function readLabels(blocks: DraftBlock[]): (SpeakerLabel | null)[] {
+  const labels = blocks.map(({ kind, text }) =>
     kind === 'paragraph' ? matchSpeakerLabel(text) : null
   );
+  const isBold = blocks[labels.findIndex(Boolean)]?.boldPrefix !== undefined;
+  return isBold
+    ? labels.map((label, index) => (blocks[index].boldPrefix ? label : null))
+    : labels;
+}
+
+/** Rereads a document whose paragraphs open with recurring "Name:" labels as speech. */
+export function parseSpeakerTranscript(draft: Draft): Draft | null {
+  const labels = readLabels(draft.blocks);
   if (!hasSpeakers(labels, draft.blocks)) return null;
 
   let speaker: string | undefined;

@@ -12,15 +12,20 @@ import { CONNECTIVE_SCORES } from './speechWords';
 const MIN_SENTENCE_WORD_COUNT = 4;
 /** The longer a run of words, the weaker the evidence that is enough to split it. */
 const SPLIT_THRESHOLDS = [
-  { minWordCount: 46, minScore: 0 },
-  { minWordCount: 32, minScore: 3 },
+  { minWordCount: 60, minScore: 0 },
+  { minWordCount: 28, minScore: 3 },
   { minWordCount: 18, minScore: 5 },
   { minWordCount: 0, minScore: 7 },
 ];
 const MIN_COMMA_SCORE = 5;
+/** A longer run that opens like a question usually includes the answer. */
+const MAX_QUESTION_LENGTH = 110;
 
 const OPENING_FILLER_PATTERN =
   /^(?:(?:okay|ok|alright|all right|yeah|well|anyway|oh|and so|so|and|i mean) )+(?=\S+ \S+)/i;
+/** A tag that asks for agreement. "right" is an adjective after "is" or "it". */
+const CLOSING_FILLER_PATTERN =
+  /(?<!\b(?:is|are|was|be|it|it's|that's|you're|i'm|the|not|just|feels?|looks?|turn|and|or|exactly|this|things)) (?:all right|right|okay|yeah)$/;
 const PROPER_WORD_PATTERN =
   /\b(?:i(?=['’ ]|$)|(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|april|june|july|september|october|november|december|english|youtube|google)\b(?![./])/g;
 
@@ -66,12 +71,21 @@ function scoreForeignBreaks(words: string[]): BreakScores {
   return { scores, commaIndexes: new Set() };
 }
 
+function removeEdgeFillers(sentence: string): string {
+  const text = sentence.replace(OPENING_FILLER_PATTERN, '');
+  return ['right', 'okay', 'yeah'].some((tag) => text.endsWith(tag))
+    ? text.replace(CLOSING_FILLER_PATTERN, '')
+    : text;
+}
+
 function getTerminator(keys: string[], start: number, sentence: string): string {
   if (endsWithTerminator(sentence)) return '';
   if (hasCjk(sentence.slice(-1))) return '。';
   let index = start;
   while (index < start + 3 && CONNECTIVE_SCORES.has(keys[index])) index += 1;
-  return startsQuestion(keys, index) ? '?' : '.';
+  return startsQuestion(keys, index) && sentence.length <= MAX_QUESTION_LENGTH
+    ? '?'
+    : '.';
 }
 
 /** Splits unpunctuated speech into capitalised, terminated sentences. */
@@ -99,9 +113,7 @@ export function restorePunctuation(speech: string, isEnglish: boolean): string {
           sentenceWords[offset - 1] += ',';
       }
       const spokenSentence = sentenceWords.join(' ').replace(/,$/, '');
-      const sentence = isEnglish
-        ? spokenSentence.replace(OPENING_FILLER_PATTERN, '')
-        : spokenSentence;
+      const sentence = isEnglish ? removeEdgeFillers(spokenSentence) : spokenSentence;
       return capitalize(sentence) + getTerminator(keys, start, sentence);
     })
     .join(' ');

@@ -4,7 +4,7 @@ const NAME_WORD = String.raw`[A-ZÀ-Þ][\w.'’À-ž-]{0,20}`;
 /** Regex source for "Ana", "Dr. Ana de Souza", "SPEAKER 2" or "Ana (host)". */
 export const SPEAKER_NAME_SOURCE = String.raw`${NAME_WORD}(?: (?:${NAME_WORD}|\d{1,2}|de|van|von|da)){0,3}(?: \([A-Za-z][^()]{0,30}\))?`;
 const LABEL_PATTERN = new RegExp(
-  String.raw`^(?:(${SPEAKER_NAME_SOURCE}):(?: +|$)|\[(Speaker ?\w+)\]:? *)`
+  String.raw`^(?:(${SPEAKER_NAME_SOURCE}|(?:wo)?man(?: #?\d)?):(?: +|$)|\[(Speaker ?\w+)\]:? *)`
 );
 
 /** First words of labels that structure notes and articles, and name no speaker. */

@@ -19,8 +19,14 @@ export const AUXILIARIES = createWordSet(AUXILIARY_LIST);
 export const SUBORDINATORS = createWordSet(SUBORDINATOR_LIST);
 export const QUESTION_WORDS = createWordSet('what why how where who which when');
 export const DETERMINERS = createWordSet(
-  'the a an my our your their his this these those every most some each another'
+  'the a an my our your their his this these those every most some each another any'
 );
+
+/** Two words before a subject, these make its clause dependent: "how long it takes". */
+export const FRONTED_OBJECT_WORDS = createWordSet('how what whatever whichever many');
+
+/** Prepositions that open a phrase before the subject: "in some cases we". */
+export const FRONTING_PREPOSITIONS = createWordSet('in for at with to on from by during');
 
 /** Words that follow a comma between clauses. */
 export const CLAUSE_WORDS = createWordSet(
@@ -31,8 +37,7 @@ export const CLAUSE_WORDS = createWordSet(
 export const NON_FINAL_WORDS = createWordSet(`
   ${SUBJECT_LIST} ${SUBORDINATOR_LIST} a an the my our your their its every and or but so
   of to for with from at by into than whether which who whose what where why how is are was
-  were am be been being has have had will would could should might must very just gonna
-  wanna such called maybe basically also even between towards without within
+  were am be been being has have had will would could should might must very just gonna wanna using such called maybe basically also even between towards without within
 `);
 
 /** Words that often take a clause as their complement: "I think we", "the way you". */
@@ -43,7 +48,9 @@ export const CLAUSE_TAKING_WORDS = createWordSet(`
   thing things something anything everything nothing way ways time reason moment stuff all
   glad sorry now then actually obviously hopefully sometimes usually today first second
   finally again otherwise instead however though whatever wherever case fact example course
-  much lot kind sort about perhaps probably not
+  much lot kind sort about perhaps probably not happy hoping eventually especially often
+  oftentimes whereas cause times ones typically generally ideally currently essentially
+  clearly apparently originally recently luckily suddenly later plus only yet anyway
 `);
 
 /** Verbs and adverbs that show a preceding "you", "it" or "this" to be a subject. */
@@ -103,9 +110,7 @@ export const CONNECTIVE_SCORES: ReadonlyMap<string, number> = new Map(
 
 /** Phrases that open a sentence whatever follows them. */
 export const OPENING_PHRASES = [
-  'all right so',
-  'all right now',
-  "all right let's",
+  'all right',
   'okay so',
   'ok so',
   'let me',
@@ -126,6 +131,16 @@ export const OPENING_PHRASES = [
   'the next thing',
   'the last thing',
   'the other thing',
+  'the key here',
+  'the next step',
+  'the best way',
+  'the best part',
+  'the most important',
+  'the big thing',
+  'first off',
+  'first you',
+  'after that',
+  'at the end of the day',
   'another thing',
   'the thing is',
   'the problem is',

@@ -13,9 +13,9 @@ const MIN_CAPTION_LINE_COUNT = 6;
 const MIN_OPEN_LINE_RATIO = 0.2;
 const MAX_LIST_ITEM_RATIO = 0.2;
 
-/** A speaker change, a hesitation, a stutter or a sound cue, outside quotation marks. */
+/** A speaker change, a hesitation, a stutter or a sound cue. */
 const SPEECH_MARK_PATTERN =
-  /^>> [A-Z]|(?:^| )(?:[Uu][mh],? |(I|the|and|we|it's),? \1\b|\[(?:[Mm]usic|[Aa]pplause|[Ll]augh))/gm;
+  /^>> [A-Z]|(?:^| )(?:[Uu][mh],? |[Yy]ou know, |Yeah[.,] |(I|the|and|we|it's),? \1\b|\[(?:[Mm]usic|[Aa]pplause|[Ll]augh))/gm;
 const SAMPLE_LENGTH = 6000;
 const MIN_MARK_COUNT = 3;
 const MAX_CHARACTERS_PER_MARK = 1200;

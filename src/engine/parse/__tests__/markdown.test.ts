@@ -1,0 +1,134 @@
+import { parseSource } from '../parseSource';
+import { describeBlocks, parseSentences } from './helpers';
+
+const BODY = 'Seedlings need twelve hours of light, or they grow tall and fall over.';
+
+describe('Markdown titles', () => {
+  test.each([
+    [
+      'quoted YAML',
+      '---\ntitle: "Seeds: a \\"short\\" guide"\n---',
+      'Seeds: a "short" guide',
+    ],
+    [
+      'folded YAML',
+      '---\ntitle: >\n  Seeds for\n  spring\ndate: 2024\n---',
+      'Seeds for spring',
+    ],
+    ['TOML', '+++\ntitle = "Seeds"\n+++', 'Seeds'],
+    ['a first-level heading', '# Seeds', 'Seeds'],
+    ['a Notion export', '# Seeds\n\nCreated: March 3, 2024\nTags: garden', 'Seeds'],
+    [
+      'a heading that repeats the front matter',
+      '---\ntitle: Seeds\n---\n# Seeds',
+      'Seeds',
+    ],
+  ])('reads %s', (_, header, title) => {
+    expect(parseSource(`${header}\n\n${BODY}`)).toMatchObject({
+      title,
+      sourceKind: 'markdown',
+      blocks: [{ sentences: [BODY] }],
+    });
+  });
+
+  test('keeps the first of several equal headings as a heading', () => {
+    expect(parseSource(`## Light\n${BODY}\n## Water\n${BODY}`).title).toBeNull();
+  });
+});
+
+describe('Markdown text', () => {
+  test.each([
+    ['a reference link', 'Sow [the beans][1] in May.\n\n[1]: https://example.org'],
+    ['a link with a Liquid target', 'Sow [the beans]({% link beans.md %}) in May.'],
+    ['a Hugo shortcode', 'Sow the beans in May.\n\n{{< figure src="a.png" >}}'],
+    [
+      'a Liquid code block',
+      'Sow the beans in May.\n\n{% highlight sh %}\nsow --all\n{% endhighlight %}',
+    ],
+    ['inline HTML', '<p>Sow <a href="/b">the <b>beans</b></a> in May.</p>'],
+    ['an MDX component', '<Intro>\n\nSow the beans in <Month>May</Month>.\n\n</Intro>'],
+    ['a comment', 'Sow the beans <!-- not\n\npeas --> in May.'],
+    ['entities', 'Sow&nbsp;the b&#101;ans in May.'],
+    ['a footnote', 'Sow the beans[^1] in May.\n\n[^1]: Runner beans.'],
+    ['a table', 'Sow the beans in May.\n\n| a | b |\n| --- | --- |\n| 1 | 2 |'],
+    ['a callout', '> [!tip] Timing\n> Sow the beans in May.'],
+    ['a wiki link and an embed', 'Sow [[the beans]] in May.\n\n![[beans.png]]'],
+    ['struck text', 'Sow the beans in ~~April~~ May.'],
+    ['an image caption', 'Sow the beans in May.\n\n![](a.png)\n\n*My beans last year*'],
+    ['a quotation credit', '> Sow the beans in May.\n>\n> — My neighbour'],
+    ['a soft line break', 'Sow **the\nbeans** in\nMay.'],
+  ])('removes %s', (_, text) => {
+    expect(parseSentences(text)).toEqual(['Sow the beans in May.']);
+  });
+
+  test.each([
+    ['arithmetic', 'The bed is 2*3*4 feet.'],
+    ['approximate numbers', 'Wait ~5 days (or~6).'],
+    ['a bare URL', 'See https://example.org/a_b_c?x=1&y=2 today.'],
+    ['a generic type', 'It returns List<String> values.'],
+  ])('keeps %s', (_, sentence) => {
+    expect(parseSentences(`# Seeds\n\n${sentence}`)).toEqual([sentence]);
+  });
+
+  test('keeps template syntax inside inline code', () => {
+    expect(parseSentences('Type `{{ name }}` or `a == b == c` here.')).toEqual([
+      'Type {{ name }} or a == b == c here.',
+    ]);
+  });
+
+  test('decodes accented entities', () => {
+    expect(parseSentences('# Caf\n\nEl c&oacute;digo del a&ntilde;o.')).toEqual([
+      'El código del año.',
+    ]);
+  });
+
+  test('keeps an indented paragraph', () => {
+    expect(parseSentences(`# Seeds\n\n    ${BODY}`)).toEqual([BODY]);
+  });
+});
+
+describe('Markdown structure', () => {
+  test('removes the number of a heading', () => {
+    expect(parseSource('# Seeds\n\n### Tip 2: Water less').blocks).toEqual([
+      { kind: 'heading', depth: 3, isOrdered: true, sentences: ['Water less'] },
+    ]);
+  });
+
+  test('keeps a count in a heading', () => {
+    expect(describeBlocks('# Seeds\n\n## 10 ways to sow')).toEqual([
+      'heading: 10 ways to sow',
+    ]);
+  });
+
+  test('reads a bold line as a heading', () => {
+    expect(describeBlocks(`# Seeds\n\n**Light**\n${BODY}`)).toEqual([
+      'heading: Light',
+      `paragraph: ${BODY}`,
+    ]);
+  });
+
+  test('records the bold prefix and depth of list items', () => {
+    expect(
+      parseSource('1. **Sow thinly.** Crowding kills.\n   - One per cell').blocks
+    ).toMatchObject([
+      { isOrdered: true, depth: 0, boldPrefix: 'Sow thinly.' },
+      { kind: 'list_item', depth: 1 },
+    ]);
+  });
+
+  test('records link texts', () => {
+    expect(
+      parseSource('Read [this guide](https://example.org) first.').blocks[0].linkTexts
+    ).toEqual(['this guide']);
+  });
+
+  test('marks the block before removed code', () => {
+    expect(
+      parseSource('Run this:\n\n```\nsow\n```').blocks[0].precedesRemovedContent
+    ).toBe(true);
+  });
+
+  test('reads text inside thousands of nested quotations', () => {
+    expect(parseSentences(`${'> '.repeat(9000)}${BODY}`)).toEqual([BODY]);
+  });
+});
