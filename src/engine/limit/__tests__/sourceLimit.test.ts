@@ -17,7 +17,8 @@ const CUE_FORMATS = {
     `${index + 1}\n${formatTime(index)},000 --> ${formatTime(index + 1)},000\n${text}\n`,
   'VTT with voices': (index, text) =>
     `${formatTime(index)}.000 --> ${formatTime(index + 1)}.000\n<v ${index % 2 ? 'Ana' : 'Tom'}>${text}</v>\n`,
-  timestamps: (index, text) => `[${formatTime(index)}]\n${text}`,
+  timestamps: (index, text) =>
+    `[${formatTime(index)} - ${formatTime(index + 1)}]\n${text}`,
 };
 
 function createTranscript(formatCue, cueCount) {

@@ -37,8 +37,9 @@ for (const phrase of OPENING_PHRASES) {
 const LEADING_CONNECTIVE_PATTERN = /^(?:and|but|so|okay|ok|alright|yeah|anyway)$/;
 const RELATIVE_SUBJECT_PATTERN =
   /^(?:i|we|you|they|he|she|(?:i|we|you|they)'(?:ve|d)|you're|that's)$/;
-/** Every word with which `scoreBareClause` can find a clause, to skip the others at once. */
-const CLAUSE_START_WORDS = new Set([
+/** Every word that can score above 0, to skip the others at once. */
+const OPENING_WORDS = new Set([
+  ...CONNECTIVE_SCORES.keys(),
   ...SUBJECTS,
   ...DETERMINERS,
   ...QUESTION_WORDS,
@@ -171,7 +172,7 @@ function mayBeRelativeClause(words: string[], index: number): boolean {
 
 function scoreBareClause(words: string[], index: number): number {
   const word = words[index];
-  if (!CLAUSE_START_WORDS.has(word)) return 0;
+
   const previousWord = words[index - 1];
   const isComplement =
     CLAUSE_TAKING_WORDS.has(previousWord) ||
@@ -190,9 +191,9 @@ function scoreBareClause(words: string[], index: number): number {
 }
 
 function scorePosition(words: string[], index: number): number {
+  const word = words[index];
   const previousWord = words[index - 1];
-  if (NON_FINAL_WORDS.has(previousWord)) return FORBIDDEN_SCORE;
-  if (!CONNECTIVE_SCORES.has(words[index])) return scoreBareClause(words, index);
+  if (!CONNECTIVE_SCORES.has(word)) return scoreBareClause(words, index);
   return /^(?:okay|ok|alright|yeah|anyway|you)$/.test(previousWord)
     ? 0
     : scoreConnectives(words, index);
@@ -222,7 +223,10 @@ export interface BreakScores {
 
 /** Scores each position in lowercase English `words` as the start of a sentence. */
 export function scoreBreaks(words: string[]): BreakScores {
-  const scores = words.map((_, index) => scorePosition(words, index));
+  const scores = words.map((word, index) => {
+    if (NON_FINAL_WORDS.has(words[index - 1])) return FORBIDDEN_SCORE;
+    return OPENING_WORDS.has(word) ? scorePosition(words, index) : 0;
+  });
   const commaIndexes = new Set<number>();
   words.forEach((word, index) => {
     const isPhrase = FRONTING_PREPOSITIONS.has(word);

@@ -9,64 +9,59 @@ const REPEATABLE_WORDS = createWordSet(`
 `);
 const MAX_REPEAT_LENGTH = 7;
 
+/** The start of a word that is cut off and then said again. */
+const WORD_FRAGMENT_PATTERN = /(?<![^ ])([a-z]{1,12})--? \1/gi;
 /** A few words that break off at a dash, and the word with which the speaker restarts. */
 const FALSE_START_PATTERN = /([.!?] |^)((?:[A-Za-z'’]+,? ){0,6}([A-Za-z'’]+))-- (\S+)/g;
 const NEGATION_PATTERN = /n['’]t|\bn(?:o|ot|ever)\b/i;
 
-/** `word` in lowercase, without a final comma or dash. */
-export function getWordKey(word: string): string {
-  const lastCharacter = word[word.length - 1];
-  if (lastCharacter === '-') return word.replace(/-{1,2}$/, '').toLowerCase();
-  return (lastCharacter === ',' ? word.slice(0, -1) : word).toLowerCase();
+/** `text` in lowercase, without the comma or dash that ends a word. */
+export function normalizeWords(text: string): string {
+  return text.toLowerCase().replace(/(?:,|--?)(?= |$)/g, '');
 }
 
-function getRepeatLength(keys: string[], words: string[], start: number): number {
-  for (let length = 1; length <= MAX_REPEAT_LENGTH; length += 1) {
-    if (keys[start] !== keys[start + length]) continue;
-    const phrase = keys.slice(start, start + length).join(' ');
-    if (phrase !== keys.slice(start + length, start + 2 * length).join(' ')) continue;
-    const isBrokenOff = words[start + length - 1].endsWith('-');
-    const isName = /^[A-Z](?!'|’|$)/.test(words[start + length]);
-    const isDeliberate =
-      (length === 1 && REPEATABLE_WORDS.has(phrase)) ||
-      (words[start + length - 1].endsWith(',') &&
-        !NON_FINAL_WORDS.has(keys[start + length - 1])) ||
-      (length === 2 && keys[start + 1] === 'and');
-    if (/^[a-z'’ ]+$/.test(phrase) && (isBrokenOff || !(isName || isDeliberate)))
-      return length;
+/** True when the words from `start` to `end` recur at `end` by accident. */
+function isStutter(words: string[], keys: string[], start: number, end: number): boolean {
+  const length = end - start;
+  if (keys[end - 1] !== keys[end + length - 1]) return false;
+  const phrase = keys.slice(start, end).join(' ');
+  if (phrase !== keys.slice(end, end + length).join(' ') || !/^[a-z'’ ]+$/.test(phrase))
+    return false;
+  const lastWord = words[end - 1];
+  if (lastWord.endsWith('-')) return true;
+  const isName = length === 1 && /^[A-Z](?!'|’|,?$)/.test(words[end]);
+  const isDeliberate =
+    REPEATABLE_WORDS.has(phrase) ||
+    (lastWord.endsWith(',') && !NON_FINAL_WORDS.has(keys[end - 1])) ||
+    (length === 2 && keys[end - 1] === 'and');
+  return !isName && !isDeliberate;
+}
+
+/** Removes the first copy in "the the", "I think I think" and "impor-- important". */
+export function removeRepeats(speech: string): string {
+  const text = speech.includes('- ')
+    ? speech.replace(WORD_FRAGMENT_PATTERN, '$1')
+    : speech;
+  const words = text.split(' ');
+  const keys = normalizeWords(text).split(' ');
+  const lastIndexByKey = new Map<string, number>();
+  const remainingParts: string[] = [];
+  let remainingStart = 0;
+  for (let index = 0; index < keys.length; index += 1) {
+    const start = lastIndexByKey.get(keys[index]) ?? -1;
+    lastIndexByKey.set(keys[index], index);
+    if (
+      start < remainingStart ||
+      index - start > MAX_REPEAT_LENGTH ||
+      !isStutter(words, keys, start, index)
+    )
+      continue;
+    if (start > remainingStart)
+      remainingParts.push(words.slice(remainingStart, start).join(' '));
+    if (/^[A-Z]/.test(words[start])) words[index] = capitalize(words[index]);
+    remainingStart = index;
   }
-  return 0;
-}
-
-/** "th- the" and "impor-- important" start a word and restart it. */
-function isWordFragment(word: string, key: string, nextKey: string | undefined): boolean {
-  return (
-    word.endsWith('-') &&
-    /^[a-z]+$/.test(key) &&
-    nextKey !== undefined &&
-    nextKey.startsWith(key)
-  );
-}
-
-/** Removes the first copy in "the the", "I think I think" and "of-- of this". */
-export function removeRepeats(words: string[]): string[] {
-  const keys = words.map(getWordKey);
-  const result: string[] = [];
-  let isCapitalized = false;
-  for (let index = 0; index < words.length;) {
-    const length =
-      getRepeatLength(keys, words, index) ||
-      Number(isWordFragment(words[index], keys[index], keys[index + 1]));
-    if (length > 0) {
-      isCapitalized ||= /^[A-Z]/.test(words[index]);
-      index += length;
-    } else {
-      result.push(isCapitalized ? capitalize(words[index]) : words[index]);
-      isCapitalized = false;
-      index += 1;
-    }
-  }
-  return result;
+  return [...remainingParts, words.slice(remainingStart).join(' ')].join(' ');
 }
 
 /** "We were-- I sold the van" loses its start. Any other break keeps a dash. */
@@ -77,7 +72,7 @@ export function removeFalseStarts(text: string): string {
       (match, boundary: string, start: string, lastWord: string, nextWord: string) => {
         const isAbandoned =
           NON_FINAL_WORDS.has(lastWord.toLowerCase()) &&
-          CLAUSE_WORDS.has(getWordKey(nextWord)) &&
+          CLAUSE_WORDS.has(normalizeWords(nextWord)) &&
           !NEGATION_PATTERN.test(start);
         return isAbandoned ? boundary + capitalize(nextWord) : match;
       }
