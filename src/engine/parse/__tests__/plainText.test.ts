@@ -35,6 +35,10 @@ describe('prose that only resembles markup', () => {
       'a schedule',
       ['9:00 Doors open and coffee is served.', '9:30 The first class starts upstairs.'],
     ],
+    [
+      'clock times',
+      ['10:45 was lunch for all of us.', '11:12 saw us back at the bench.'],
+    ],
     ['a list of chapters', ['0:00 Intro', '1:24 Choosing wood', '4:51 Glue']],
     [
       'a glossary',
@@ -68,6 +72,18 @@ describe('articles', () => {
       'heading: Start with the back',
       `paragraph: ${BODY}`,
     ]);
+  });
+
+  test('reads a title above short sentences', () => {
+    expect(parseSource('Why I sold the saw\nIt was loud.\nIt was huge.').title).toBe(
+      'Why I sold the saw'
+    );
+  });
+
+  test('keeps the first line of a story told in single lines', () => {
+    expect(
+      parseSource(`I sold the saw\n\nNobody understood\n\nNot at first\n\n${BODY}`).title
+    ).toBeNull();
   });
 
   test('keeps a rhetorical question as body text', () => {
@@ -183,6 +199,10 @@ describe('earlier posts', () => {
     [
       'hashtag blocks',
       'Buy one good saw. #tools #wood\n\nLearn to sharpen it.\n\nhashtag#craft',
+    ],
+    [
+      'opening and closing marks',
+      '🧵 1/ Buy one good saw.\n\n2/ Learn to sharpen it. /end',
     ],
     ['emoji bullets', '✅ Buy one good saw.\n✅ Learn to sharpen it.\n\n#tools'],
     [

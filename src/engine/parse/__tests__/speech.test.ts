@@ -162,6 +162,10 @@ describe('unpunctuated speech', () => {
     expect(parseSpeech(speech)).toEqual(expected);
   });
 
+  test('separates the lines of Chinese captions with commas', () => {
+    expect(parseSpeech('先检查链条\n然后加油')).toEqual(['先检查链条，然后加油。']);
+  });
+
   test('reports inferred breaks in dictation', () => {
     const dictation =
       'so i took the wheel off and then i found a thorn in the tyre '.repeat(4);

@@ -26,7 +26,8 @@ export function createHeading(block: DraftBlock, depth: number): DraftBlock {
 function isLabel({ text }: DraftBlock, maxLength: number): boolean {
   if (text.length > maxLength || endsMidPhrase(text)) return false;
   if (/[:：]$/.test(text)) return countWords(text) <= MAX_LABEL_WORD_COUNT;
-  if (/^(?:[—–"“(@]|Note:|P\.?S\b)|https?:|[a-z]{4}[.!?] |[;。]/.test(text)) return false;
+  if (/^(?:\d+:\d\d |[—–"“(@]|Note:|P\.?S\b)|https?:|[a-z]{4}[.!?] |[;。]/.test(text))
+    return false;
   return text.endsWith('?') || !endsWithTerminator(text);
 }
 
@@ -100,10 +101,26 @@ function markHeadings(blocks: DraftBlock[]): DraftBlock[] {
 
 /** True when the first block is a standalone line above structured or punctuated text. */
 function hasTitleLine([firstBlock, ...blocks]: DraftBlock[]): boolean {
+  if (
+    firstBlock?.kind !== 'paragraph' ||
+    !isLabel(firstBlock, MAX_TITLE_LENGTH) ||
+    blocks.length === 0
+  )
+    return false;
+  // "I quit my job" above another unpunctuated line opens a story told in single lines.
+  const opensStory =
+    /^(?:I|We) /.test(firstBlock.text) &&
+    isLabel(blocks[0], MAX_TITLE_LENGTH) &&
+    blocks[0].kind === 'paragraph' &&
+    !isHeadingLine(blocks[0], blocks[1]);
+  const isPunctuated =
+    !endsWithTerminator(firstBlock.text) &&
+    blocks.length > 1 &&
+    blocks.every(({ text }) => endsWithTerminator(text));
   return (
-    firstBlock?.kind === 'paragraph' &&
-    isLabel(firstBlock, MAX_TITLE_LENGTH) &&
-    blocks.some((block) => block.kind !== 'paragraph' || isBodyParagraph(block))
+    !opensStory &&
+    (isPunctuated ||
+      blocks.some((block) => block.kind !== 'paragraph' || isBodyParagraph(block)))
   );
 }
 

@@ -1,4 +1,4 @@
-import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import type { Lexer, MarkedToken, Token, Tokens } from 'marked';
 
 import { startsWithLowercase } from '../../sentences/letterCase';
 import type { DraftBlock } from '../draft';
@@ -7,6 +7,7 @@ import { createHeading } from '../layout/headings';
 import { readLines, type Line } from '../layout/lines';
 import { collapseWhitespace } from '../normalizeText';
 import { endsWithTerminator } from '../textShape';
+import { createLexer } from './createLexer';
 import { readInline } from './inline';
 
 /** A longer line that ends a sentence is a paragraph typed with a single newline. */
@@ -148,7 +149,7 @@ function readTokens(tokens: Token[], container: Container, reader: Reader): void
 
 /** Lexes block structure first; `readInline` lexes only the blocks that contain markup. */
 export function readBlocks(markdown: string): DraftBlock[] {
-  const reader: Reader = { lexer: new Lexer(), blocks: [], followsImage: false };
+  const reader: Reader = { lexer: createLexer(), blocks: [], followsImage: false };
   readTokens(
     reader.lexer.blockTokens(markdown, []),
     { kind: 'paragraph', depth: 0 },

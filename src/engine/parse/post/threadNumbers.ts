@@ -1,9 +1,10 @@
 /** "1/ ", "1/7 " or "(1/n) " that opens a post, but not the fraction in "1/3 cup". */
 const LEADING_PATTERN =
-  /^(?:🧵 ?)?[([]?(\d{1,2}) ?\/(\d{1,2}|[nNx?])?[)\]]?[.:]?(?: +(?!(?:cups?|tsp|tbsp|teaspoons?|tablespoons?|lb|oz|inch|of)\b)|$)/;
+  /^ *[([]?(\d{1,2}) ?\/(\d{1,2}|[nNx?])?[)\]]?[.:]?(?: +(?!(?:cups?|tsp|tbsp|teaspoons?|tablespoons?|lb|oz|inch|of)\b)|$)/;
 /** "(1/7)", or "1/7" or "/1" after the last sentence of a post. */
 const TRAILING_PATTERN =
   /(?: ?[([]|(?<=[.!?:…"”\udc00-\udfff]) )(?:(\d{1,2})\/(\d{1,2}|[nNx?])?|\/(\d{1,2}))[)\]]?$/;
+const END_MARK_PATTERN = /(?:^| )\/(?:end|fin)$/i;
 const MAX_NUMBER_LENGTH = 12;
 
 interface PostNumber {
@@ -49,7 +50,7 @@ export function removeThreadNumbers(text: string): string {
         (postNumber.total === anchor.total ||
           !/\d/.test(postNumber.total) ||
           postNumber.position === Number(postNumber.total));
-      return isInSequence ? postNumber.remainingText : line;
+      return isInSequence ? postNumber.remainingText : line.replace(END_MARK_PATTERN, '');
     })
     .join('\n');
 }

@@ -1,4 +1,13 @@
 import {
+  mayBeRelativeClause,
+  OPENING_WORDS,
+  startsClause,
+  startsNounClause,
+  startsOpeningPhrase,
+  startsPronounClause,
+  startsQuestion,
+} from './clauseStarts';
+import {
   AUXILIARIES,
   BASE_VERBS,
   CAUSATIVE_VERBS,
@@ -8,122 +17,21 @@ import {
   FRONTED_OBJECT_WORDS,
   FRONTING_PREPOSITIONS,
   NON_FINAL_WORDS,
-  OPENING_PHRASES,
-  PREDICATE_WORDS,
   QUESTION_WORDS,
   SUBJECTS,
   SUBORDINATORS,
 } from './speechWords';
 
 /** The score of a position where a break would leave a fragment. */
-export const FORBIDDEN_SCORE = -1;
+const FORBIDDEN_SCORE = -1;
 const PHRASE_SCORE = 8;
 const SUBJECT_SCORE = 7;
 const CONDITION_SCORE = 6;
 const RELATIVE_CLAUSE_SCORE = 4;
 const NOUN_SUBJECT_SCORE = 3;
-const MAX_NOUN_PHRASE_LENGTH = 3;
 const MAX_CONDITION_LENGTH = 18;
 
-const PHRASES_BY_FIRST_WORD = new Map<string, string[][]>();
-for (const phrase of OPENING_PHRASES) {
-  const words = phrase.split(' ');
-  PHRASES_BY_FIRST_WORD.set(words[0], [
-    ...(PHRASES_BY_FIRST_WORD.get(words[0]) ?? []),
-    words,
-  ]);
-}
-
 const LEADING_CONNECTIVE_PATTERN = /^(?:and|but|so|okay|ok|alright|yeah|anyway)$/;
-const RELATIVE_SUBJECT_PATTERN =
-  /^(?:i|we|you|they|he|she|(?:i|we|you|they)'(?:ve|d)|you're|that's)$/;
-/** Every word that can score above 0, to skip the others at once. */
-const OPENING_WORDS = new Set([
-  ...CONNECTIVE_SCORES.keys(),
-  ...SUBJECTS,
-  ...DETERMINERS,
-  ...QUESTION_WORDS,
-  ...PHRASES_BY_FIRST_WORD.keys(),
-  'you',
-  'it',
-  'there',
-]);
-
-function startsOpeningPhrase(words: string[], index: number): boolean {
-  const phrases = PHRASES_BY_FIRST_WORD.get(words[index]);
-  return (
-    phrases !== undefined &&
-    phrases.some(
-      (phrase) =>
-        phrase[1] === words[index + 1] &&
-        phrase.every((word, offset) => word === words[index + offset])
-    )
-  );
-}
-
-/** "we", "it's", "you can", "this is": a pronoun that is certainly a subject. */
-function startsPronounClause(words: string[], index: number): boolean {
-  const word = words[index];
-  if (SUBJECTS.has(word)) return true;
-  const nextWord = words[index + 1];
-  switch (word) {
-    case 'you':
-      return (
-        PREDICATE_WORDS.has(nextWord) || BASE_VERBS.has(nextWord) || nextWord === 'know'
-      );
-    case 'it':
-    case 'this':
-      return PREDICATE_WORDS.has(nextWord);
-    case 'there':
-    case 'these':
-    case 'those':
-      return AUXILIARIES.has(nextWord);
-    default:
-      return false;
-  }
-}
-
-/** "the dough is", "most people don't": a short noun phrase before an auxiliary. */
-function startsNounClause(words: string[], index: number): boolean {
-  if (!DETERMINERS.has(words[index])) return false;
-  for (let offset = 1; offset <= MAX_NOUN_PHRASE_LENGTH; offset += 1) {
-    const word = words[index + offset];
-    if (NON_FINAL_WORDS.has(word) || word === 'that' || word === 'you' || word === 'it')
-      return false;
-    if (AUXILIARIES.has(words[index + offset + 1])) return true;
-  }
-  return false;
-}
-
-/** "how do you", "what is the", "can we": the word order of a direct question. */
-export function startsQuestion(words: string[], index: number): boolean {
-  const [word, nextWord] = [words[index], words[index + 1]];
-  if (QUESTION_WORDS.has(word))
-    return word !== 'which' && word !== 'who' && AUXILIARIES.has(nextWord);
-  return (
-    AUXILIARIES.has(word) &&
-    (nextWord === 'you' || nextWord === 'we' || nextWord === 'i') &&
-    word !== 'is' &&
-    word !== 'was'
-  );
-}
-
-/** The evidence that the words after a connective form a clause: 0 (none) to 2 (certain). */
-function getClauseCertainty(words: string[], index: number): number {
-  const word = words[index];
-  if (
-    word === 'you' ||
-    word === 'it' ||
-    word === 'what' ||
-    startsPronounClause(words, index) ||
-    startsOpeningPhrase(words, index) ||
-    startsQuestion(words, index) ||
-    startsNounClause(words, index)
-  ) {
-    return 2;
-  }
-  return SUBORDINATORS.has(word) ? 2 : 0;
-}
 
 /** Scores "so we", "and then you" or "but if" by its strongest connective. */
 function scoreConnectives(words: string[], index: number): number {
@@ -151,7 +59,7 @@ function scoreConnectives(words: string[], index: number): number {
   for (; end < index + 3 && CONNECTIVE_SCORES.has(words[end]); end += 1) {
     score = Math.max(score, CONNECTIVE_SCORES.get(words[end]) ?? 0);
   }
-  if (getClauseCertainty(words, end) > 0) return end > index + 1 ? score + 1 : score;
+  if (startsClause(words, end)) return end > index + 1 ? score + 1 : score;
   const startsPhrase =
     DETERMINERS.has(words[end]) ||
     BASE_VERBS.has(words[end]) ||
@@ -160,14 +68,6 @@ function scoreConnectives(words: string[], index: number): number {
   if (word === 'so') return startsPhrase ? score - 1 : score - 4;
   if (score >= SUBJECT_SCORE) return score - (startsPhrase ? 2 : 4);
   return startsPhrase && end > index + 1 ? NOUN_SUBJECT_SCORE : 0;
-}
-
-/** "the bread we sell" is a relative clause; "the bread it's" cannot be one. */
-function mayBeRelativeClause(words: string[], index: number): boolean {
-  return (
-    (DETERMINERS.has(words[index - 2]) || DETERMINERS.has(words[index - 3])) &&
-    RELATIVE_SUBJECT_PATTERN.test(words[index])
-  );
 }
 
 function scoreBareClause(words: string[], index: number): number {
@@ -217,7 +117,7 @@ function findMainClause(words: string[], scores: number[], start: number): numbe
 export interface BreakScores {
   /** The evidence, up to 11, that a sentence starts at each word. */
   scores: number[];
-  /** Indexes of main clauses that follow their subordinate clause, and so a comma. */
+  /** Indexes of the clauses that follow a comma, unless they start a sentence. */
   commaIndexes: Set<number>;
 }
 
@@ -229,6 +129,12 @@ export function scoreBreaks(words: string[]): BreakScores {
   });
   const commaIndexes = new Set<number>();
   words.forEach((word, index) => {
+    if (
+      index > 1 &&
+      scores[index] > RELATIVE_CLAUSE_SCORE &&
+      /^(?:and|but|so)$/.test(word)
+    )
+      commaIndexes.add(index);
     const isPhrase = FRONTING_PREPOSITIONS.has(word);
     if (!isPhrase && !SUBORDINATORS.has(word)) return;
     const previousWord = words[index - 1];

@@ -8,6 +8,9 @@ import { restorePunctuation } from './restorePunctuation';
 const MAX_CHARACTERS_PER_TERMINATOR = 400;
 const TERMINATOR_PATTERN = /[.!?](?![^\s"”])|[。！？؟۔।]/g;
 
+/** The space that joined two caption lines of Chinese or Japanese. */
+const CJK_GAP_PATTERN = /(?<=[\u3040-\u9fff]) (?=[\u3040-\u9fff])/g;
+
 export function isUnpunctuated(text: string): boolean {
   const maxTerminatorCount = Math.floor(text.length / MAX_CHARACTERS_PER_TERMINATOR);
   TERMINATOR_PATTERN.lastIndex = 0;
@@ -30,9 +33,14 @@ export function cleanSpeech(
     if (block.kind !== 'paragraph' && block.kind !== 'speaker_turn') return block;
     const spokenText = collapseWhitespace(removeSoundCues(block.text));
     const fluentText = isEnglish ? removeDisfluencies(spokenText) : spokenText;
+    const text = hasInferredBreaks
+      ? restorePunctuation(fluentText, isEnglish)
+      : fluentText;
     return {
       ...block,
-      text: hasInferredBreaks ? restorePunctuation(fluentText, isEnglish) : fluentText,
+      text: isEnglish
+        ? text
+        : text.replace(CJK_GAP_PATTERN, hasInferredBreaks ? '，' : ''),
     };
   };
   return { blocks: blocks.map(cleanBlock), hasInferredBreaks };

@@ -24,7 +24,8 @@ function createDraft(
   speechLines: string[]
 ): Draft {
   const preamble = parsePreamble(preambleLines.join('\n').trim());
-  const { blocks, hasInferredBreaks } = cleanSpeech(readTurns(speechLines));
+  const turnLines = speechLines.join('\n').replace(/ >> /g, '\n>> ').split('\n');
+  const { blocks, hasInferredBreaks } = cleanSpeech(readTurns(turnLines));
   return {
     title: preamble.title,
     sourceKind,
@@ -54,10 +55,7 @@ export function parseTimedTranscript(text: string): Draft | null {
 export function parseUntimedTranscript(text: string): Draft | null {
   const sourceKind = hasMarkdownSyntax(text) ? null : detectUntimedSpeech(text);
   if (!sourceKind) return null;
-  const lines = text
-    .replace(/ >> /g, '\n>> ')
-    .split('\n')
-    .map((line) => line.trim());
+  const lines = text.split('\n').map((line) => line.trim());
   const headerLineCount = countHeaderLines(lines);
   return createDraft(
     sourceKind,

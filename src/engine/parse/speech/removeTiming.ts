@@ -6,7 +6,7 @@ export const TRANSCRIPT_HEADER = 'Transcript';
 
 /** Labels that are copied along with a video site's transcript panel. */
 const PANEL_LABEL_PATTERN =
-  /^(?:(?:#+ )?transcript:?|search (?:transcript|in video)|follow along using the transcript\.?|show transcript|in this video|chapters|timeline|toggle timestamps|english(?: \(auto-generated\))?)$/i;
+  /^(?:(?:#+ )?transcript:?|search (?:transcript|in video)|follow along using the transcript\.?|show transcript|in this video|chapters|timeline|toggle timestamps|transcribed by https?:\S+|english(?: \(auto-generated\))?)$/i;
 
 export interface UntimedTranscript {
   sourceKind: 'captions' | 'timed_transcript';

@@ -1,12 +1,8 @@
 import { hasCjk } from '../../text/countWords';
 import { capitalize } from '../../text/sentenceCase';
 import { endsWithTerminator } from '../textShape';
-import {
-  FORBIDDEN_SCORE,
-  scoreBreaks,
-  startsQuestion,
-  type BreakScores,
-} from './breakScores';
+import { scoreBreaks, type BreakScores } from './breakScores';
+import { startsQuestion } from './clauseStarts';
 import { CONNECTIVE_SCORES } from './speechWords';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
@@ -17,17 +13,27 @@ const SPLIT_THRESHOLDS = [
   { minWordCount: 18, minScore: 5 },
   { minWordCount: 0, minScore: 7 },
 ];
-const MIN_COMMA_SCORE = 5;
+
 /** A longer run that opens like a question usually includes the answer. */
 const MAX_QUESTION_LENGTH = 110;
 
 const OPENING_FILLER_PATTERN =
   /^(?:(?:okay|ok|alright|all right|yeah|well|anyway|oh|and so|so|and|i mean) )+(?=\S+ \S+)/i;
+const ENUMERATOR_PATTERN =
+  /^((?:tip |step )?number (?:one|two|three|four|five)) (?!is |was |thing|reason|tip|rule)/;
 /** A tag that asks for agreement. "right" is an adjective after "is" or "it". */
 const CLOSING_FILLER_PATTERN =
   /(?<!\b(?:is|are|was|be|it|it's|that's|you're|i'm|the|not|just|feels?|looks?|turn|and|or|exactly|this|things)) (?:all right|right|okay|yeah)$/;
 const PROPER_WORD_PATTERN =
   /\b(?:i(?=['’ ]|$)|(?:mon|tues|wednes|thurs|fri|satur|sun)day|january|february|april|june|july|september|october|november|december|english|youtube|google)\b(?![./])/g;
+
+/** The index of `score` in `scores` that is nearest to the middle. */
+function findCentralIndex(scores: number[], score: number): number {
+  const middle = scores.length >> 1;
+  const before = scores.lastIndexOf(score, middle);
+  const after = scores.indexOf(score, middle);
+  return before < 0 || (after >= 0 && after - middle < middle - before) ? after : before;
+}
 
 /** Appends the sentence starts between `start` and `end` to `breaks`, in order. */
 function selectBreaks(
@@ -37,30 +43,18 @@ function selectBreaks(
   breaks: number[]
 ): void {
   const wordCount = end - start;
-  const middle = (start + end) / 2;
-  let bestIndex = -1;
-  let bestScore = FORBIDDEN_SCORE;
-  for (
-    let index = start + MIN_SENTENCE_WORD_COUNT;
-    index <= end - MIN_SENTENCE_WORD_COUNT;
-    index += 1
-  ) {
-    const score = scores[index];
-    if (score < bestScore) continue;
-    if (score > bestScore || Math.abs(index - middle) < Math.abs(bestIndex - middle)) {
-      bestIndex = index;
-      bestScore = score;
-    }
-  }
-  if (
-    !SPLIT_THRESHOLDS.some(
-      ({ minWordCount, minScore }) => wordCount >= minWordCount && bestScore >= minScore
-    )
-  )
-    return;
-  selectBreaks(scores, start, bestIndex, breaks);
-  breaks.push(bestIndex);
-  selectBreaks(scores, bestIndex, end, breaks);
+  if (wordCount < 2 * MIN_SENTENCE_WORD_COUNT) return;
+  const firstIndex = start + MIN_SENTENCE_WORD_COUNT;
+  const candidateScores = scores.slice(firstIndex, end - MIN_SENTENCE_WORD_COUNT + 1);
+  const bestScore = Math.max(...candidateScores);
+  const isSplit = SPLIT_THRESHOLDS.some(
+    ({ minWordCount, minScore }) => wordCount >= minWordCount && bestScore >= minScore
+  );
+  if (!isSplit) return;
+  const breakIndex = firstIndex + findCentralIndex(candidateScores, bestScore);
+  selectBreaks(scores, start, breakIndex, breaks);
+  breaks.push(breakIndex);
+  selectBreaks(scores, breakIndex, end, breaks);
 }
 
 /** With no word list for the language, only a capital letter suggests a sentence start. */
@@ -71,8 +65,10 @@ function scoreForeignBreaks(words: string[]): BreakScores {
   return { scores, commaIndexes: new Set() };
 }
 
-function removeEdgeFillers(sentence: string): string {
-  const text = sentence.replace(OPENING_FILLER_PATTERN, '');
+function cleanSentenceEdges(sentence: string): string {
+  const text = sentence
+    .replace(OPENING_FILLER_PATTERN, '')
+    .replace(ENUMERATOR_PATTERN, '$1: ');
   return ['right', 'okay', 'yeah'].some((tag) => text.endsWith(tag))
     ? text.replace(CLOSING_FILLER_PATTERN, '')
     : text;
@@ -99,21 +95,16 @@ export function restorePunctuation(speech: string, isEnglish: boolean): string {
     : scoreForeignBreaks(words);
   const starts = [0];
   selectBreaks(scores, 0, words.length, starts);
+  for (const index of commaIndexes)
+    words[index - 1] = words[index - 1].replace(/\w$/, '$&,');
 
   return starts
     .map((start, sentenceIndex) => {
-      const sentenceWords = words.slice(start, starts[sentenceIndex + 1]);
-      for (let offset = 2; offset < sentenceWords.length - 2; offset += 1) {
-        const hasComma =
-          commaIndexes.has(start + offset) ||
-          (isEnglish &&
-            scores[start + offset] >= MIN_COMMA_SCORE &&
-            /^(?:and|but|so)$/.test(keys[start + offset]));
-        if (hasComma && /\w$/.test(sentenceWords[offset - 1]))
-          sentenceWords[offset - 1] += ',';
-      }
-      const spokenSentence = sentenceWords.join(' ').replace(/,$/, '');
-      const sentence = isEnglish ? removeEdgeFillers(spokenSentence) : spokenSentence;
+      const spokenSentence = words.slice(start, starts[sentenceIndex + 1]).join(' ');
+      const openSentence = spokenSentence.endsWith(',')
+        ? spokenSentence.slice(0, -1)
+        : spokenSentence;
+      const sentence = isEnglish ? cleanSentenceEdges(openSentence) : openSentence;
       return capitalize(sentence) + getTerminator(keys, start, sentence);
     })
     .join(' ');

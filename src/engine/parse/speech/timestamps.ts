@@ -17,10 +17,13 @@ const SPEAKER_LINE_PATTERN = new RegExp(`^${SPEAKER_NAME_SOURCE}$`);
 
 /** Fewer words after each timestamp make a list of chapters or an agenda. */
 const MIN_MEDIAN_WORD_COUNT = 4;
+const MIN_EXCERPT_SEGMENT_COUNT = 6;
 const MAX_CHAPTER_WORD_COUNT = 8;
 
 interface Segment {
   time: string;
+  /** True for a time like the one in "10:45 was lunch": no brackets, text on its line. */
+  isBarePrefix: boolean;
   lines: string[];
 }
 
@@ -36,20 +39,22 @@ function readSegmentStart(line: string): Segment | null {
   const text = line.slice(match[0].length);
   const lines = text ? [text] : [];
   return stamp
-    ? { time: match[1], lines }
-    : { time: match[2], lines: [`>> ${match[1]}:`, ...lines] };
+    ? { time: match[1], isBarePrefix: text !== '' && /^\d+:\d\d /.test(line), lines }
+    : { time: match[2], isBarePrefix: false, lines: [`>> ${match[1]}:`, ...lines] };
 }
 
-/** The times of a schedule or a diary are multiples of five minutes and do not start at 0. */
-function isSchedule(segments: Segment[]): boolean {
+/** Clock times do not start at 0, and are few or are multiples of five minutes. */
+function hasClockTimes(segments: Segment[]): boolean {
+  if (toSeconds(segments[0].time) < 60) return false;
   return (
-    toSeconds(segments[0].time) >= 60 &&
-    segments.every(({ time }) => /^\d+:\d[05]$/.test(time))
+    segments.every(({ time }) => /^\d+:\d[05]$/.test(time)) ||
+    (segments.length < MIN_EXCERPT_SEGMENT_COUNT &&
+      segments.every(({ isBarePrefix }) => isBarePrefix))
   );
 }
 
 function isTranscript(segments: Segment[]): boolean {
-  if (segments.length < 2 || isSchedule(segments)) return false;
+  if (segments.length < 2 || hasClockTimes(segments)) return false;
   const seconds = segments.map(({ time }) => toSeconds(time));
   const reversalCount = seconds.filter(
     (value, index) => value < seconds[index - 1]

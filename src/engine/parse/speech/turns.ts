@@ -1,6 +1,6 @@
 import { startsWithLowercase } from '../../sentences/letterCase';
 import type { DraftBlock } from '../draft';
-import { endsWithTerminator, getLineSeparator } from '../textShape';
+import { endsWithTerminator } from '../textShape';
 import {
   countSpeakerTurns,
   isSpeakerRole,
@@ -63,7 +63,7 @@ export function readTurns(lines: string[]): DraftBlock[] {
       turn = undefined;
     }
     if (turn) {
-      turn.text += getLineSeparator(lines[index - 1], text) + text;
+      turn.text += ` ${text}`;
       return;
     }
     turn = speaker

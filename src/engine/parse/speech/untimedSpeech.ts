@@ -1,4 +1,4 @@
-import { countWords, hasCjk } from '../../text/countWords';
+import { hasCjk } from '../../text/countWords';
 import { isEnglishText } from '../language';
 import { readLines, type Line } from '../layout/lines';
 import { endsMidPhrase, endsWithTerminator } from '../textShape';
@@ -16,7 +16,7 @@ const MAX_LIST_ITEM_RATIO = 0.2;
 /** A speaker change, a hesitation, a stutter or a sound cue. */
 const SPEECH_MARK_PATTERN =
   /^>> [A-Z]|(?:^| )(?:[Uu][mh],? |[Yy]ou know, |Yeah[.,] |(I|the|and|we|it's),? \1\b|\[(?:[Mm]usic|[Aa]pplause|[Ll]augh))/gm;
-const SAMPLE_LENGTH = 6000;
+const CONCLUSIVE_MARK_COUNT = 10;
 const MIN_MARK_COUNT = 3;
 const MAX_CHARACTERS_PER_MARK = 1200;
 const MAX_HEADER_LINE_COUNT = 3;
@@ -25,7 +25,7 @@ const MAX_HEADER_LINE_LENGTH = 120;
 function isDictation({ text }: Line): boolean {
   return (
     !hasCjk(text[0] ?? '') &&
-    countWords(text.slice(0, SAMPLE_LENGTH / 10)) >= MIN_DICTATION_WORD_COUNT
+    text.split(' ', MIN_DICTATION_WORD_COUNT).length === MIN_DICTATION_WORD_COUNT
   );
 }
 
@@ -50,12 +50,10 @@ function isUnpunctuatedSpeech(text: string): boolean {
 }
 
 function hasSpeechMarks(text: string): boolean {
-  const sample = text.slice(0, SAMPLE_LENGTH);
-  const markCount = sample.match(SPEECH_MARK_PATTERN)?.length ?? 0;
-  return (
-    markCount >= Math.max(MIN_MARK_COUNT, sample.length / MAX_CHARACTERS_PER_MARK) &&
-    isEnglishText(sample)
-  );
+  const markCount = text.match(SPEECH_MARK_PATTERN)?.length ?? 0;
+  const isFrequent =
+    markCount >= Math.min(CONCLUSIVE_MARK_COUNT, text.length / MAX_CHARACTERS_PER_MARK);
+  return markCount >= MIN_MARK_COUNT && isFrequent && isEnglishText(text);
 }
 
 /** Recognises dictation, and captions that were copied without their timestamps. */
