@@ -24,6 +24,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    clearMocks: true,
     moduleNameMapper,
     transformIgnorePatterns,
   };

@@ -8,7 +8,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import ToastManager, { Toast } from 'toastify-react-native';
 
@@ -20,6 +20,8 @@ import { ToastCapsule, type ToastOptions } from './ToastCapsule';
 const SHORT_DURATION_MS = 2200;
 const LONG_DURATION_MS = 5000;
 const TOAST_MARGIN = 8;
+const MAX_TOAST_WIDTH = 420;
+const GUTTER = 16;
 
 const TOAST_CONFIG = {
   default: ({ props }: { props: ToastOptions }) => (
@@ -38,6 +40,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const { device } = useServices();
   const keyboardHeight = useKeyboardState((state) =>
     state.isVisible ? state.height : 0
+  );
+  const sideMargin = Math.max(
+    (useWindowDimensions().width - MAX_TOAST_WIDTH) / 2,
+    GUTTER
   );
   const [bottomInset, setBottomInset] = useState(0);
   const [hasAction, setHasAction] = useState(false);
@@ -75,7 +81,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
       {/* ToastManager's container is touchable, so it gets touches only for an action. */}
       <View
         pointerEvents={hasAction ? 'box-none' : 'none'}
-        style={tw`absolute inset-y-0 w-[92%] max-w-[420px] self-center`}
+        style={[tw`absolute inset-y-0`, { left: sideMargin, right: sideMargin }]}
       >
         <ToastManager
           config={TOAST_CONFIG}

@@ -24,7 +24,7 @@ interface OutputSaver {
 
 export function useSaveOutputs(): OutputSaver {
   const { t } = useTranslation('result');
-  const { createId } = useServices();
+  const { createId, device } = useServices();
   const { draft, library, settings } = useStores();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -68,6 +68,7 @@ export function useSaveOutputs(): OutputSaver {
     const count = selectOutputCount(library.getState());
     const isPartlyFree =
       library.getState().status === 'ready' && count < MAX_OUTPUT_COUNT;
+    device.triggerHaptic('warning');
     const shouldOpenLibrary = await confirm({
       title: t(isPartlyFree ? 'capacity.insufficient' : 'capacity.full', {
         count,
