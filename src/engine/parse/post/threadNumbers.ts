@@ -50,7 +50,10 @@ export function removeThreadNumbers(text: string): string {
         (postNumber.total === anchor.total ||
           !/\d/.test(postNumber.total) ||
           postNumber.position === Number(postNumber.total));
-      return isInSequence ? postNumber.remainingText : line.replace(END_MARK_PATTERN, '');
+      return (isInSequence ? postNumber.remainingText : line).replace(
+        END_MARK_PATTERN,
+        ''
+      );
     })
     .join('\n');
 }
