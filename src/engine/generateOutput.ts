@@ -28,7 +28,11 @@ export function generateOutput(
   }
 
   const definition = FORMAT_DEFINITIONS[format];
-  const plan = createPlan(preferences, definition.budget, operation);
+  const plan = createPlan(
+    preferences,
+    definition.getBudget(TONE_PHRASES[tone]),
+    operation
+  );
   const voice = createVoice(request, analysis, preferences.excludedKeys);
   const sections = definition.createSections(plan, voice);
   return {

@@ -1,27 +1,26 @@
 import { parseSource } from '../parse/parseSource';
-import type { SourceKind } from '../parse/types';
 import { capitalize, toHeadline } from '../text/sentenceCase';
+import { assessSpeech, isSpeechSource } from './assessSpeech';
 import { assessUnits, hasWords } from './assessUnits';
 import { extractFeatures } from './extractFeatures';
 import { findTopic } from './findTopic';
+import { WORKING_TITLE_PATTERN } from './lexicon/patterns';
+import { linkContext } from './linkContext';
 import { findOutlines } from './outline/findOutlines';
 import { scoreUnits } from './scoreUnits';
 import { splitUnits } from './splitUnits';
 import type { AnalyzedSentence, SourceAnalysis, Unit, UnitSource } from './types';
 import { createVocabulary } from './vocabulary';
 
-const SPEECH_KINDS: SourceKind[] = [
-  'captions',
-  'timed_transcript',
-  'speaker_transcript',
-  'unpunctuated_speech',
-];
+/** The name of an author or a site after the title. */
+const TITLE_SUFFIX_PATTERN = / \| [^|]*$/;
+const WORKING_TITLE_QUALITY = 0.4;
 
 function createTitleSource(title: string): UnitSource {
   return {
     index: -1,
     kind: 'title',
-    text: capitalize(title.includes('. ') ? title : toHeadline(title)),
+    text: capitalize(toHeadline(title.replace(TITLE_SUFFIX_PATTERN, ''))),
     sentenceIndex: null,
     blockIndex: -1,
     isBlockStart: true,
@@ -33,7 +32,6 @@ function createTitleSource(title: string): UnitSource {
 export function analyzeSource(sourceText: string): SourceAnalysis {
   const { title, sourceKind, blocks, hasInferredBreaks, isEnglish } =
     parseSource(sourceText);
-  const isSpeech = SPEECH_KINDS.includes(sourceKind);
   const vocabulary = createVocabulary(isEnglish);
   const createUnit = (source: UnitSource): Unit =>
     Object.assign(
@@ -43,6 +41,8 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
         role: 'claim' as const,
         needsPrevious: false,
         needsNext: false,
+        isRepeated: false,
+        contextRisk: 0,
         quality: 1,
         centrality: 0,
         score: 0,
@@ -53,8 +53,17 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
   const units = sources.map(createUnit);
   const titleUnit =
     title && hasWords(title) ? createUnit(createTitleSource(title)) : null;
+  if (
+    titleUnit &&
+    WORKING_TITLE_PATTERN.test(titleUnit.text) &&
+    titleUnit.size.wordCount <= 6
+  )
+    titleUnit.quality = WORKING_TITLE_QUALITY;
+  const isSpeech = isSpeechSource(sourceKind, units);
   assessUnits(units, blocks, isSpeech);
+  if (isSpeech) assessSpeech(units);
   const subjectStems = scoreUnits(units, titleUnit);
+  linkContext(units, subjectStems);
 
   const sentences: AnalyzedSentence[] = [];
   for (const { sentenceIndex, score, role } of units) {

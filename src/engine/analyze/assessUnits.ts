@@ -1,5 +1,6 @@
 import type { Block } from '../parse/types';
 import { terminate, trimSeparator } from '../text/sentenceCase';
+import { getFluency } from './assessSpeech';
 import { BACK_MATTER_HEADING_PATTERN, TECHNICAL_TOKEN_PATTERN } from './lexicon/patterns';
 import type { SentenceRole, Unit } from './types';
 
@@ -11,7 +12,10 @@ const TRAILING_OFF_PATTERN = /\.\.\.|…|--|[—–-]$/;
 const OPEN_ENDING_PATTERN =
   /\b(?:is|are|was|were|be|to|by|of|for|with|as|like|that|will|can|should|must|may|including|includes?|included|following|follows|this|these|example|say|says|said|wrote|writes|it|we|you|they|and|or|on|in|about|if|when|because|have|has|need|from|below|here)$/i;
 const COMFORTABLE_WORD_COUNT = 26;
-const MAX_REFERENCE_DISTANCE = 40;
+const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
+const MAX_FRAGMENT_WORD_COUNT = 8;
+const MAX_BARE_ITEM_WORD_COUNT = 3;
+const MAX_SIGNPOST_WORD_COUNT = 15;
 
 /** False for text that is only emoji, symbols, URLs, handles or hashtags. */
 export function hasWords(text: string): boolean {
@@ -54,12 +58,11 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (cues.has('announcement')) quality *= 0.7;
   if (TECHNICAL_TOKEN_PATTERN.test(text)) quality *= hasWords(text) ? 0.45 : 0;
   if (TRAILING_OFF_PATTERN.test(text)) quality *= 0.45;
+  if (unit.isFragment && !unit.isListItem) quality *= 0.9;
   if (text.startsWith('(')) quality *= 0.3;
   if (block.kind === 'quotation') quality *= 0.3;
-  if (block.linkTexts && getLinkRatio(unit, block) > 0.7) quality *= 0.5;
-  if (isSpeech && unit.stems.length < 3) quality *= 0.3 + 0.2 * unit.stems.length;
-  if (isSpeech && unit.isQuestion) quality *= 0.6;
-  return quality;
+  if (block.linkTexts && getLinkRatio(unit, block) > 0.7) quality *= 0.35;
+  return isSpeech ? quality * getFluency(unit) : quality;
 }
 
 /** Keeps the sentences of one quotation or parenthesis together. */
@@ -91,18 +94,31 @@ function detachLeadIn(unit: Unit): void {
   unit.standaloneText = closeLeadIn(unit.standaloneText) ?? unit.standaloneText;
 }
 
-/** Keeps only the references whose stem the source has mentioned shortly before. */
-function resolveReferences(units: Unit[]): void {
-  const firstIndexByStem = new Map<string, number>();
-  for (const unit of units) {
-    unit.referenceStems = unit.referenceStems.filter(
-      (stem) =>
-        unit.index - (firstIndexByStem.get(stem) ?? -Infinity) < MAX_REFERENCE_DISTANCE
-    );
-    for (const stem of unit.stems) {
-      if (!firstIndexByStem.has(stem)) firstIndexByStem.set(stem, unit.index);
-    }
-  }
+function needsPrevious(
+  unit: Unit,
+  previous: Unit,
+  block: Block,
+  isUnderLeadIn: boolean
+): boolean {
+  if (unit.dependency === 1 || previous.kind === 'label' || block.kind === 'quotation')
+    return true;
+  if (unit.isImperative || unit.isEnumerated) return false;
+  if (!unit.isListItem || !unit.isBlockStart)
+    return unit.isFragment && unit.size.wordCount <= MAX_FRAGMENT_WORD_COUNT;
+  if (isUnderLeadIn)
+    return unit.isFragment || LIST_CONTINUATION_PATTERN.test(block.sentences[0]);
+  return unit.isFragment && unit.size.wordCount <= MAX_BARE_ITEM_WORD_COUNT;
+}
+
+function needsNext(unit: Unit, next: Unit | undefined): boolean {
+  if (unit.kind === 'label' || endsWithColon(unit) || unit.text.endsWith(','))
+    return true;
+  if (next?.kind !== 'sentence') return false;
+  const isSignpost =
+    unit.cues.has('signpost') &&
+    !unit.text.includes(': ') &&
+    unit.size.wordCount <= MAX_SIGNPOST_WORD_COUNT;
+  return isSignpost || (unit.cues.has('concession') && next.isReversal);
 }
 
 /** Sets each unit's role, quality and links to its neighbours, in place. */
@@ -126,36 +142,16 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     const followsRemovedContent =
       unit.isBlockStart && blocks[unit.blockIndex - 1]?.precedesRemovedContent;
     if (followsRemovedContent && unit.dependency === 1) unit.quality *= 0.2;
-    const continuesLeadIn =
-      isUnderLeadIn &&
-      unit.isBlockStart &&
-      !unit.isImperative &&
-      (unit.isFragment || /^[a-z]|^\w+ing /.test(block.sentences[0]));
     unit.needsPrevious =
       index > 0 &&
       unit.kind === 'sentence' &&
-      (unit.dependency === 1 ||
-        (unit.isFragment && !unit.isEnumerated) ||
-        continuesLeadIn ||
-        previous.kind === 'label' ||
-        block.kind === 'quotation');
-    if (
-      endsWithColon(unit) &&
-      (!next ||
-        next.kind === 'heading' ||
-        (unit.isBlockEnd && block.precedesRemovedContent))
-    ) {
-      detachLeadIn(unit);
-    }
-    unit.needsNext =
-      unit.kind === 'label' ||
-      endsWithColon(unit) ||
-      (next?.kind === 'sentence' &&
-        ((unit.cues.has('signpost') &&
-          !unit.text.includes(': ') &&
-          unit.size.wordCount < 16) ||
-          (unit.cues.has('concession') && next.isReversal)));
+      needsPrevious(unit, previous, block, isUnderLeadIn);
+    const hasLostSequel =
+      !next ||
+      next.kind === 'heading' ||
+      (unit.isBlockEnd && block.precedesRemovedContent);
+    if (hasLostSequel && endsWithColon(unit)) detachLeadIn(unit);
+    unit.needsNext = needsNext(unit, next);
   });
   linkEnclosures(units);
-  resolveReferences(units);
 }

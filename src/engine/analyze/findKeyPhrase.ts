@@ -11,6 +11,15 @@ interface PhraseCount {
   articleCount: number;
 }
 
+const SENTENCE_START: Pick<Token, 'stem' | 'word' | 'classes'> = {
+  stem: null,
+  word: '',
+  classes: {},
+};
+/** Nouns too general to name a subject. */
+const GENERAL_NOUN_PATTERN =
+  /^(?:people|person|time|days?|weeks?|months?|years?|hours?|minutes?|parts?|examples?|points?|life|world|others?)$/;
+
 function toKeyPhrase({ tokens, count, articleCount }: PhraseCount): KeyPhrase {
   const needsArticle = articleCount > count / 2 && !tokens[1].word.endsWith('s');
   return {
@@ -30,11 +39,11 @@ export function findKeyPhrase(
 ): KeyPhrase | undefined {
   const phrases = new Map<string, PhraseCount>();
   for (const tokens of tokenLists) {
-    for (let index = 1; index < tokens.length - 1; index += 1) {
+    for (let index = 0; index < tokens.length - 1; index += 1) {
       const first = tokens[index];
       const second = tokens[index + 1];
       if (first.stem === null || second.stem === null) continue;
-      const before = tokens[index - 1];
+      const before = tokens[index - 1] ?? SENTENCE_START;
       const after = tokens[index + 2];
       const isBounded =
         before.stem === null && (!after || after.stem === null || after.isVerb);
@@ -47,7 +56,14 @@ export function findKeyPhrase(
           (before.word === 'to' ||
             before.classes.subjectPronoun ||
             before.classes.auxiliary));
-      if (!isBounded || hasVerb || second.word.endsWith('ly')) continue;
+      if (
+        !isBounded ||
+        hasVerb ||
+        first.word.endsWith('ly') ||
+        second.isModifier ||
+        GENERAL_NOUN_PATTERN.test(second.word)
+      )
+        continue;
       const key = `${first.word} ${second.word}`;
       const phrase = phrases.get(key) ?? {
         tokens: [first, second],
@@ -64,4 +80,43 @@ export function findKeyPhrase(
     .sort((left, right) => right.count - left.count)
     .map(toKeyPhrase)
     .find(isAccepted);
+}
+
+/**
+ * The spelling of `stem` that can stand with no article: a plural, or a noun that the author
+ * uses directly after a preposition. Null when `stem` is rare or not clearly a noun.
+ */
+export function findKeyNoun(
+  tokenLists: Token[][],
+  stem: string | undefined,
+  minFrequency: number
+): string | null {
+  let frequency = 0;
+  const bareCounts = new Map<string, number>();
+  for (const tokens of tokenLists) {
+    tokens.forEach((token, index) => {
+      if (token.stem !== stem) return;
+      frequency += 1;
+      const before = tokens[index - 1] ?? SENTENCE_START;
+      const endsPhrase = !tokens[index + 1]?.stem;
+      const isPlural =
+        /[^su']s$/.test(token.word) &&
+        (before.classes.determiner ?? before.classes.preposition ?? !token.isVerb);
+      const isBare =
+        before.classes.preposition &&
+        before.word !== 'to' &&
+        !token.isVerb &&
+        !token.word.endsWith('ing');
+      if (
+        index > 0 &&
+        endsPhrase &&
+        (isPlural || isBare) &&
+        !GENERAL_NOUN_PATTERN.test(token.word)
+      ) {
+        bareCounts.set(token.text, (bareCounts.get(token.text) ?? 0) + 1);
+      }
+    });
+  }
+  const [best] = [...bareCounts].sort((left, right) => right[1] - left[1]);
+  return best && frequency >= minFrequency ? best[0] : null;
 }

@@ -1,17 +1,20 @@
 import { countWords } from '../text/countWords';
-import { toHeadline } from '../text/sentenceCase';
-import { findKeyPhrase } from './findKeyPhrase';
+import { findKeyNoun, findKeyPhrase } from './findKeyPhrase';
 import type { Unit } from './types';
 import type { Vocabulary } from './vocabulary';
 
 const MAX_TOPIC_WORD_COUNT = 5;
 const MIN_PHRASE_FREQUENCY = 3;
+const MIN_NOUN_FREQUENCY = 5;
 const INTRODUCTION_UNIT_COUNT = 6;
+const TITLE_PART_PATTERN = /[:.!] | [–—|-] /;
+const PLAIN_PHRASE_PATTERN = /^[\w'’ -]+$/;
 /** Title forms whose first group names the subject. */
 const TITLE_PATTERNS = [
   /^((?:how to|why|how (?:we|i)) .+)$/i,
   /^what (\w+ing .+) (?:taught|teaches)\b/i,
-  /\b(?:tips|guide|lessons|notes|thoughts|introduction|advice|reflections|magic|art|power|importance|benefits) (?:on|to|for|from|about|of) (.+)$/i,
+  /\b(?:tips|guide|lessons|notes|thoughts|introduction|advice|reflections|magic|art|power|importance|benefits|elements|story) (?:on|to|for(?= \w+ing)|from|about|of) (.+)$/i,
+  /\b(?:taught (?:me|us)|learn(?:ed|t)) about (.+)$/i,
   /^(?:on |introducing |announcing )(.+)$/i,
   /^((?!\w*thing\b)\w{2,}ing (?:(?!\b(?:is|are|was|can|will)\b).)+)$/i,
 ];
@@ -25,16 +28,23 @@ function toSentenceCase(text: string, isCommonWord: Vocabulary['isCommonWord']):
   );
 }
 
-function findTitleTopic(title: string, vocabulary: Vocabulary): string | null {
-  for (const part of title.split(/[:.?!] | [–—|-] /)) {
-    for (const pattern of TITLE_PATTERNS) {
-      const phrase = pattern.exec(toHeadline(part))?.[1];
-      if (phrase && !/[?!]/.test(phrase) && countWords(phrase) <= MAX_TOPIC_WORD_COUNT) {
-        return toSentenceCase(phrase, vocabulary.isCommonWord);
-      }
-    }
-  }
-  return null;
+function findTitleTopic(
+  { text, isFragment, tokens }: Unit,
+  vocabulary: Vocabulary
+): string | null {
+  const phrases = text
+    .split(TITLE_PART_PATTERN)
+    .flatMap((part) =>
+      TITLE_PATTERNS.flatMap((pattern) => pattern.exec(part)?.[1] ?? [])
+    );
+  const isNounPhrase =
+    isFragment && tokens.length >= 2 && !tokens[0].isVerb && !tokens[0].isNumber;
+  const phrase = [...phrases, ...(isNounPhrase ? [text] : [])].find(
+    (candidate) =>
+      PLAIN_PHRASE_PATTERN.test(candidate) &&
+      countWords(candidate) <= MAX_TOPIC_WORD_COUNT
+  );
+  return phrase ? toSentenceCase(phrase, vocabulary.isCommonWord) : null;
 }
 
 /** A topic is certain when the title or the speaker names it, or the source repeats it. */
@@ -44,7 +54,7 @@ export function findTopic(
   subjectStems: Set<string>,
   vocabulary: Vocabulary
 ): string | null {
-  const titleTopic = titleUnit && findTitleTopic(titleUnit.text, vocabulary);
+  const titleTopic = titleUnit?.quality === 1 && findTitleTopic(titleUnit, vocabulary);
   if (titleTopic) return titleTopic;
   for (const { text } of units.slice(0, INTRODUCTION_UNIT_COUNT)) {
     const phrase = SPOKEN_TOPIC_PATTERN.exec(text)?.[1];
@@ -62,9 +72,9 @@ export function findTopic(
   const tokenLists = units
     .filter(({ stems }) => stems.some(namesSubject))
     .map(({ tokens }) => tokens);
-  return (
-    findKeyPhrase(tokenLists, MIN_PHRASE_FREQUENCY, ({ stems }) =>
-      stems.every(namesSubject)
-    )?.text ?? null
+  const phrase = findKeyPhrase(tokenLists, MIN_PHRASE_FREQUENCY, ({ stems }) =>
+    stems.every(namesSubject)
   );
+  const [mainStem] = subjectStems;
+  return phrase?.text ?? findKeyNoun(tokenLists, mainStem, MIN_NOUN_FREQUENCY);
 }

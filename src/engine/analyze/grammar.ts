@@ -26,7 +26,8 @@ const COUNT_BY_WORD = new Map(
     .map((word, index) => [word, index + 2])
 );
 const MAX_PROMISED_COUNT = 30;
-const MAX_FRAGMENT_LENGTH = 9;
+/** A pronoun this far into a sentence probably refers to something within it. */
+const LATE_TOKEN_INDEX = 9;
 const WEAK_DEPENDENCY = 0.4;
 
 function opensWithCommand(tokens: Token[], start: number): boolean {
@@ -62,19 +63,40 @@ export function isImperative(tokens: Token[]): boolean {
   return commaIndex > 0 && opensWithCommand(tokens, commaIndex + 1);
 }
 
-/** Matches a short phrase with no verb, and a subordinate clause with no main clause. */
+function hasFiniteVerb(tokens: Token[]): boolean {
+  return tokens.some((token, index) => {
+    if (token.classes.auxiliary || token.classes.subjectPronoun) return true;
+    const previous = tokens[index - 1];
+    if (!previous || previous.isPunctuation || (token.stem === null && !token.isVerb))
+      return false;
+    if (previous.classes.determiner || previous.classes.preposition) return false;
+    const next = tokens[index + 1];
+    if (token.isVerb)
+      return (
+        (next !== undefined && !next.isPunctuation && next.word !== 'of') ||
+        token.isPastTense
+      );
+    // An unlisted verb shows by its object: "Yeast raises the dough."
+    return next?.classes.determiner === true && !token.word.endsWith('ing');
+  });
+}
+
+/** Matches a phrase with no finite verb, and a subordinate clause with no main clause. */
 export function isFragment(tokens: Token[]): boolean {
   if (tokens[0]?.word === 'because') return !tokens.some((token) => token.isPunctuation);
-  if (tokens.length > MAX_FRAGMENT_LENGTH) return false;
-  return !tokens.some(
-    (token, index) =>
-      token.classes.auxiliary ||
-      token.classes.subjectPronoun ||
-      (index > 0 &&
-        token.isVerb &&
-        (index < tokens.length - 1 || token.isPastTense) &&
-        !tokens[index - 1].classes.determiner &&
-        !tokens[index - 1].classes.preposition)
+  return !hasFiniteVerb(tokens);
+}
+
+/** "That" as a pronoun or a determiner: "if that's true", "when that happens", "fix that". */
+function isDemonstrativeThat(tokens: Token[], index: number): boolean {
+  const previous = tokens[index - 1];
+  const next = tokens[index + 1];
+  if (!previous || !next || next.isPunctuation) return true;
+  if (previous.word === 'so') return false;
+  const { subordinator, preposition, conjunction, interrogative } = previous.classes;
+  return (
+    (subordinator ?? preposition ?? conjunction ?? interrogative ?? false) ||
+    (tokens[index].word === "that's" && previous.stem === null)
   );
 }
 
@@ -87,21 +109,30 @@ export function getPronounDependency(tokens: Token[], text: string): number {
     return 1;
   let dependency = 0;
   let nounCount = 0;
+  let hasPlural = false;
   let hasName = false;
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index];
     const { classes } = token;
     if (token.stem !== null) {
-      const isNoun =
-        !token.isVerb ||
-        tokens[index - 1]?.classes.determiner ||
-        (index > 0 && token.word.endsWith('s'));
-      if (isNoun) nounCount += 1;
+      const previous = tokens[index - 1];
+      const isPlural =
+        token.word.endsWith('s') || token.word === 'people' || previous?.word === 'and';
+      if (
+        !token.isModifier &&
+        (!token.isVerb || previous?.classes.determiner || (index > 0 && isPlural))
+      ) {
+        nounCount += 1;
+        hasPlural ||= isPlural;
+      }
       if (token.isCapitalized && !token.isVerb) hasName = true;
     } else if (classes.thingPronoun) {
       const isExpletive = (): boolean =>
         token.word.startsWith('it') && EXPLETIVE_IT_PATTERN.test(text);
-      if (nounCount === 0 && !isExpletive()) return 1;
+      const hasAntecedent = token.word.startsWith('it')
+        ? nounCount > 0
+        : hasPlural || nounCount > 1;
+      if (!hasAntecedent && index < LATE_TOKEN_INDEX && !isExpletive()) return 1;
     } else if (classes.personPronoun) {
       if (!hasName && nounCount < 2) return 1;
       if (!hasName) dependency = WEAK_DEPENDENCY;
@@ -110,8 +141,12 @@ export function getPronounDependency(tokens: Token[], text: string): number {
       if (next?.classes.timeNoun || next?.word === 'as' || next?.word === 'who') continue;
       if (nounCount < 4) return 1;
       dependency = WEAK_DEPENDENCY;
-    } else if (token.word === 'that' && index === tokens.length - 1) {
-      return 1;
+    } else if (
+      (token.word === 'that' || token.word === "that's") &&
+      isDemonstrativeThat(tokens, index)
+    ) {
+      if (nounCount < 3) return 1;
+      dependency = WEAK_DEPENDENCY;
     }
   }
   return dependency;

@@ -67,6 +67,10 @@ export interface Unit extends UnitSource, UnitFeatures {
   role: SentenceRole;
   needsPrevious: boolean;
   needsNext: boolean;
+  /** True when an earlier unit has the same words. */
+  isRepeated: boolean;
+  /** From 0 to about 1: the risk that the unit is unclear without the text before it. */
+  contextRisk: number;
   /** From 0 (never selected) to 1: how well the unit reads outside the source. */
   quality: number;
   /** From 0 to 1: the frequency of the unit's keywords in the source. */

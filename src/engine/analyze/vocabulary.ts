@@ -24,6 +24,8 @@ export interface Token {
   isPunctuation: boolean;
   isNumber: boolean;
   isPastTense: boolean;
+  /** True when the word's ending marks an adjective or an adverb. */
+  isModifier: boolean;
   /** True when the word can be a verb, in any inflection. */
   isVerb: boolean;
   /** True when the token occurs after the first word of a sentence. */
@@ -45,6 +47,8 @@ const MAX_STEMMED_LENGTH = 30;
 /** With no stopword list for a language, short words stand in for its function words. */
 const MIN_FOREIGN_KEYWORD_LENGTH = 5;
 const FOREIGN_STEM_LENGTH = 6;
+const COMMON_ENDING_PATTERN = /(?:ing|ly|tion|ness|ment|ity|est|ful|ous|ive|[^aeiosu]s)$/;
+const MODIFIER_ENDING_PATTERN = /(?:[^ip]ly|ful|ous|less|[ai]ble)$/;
 const NO_CLASSES: Token['classes'] = {};
 const CONTENT_CLASSES: WordClass[] = [
   'verb',
@@ -117,6 +121,7 @@ function createToken(text: string, isEnglish: boolean): Token {
     isPunctuation,
     isNumber: isNumeral || classes.numberWord === true,
     isPastTense,
+    isModifier: isEnglish && MODIFIER_ENDING_PATTERN.test(word.slice(-5)),
     isVerb:
       isPastTense ||
       (classes.auxiliary ?? classes.verb ?? classes.nounOrVerb ?? false) ||
@@ -147,7 +152,7 @@ export function createVocabulary(isEnglish: boolean): Vocabulary {
         !isName &&
         (tokensByText.has(word) ||
           classesByWord.has(word) ||
-          /(?:ing|ly|tions?|ness)$/.test(word))
+          COMMON_ENDING_PATTERN.test(word))
       );
     },
   };

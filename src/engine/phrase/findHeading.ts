@@ -1,4 +1,8 @@
 import { findKeyPhrase } from '../analyze/findKeyPhrase';
+import { getRatio } from '../analyze/outline/segments';
+import type { Unit } from '../analyze/types';
+import { getPointExcerpts } from '../plan/excerpts';
+import { canBeHeading } from '../plan/planPoints';
 import type { Excerpt, Point } from '../plan/types';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import { truncateText } from '../text/textLimit';
@@ -13,31 +17,64 @@ export interface HeadedText {
   excerpts: Excerpt[];
 }
 
-const MAX_LEAD_HEADING_WORD_COUNT = 10;
-const MAX_SENTENCE_HEADING_WORD_COUNT = 8;
-const MIN_KEY_PHRASE_FREQUENCY = 2;
+const MAX_LEAD_WORD_COUNT = 12;
+/** How often a phrase's two words must occur in a section, together, for it to head the section. */
+const MIN_PHRASE_STEM_FREQUENCY = 4;
 const FOREIGN_HEADING_LIMIT = { wordCount: 8, characterCount: 120 };
 
-/** Heads a section with its lead, its opening sentence or its key phrase, in that order. */
+/** Headings that describe a section in which at least `minRatio` of the sentences match. */
+const CONTENT_HEADINGS: {
+  matches: (unit: Unit) => boolean;
+  minRatio: number;
+  headings: string[];
+}[] = [
+  {
+    matches: (unit) => unit.isNarrative,
+    minRatio: 0.5,
+    headings: ['What happened', 'What came next', 'How it played out', 'After that'],
+  },
+  {
+    matches: (unit) => unit.role === 'advice',
+    minRatio: 0.4,
+    headings: ['What to do', 'Putting it into practice'],
+  },
+  {
+    matches: (unit) => unit.role === 'problem',
+    minRatio: 0.4,
+    headings: ['The hard part'],
+  },
+];
+
+function findPhraseHeading(
+  units: Unit[],
+  usedHeadings: Set<string>,
+  topic: string | null
+): string | undefined {
+  const stems = units.flatMap((unit) => unit.stems);
+  const phrase = findKeyPhrase(
+    units.map(({ tokens }) => tokens),
+    1,
+    (candidate) =>
+      stems.filter((stem) => candidate.stems.includes(stem)).length >=
+        MIN_PHRASE_STEM_FREQUENCY &&
+      candidate.text !== topic &&
+      !usedHeadings.has(capitalize(candidate.text))
+  );
+  return phrase && capitalize(phrase.text);
+}
+
+/** Heads a section with its lead, its opening sentence, its key phrase or its kind of content. */
 export function findHeading(
   voice: Voice,
-  { lead, support, pool }: Point,
-  fallbackHeading: string,
+  point: Point,
   usedHeadings: Set<string>
 ): HeadedText {
-  const excerpts = lead ? [lead, ...support] : support;
+  const excerpts = getPointExcerpts(point);
   const [first, ...rest] = excerpts;
-  const maxWordCount = lead
-    ? MAX_LEAD_HEADING_WORD_COUNT
-    : MAX_SENTENCE_HEADING_WORD_COUNT;
-  const isBrief =
-    first.size.wordCount <= maxWordCount &&
-    !first.isRequired &&
-    (lead !== null ||
-      (first.unit.stems.length >= 2 &&
-        !first.unit.needsPrevious &&
-        !first.unit.needsNext));
-  if (rest.length > 0 && (isHeadline(first) || isBrief)) {
+  const isBrief = point.lead
+    ? first.size.wordCount <= MAX_LEAD_WORD_COUNT
+    : canBeHeading(first.unit) && first.text === first.unit.standaloneText;
+  if (rest.length > 0 && !first.isRequired && (isHeadline(first) || isBrief)) {
     return { heading: toHeadline(first.text), origin: 'source', excerpts: rest };
   }
   if (!voice.analysis.isEnglish) {
@@ -48,14 +85,16 @@ export function findHeading(
       excerpts,
     };
   }
-  const shownStems = new Set(excerpts.flatMap(({ unit }) => unit.stems));
-  const phrase = findKeyPhrase(
-    pool.map(({ tokens }) => tokens),
-    MIN_KEY_PHRASE_FREQUENCY,
-    ({ text, stems }) =>
-      stems.every((stem) => shownStems.has(stem)) && !usedHeadings.has(capitalize(text))
+  const units = excerpts.map(({ unit }) => unit);
+  const phraseHeading = findPhraseHeading(units, usedHeadings, voice.analysis.topic);
+  if (phraseHeading) return { heading: phraseHeading, origin: 'source', excerpts };
+
+  const toneHeadings = voice.phrases.headings.points;
+  const headings = CONTENT_HEADINGS.flatMap((entry) =>
+    getRatio(units, entry.matches) >= entry.minRatio ? entry.headings : []
   );
-  return phrase
-    ? { heading: capitalize(phrase.text), origin: 'source', excerpts }
-    : { heading: fallbackHeading, origin: 'generated', excerpts };
+  const heading = [...headings, ...toneHeadings].find(
+    (candidate) => !usedHeadings.has(candidate)
+  );
+  return { heading: heading ?? toneHeadings[0], origin: 'generated', excerpts };
 }

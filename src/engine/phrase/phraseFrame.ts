@@ -73,28 +73,38 @@ export function phraseSetup(voice: Voice, { setup }: Plan, layout: Layout): Span
 /** The takeaway with no lead-in, for a format whose label already announces it. */
 export function phraseBareTakeaway(
   voice: Voice,
-  { takeaway }: Plan,
+  { takeaway, outline }: Plan,
   layout: Layout
 ): Span[] {
-  if (takeaway.length === 0)
-    return [createGeneratedSpan(voice.phrases.fallbacks.takeaway)];
-  return phrasePassage(voice, takeaway, layout);
+  if (takeaway.length > 0) return phrasePassage(voice, takeaway, layout);
+  const { fallbacks, listTakeaways } = voice.phrases;
+  if (outline.kind !== 'list') return [createGeneratedSpan(fallbacks.takeaway)];
+  return [
+    createGeneratedSpan(
+      outline.isSequential ? fallbacks.steps : rotatePhrases(voice, listTakeaways)[0]
+    ),
+  ];
+}
+
+/** Only advice or a general statement is announced as the lesson. */
+export function getTakeawayLeadIns({ phrases }: Voice, { takeaway }: Plan): string[] {
+  const isLesson = takeaway.some(
+    ({ unit }) =>
+      unit.role === 'advice' ||
+      unit.role === 'conclusion' ||
+      (!unit.isNarrative && (unit.cues.has('generalization') || unit.isSecondPerson))
+  );
+  return isLesson ? phrases.takeawayLeadIns : phrases.closingLeadIns;
 }
 
 /** The takeaway with the tone's lead-in, and the user's call to action where it fits. */
 export function phraseTakeaway(voice: Voice, plan: Plan, limit: TextSize): Span[] {
-  const { takeawayLeadIns, closingLeadIns } = voice.phrases;
   const bare = phraseBareTakeaway(voice, plan, 'inline');
-  const unit = plan.takeaway[0]?.unit;
-  const isLesson =
-    unit &&
-    (unit.role === 'advice' ||
-      unit.role === 'conclusion' ||
-      (unit.cues.has('generalization') && !unit.isNarrative));
-  const takesLeadIn =
-    unit && !plan.takeaway[0].text.includes(': ') && !unit.needsPrevious;
-  const spans = takesLeadIn
-    ? addLeadIn(voice, isLesson ? takeawayLeadIns : closingLeadIns, bare, limit)
+  const [first] = plan.takeaway;
+  const spans = first
+    ? addLeadIn(voice, getTakeawayLeadIns(voice, plan), bare, limit, {
+        keepsCase: isHeadline(first),
+      })
     : bare;
   return (
     addCallToAction(voice, spans, limit) ?? addCallToAction(voice, bare, limit) ?? spans

@@ -1,4 +1,5 @@
 import { getPointExcerpts } from '../plan/excerpts';
+import { isSelfSufficient } from '../plan/selectSegments';
 import type { Point } from '../plan/types';
 import { hasCjk } from '../text/countWords';
 import { isTerminated } from '../text/sentenceCase';
@@ -50,7 +51,7 @@ function phraseWithLead(
   } else if (
     isHeadline(lead) &&
     !isTerminated(lead.text) &&
-    !lead.unit.isImperative &&
+    !isSelfSufficient(lead.unit) &&
     !lead.text.includes(':')
   ) {
     leadSpans = markLead(
@@ -73,13 +74,9 @@ function phraseWithLead(
   const elaborated = joinSpans(
     [
       leadSpans,
-      addLeadIn(
-        voice,
-        voice.phrases.elaborations,
-        supportSpans,
-        limit,
-        elaborationOffset
-      ),
+      addLeadIn(voice, voice.phrases.elaborations, supportSpans, limit, {
+        offset: elaborationOffset,
+      }),
     ],
     separator
   );
@@ -115,6 +112,8 @@ export function phrasePoint(
     !unit.isNarrative &&
     !unit.needsPrevious;
   return takesTransition && transitionOffset !== null
-    ? addLeadIn(voice, voice.phrases.transitions, spans, limit, transitionOffset)
+    ? addLeadIn(voice, voice.phrases.transitions, spans, limit, {
+        offset: transitionOffset,
+      })
     : spans;
 }

@@ -26,10 +26,12 @@ export interface TonePhrases {
   takeawayLeadIns: string[];
   /** Before any other closing sentence. */
   closingLeadIns: string[];
+  /** The close of a list of advice whose author wrote none. */
+  listTakeaways: string[];
   /** At most twelve words each. */
   callsToAction: string[];
   /** Newsletter headings for a section whose text offers none. */
-  headings: { opening: string; list: string; points: string[]; closing: string };
+  headings: { opening: string[]; list: string; points: string[] };
   /** Fixed parts for a source that has no sentence left for them. */
-  fallbacks: { body: string; takeaway: string };
+  fallbacks: { body: string; steps: string; takeaway: string };
 }

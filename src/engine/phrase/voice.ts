@@ -61,12 +61,12 @@ export function addLeadIn(
   table: string[],
   spans: Span[],
   limit: TextSize,
-  offset = 0
+  { offset = 0, keepsCase = false } = {}
 ): Span[] {
   if (!voice.analysis.isEnglish || spans.length === 0) return spans;
   // Two colons in one sentence read badly, so the lead-in then ends with a dash.
   const hasColon = /^[^.!?]*:(?:\s|$)/.test(getSpanText(spans));
-  const continuation = lowercaseOpening(voice, spans);
+  const continuation = keepsCase ? spans : lowercaseOpening(voice, spans);
   const candidates = rotatePhrases(voice, table, offset).map((leadIn) => [
     createGeneratedSpan(
       `${hasColon ? leadIn.replace(/:$/, ' —') : leadIn} `,

@@ -1,8 +1,8 @@
 import type { Unit } from '../analyze/types';
 import { isWithinLimit, splitToLimit } from '../text/textLimit';
-import { createPoint } from './completePlan';
 import {
   createExcerpt,
+  createPoint,
   EXCERPT_OVERHEAD,
   getPlanExcerpts,
   getPointExcerpts,

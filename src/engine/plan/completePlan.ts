@@ -1,22 +1,23 @@
-import { splitToLimit } from '../text/textLimit';
+import { isWithinLimit, splitToLimit } from '../text/textLimit';
 import {
   createExcerpt,
+  createPoint,
   EXCERPT_OVERHEAD,
   getPlanExcerpts,
-  getPointExcerpts,
-  getPointIndex,
-  getSmallerLimit,
-  subtractSize,
+  getRemainingLimit,
+  insertPoint,
+  sumSizes,
 } from './excerpts';
 import { addPoints } from './extendPlan';
 import { isAvailable, markUsed, type Selection } from './selection';
 import { splitClauses } from './shorten';
-import type { Excerpt, FormatBudget, Plan, Point } from './types';
+import type { Excerpt, FormatBudget, Plan } from './types';
 
 const MIN_FILLER_POINT_SCORE = 0.2;
 
-export function createPoint(support: Excerpt[]): Point {
-  return { lead: null, support, pool: [], isListed: false };
+export function countMissingPoints(plan: Plan, budget: FormatBudget): number {
+  const setupCount = budget.countsSetupAsPoint && plan.setup.length > 0 ? 1 : 0;
+  return budget.minPointCount - setupCount - plan.points.length;
 }
 
 /** Divides `excerpts` between two sentences or, failing that, between two clauses. */
@@ -47,13 +48,8 @@ function divideExcerpts(
 
 /** Makes one more point out of text that `plan` already has. Returns false when it cannot. */
 function divideOnce(plan: Plan, budget: FormatBudget, allowsClauses: boolean): boolean {
-  const fitsPoint = (excerpts: Excerpt[]): boolean => {
-    const remainder = subtractSize(
-      getSmallerLimit(budget.pointLimit, budget.bodyLimit),
-      excerpts
-    );
-    return remainder.wordCount >= 0 && remainder.characterCount >= 0;
-  };
+  const fitsPoint = (excerpts: Excerpt[]): boolean =>
+    isWithinLimit(sumSizes(excerpts), getRemainingLimit(plan, budget));
   const longestFirst = [...plan.points].sort(
     (left, right) => right.support.length - left.support.length
   );
@@ -67,13 +63,13 @@ function divideOnce(plan: Plan, budget: FormatBudget, allowsClauses: boolean): b
   const setupHalves = divideExcerpts(plan.setup, allowsClauses);
   if (setupHalves && fitsPoint(setupHalves[1])) {
     plan.setup = setupHalves[0];
-    plan.points.unshift(createPoint(setupHalves[1]));
+    insertPoint(plan, createPoint(setupHalves[1]));
     return true;
   }
   const takeawayHalves = divideExcerpts(plan.takeaway, allowsClauses);
   if (!takeawayHalves || !fitsPoint(takeawayHalves[0])) return false;
   plan.takeaway = takeawayHalves[1];
-  plan.points.push(createPoint(takeawayHalves[0]));
+  insertPoint(plan, createPoint(takeawayHalves[0]));
   return true;
 }
 
@@ -81,7 +77,7 @@ function divideOnce(plan: Plan, budget: FormatBudget, allowsClauses: boolean): b
 function addRemainingText(selection: Selection, plan: Plan, budget: FormatBudget): void {
   const shownIndexes = new Set(getPlanExcerpts(plan).map(({ unit }) => unit.index));
   for (const unit of selection.analysis.units) {
-    if (plan.points.length >= budget.minPointCount) break;
+    if (countMissingPoints(plan, budget) <= 0) break;
     const isOrphan = unit.needsPrevious && !shownIndexes.has(unit.index - 1);
     const isEmptyPlan = shownIndexes.size === 0 || plan.points.length === 0;
     if (
@@ -90,10 +86,7 @@ function addRemainingText(selection: Selection, plan: Plan, budget: FormatBudget
       ((isOrphan || unit.needsNext) && !isEmptyPlan)
     )
       continue;
-    const limit = getSmallerLimit(
-      budget.pointLimit,
-      subtractSize(budget.bodyLimit, plan.points.flatMap(getPointExcerpts))
-    );
+    const limit = getRemainingLimit(plan, budget);
     const chunkCount =
       budget.hookKind === 'spoken' ? 1 : budget.maxPointCount - plan.points.length;
     const chunks = splitToLimit(
@@ -105,14 +98,7 @@ function addRemainingText(selection: Selection, plan: Plan, budget: FormatBudget
       selection,
       chunks.map((chunk) => createExcerpt(unit, chunk))
     );
-    const nextPosition = plan.points.findIndex(
-      (point) => getPointIndex(point) > unit.index
-    );
-    plan.points.splice(
-      nextPosition < 0 ? plan.points.length : nextPosition,
-      0,
-      ...excerpts.map((excerpt) => createPoint([excerpt]))
-    );
+    for (const excerpt of excerpts) insertPoint(plan, createPoint([excerpt]));
     shownIndexes.add(unit.index);
   }
 }
@@ -123,7 +109,7 @@ export function completePlan(
   plan: Plan,
   budget: FormatBudget
 ): void {
-  const getMissingCount = (): number => budget.minPointCount - plan.points.length;
+  const getMissingCount = (): number => countMissingPoints(plan, budget);
   const divideAll = (allowsClauses: boolean): void => {
     while (getMissingCount() > 0 && divideOnce(plan, budget, allowsClauses)) {
       plan.outline = { ...plan.outline, isSequential: true };

@@ -2,19 +2,25 @@ import { sumWords } from '../analyze/outline/segments';
 import type { Outline } from '../analyze/types';
 import type { Operation } from '../types';
 import { applyInclusions } from './applyInclusions';
-import { completePlan } from './completePlan';
+import { completePlan, countMissingPoints } from './completePlan';
 import { getPlanExcerpts, sumSizes } from './excerpts';
 import { extendPlan } from './extendPlan';
 import { planOpening } from './planOpening';
-import { isSelfSufficient, planPoints, selectSegments } from './planPoints';
+import { planPoints } from './planPoints';
+import { planProse } from './planProse';
 import { planTakeaway } from './planTakeaway';
+import { reorderPoints } from './reorderPoints';
 import { createSelection, type Preferences } from './selection';
-import type { FormatBudget, Plan, Point } from './types';
+import { selectSegments } from './selectSegments';
+import type { FormatBudget, Plan } from './types';
 
-const LENGTH_RATIOS = { summarise: 0.38, expand: 1.55 };
+const LENGTH_RATIOS = { summarise: 0.37, expand: 1.55 };
 /** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
 const MAX_SOURCE_RATIO = 0.62;
-const MIN_REDUCED_WORD_COUNT = 135;
+/** A short source is used almost whole, since every gap in it shows. */
+const SHORT_SOURCE_RATIO = 0.9;
+const SHORT_SOURCE_WORD_COUNT = 300;
+const MIN_WORD_COUNT = 100;
 const TYPICAL_HOOK_WORD_COUNT = 10;
 const MIN_POINT_WORD_COUNT = 12;
 /** Every third variant uses the source's next outline, when it has one. */
@@ -35,39 +41,6 @@ function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {
     ),
     takeawayWordCount: budget.takeawayWordCount * ratio,
   };
-}
-
-/** An author's list keeps all of its items where their leads fit `wordCount`. */
-function getPointCount(
-  outline: Outline,
-  budget: FormatBudget,
-  wordCount: number
-): number {
-  const { segments, kind } = outline;
-  let count = Math.round(wordCount / budget.pointWordCount);
-  if (kind === 'list') {
-    const minWordCount = segments.reduce(
-      (sum, { lead }) =>
-        sum +
-        (lead?.size.wordCount ?? 0) +
-        (isSelfSufficient(lead) ? 0 : MIN_POINT_WORD_COUNT + 2),
-      0
-    );
-    count = Math.floor(
-      (Math.min(wordCount * 1.15, budget.bodyLimit.wordCount) * segments.length) /
-        minWordCount
-    );
-  } else if (
-    kind === 'sections' &&
-    count === segments.length - 1 &&
-    budget.hookKind !== 'spoken'
-  ) {
-    count = segments.length;
-  }
-  return Math.max(
-    budget.minPointCount,
-    Math.min(count, kind === 'list' ? budget.maxListedCount : budget.maxPointCount)
-  );
 }
 
 function selectOutline({
@@ -92,9 +65,10 @@ function buildPlan(
   const segments = selectSegments(
     selection,
     outline,
-    getPointCount(outline, budget, budget.wordCount - frameWordCount)
+    budget,
+    budget.wordCount - frameWordCount
   );
-  const listedCount = outline.kind === 'passages' ? 0 : segments.length;
+  const listedCount = segments.filter(({ lead }) => lead).length;
   const hookRotation = preferences.variantIndex + (operation === 'rewrite' ? 1 : 0);
   const { hook, setup } = planOpening(
     selection,
@@ -119,41 +93,19 @@ function buildPlan(
     outline,
     hook,
     setup,
-    points: planPoints(selection, outline, segments, budget, bodyWordCount),
+    points: [],
     takeaway: endings[0] ?? [],
     closing: endings[1] ?? [],
     isSourceShort: false,
     unmetOverrideIndexes: [],
   };
+  if (segments.length > 0) planPoints(selection, plan, segments, budget, bodyWordCount);
+  else planProse(selection, plan, budget, bodyWordCount);
   completePlan(selection, plan, budget);
-  extendPlan(selection, plan, budget, outline.kind !== 'list' || operation === 'expand');
+  extendPlan(selection, plan, budget, operation === 'expand');
   applyInclusions(selection, plan, budget);
-  plan.isSourceShort = plan.points.length < budget.minPointCount;
+  plan.isSourceShort = countMissingPoints(plan, budget) > 0;
   return plan;
-}
-
-/** Leads with the strongest of the later points. Steps and stories keep their order. */
-function reorderPoints(plan: Plan, { values }: Preferences): Point[] {
-  const { points, outline } = plan;
-  const isMovable = points.every(
-    ({ lead, support, pool }) =>
-      pool.length + (lead ? 1 : 0) > 0 && (lead ?? !support[0].unit.needsPrevious)
-  );
-  if (outline.isSequential || !isMovable || points.length < 2) return points;
-  const getStrength = ({ lead, support }: Point): number => {
-    const { unit } = lead ?? support[0];
-    return values[unit.index] - unit.dependency - 0.2 * unit.referenceStems.length;
-  };
-  if (points.every(({ isListed }) => isListed)) {
-    const ranked = [...points].sort(
-      (left, right) => getStrength(right) - getStrength(left)
-    );
-    return ranked[0] === points[0] ? [...ranked.slice(1), ranked[0]] : ranked;
-  }
-  const strongest = points
-    .slice(1)
-    .reduce((best, point) => (getStrength(point) > getStrength(best) ? point : best));
-  return [strongest, ...points.filter((point) => point !== strongest)];
 }
 
 /** Selects a hook, a setup, points and a takeaway for one format and operation. */
@@ -167,7 +119,11 @@ export function createPlan(
   );
   const wordCount = Math.min(
     formatBudget.wordCount,
-    Math.max(MIN_REDUCED_WORD_COUNT, usableWordCount * MAX_SOURCE_RATIO)
+    Math.max(
+      MIN_WORD_COUNT,
+      Math.min(usableWordCount * SHORT_SOURCE_RATIO, SHORT_SOURCE_WORD_COUNT),
+      usableWordCount * MAX_SOURCE_RATIO
+    )
   );
   const budget = scaleBudget(formatBudget, wordCount);
   const plan = buildPlan(

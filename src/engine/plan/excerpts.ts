@@ -1,6 +1,6 @@
 import type { Unit } from '../analyze/types';
 import { measureText, type TextSize } from '../text/textLimit';
-import type { Excerpt, Plan, Point } from './types';
+import type { Excerpt, FormatBudget, Plan, Point } from './types';
 
 /** The characters of a separator, a bullet and a final period. */
 export const EXCERPT_OVERHEAD = 4;
@@ -57,4 +57,35 @@ export function getPlanExcerpts(plan: Plan): Excerpt[] {
 
 export function getPointIndex(point: Point): number {
   return getPointExcerpts(point)[0].unit.index;
+}
+
+/** The space that the points of `plan` leave, within `point` if one is given. */
+export function getRemainingLimit(
+  plan: Plan,
+  budget: FormatBudget,
+  point?: Point
+): TextSize {
+  const pointLimit = subtractSize(
+    budget.pointLimit,
+    point ? getPointExcerpts(point) : []
+  );
+  if (budget.bodyLimit.characterCount === Infinity) return pointLimit;
+  const points =
+    point && !plan.points.includes(point) ? [...plan.points, point] : plan.points;
+  return getSmallerLimit(
+    pointLimit,
+    subtractSize(budget.bodyLimit, points.flatMap(getPointExcerpts))
+  );
+}
+
+export function createPoint(support: Excerpt[]): Point {
+  return { lead: null, support, pool: [], isListed: false };
+}
+
+/** Inserts `point` at its source position, after any point from the same unit. */
+export function insertPoint(plan: Plan, point: Point): void {
+  const position = plan.points.filter(
+    (other) => getPointIndex(other) <= getPointIndex(point)
+  ).length;
+  plan.points.splice(position, 0, point);
 }

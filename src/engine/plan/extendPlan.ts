@@ -1,29 +1,36 @@
-import type { Unit } from '../analyze/types';
+import { splitBefore } from '../analyze/outline/segments';
+import type { Segment, Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import {
   createExcerpt,
   getPlanExcerpts,
   getPointExcerpts,
   getPointIndex,
-  getSmallerLimit,
+  getRemainingLimit,
+  insertPoint,
   subtractSize,
   sumSizes,
 } from './excerpts';
-import { getLeadBonus, getUnusedSegments } from './planPoints';
-import { markUsed, type Selection } from './selection';
-import { findPassage, type Passage } from './selectPassage';
+import { findSupport } from './planPoints';
+import { isAvailable, markUsed, type Selection } from './selection';
+import { findPassage } from './selectPassage';
 import type { Excerpt, FormatBudget, Plan, Point } from './types';
 
-/** A plan within this ratio of its target length is not extended. */
-const SUFFICIENT_RATIO = 0.9;
-const MIN_EXTENSION_SCORE = 0.4;
-const MIN_EXTRA_POINT_SCORE = 0.45;
-const MIN_EXTENSION_WORD_COUNT = 5;
-const MAX_ROUND_COUNT = 2;
-
-function getBodyLimit(plan: Plan, budget: FormatBudget): TextSize {
-  return subtractSize(budget.bodyLimit, plan.points.flatMap(getPointExcerpts));
+/** How far the planner goes to reach its target length. */
+interface Effort {
+  /** A plan at this ratio of its target length is not extended. */
+  sufficientRatio: number;
+  minScore: number;
+  roundCount: number;
 }
+
+const NORMAL_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.6, roundCount: 1 };
+/** Expand, and a script that must fill its time, also take lower-ranked sentences. */
+const HIGH_EFFORT: Effort = { sufficientRatio: 0.87, minScore: 0.25, roundCount: 3 };
+/** A new point must be better than a sentence that extends a point. */
+const NEW_POINT_MARGIN = 0.2;
+const MIN_EXTENSION_WORD_COUNT = 5;
+const MAX_OVERSHOOT_RATIO = 0.08;
 
 /** The best passage of `pool` that can follow `excerpts`. */
 function findExtension(
@@ -31,7 +38,8 @@ function findExtension(
   excerpts: Excerpt[],
   pool: Unit[],
   limit: TextSize,
-  wordCount: number
+  wordCount: number,
+  minScore: number
 ): Excerpt[] {
   const previous = excerpts[excerpts.length - 1];
   if (
@@ -40,26 +48,50 @@ function findExtension(
     previous.unit.cues.has('signpost')
   )
     return [];
+  const { index: previousIndex, stems, speaker } = previous.unit;
   const passage = findPassage(selection, {
     pool: pool.filter(
-      ({ index, promisedCount, speaker }) =>
-        index > previous.unit.index &&
-        promisedCount === null &&
-        speaker === previous.unit.speaker
+      (unit) =>
+        unit.index > previousIndex &&
+        unit.promisedCount === null &&
+        unit.speaker === speaker
     ),
-    wordCount: Math.max(wordCount, 10),
+    wordCount: Math.max(wordCount, 2 * MIN_EXTENSION_WORD_COUNT),
     limit,
     previous,
-    getStartBonus: (unit) =>
-      (unit.stems.some((stem) => previous.unit.stems.includes(stem)) ? 0.1 : 0) -
-      0.02 * Math.min(10, unit.index - previous.unit.index),
+    getStartBonus: (unit, isContinuation) =>
+      isContinuation
+        ? 0
+        : (unit.stems.some((stem) => stems.includes(stem)) ? 0 : -0.2) -
+          0.02 * Math.min(10, unit.index - previousIndex),
   });
-  return passage && passage.score >= MIN_EXTENSION_SCORE
+  return passage && passage.score >= minScore
     ? markUsed(selection, passage.excerpts)
     : [];
 }
 
-/** Adds points from text that the plan has not used, each at its source position. */
+/** The text after the setup, in runs that share a heading. */
+function getSpareSegments({ outline, setup }: Plan): Segment[] {
+  const setupEnd = Math.max(-1, ...setup.map(({ unit }) => unit.index));
+  const groups = [
+    outline.kind === 'list'
+      ? []
+      : outline.introduction.filter(({ index }) => index > setupEnd),
+    ...outline.segments.map(({ lead, units }) =>
+      lead?.kind === 'heading' ? [lead, ...units] : units
+    ),
+    outline.ending,
+  ];
+  return groups
+    .flatMap((units) => splitBefore(units, (unit) => unit.kind === 'heading'))
+    .map(([first, ...rest]) =>
+      first.kind === 'heading'
+        ? { lead: first, units: rest }
+        : { lead: null, units: [first, ...rest] }
+    );
+}
+
+/** Adds up to `count` points from text that `plan` has not used, each at its source position. */
 export function addPoints(
   selection: Selection,
   plan: Plan,
@@ -68,73 +100,58 @@ export function addPoints(
   minScore: number
 ): void {
   if (count <= 0) return;
-  const { outline } = plan;
-  const start = Math.max(-1, ...plan.setup.map(({ unit }) => unit.index));
-  const segments = [
-    ...getUnusedSegments(
-      selection,
-      outline.introduction.filter(({ index }) => index > start && outline.kind !== 'list')
-    ),
-    ...(outline.kind === 'passages'
-      ? outline.segments
-      : outline.segments.flatMap(({ lead, units }) =>
-          getUnusedSegments(
-            selection,
-            lead?.kind === 'heading' ? [lead, ...units] : units
-          )
-        )),
-    ...getUnusedSegments(selection, outline.ending),
-  ];
-
-  const findPoint = (
-    lead: Unit | null,
-    pool: Unit[]
-  ): (Passage & { point: Point }) | null => {
-    const limit = getSmallerLimit(budget.pointLimit, getBodyLimit(plan, budget));
-    const heading =
-      lead && budget.hookKind !== 'spoken' && !selection.usedKeys.has(lead.key)
-        ? createExcerpt(lead, lead.standaloneText)
-        : null;
-    const passage = findPassage(selection, {
-      pool,
-      wordCount: budget.pointWordCount,
-      limit: subtractSize(limit, heading ? [heading] : []),
-      previous: heading,
-      getStartBonus: getLeadBonus,
-    });
-    return (
-      passage && {
-        ...passage,
-        point: { lead: heading, support: passage.excerpts, pool, isListed: false },
-      }
-    );
+  const findCandidate = (
+    segment: Segment
+  ): { segment: Segment; point: Point; score: number }[] => {
+    const { lead, units } = segment;
+    const showsHeading =
+      lead &&
+      budget.hookKind !== 'spoken' &&
+      isAvailable(selection, lead) &&
+      lead.size.wordCount < budget.pointWordCount;
+    const point: Point = {
+      lead: showsHeading ? createExcerpt(lead, lead.standaloneText) : null,
+      support: [],
+      pool: units,
+      isListed: false,
+    };
+    const passage = findSupport(selection, plan, point, budget, budget.pointWordCount);
+    return passage && passage.score >= minScore
+      ? [
+          {
+            segment,
+            point: { ...point, support: passage.excerpts },
+            score: passage.score,
+          },
+        ]
+      : [];
   };
-  const ranked = segments.flatMap(({ lead, units }) => {
-    const candidate = findPoint(lead, units);
-    return candidate ? { lead, units, candidate } : [];
-  });
-  for (let addedCount = 0; addedCount < count && ranked.length > 0;) {
-    ranked.sort((left, right) => right.candidate.score - left.candidate.score);
-    const [{ lead, units, candidate }] = ranked.splice(0, 1);
-    if (candidate.score < minScore) return;
-    const excerpts = getPointExcerpts(candidate.point);
-    const isValid =
-      isWithinLimit(sumSizes(excerpts), getBodyLimit(plan, budget)) &&
-      !excerpts.some(({ unit }) => selection.usedKeys.has(unit.key));
-    if (isValid) {
-      markUsed(selection, excerpts);
-      const nextPosition = plan.points.findIndex(
-        (point) => getPointIndex(point) > getPointIndex(candidate.point)
-      );
-      plan.points.splice(
-        nextPosition < 0 ? plan.points.length : nextPosition,
-        0,
-        candidate.point
-      );
-      addedCount += 1;
-    }
-    const nextCandidate = addedCount < count ? findPoint(lead, units) : null;
-    if (nextCandidate) ranked.push({ lead, units, candidate: nextCandidate });
+  // A point may not come between two others when the second continues the first.
+  const splitsPoint = (point: Point): boolean =>
+    plan.points.some(
+      (other) =>
+        getPointIndex(other) < getPointIndex(point) &&
+        getPointExcerpts(other).some(({ unit }) => unit.index > getPointIndex(point)) &&
+        other.isListed === point.isListed
+    );
+
+  const candidates = getSpareSegments(plan).flatMap(findCandidate);
+  const maxCount = plan.points.length + count;
+  while (plan.points.length < maxCount && candidates.length > 0) {
+    const [{ segment, point }] = candidates
+      .sort((left, right) => right.score - left.score)
+      .splice(0, 1);
+    const excerpts = getPointExcerpts(point);
+    const fits = isWithinLimit(sumSizes(excerpts), getRemainingLimit(plan, budget));
+    if (
+      !fits ||
+      splitsPoint(point) ||
+      !excerpts.every(({ unit }) => isAvailable(selection, unit))
+    )
+      continue;
+    markUsed(selection, excerpts);
+    insertPoint(plan, point);
+    if (plan.points.length < maxCount) candidates.push(...findCandidate(segment));
   }
 }
 
@@ -143,69 +160,64 @@ export function extendPlan(
   selection: Selection,
   plan: Plan,
   budget: FormatBudget,
-  canAddPoints: boolean
+  isExpanding: boolean
 ): void {
+  const { sufficientRatio, minScore, roundCount } =
+    isExpanding || budget.hookKind === 'spoken' ? HIGH_EFFORT : NORMAL_EFFORT;
   let wordCount = sumSizes(getPlanExcerpts(plan)).wordCount;
   const getShortfall = (): number => budget.wordCount - wordCount;
-  const isSufficient = (): boolean => wordCount >= budget.wordCount * SUFFICIENT_RATIO;
-  const extend = (
-    excerpts: Excerpt[],
-    pool: Unit[],
-    limit: TextSize,
-    share: number
-  ): Excerpt[] => {
-    if (isSufficient()) return [];
-    const overshootLimit = {
-      ...limit,
-      wordCount: Math.min(limit.wordCount, getShortfall() + budget.wordCount * 0.08),
-    };
-    const extension = findExtension(selection, excerpts, pool, overshootLimit, share);
-    wordCount += sumSizes(extension).wordCount;
-    return extension;
-  };
+  const isSufficient = (): boolean => wordCount >= budget.wordCount * sufficientRatio;
 
-  for (let round = 0; round < MAX_ROUND_COUNT && !isSufficient(); round += 1) {
+  for (let round = 0; round < roundCount && !isSufficient(); round += 1) {
     const share = getShortfall() / (plan.points.length + 1);
-    const shortestFirst = [...plan.points].sort(
-      (left, right) =>
-        sumSizes(left.support).wordCount - sumSizes(right.support).wordCount
-    );
-    for (const point of shortestFirst) {
-      const excerpts = getPointExcerpts(point);
-      const nextIndex =
-        plan.points.map(getPointIndex).find((index) => index > getPointIndex(point)) ??
-        Infinity;
-      const limit = getSmallerLimit(
-        subtractSize(budget.pointLimit, excerpts),
-        getBodyLimit(plan, budget)
+    // Each round lowers the bar, so that good sentences are taken everywhere first.
+    const roundMinScore = round === 0 ? NORMAL_EFFORT.minScore : minScore;
+    const extend = (excerpts: Excerpt[], pool: Unit[], limit: TextSize): Excerpt[] => {
+      if (isSufficient()) return [];
+      const maxWordCount = Math.min(
+        limit.wordCount,
+        getShortfall() + budget.wordCount * MAX_OVERSHOOT_RATIO
       );
-      point.support = [
-        ...point.support,
-        ...extend(
-          excerpts,
-          point.pool.filter(({ index }) => index < nextIndex),
-          limit,
-          share
-        ),
-      ];
-    }
-    if (sumSizes(plan.setup).wordCount < budget.setupWordCount * 1.1) {
+      const extension = findExtension(
+        selection,
+        excerpts,
+        pool,
+        { ...limit, wordCount: maxWordCount },
+        share,
+        roundMinScore
+      );
+      wordCount += sumSizes(extension).wordCount;
+      return extension;
+    };
+    if (sumSizes(plan.setup).wordCount < budget.setupWordCount) {
+      const firstPointIndex =
+        plan.points.length > 0 ? getPointIndex(plan.points[0]) : Infinity;
+      const pool = plan.outline.introduction.filter(
+        ({ index }) => index < firstPointIndex
+      );
       plan.setup = [
         ...plan.setup,
-        ...extend(
-          plan.setup,
-          plan.outline.introduction,
-          subtractSize(budget.setupLimit, plan.setup),
-          share
-        ),
+        ...extend(plan.setup, pool, subtractSize(budget.setupLimit, plan.setup)),
       ];
     }
-    if (canAddPoints && !isSufficient()) {
+    const startIndexes = plan.points.map(getPointIndex);
+    for (const point of [...plan.points].sort(
+      (left, right) =>
+        sumSizes(left.support).wordCount - sumSizes(right.support).wordCount
+    )) {
+      const nextIndex = startIndexes[plan.points.indexOf(point) + 1] ?? Infinity;
+      const pool = point.pool.filter(({ index }) => index < nextIndex);
+      point.support = [
+        ...point.support,
+        ...extend(getPointExcerpts(point), pool, getRemainingLimit(plan, budget, point)),
+      ];
+    }
+    if ((isExpanding || plan.outline.kind !== 'list') && !isSufficient()) {
       const count = Math.min(
         budget.maxPointCount - plan.points.length,
-        Math.round(getShortfall() / budget.pointWordCount)
+        Math.ceil(getShortfall() / budget.pointWordCount - 0.3)
       );
-      addPoints(selection, plan, budget, count, MIN_EXTRA_POINT_SCORE);
+      addPoints(selection, plan, budget, count, roundMinScore + NEW_POINT_MARGIN);
       wordCount = sumSizes(getPlanExcerpts(plan)).wordCount;
     }
   }

@@ -43,9 +43,10 @@ function findSetup(
   const request = {
     wordCount: budget.setupWordCount,
     limit: budget.setupLimit,
-    previous: hook[0]?.unit.kind === 'title' ? null : hook[hook.length - 1],
-    getStartBonus: (unit: Unit): number =>
-      (unit === firstSentence ? 0.2 : 0) +
+    previous: hook[hook.length - 1],
+    getStartBonus: (unit: Unit, isContinuation: boolean): number =>
+      (isContinuation ? 0.25 : 0) +
+      (unit === firstSentence && !selection.analysis.isSpeech ? 0.25 : 0) +
       (unit.role === 'problem' ? 0.12 : 0) +
       (namesSubject(selection.analysis, unit) ? 0.15 : 0) -
       (unit.stems.length < 2 ? 0.3 : 0),
@@ -85,7 +86,8 @@ function findBridge(
     !introducesList ||
     !keepsPromise ||
     unit.quality < 0.7 ||
-    (unit.needsPrevious && !unit.cues.has('signpost'))
+    (unit.needsPrevious &&
+      !selection.usedUnits.some(({ index }) => index === unit.index - 1))
   )
     return null;
   const text = endsWithColon(unit)

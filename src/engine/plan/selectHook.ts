@@ -5,15 +5,18 @@ import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { createExcerpt, sumSizes } from './excerpts';
 import type { Passage } from './selectPassage';
 import { isAvailable, isIncluded, namesSubject, type Selection } from './selection';
+import { isSelfSufficient } from './selectSegments';
 import { getShortForms } from './shorten';
 import type { Excerpt, FormatBudget } from './types';
 
 const TITLE_PART_PATTERN = /[:：] ?| [–—|-] |—| \(/;
 const LEADING_COUNT_PATTERN =
   /^(?:(?:the|my|our|top) )*(?:\d+|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve) /i;
-/** A file or a diary entry is named for its author, not for a reader. */
-const WORKING_TITLE_PATTERN =
-  /\b(?:ideas|draft|notes|untitled|meeting|call|week(?:ly)?|updates?|\d{4})\b\W*\d*$|#\d/i;
+const TITLE_TAIL_PATTERN =
+  /, (?:not|and|or) | (?:to|for|with|in|at|from|while|by|without|using|as) /gi;
+const TITLE_OPEN_END_PATTERN =
+  /[,:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|and|the|an?)$/i;
+const MIN_TITLE_PREFIX_WORD_COUNT = 4;
 const HEADLINE_PATTERN = /^(?:why|how|what)\b/i;
 const MAX_PAIR_WORD_COUNT = 26;
 const SCORES = {
@@ -40,14 +43,28 @@ function getHookScore(selection: Selection, unit: Unit, wordCount: number): numb
     0.2 * unit.centrality +
     (wordCount <= 16 ? 0.2 : 0.2 - 0.03 * (wordCount - 16));
   const obscurity =
-    0.8 * unit.dependency +
-    0.15 * unit.referenceStems.length +
-    (unit.stems.length < 2 ? 0.4 : 0) +
+    1.2 * unit.contextRisk +
+    (unit.dependency > 0.3 ? 0.2 : 0) +
+    0.08 * unit.referenceStems.length +
+    (unit.stems.length < 2 ? 0.2 : 0) +
+    (unit.isFragment ? 0.3 : 0) +
     (unit.isImperative ? 0.15 : 0) +
     (unit.isListItem ? 0.2 : 0) +
     (cues.has('signpost') ? 0.3 : 0) +
     (1 - unit.quality);
   return appeal - obscurity;
+}
+
+/** The title without a trailing phrase, longest first. Each keeps at least half of its words. */
+function getTitlePrefixes(title: string): string[] {
+  const minWordCount = Math.max(MIN_TITLE_PREFIX_WORD_COUNT, countWords(title) / 2);
+  return [...title.matchAll(TITLE_TAIL_PATTERN)]
+    .map(({ index }) => title.slice(0, index))
+    .filter(
+      (prefix) =>
+        countWords(prefix) >= minWordCount && !TITLE_OPEN_END_PATTERN.test(prefix)
+    )
+    .reverse();
 }
 
 function findTitleHooks(
@@ -64,21 +81,31 @@ function findTitleHooks(
   }
   const isInformative =
     !isEnglish ||
-    (!WORKING_TITLE_PATTERN.test(title) &&
-      titleUnit.stems.length >= 2 &&
+    (titleUnit.quality === 1 &&
+      titleUnit.stems.length >= (budget.hookKind === 'headline' ? 1 : 2) &&
       units.some(({ stems }) => stems.some((stem) => titleUnit.stems.includes(stem))));
-  const score =
-    (isInformative ? SCORES.title : SCORES.weakTitle) +
-    (budget.hookKind === 'sentence' ? 0 : SCORES.headlineTitleBonus);
+  // "Challah Bread" is a fine title, but a speaker would put it in a sentence.
+  const isSpokenLabel =
+    budget.hookKind === 'spoken' &&
+    selection.analysis.topic !== null &&
+    !isSelfSufficient(titleUnit) &&
+    !titleUnit.isQuestion &&
+    titleUnit.size.wordCount <= 4;
+  if (isSpokenLabel) return [];
+  const score = isInformative
+    ? SCORES.title + (budget.hookKind === 'sentence' ? 0 : SCORES.headlineTitleBonus)
+    : SCORES.weakTitle;
   const whole = createExcerpt(titleUnit, title);
   if (isWithinLimit(whole.size, budget.hookLimit)) return [{ excerpts: [whole], score }];
-  return title
+  const parts = title
     .split(TITLE_PART_PATTERN)
-    .filter((part) => countWords(part) >= 3 && !/[()"“”]/.test(part))
-    .map((part) => ({
+    .filter((part) => countWords(part) >= 3 && !/[()"“”]/.test(part));
+  return [...parts, ...(isEnglish ? getTitlePrefixes(title) : [])].map(
+    (part, position) => ({
       excerpts: [createExcerpt(titleUnit, capitalize(part))],
-      score: score + SCORES.titlePart,
-    }));
+      score: score + SCORES.titlePart * (1 + position / 2),
+    })
+  );
 }
 
 function getSentenceForms(selection: Selection, unit: Unit, limit: TextSize): Excerpt[] {
@@ -97,7 +124,7 @@ export function findHooks(
   budget: FormatBudget,
   listedCount: number
 ): Passage[] {
-  const { units, isEnglish } = selection.analysis;
+  const { units, isEnglish, isSpeech } = selection.analysis;
   const { hookLimit, hookKind } = budget;
   const hooks = findTitleHooks(selection, budget, listedCount);
   const introduction = new Set(outline.introduction);
@@ -106,7 +133,9 @@ export function findHooks(
   );
   // An authored point keeps its sentences, unless a short hook has no other candidate.
   const searchesBody =
-    outline.kind === 'passages' || (!isEnglish && hookKind !== 'sentence');
+    (outline.kind === 'passages' &&
+      (isSpeech || hookKind === 'spoken' || selection.variantIndex > 0)) ||
+    (!isEnglish && hookKind !== 'sentence');
   const pool = searchesBody
     ? [...outline.introduction, ...outline.segments.flatMap((segment) => segment.units)]
     : outline.introduction;
@@ -134,10 +163,10 @@ export function findHooks(
       continue;
     }
     const positionScore = introduction.has(unit)
-      ? unit === firstSentence
+      ? unit === firstSentence && !isSpeech
         ? 0.2
         : 0
-      : SCORES.outsideIntroduction;
+      : SCORES.outsideIntroduction * (isSpeech ? 0.3 : 1);
     if (
       !introduction.has(unit) &&
       unit.size.wordCount > Math.min(hookLimit.wordCount, 18)
@@ -160,6 +189,7 @@ export function findHooks(
       !next.needsNext &&
       !next.isListItem &&
       (next.needsPrevious || next.isReversal) &&
+      !units[unit.index + 2]?.isFragment &&
       isAvailable(selection, next) &&
       next.key !== unit.key &&
       next.promisedCount === null &&

@@ -52,7 +52,11 @@ export interface FormatBudget {
   setupWordCount: number;
   pointWordCount: number;
   takeawayWordCount: number;
+  /** Favours points that open with a sentence short enough to be a heading. */
+  shortLeadBonus: number;
   minPointCount: number;
+  /** True when the setup is optional, so that it counts towards `minPointCount`. */
+  countsSetupAsPoint?: boolean;
   maxPointCount: number;
   /** The maximum when the points are items of the author's list. */
   maxListedCount: number;

@@ -34,7 +34,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 }
 
 export const BLOG_OUTLINE: FormatDefinition = {
-  budget: {
+  getBudget: () => ({
     wordCount: 260,
     hookKind: 'headline',
     hookLimit: TITLE_LIMIT,
@@ -46,11 +46,12 @@ export const BLOG_OUTLINE: FormatDefinition = {
     setupWordCount: 40,
     pointWordCount: 33,
     takeawayWordCount: 24,
+    shortLeadBonus: 0.08,
     minPointCount: 4,
     maxPointCount: 8,
     maxListedCount: 8,
     splitsSentences: false,
-  },
+  }),
   createSections,
   renderSection: (section) => {
     if (section.label === TITLE_LABEL) return section.text;

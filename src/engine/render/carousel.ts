@@ -34,7 +34,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 }
 
 export const CAROUSEL: FormatDefinition = {
-  budget: {
+  getBudget: () => ({
     wordCount: 190,
     hookKind: 'sentence',
     hookLimit: limitWords(20),
@@ -46,11 +46,12 @@ export const CAROUSEL: FormatDefinition = {
     setupWordCount: 25,
     pointWordCount: 25,
     takeawayWordCount: 18,
+    shortLeadBonus: 0.1,
     minPointCount: 3,
     maxPointCount: 7,
     maxListedCount: 7,
     splitsSentences: false,
-  },
+  }),
   createSections,
   renderSection: renderLabelledSection,
   measureSection: ({ text }) => measureWords(text, SLIDE_LIMIT.wordCount),

@@ -1,10 +1,22 @@
 import { findHeading } from '../phrase/findHeading';
-import { phraseBareTakeaway, phraseHeadline, phraseSetup } from '../phrase/phraseFrame';
+import {
+  getTakeawayLeadIns,
+  phraseBareTakeaway,
+  phraseHeadline,
+  phraseSetup,
+  phraseTakeaway,
+} from '../phrase/phraseFrame';
 import { phrasePassage } from '../phrase/phrasePassage';
 import { phrasePoint } from '../phrase/phrasePoints';
 import { createGeneratedSpan, createSourceSpan, joinSpans } from '../phrase/spans';
-import { addCallToAction, addFollowUp, type Voice } from '../phrase/voice';
-import { createPoint } from '../plan/completePlan';
+import {
+  addCallToAction,
+  addFollowUp,
+  addLeadIn,
+  rotatePhrases,
+  type Voice,
+} from '../phrase/voice';
+import { createPoint } from '../plan/excerpts';
 import type { Excerpt, Plan, Point } from '../plan/types';
 import { toHeadline } from '../text/sentenceCase';
 import type { Section, Span, SpanOrigin } from '../types';
@@ -30,6 +42,13 @@ function createHeadedSection(
   return { ...createSection(heading, spans), labelOrigin };
 }
 
+function appendParagraph(section: Section, spans: Span[]): Section {
+  return {
+    ...section,
+    ...createSection(section.label, joinSpans([section.spans, spans], '\n')),
+  };
+}
+
 /** A heading that reads "Subject" or "Sign-off" is still content. */
 function hasRole(section: Section, label: string): boolean {
   return section.label === label && section.labelOrigin === undefined;
@@ -38,14 +57,8 @@ function hasRole(section: Section, label: string): boolean {
 function createPointSections(plan: Plan, voice: Voice): Section[] {
   const { headings } = voice.phrases;
   const usedHeadings = new Set<string>();
-  const sections = plan.points.map((point, position) => {
-    const fallbackHeading = headings.points[position % headings.points.length];
-    const { heading, origin, excerpts } = findHeading(
-      voice,
-      point,
-      fallbackHeading,
-      usedHeadings
-    );
+  const sections = plan.points.map((point) => {
+    const { heading, origin, excerpts } = findHeading(voice, point, usedHeadings);
     usedHeadings.add(heading);
     return createHeadedSection(
       heading,
@@ -90,7 +103,7 @@ function createFrameSection(
 ): Section {
   if (voice.analysis.isEnglish || excerpts.length === 0)
     return createHeadedSection(heading, 'generated', spans);
-  const headed = findHeading(voice, createPoint(excerpts), heading, new Set());
+  const headed = findHeading(voice, createPoint(excerpts), new Set());
   return createHeadedSection(
     headed.heading,
     headed.origin,
@@ -98,41 +111,45 @@ function createFrameSection(
   );
 }
 
-function createSections(plan: Plan, voice: Voice): Section[] {
-  const { headings, bridges } = voice.phrases;
-  const setup = phraseSetup(voice, plan, 'paragraphs');
-  const hasBridge =
-    plan.setup.length === 0 ||
-    (plan.setup[plan.setup.length - 1].unit.cues.has('signpost') &&
-      voice.request.tone !== 'professional');
-  const takeaway = phraseBareTakeaway(voice, plan, 'paragraphs');
-  const body = [
-    createFrameSection(
-      voice,
-      plan.setup,
-      headings.opening,
-      hasBridge ? setup : addFollowUp(voice, bridges, setup, ' ', NO_LIMIT)
-    ),
-    ...createPointSections(plan, voice),
-  ];
-  if (body.length < MAX_SECTION_COUNT) {
-    body.push(createFrameSection(voice, plan.takeaway, headings.closing, takeaway));
-  } else if (plan.takeaway.length > 0) {
-    const last = body[body.length - 1];
-    body[body.length - 1] = {
-      ...last,
-      ...createSection(last.label, joinSpans([last.spans, takeaway], '\n')),
-    };
-  }
-  const closing = body[body.length - 1];
-  body[body.length - 1] = {
-    ...closing,
-    ...createSection(
-      closing.label,
-      addCallToAction(voice, closing.spans, NO_LIMIT) ?? closing.spans
-    ),
-  };
+function createOpeningSection(plan: Plan, voice: Voice): Section {
+  const { headings, bridges, hookLeadIns } = voice.phrases;
+  let spans = phraseSetup(voice, plan, 'paragraphs');
+  const last = plan.setup[plan.setup.length - 1];
+  // Prose reads on into its next section, and a list needs only one announcement.
+  if (last && (last.unit.cues.has('signpost') || plan.outline.kind === 'passages'))
+    spans = addLeadIn(voice, hookLeadIns, spans, NO_LIMIT);
+  else if (last) spans = addFollowUp(voice, bridges, spans, '\n', NO_LIMIT);
+  return createFrameSection(
+    voice,
+    plan.setup,
+    rotatePhrases(voice, headings.opening)[0],
+    spans
+  );
+}
 
+/** The takeaway has its own section, or ends the last one when there is no space for another. */
+function addClosing(plan: Plan, voice: Voice, body: Section[]): Section[] {
+  if (body.length === MAX_SECTION_COUNT) {
+    return [
+      ...body.slice(0, -1),
+      appendParagraph(body[body.length - 1], phraseTakeaway(voice, plan, NO_LIMIT)),
+    ];
+  }
+  const heading = toHeadline(rotatePhrases(voice, getTakeawayLeadIns(voice, plan))[0]);
+  const closing = createFrameSection(
+    voice,
+    plan.takeaway,
+    heading,
+    phraseBareTakeaway(voice, plan, 'paragraphs')
+  );
+  return [...body, appendParagraph(closing, addCallToAction(voice, [], NO_LIMIT) ?? [])];
+}
+
+function createSections(plan: Plan, voice: Voice): Section[] {
+  const body = addClosing(plan, voice, [
+    createOpeningSection(plan, voice),
+    ...createPointSections(plan, voice),
+  ]);
   const name = voice.request.signOff.trim();
   const signOff = name
     ? [createGeneratedSpan('Thanks for reading,\n'), createSourceSpan(name)]
@@ -145,7 +162,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 }
 
 export const NEWSLETTER: FormatDefinition = {
-  budget: {
+  getBudget: () => ({
     wordCount: 330,
     hookKind: 'headline',
     hookLimit: SUBJECT_LIMIT,
@@ -157,11 +174,12 @@ export const NEWSLETTER: FormatDefinition = {
     setupWordCount: 58,
     pointWordCount: 75,
     takeawayWordCount: 40,
+    shortLeadBonus: 0.25,
     minPointCount: 1,
     maxPointCount: MAX_SECTION_COUNT - 1,
     maxListedCount: 12,
     splitsSentences: false,
-  },
+  }),
   createSections,
   renderSection: (section) => {
     if (hasRole(section, SUBJECT_LABEL)) return `${SUBJECT_LABEL}: ${section.text}`;

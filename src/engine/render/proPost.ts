@@ -52,7 +52,7 @@ function measureCharacters(text: string, limit: number | null): SectionMeasure {
 
 export const PRO_POST: FormatDefinition = {
   // The character limits sum to less than MAX_LENGTH, with space for numbers and connectors.
-  budget: {
+  getBudget: () => ({
     wordCount: 205,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 200 },
@@ -64,11 +64,12 @@ export const PRO_POST: FormatDefinition = {
     setupWordCount: 34,
     pointWordCount: 38,
     takeawayWordCount: 22,
+    shortLeadBonus: 0.04,
     minPointCount: 1,
     maxPointCount: 7,
     maxListedCount: 12,
     splitsSentences: false,
-  },
+  }),
   createSections,
   renderSection: ({ text }) => text,
   measureSection: ({ text }) => measureCharacters(text, null),

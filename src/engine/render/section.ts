@@ -1,4 +1,5 @@
 import { getSpanText, mergeSpans } from '../phrase/spans';
+import type { TonePhrases } from '../phrase/types';
 import type { Voice } from '../phrase/voice';
 import type { FormatBudget, Plan } from '../plan/types';
 import { countWords } from '../text/countWords';
@@ -7,7 +8,7 @@ import type { Section, SectionMeasure, Span } from '../types';
 
 /** One format: its limits, its sections and its body. */
 export interface FormatDefinition {
-  budget: FormatBudget;
+  getBudget: (phrases: TonePhrases) => FormatBudget;
   createSections: (plan: Plan, voice: Voice) => Section[];
   /** The section as it appears in the body. */
   renderSection: (section: Section) => string;

@@ -32,7 +32,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 }
 
 export const THREAD: FormatDefinition = {
-  budget: {
+  getBudget: () => ({
     wordCount: 240,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 230 },
@@ -44,12 +44,14 @@ export const THREAD: FormatDefinition = {
     setupWordCount: 34,
     pointWordCount: 32,
     takeawayWordCount: 20,
-    // The hook and the takeaway are the other posts. The setup is optional.
+    shortLeadBonus: 0.04,
+    // The hook and the takeaway are the other posts.
     minPointCount: MIN_POST_COUNT - 2,
+    countsSetupAsPoint: true,
     maxPointCount: 9,
     maxListedCount: 9,
     splitsSentences: true,
-  },
+  }),
   createSections,
   renderSection,
   measureSection: (section) => ({

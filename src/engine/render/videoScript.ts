@@ -3,7 +3,7 @@ import {
   phraseSetup,
   phraseTemplateHook,
 } from '../phrase/phraseFrame';
-import { phrasePassage } from '../phrase/phrasePassage';
+import { isHeadline, phrasePassage } from '../phrase/phrasePassage';
 import { phrasePoint } from '../phrase/phrasePoints';
 import { createGeneratedSpan, getSpanText, joinSpans } from '../phrase/spans';
 import {
@@ -57,7 +57,9 @@ function formatTime(seconds: number): string {
 function phraseSpokenHook(voice: Voice, { hook }: Plan): Span[] {
   if (hook.length === 0) return phraseTemplateHook(voice, HOOK_LIMIT);
   const spans = phrasePassage(voice, hook, 'inline', hook.length);
-  return addLeadIn(voice, voice.phrases.spokenLeadIns, spans, HOOK_LIMIT);
+  return addLeadIn(voice, voice.phrases.spokenLeadIns, spans, HOOK_LIMIT, {
+    keepsCase: isHeadline(hook[0]),
+  });
 }
 
 /** Each point may spend the words that the others leave on its connector. */
@@ -113,23 +115,24 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 }
 
 export const VIDEO_SCRIPT: FormatDefinition = {
-  budget: {
+  getBudget: ({ spokenLeadIns }) => ({
     wordCount: SCRIPT_WORD_LIMIT - CTA_LIMIT.wordCount,
     hookKind: 'spoken',
-    hookLimit: limitWords(HOOK_LIMIT.wordCount - 1),
+    hookLimit: limitWords(HOOK_LIMIT.wordCount - (spokenLeadIns.length > 0 ? 1 : 0)),
     requiredHookLimit: HOOK_LIMIT,
     setupLimit: SETUP_LIMIT,
     pointLimit: VALUE_LIMIT,
     bodyLimit: VALUE_LIMIT,
     takeawayLimit: PAYOFF_LIMIT,
     setupWordCount: 15,
-    pointWordCount: 30,
+    pointWordCount: 31,
     takeawayWordCount: 12,
+    shortLeadBonus: 0,
     minPointCount: 1,
     maxPointCount: 4,
     maxListedCount: 10,
     splitsSentences: false,
-  },
+  }),
   createSections,
   renderSection: renderLabelledSection,
   measureSection: (section) => measureWords(section.text, getWordLimit(section)),

@@ -39,8 +39,8 @@ export function terminate(text: string): string {
   return trimmedText + (hasCjk(trimmedText.slice(-SUFFIX_LENGTH)) ? '。' : '.');
 }
 
-/** Removes a final period or colon. A question mark and an ellipsis stay. */
+/** Removes a final colon, and a final period unless `text` has several sentences. */
 export function toHeadline(text: string): string {
-  const hasFinalStop = /[^.][.:。：]$/.test(text.slice(-2));
+  const hasFinalStop = /[^.][.:。：]$/.test(text.slice(-2)) && !/[.?!] .*\.$/.test(text);
   return hasFinalStop ? text.slice(0, -1) : text;
 }

@@ -15,12 +15,13 @@ const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, 
   nevertheless, nonetheless, actually, honestly, all right, right, look, oh, again,
   you know, i mean, in short, in summary, in conclusion, to sum up, overall, all in all,
   at the same time, on top of that, more importantly, most importantly, naturally,
-  thankfully, obviously, as such, in any case, either way, by the way, to be clear`);
+  thankfully, obviously, importantly, sadly, personally, for starters, as such, in any case, either way, by the way, to be clear`);
 const SUMMARY_LABELS = toAlternation(`main point, (?:the )?bottom line, (?:key )?takeaway,
-  (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip`);
+  (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip,
+  (?:pg?|page)\\.? ?\\d+`);
 
 export const CONNECTIVE_PATTERN = new RegExp(
-  `^(?:(?:${COMMA_CONNECTIVES}), |(?:${BARE_CONNECTIVES}),? |(?:${SUMMARY_LABELS}): ){1,3}`,
+  `^(?:(?:${COMMA_CONNECTIVES}), |(?:${BARE_CONNECTIVES}),? |(?:${SUMMARY_LABELS})(?::| ->| →) ){1,3}`,
   'i'
 );
 /** Connectives that qualify or reverse the preceding sentence. */
@@ -44,11 +45,19 @@ export const EXPLETIVE_IT_PATTERN =
 export const INTRODUCTION_HEADING_PATTERN =
   /^(?:intro(?:duction)?|background|overview|context|summary|abstract|preface|tl;?dr|the problem|motivation|some (?:background|context))\W*$/i;
 export const CONCLUSION_HEADING_PATTERN =
-  /^(?:(?:in )?(?:conclusions?|summary|closing|short)|(?:final|closing|parting|last) \w+|wrap(?:ping)?[ -](?:it )?up|(?:the |key )?takeaways?|(?:the )?bottom line|what['’]?s next|what is next|next steps|(?:looking|moving|going) (?:ahead|forward)|to sum up|recap|conclusi[oó]n|conclusão)\b/i;
+  /^(?:(?:in )?(?:conclusions?|summary|closing)|in short|(?:some |a few |a )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks)|lessons? learn(?:ed|t)$|what (?:i|we) learn(?:ed|t)$|wrap(?:ping)?[ -](?:it )?up|(?:the |key )?takeaways?|(?:the )?bottom line|what['’]?s next|what is next|next steps|(?:looking|moving|going) (?:ahead|forward)|to sum up|recap|conclusi[oó]n|conclusão)\b/i;
 export const BACK_MATTER_HEADING_PATTERN =
   /^(?:(?:additional |more |other |further |related |useful )?(?:resources|reading|links|posts|articles)|references|footnotes|sources|acknowledge?ments?|credits|thanks|thank you|contributors|about (?:the authors?|me|us)|attendees|participants|(?:table of )?contents|see also|learn more|get involved|get in touch|contact(?: us)?|join us|comments|disclaimer|appendix|agenda)\W*$/i;
 
 /** Code, paths, URLs and handles, which read poorly out of context. */
 export const TECHNICAL_TOKEN_PATTERN = /:\/\/|[_={}<>|\\@`]|\(\)|\[|--/;
 export const STEP_PATTERN =
-  /\b(?:steps?|how to|stages?|phases?|recipe|day \d|week \d)\b/i;
+  /\b(?:steps?|how to|stages?|phases?|recipe|directions|instructions|method|routine|day \d|week \d)\b/i;
+/** A file or a diary entry is named for its author, not for a reader. */
+export const WORKING_TITLE_PATTERN =
+  /\b(?:ideas|draft|notes|untitled|stuff|weekly|updates?)\b\W*\d*$|\bstuff for\b|#\d+\W*$|\d{4}-\d\d/i;
+export const SPONSOR_PATTERN =
+  /(?:brought to you by|sponsored by|[Oo]ur sponsor,?) ([A-Z][\w.]*\w)/;
+/** Introduces a list whose order is free, even when it is numbered. */
+export const TIP_PATTERN =
+  /\b(?:tips|ways|reasons|lessons|ideas|rules|mistakes|things)\b/i;

@@ -54,7 +54,9 @@ export const WORD_CLASSES = {
     read recognise recognize reduce reflect remember remind remove repeat replace resist
     respond rethink reuse revise rewrite save say see seek select sell send set show
     simplify sit skip solve speak spend start stay stir stop take teach tell think throw
-    treat try turn understand use verify wait want wear weigh write`,
+    treat try turn understand use verify wait want wear weigh write
+    admire appreciate arrange beware cancel consult decline disable dig divide express freeze highlight hang inspect investigate knead lower negotiate opt outsource pinch preheat quit recommend rinse sprinkle strive submit swap unplug upload whisk win worry
+    analyse analyze customize maximize optimise optimize utilize visualize`,
   /** Base forms that are often nouns or adjectives. */
   nounOrVerb: `act address answer block book break budget call capture change charge check
     clean close cook copy cost count cover design document draft draw drink drop edit end
@@ -64,7 +66,8 @@ export const WORD_CLASSES = {
     practise press price pull push question record release report research respect rest
     return review reward run schedule search serve shape share ship sign sleep slow sort
     split stand state step stick store study support switch talk test touch track train
-    trust update value visit walk wash watch water welcome work`,
+    trust update value visit walk wash watch water welcome work
+    assess benefit cause depend exist happen matter occur require result seem suck tend`,
   /** Words with no topical meaning that the stopword package omits. */
   filler: `able actually again ago almost already also always anyone anything anyway away
     back bad basically best better big bit bunch certain certainly cool couple definitely
@@ -77,7 +80,8 @@ export const WORD_CLASSES = {
     sometimes sort still stuff sure then thing things third time times today together too
     totally used using usually various very wanna way ways well whatever whole yeah yes
     be come do get give go keep know let look make put say see take think try use want
-    need like mean`,
+    need like mean
+    nobody none anybody yesterday tomorrow`,
 } as const;
 
 export type WordClass = keyof typeof WORD_CLASSES;

@@ -1,110 +1,18 @@
-import {
-  CONCLUSION_HEADING_PATTERN,
-  INTRODUCTION_HEADING_PATTERN,
-  STEP_PATTERN,
-} from '../lexicon/patterns';
+import { STEP_PATTERN, TIP_PATTERN } from '../lexicon/patterns';
 import type { Outline, Segment, Unit } from '../types';
-import { getRatio, splitBefore, sumWords, type OutlineSource } from './segments';
+import { findLeadGroups, type LeadGroup } from './leadGroups';
+import { getRatio, splitIntroduction, sumWords, type OutlineSource } from './segments';
 
 export interface ScoredOutline {
   outline: Outline;
   score: number;
 }
 
-/** Units that open parallel points, and the evidence that the author meant them as such. */
-interface LeadGroup {
-  leads: Unit[];
-  priorScore: number;
-}
-
 const MIN_LEAD_COUNT = 3;
 const MAX_LEAD_WORD_COUNT = 30;
 const MAX_COMFORTABLE_LEAD_COUNT = 10;
-
-function findHeadingGroups({ units, blocks }: OutlineSource): LeadGroup[] {
-  const headings = units.filter(
-    (unit) =>
-      unit.kind === 'heading' &&
-      unit.quality > 0 &&
-      !INTRODUCTION_HEADING_PATTERN.test(unit.text) &&
-      !CONCLUSION_HEADING_PATTERN.test(unit.text)
-  );
-  const getDepth = (unit: Unit): number => blocks[unit.blockIndex].depth;
-  const groups = [...new Set(headings.map(getDepth))].map((depth) =>
-    headings.filter((unit) => getDepth(unit) === depth)
-  );
-  // Headings of mixed depth: every heading that has text directly under it.
-  if (groups.length > 1) {
-    groups.push(headings.filter(({ index }) => units[index + 1]?.kind !== 'heading'));
-  }
-  return groups.map((leads, index) => ({
-    leads,
-    priorScore: index > 0 && index === groups.length - 1 ? 0.4 : 0.55,
-  }));
-}
-
-/** Top-level list items and bold-led paragraphs, grouped by the heading above them. */
-function findListGroups({ units, blocks }: OutlineSource): LeadGroup[] {
-  return splitBefore(units, (unit) => unit.kind === 'heading').flatMap((section) => {
-    const starts = section.filter(
-      (unit) => unit.isBlockStart && unit.kind !== 'heading' && unit.quality > 0
-    );
-    const boldLeads = starts.filter(({ blockIndex }) => blocks[blockIndex].boldPrefix);
-    const items = starts.filter(
-      (unit) => unit.isListItem && blocks[unit.blockIndex].depth === 0
-    );
-    const lists = splitBefore(
-      items,
-      (unit) =>
-        !units[unit.index - 1]?.isListItem &&
-        !(blocks[unit.blockIndex].isOrdered && !units[unit.index - 1]?.needsNext)
-    );
-    return [
-      { leads: boldLeads, priorScore: 0.45 },
-      ...lists
-        .filter(
-          (leads) =>
-            getRatio(leads, (lead) => lead.needsPrevious && !lead.isFirstPerson) <= 0.5 ||
-            sumWords(units.slice(leads[0].index, leads[leads.length - 1].index)) >
-              20 * leads.length
-        )
-        .map((leads) => ({
-          leads,
-          priorScore: blocks[leads[0].blockIndex].isOrdered ? 0.45 : 0.25,
-        })),
-    ];
-  });
-}
-
-/** Paragraphs that open with a command, an ordinal or the same pronoun. */
-function findParagraphGroups({ units, isSpeech }: OutlineSource): LeadGroup[] {
-  const sentences = units.filter(
-    (unit) => unit.kind === 'sentence' && unit.quality > 0.25 && !unit.isListItem
-  );
-  const starts = sentences.filter((unit) => unit.isBlockStart);
-  const getLongestRun = (leads: Unit[], maxGap: number): Unit[] =>
-    splitBefore(
-      leads,
-      (unit, group) => unit.blockIndex - group[group.length - 1].blockIndex > maxGap
-    ).reduce((longest, run) => (run.length > longest.length ? run : longest), []);
-  const commands = isSpeech
-    ? []
-    : starts.filter((unit) => unit.isImperative && !unit.needsPrevious);
-  return [
-    { leads: getLongestRun(commands, 2), priorScore: 0.15 },
-    {
-      leads: sentences.filter((unit) => unit.isEnumerated && !unit.needsPrevious),
-      priorScore: 0.2,
-    },
-    {
-      leads: getLongestRun(
-        starts.filter(({ text }) => text.startsWith('They ')),
-        1
-      ),
-      priorScore: 0.35,
-    },
-  ];
-}
+/** A title's count may be exceeded by this many trailing headings, which are then not points. */
+const MAX_SURPLUS_COUNT = 2;
 
 function createSegments(leads: Unit[], { units, blocks }: OutlineSource): Segment[] {
   const getDepth = (unit: Unit): number => blocks[unit.blockIndex].depth;
@@ -129,18 +37,63 @@ function createSegments(leads: Unit[], { units, blocks }: OutlineSource): Segmen
   });
 }
 
+/** The heading that all of the leads are under. */
+function findParentHeading(
+  introduction: Unit[],
+  leads: Unit[],
+  { blocks }: OutlineSource
+): Unit | null {
+  const heading = introduction.filter((unit) => unit.kind === 'heading').pop();
+  if (!heading) return null;
+  const getDepth = (unit: Unit): number => blocks[unit.blockIndex].depth;
+  const hasSibling = blocks
+    .slice(heading.blockIndex + 1, leads[leads.length - 1].blockIndex + 1)
+    .some(({ kind, depth }) => kind === 'heading' && depth <= getDepth(heading));
+  return hasSibling ? null : heading;
+}
+
+function getScore(
+  group: LeadGroup,
+  leads: Unit[],
+  segments: Segment[],
+  { units, blocks, titleUnit }: OutlineSource
+): number {
+  const usableWordCount = sumWords(units.filter((unit) => unit.quality > 0));
+  const coverage =
+    sumWords([...leads, ...segments.flatMap((segment) => segment.units)]) /
+    usableWordCount;
+  const hasNumberedHeadings = leads.every(
+    ({ kind, blockIndex }) => kind === 'heading' && blocks[blockIndex].isOrdered
+  );
+  return (
+    group.priorScore +
+    Math.min(coverage, 0.75) +
+    0.45 * getRatio(leads, (lead) => lead.isImperative) +
+    (titleUnit?.promisedCount === leads.length ? 1 : 0) +
+    (hasNumberedHeadings ? 0.3 : 0) -
+    (leads.length < MIN_LEAD_COUNT ? 0.3 : 0) -
+    (leads.length > MAX_COMFORTABLE_LEAD_COUNT ? 0.15 : 0) -
+    (coverage < 0.2 ? 0.4 : 0)
+  );
+}
+
 function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline | null {
   const { units, blocks, titleUnit } = source;
   const hasHeadings = group.leads[0].kind === 'heading';
-  const isNumbered =
-    getRatio(group.leads, (lead) => blocks[lead.blockIndex].isOrdered === true) > 0.5;
-  const commandRatio = getRatio(group.leads, (lead) => lead.isImperative);
-  const keepsPromise = titleUnit?.promisedCount === group.leads.length;
-  const isList = !hasHeadings || isNumbered || keepsPromise || commandRatio >= 0.6;
-
   let segments = createSegments(group.leads, source).filter(
     (segment) => !hasHeadings || segment.units.some((unit) => unit.quality > 0)
   );
+  const surplusCount = segments.length - (titleUnit?.promisedCount ?? Infinity);
+  const keepsPromise = surplusCount >= 0 && surplusCount <= MAX_SURPLUS_COUNT;
+  if (keepsPromise) segments = segments.slice(0, segments.length - surplusCount);
+
+  const isNumbered =
+    getRatio(group.leads, (lead) => blocks[lead.blockIndex].isOrdered === true) > 0.5;
+  const isList =
+    !hasHeadings ||
+    isNumbered ||
+    keepsPromise ||
+    getRatio(group.leads, (lead) => lead.isImperative) >= 0.6;
   const hasIntroduction = units
     .slice(0, segments[0]?.lead?.index)
     .some((unit) => unit.kind === 'sentence' && unit.quality > 0.5);
@@ -150,60 +103,41 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
   if (getRatio(leads, (lead) => lead.size.wordCount > MAX_LEAD_WORD_COUNT) > 0.4)
     return null;
 
-  const introduction = units.slice(0, leads[0].index);
-  const end =
-    leads[leads.length - 1].index + segments[segments.length - 1].units.length + 1;
-  const coveredWordCount =
-    sumWords(leads) + segments.reduce((sum, segment) => sum + sumWords(segment.units), 0);
-  const coverage = coveredWordCount / sumWords(units.filter((unit) => unit.quality > 0));
-  const heading = introduction.filter((unit) => unit.kind === 'heading').pop() ?? null;
-  const isStepList = [titleUnit, heading, units[leads[0].index - 1]].some(
+  const preamble = units.slice(0, leads[0].index);
+  const heading = findParentHeading(preamble, leads, source);
+  const hasSteps = [titleUnit, heading, preamble[preamble.length - 1]].some(
     (unit) => unit && STEP_PATTERN.test(unit.text)
   );
-  const sentences = segments.flatMap((segment) => segment.units);
+  const isStory =
+    getRatio(
+      segments.flatMap((segment) => segment.units),
+      (unit) => unit.isNarrative
+    ) > 0.35;
+  // A long preamble to headed sections is content, so the rest of it gives points too.
+  const [introduction, remainder] = isList ? [preamble, []] : splitIntroduction(preamble);
   return {
     outline: {
       kind: isList ? 'list' : 'sections',
       isSequential:
-        isStepList ||
-        (isNumbered && !keepsPromise) ||
-        leads.some((lead) => lead.isEnumerated) ||
-        (!isList && getRatio(sentences, (unit) => unit.isNarrative) > 0.4),
-      heading:
-        heading &&
-        !units
-          .slice(leads[0].index + 1, end)
-          .some(
-            (unit) =>
-              unit.kind === 'heading' &&
-              !leads.includes(unit) &&
-              blocks[unit.blockIndex].depth <= blocks[heading.blockIndex].depth
-          )
-          ? heading
-          : null,
+        hasSteps ||
+        (!isList && isStory) ||
+        (isNumbered &&
+          !keepsPromise &&
+          !TIP_PATTERN.test(preamble[preamble.length - 1]?.text ?? '')) ||
+        getRatio(leads, (lead) => lead.isEnumerated) > 0.5,
+      heading,
       introduction,
-      segments,
-      ending: units.slice(end),
+      segments:
+        remainder.length > 0 ? [{ lead: null, units: remainder }, ...segments] : segments,
+      ending: units.slice(
+        leads[leads.length - 1].index + segments[segments.length - 1].units.length + 1
+      ),
     },
-    score:
-      group.priorScore +
-      Math.min(coverage, 0.75) +
-      0.45 * commandRatio +
-      (keepsPromise ? 1 : 0) +
-      (isNumbered && hasHeadings ? 0.3 : 0) -
-      (leads.length < MIN_LEAD_COUNT ? 0.3 : 0) -
-      (leads.length > MAX_COMFORTABLE_LEAD_COUNT ? 0.15 : 0) -
-      (coverage < 0.2 ? 0.4 : 0),
+    score: getScore(group, leads, segments, source),
   };
 }
 
 /** The outlines that the author's headings, lists and parallel paragraphs give. */
 export function findAuthoredOutlines(source: OutlineSource): ScoredOutline[] {
-  return [
-    ...findHeadingGroups(source),
-    ...findListGroups(source),
-    ...findParagraphGroups(source),
-  ]
-    .filter(({ leads }) => leads.length >= 2)
-    .flatMap((group) => createOutline(group, source) ?? []);
+  return findLeadGroups(source).flatMap((group) => createOutline(group, source) ?? []);
 }

@@ -1,50 +1,38 @@
 import type { Outline, Unit } from '../types';
 import { findAuthoredOutlines } from './authoredOutlines';
-import { getRatio, splitBefore, sumWords, type OutlineSource } from './segments';
+import {
+  countLeadingParagraphs,
+  getRatio,
+  splitBefore,
+  splitParagraphs,
+  sumWords,
+  type OutlineSource,
+} from './segments';
 
 /** An authored outline is used when it scores more than the plain paragraphs. */
 const PASSAGE_OUTLINE_SCORE = 0.78;
 const MAX_SCORE_GAP = 0.2;
 const MAX_OUTLINE_COUNT = 3;
-const INTRODUCTION_RATIO = 0.18;
+const INTRODUCTION_RATIO = 0.16;
 const MAX_INTRODUCTION_WORD_COUNT = 130;
-const MAX_SEGMENT_WORD_COUNT = 60;
-const TALK_WINDOW_WORD_COUNT = 900;
-
-const isUsable = (unit: Unit): boolean => unit.quality > 0.25;
-
-/** Paragraphs, with long ones divided before a sentence that can stand alone. */
-function splitParagraphs(units: Unit[]): Unit[][] {
-  const maxWordCount = Math.min(MAX_SEGMENT_WORD_COUNT, sumWords(units) / 6);
-  return splitBefore(
-    units,
-    (unit, group) =>
-      !unit.needsPrevious &&
-      !group[group.length - 1].needsNext &&
-      (unit.isBlockStart || sumWords(group) >= maxWordCount)
-  ).filter((group) => group.some((unit) => unit.quality > 0));
-}
+const TALK_WINDOW_WORD_COUNT = 1400;
 
 function createPassageOutline(units: Unit[]): Outline {
-  const paragraphs = splitParagraphs(units);
-  const introductionWordCount = Math.min(
-    MAX_INTRODUCTION_WORD_COUNT,
-    sumWords(units) * INTRODUCTION_RATIO
+  const paragraphs = splitParagraphs(units).filter((paragraph) =>
+    paragraph.some((unit) => unit.quality > 0)
   );
-  const introduction: Unit[] = [];
-  while (
-    paragraphs.length > 0 &&
-    (introduction.length < 2 ||
-      sumWords(introduction.filter(isUsable)) < introductionWordCount)
-  ) {
-    introduction.push(...(paragraphs.shift() ?? []));
-  }
+  const introductionCount = countLeadingParagraphs(
+    paragraphs,
+    Math.min(MAX_INTRODUCTION_WORD_COUNT, sumWords(units) * INTRODUCTION_RATIO)
+  );
   return {
     kind: 'passages',
     isSequential: getRatio(units, (unit) => unit.isNarrative || unit.isEnumerated) > 0.3,
     heading: null,
-    introduction,
-    segments: paragraphs.map((group) => ({ lead: null, units: group })),
+    introduction: paragraphs.slice(0, introductionCount).flat(),
+    segments: paragraphs
+      .slice(introductionCount)
+      .map((group) => ({ lead: null, units: group })),
     ending: [],
   };
 }
@@ -57,9 +45,9 @@ function findTalkWindows(units: Unit[]): Unit[][] {
   const getStrength = (window: Unit[]): number =>
     window.reduce(
       (sum, unit) =>
-        sum + (unit.needsPrevious ? 0.5 : 1) * unit.quality * unit.centrality,
+        sum + (unit.needsPrevious ? 0.3 : 1) * unit.quality ** 2 * unit.centrality,
       0
-    ) * (window[0].index === 0 ? 1.25 : 1);
+    );
   return splitBefore(units, (_, group) => group.length >= windowLength).sort(
     (left, right) => getStrength(right) - getStrength(left)
   );

@@ -8,7 +8,7 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'This deserves attention:',
     'Take note:',
   ],
-  spokenLeadIns: ['Plainly:', 'Note:'],
+  spokenLeadIns: [],
   hookFollowUps: [
     'Here is what matters.',
     'These are the essentials.',
@@ -55,6 +55,11 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'One point remains:',
     'Last of all:',
   ],
+  listTakeaways: [
+    'Choose one of these and commit to it.',
+    'Decide which of these comes first, then act.',
+    'Put one of these into practice now.',
+  ],
   callsToAction: [
     'Keep this for reference, and share it with your team.',
     'Save this. Come back to it when it counts.',
@@ -63,7 +68,7 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'You have the essentials. Now use them.',
   ],
   headings: {
-    opening: 'Where things stand',
+    opening: ['Where things stand', 'The situation', 'The premise', 'What is at issue'],
     list: 'The essentials',
     points: [
       'What matters',
@@ -71,10 +76,10 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
       'What not to overlook',
       'The remaining point',
     ],
-    closing: 'The bottom line',
   },
   fallbacks: {
     body: 'Give that the attention it deserves.',
+    steps: 'Those are the steps. Follow them in order.',
     takeaway: 'That is the point. Remember it.',
   },
 };

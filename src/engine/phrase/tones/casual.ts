@@ -3,7 +3,7 @@ import type { TonePhrases } from '../types';
 export const CASUAL_PHRASES: TonePhrases = {
   sentenceWordCount: 14,
   hookLeadIns: ['Real talk:', 'Okay, so:', 'Here’s the thing:', 'Hear me out:'],
-  spokenLeadIns: ['Okay:', 'Listen:'],
+  spokenLeadIns: [],
   hookFollowUps: [
     'Let’s get into it.',
     'Here’s the short version.',
@@ -50,6 +50,11 @@ export const CASUAL_PHRASES: TonePhrases = {
     'Last bit:',
     'And to wrap up:',
   ],
+  listTakeaways: [
+    'Pick one and give it a go this week.',
+    'No need to do them all. Just start with one.',
+    'Try whichever one jumped out at you.',
+  ],
   callsToAction: [
     'Know someone who’d like this? Send it their way.',
     'What do you think? Tell me in the comments.',
@@ -58,13 +63,18 @@ export const CASUAL_PHRASES: TonePhrases = {
     'Send this to a friend who’d get it.',
   ],
   headings: {
-    opening: 'Where it starts',
+    opening: [
+      'Where it starts',
+      'The backstory',
+      'First things first',
+      'A bit of background',
+    ],
     list: 'The short list',
-    points: ['Getting into it', 'There’s more', 'And another thing', 'One more bit'],
-    closing: 'Before you go',
+    points: ['Digging in', 'The bigger picture', 'Another angle', 'One more bit'],
   },
   fallbacks: {
     body: 'Yep, that’s the whole idea.',
+    steps: 'That’s all the steps. Now give it a go.',
     takeaway: 'That’s it. That’s the thought.',
   },
 };

@@ -20,6 +20,7 @@ export const DIRECT_PHRASES: TonePhrases = {
     'Don’t forget:',
   ],
   closingLeadIns: ['Last point:', 'Last thing:', 'To close:', 'Finally:', 'End note:'],
+  listTakeaways: ['Pick one. Start today.', 'Choose one. Do it.', 'Start with one.'],
   callsToAction: [
     'Save this. Use it.',
     'Share this with one person today.',
@@ -28,10 +29,13 @@ export const DIRECT_PHRASES: TonePhrases = {
     'Agree or disagree? Say so below.',
   ],
   headings: {
-    opening: 'Start here',
+    opening: ['Start here', 'The setup', 'The situation', 'First'],
     list: 'The list',
     points: ['The details', 'Keep going', 'Know this too', 'One more'],
-    closing: 'Bottom line',
   },
-  fallbacks: { body: 'That’s the point.', takeaway: 'Remember it.' },
+  fallbacks: {
+    body: 'That’s the point.',
+    steps: 'Follow the steps. Start now.',
+    takeaway: 'Remember it.',
+  },
 };

@@ -8,7 +8,7 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'Today’s starting point:',
     'Let’s unpack this:',
   ],
-  spokenLeadIns: ['Notice:', 'First:'],
+  spokenLeadIns: [],
   hookFollowUps: [
     'Let’s break it down.',
     'Here’s a short walk-through.',
@@ -55,6 +55,11 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'Let’s end here:',
     'The last piece:',
   ],
+  listTakeaways: [
+    'Practise one of these first, then add the next.',
+    'Pick one idea, try it, and notice what changes.',
+    'Review the list, and choose one to practise.',
+  ],
   callsToAction: [
     'Save this so you can review it later.',
     'Now try explaining it to someone in your own words.',
@@ -63,13 +68,18 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'Share this with someone who’s learning too.',
   ],
   headings: {
-    opening: 'First, the background',
+    opening: [
+      'First, the background',
+      'The groundwork',
+      'What to know first',
+      'The starting point',
+    ],
     list: 'One idea at a time',
     points: ['Breaking it down', 'Going deeper', 'The next piece', 'One more idea'],
-    closing: 'What to remember',
   },
   fallbacks: {
     body: 'Take a moment to think that through.',
+    steps: 'Work through the steps once, then try it unaided.',
     takeaway: 'That’s the idea to remember.',
   },
 };

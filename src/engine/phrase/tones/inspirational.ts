@@ -8,7 +8,7 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'Pause on this:',
     'It starts here:',
   ],
-  spokenLeadIns: ['Pause:', 'Reflect:'],
+  spokenLeadIns: [],
   hookFollowUps: [
     'See where it takes you.',
     'Take what you need from it.',
@@ -55,6 +55,11 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'And so, to close:',
     'One more to take with you:',
   ],
+  listTakeaways: [
+    'You only need one of these to begin.',
+    'Choose one, and let it be your first step.',
+    'Start with one, and see how far it takes you.',
+  ],
   callsToAction: [
     'Share this with someone who needs it today.',
     'Take one small step today, and see where it leads.',
@@ -63,13 +68,13 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'Pass it on. It might be someone’s starting point.',
   ],
   headings: {
-    opening: 'Where it begins',
+    opening: ['Where it begins', 'The first step', 'How it starts', 'The beginning'],
     list: 'Ideas to take with you',
     points: ['Where it leads', 'Going further', 'The bigger picture', 'One step more'],
-    closing: 'Carry this with you',
   },
   fallbacks: {
     body: 'Stay with that thought for a moment.',
+    steps: 'One step at a time, you can do this.',
     takeaway: 'Carry that with you today.',
   },
 };

@@ -8,7 +8,7 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'Worth a moment’s thought:',
     'One observation to begin:',
   ],
-  spokenLeadIns: ['Consider:', 'Briefly:'],
+  spokenLeadIns: ['Today:'],
   hookFollowUps: [
     'The key points, in brief.',
     'A short overview.',
@@ -55,6 +55,11 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'One closing note:',
     'A last observation:',
   ],
+  listTakeaways: [
+    'Choose one of these to apply this week.',
+    'Start with the one that fits your situation best.',
+    'Consider which of these you could adopt first.',
+  ],
   callsToAction: [
     'If this was useful, share it with a colleague.',
     'Share your own perspective in the comments.',
@@ -63,7 +68,7 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'How does this compare with your experience?',
   ],
   headings: {
-    opening: 'The context',
+    opening: ['The context', 'Where things start', 'The background', 'Setting the scene'],
     list: 'The key points',
     points: [
       'A closer look',
@@ -71,10 +76,10 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
       'Further considerations',
       'One more point',
     ],
-    closing: 'The takeaway',
   },
   fallbacks: {
     body: 'It is a simple point, and worth considering.',
+    steps: 'Follow the steps in order, and adapt them as needed.',
     takeaway: 'That is the point to keep in mind.',
   },
 };

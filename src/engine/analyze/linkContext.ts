@@ -1,0 +1,54 @@
+import type { Unit } from './types';
+
+const MAX_DEFINITE_DISTANCE = 40;
+/** A word introduced this recently is still the previous sentence's topic. */
+const MAX_RECENT_DISTANCE = 2;
+const RISKS = {
+  midParagraph: 0.12,
+  narrative: 0.15,
+  definiteSubject: 0.12,
+  fragment: 0.25,
+  fewKeywords: 0.2,
+};
+
+function getContextRisk(unit: Unit, previous: Unit | undefined): number {
+  const isMidParagraph = !unit.isBlockStart && previous?.kind === 'sentence';
+  const isGeneral = unit.role === 'advice' || unit.role === 'conclusion';
+  const positionRisk =
+    (isGeneral ? 0 : RISKS.midParagraph) +
+    (unit.isNarrative ? RISKS.narrative : 0) +
+    (unit.tokens[0]?.word === 'the' && !unit.cues.has('generalization')
+      ? RISKS.definiteSubject
+      : 0);
+  return (
+    0.5 * unit.dependency +
+    (isMidParagraph ? positionRisk : 0) +
+    (unit.isFragment ? RISKS.fragment : 0) +
+    (unit.stems.length < 2 ? RISKS.fewKeywords : 0)
+  );
+}
+
+/** Sets, in place, what each unit loses when it is read without the text before it. */
+export function linkContext(units: Unit[], subjectStems: Set<string>): void {
+  const firstIndexByStem = new Map<string, number>();
+  const keys = new Set<string>();
+  for (const unit of units) {
+    unit.isRepeated = keys.has(unit.key);
+    keys.add(unit.key);
+    const references = new Set<string>();
+    for (const stem of unit.stems) {
+      const firstIndex = firstIndexByStem.get(stem);
+      if (firstIndex === undefined) {
+        firstIndexByStem.set(stem, unit.index);
+        continue;
+      }
+      const distance = unit.index - firstIndex;
+      const isReference =
+        distance <= MAX_RECENT_DISTANCE ||
+        (distance < MAX_DEFINITE_DISTANCE && unit.referenceStems.includes(stem));
+      if (distance > 0 && isReference && !subjectStems.has(stem)) references.add(stem);
+    }
+    unit.referenceStems = [...references];
+    unit.contextRisk = getContextRisk(unit, units[unit.index - 1]);
+  }
+}

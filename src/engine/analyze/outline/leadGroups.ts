@@ -1,0 +1,129 @@
+import {
+  CONCLUSION_HEADING_PATTERN,
+  INTRODUCTION_HEADING_PATTERN,
+} from '../lexicon/patterns';
+import type { Unit } from '../types';
+import { getRatio, splitBefore, sumWords, type OutlineSource } from './segments';
+
+/** Units that open parallel points, and the evidence that the author meant them as such. */
+export interface LeadGroup {
+  leads: Unit[];
+  priorScore: number;
+}
+
+const PRIOR_SCORES = {
+  headings: 0.55,
+  mixedHeadings: 0.4,
+  boldLeads: 0.45,
+  numberedItems: 0.45,
+  bullets: 0.25,
+  /** In notes, a list is the content rather than an aside. */
+  noteBullets: 0.5,
+  commands: 0.15,
+  ordinals: 0.2,
+  anaphora: 0.35,
+};
+const SUBSTANTIAL_ITEM_WORD_COUNT = 20;
+
+function findHeadingGroups({ units, blocks }: OutlineSource): LeadGroup[] {
+  const headings = units.filter(
+    ({ kind, quality, text }) =>
+      kind === 'heading' &&
+      quality > 0 &&
+      !INTRODUCTION_HEADING_PATTERN.test(text) &&
+      !CONCLUSION_HEADING_PATTERN.test(text)
+  );
+  const getDepth = (unit: Unit): number => blocks[unit.blockIndex].depth;
+  const groups = [...new Set(headings.map(getDepth))].map((depth) => ({
+    leads: headings.filter((unit) => getDepth(unit) === depth),
+    priorScore: PRIOR_SCORES.headings,
+  }));
+  const innermostHeadings = headings.filter(
+    ({ index }) => units[index + 1]?.kind !== 'heading'
+  );
+  return groups.length > 1
+    ? [...groups, { leads: innermostHeadings, priorScore: PRIOR_SCORES.mixedHeadings }]
+    : groups;
+}
+
+/** Drops bold sentences at either end that are emphasis, unlike the short leads between. */
+function trimLongLeads(leads: Unit[]): Unit[] {
+  const wordCounts = leads.map(({ size }) => size.wordCount);
+  const median = [...wordCounts].sort((left, right) => left - right)[
+    Math.floor(leads.length / 2)
+  ];
+  const isTypical = wordCounts.map((wordCount) => wordCount <= median * 2.5 + 3);
+  return leads.slice(isTypical.indexOf(true), isTypical.lastIndexOf(true) + 1);
+}
+
+/** Top-level list items and bold-led paragraphs, grouped by the heading above them. */
+function findListGroups({ units, blocks }: OutlineSource): LeadGroup[] {
+  const isNotes = getRatio(blocks, ({ kind }) => kind !== 'paragraph') > 0.7;
+  const isNumbered = (unit: Unit): boolean => blocks[unit.blockIndex].isOrdered === true;
+  const startsList = (unit: Unit): boolean => {
+    const previous = units[unit.index - 1];
+    return !previous.isListItem && (!isNumbered(unit) || previous.needsNext);
+  };
+  const canStandAlone = (leads: Unit[]): boolean =>
+    getRatio(leads, (lead) => lead.needsPrevious) <= 0.5 ||
+    sumWords(units.slice(leads[0].index, leads[leads.length - 1].index)) >
+      SUBSTANTIAL_ITEM_WORD_COUNT * leads.length;
+  const bulletScore = isNotes ? PRIOR_SCORES.noteBullets : PRIOR_SCORES.bullets;
+
+  return splitBefore(units, (unit) => unit.kind === 'heading').flatMap((section) => {
+    const starts = section.filter(
+      (unit) => unit.isBlockStart && unit.kind !== 'heading' && unit.quality > 0
+    );
+    const boldLeads = starts.filter(({ blockIndex }) => blocks[blockIndex].boldPrefix);
+    const items = starts.filter(
+      (unit) => unit.isListItem && blocks[unit.blockIndex].depth === 0
+    );
+    return [
+      { leads: trimLongLeads(boldLeads), priorScore: PRIOR_SCORES.boldLeads },
+      ...splitBefore(items, startsList)
+        .filter(canStandAlone)
+        .map((leads) => ({
+          leads,
+          priorScore: isNumbered(leads[0]) ? PRIOR_SCORES.numberedItems : bulletScore,
+        })),
+    ];
+  });
+}
+
+function getLongestRun(leads: Unit[], maxBlockGap: number): Unit[] {
+  return splitBefore(
+    leads,
+    (unit, run) => unit.blockIndex - run[run.length - 1].blockIndex > maxBlockGap
+  ).reduce((longest, run) => (run.length > longest.length ? run : longest), []);
+}
+
+/** Paragraphs that open with a command, an ordinal or the same pronoun. */
+function findParagraphGroups({ units, isSpeech }: OutlineSource): LeadGroup[] {
+  const sentences = units.filter(
+    (unit) => unit.kind === 'sentence' && unit.quality > 0.25 && !unit.isListItem
+  );
+  const starts = sentences.filter((unit) => unit.isBlockStart);
+  const commands = isSpeech
+    ? []
+    : starts.filter((unit) => unit.isImperative && !unit.needsPrevious);
+  const ordinals = sentences.filter((unit) => unit.isEnumerated && !unit.needsPrevious);
+  return [
+    { leads: getLongestRun(commands, 2), priorScore: PRIOR_SCORES.commands },
+    { leads: getLongestRun(ordinals, 4), priorScore: PRIOR_SCORES.ordinals },
+    {
+      leads: getLongestRun(
+        starts.filter(({ text }) => text.startsWith('They ')),
+        1
+      ),
+      priorScore: PRIOR_SCORES.anaphora,
+    },
+  ];
+}
+
+export function findLeadGroups(source: OutlineSource): LeadGroup[] {
+  return [
+    ...findHeadingGroups(source),
+    ...findListGroups(source),
+    ...findParagraphGroups(source),
+  ].filter(({ leads }) => leads.length >= 2);
+}

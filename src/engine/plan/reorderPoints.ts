@@ -1,0 +1,46 @@
+import { getPointExcerpts } from './excerpts';
+import type { Preferences } from './selection';
+import type { Plan, Point } from './types';
+
+/** True for a point that reads on from the one before it. */
+function isContinuation(point: Point | undefined): boolean {
+  if (!point || point.lead) return false;
+  const [{ unit, text }] = point.support;
+  return (
+    unit.needsPrevious ||
+    point.pool.length === 0 ||
+    (unit.isReversal && text === unit.text)
+  );
+}
+
+/** Rewrite's order: the strongest point first. Steps and stories keep their order. */
+export function reorderPoints(
+  { points, outline }: Plan,
+  { values }: Preferences
+): Point[] {
+  if (outline.isSequential || points.length < 2 || isContinuation(points[0]))
+    return points;
+  const getStrength = (point: Point): number => {
+    const [{ unit }] = getPointExcerpts(point);
+    return values[unit.index] - unit.contextRisk - 0.2 * unit.referenceStems.length;
+  };
+  const byStrength = (left: Point, right: Point): number =>
+    getStrength(right) - getStrength(left);
+  if (points.every(({ isListed, lead }) => isListed && lead)) {
+    const ranked = [...points].sort(byStrength);
+    return ranked[0] === points[0] ? [...ranked.slice(1), ranked[0]] : ranked;
+  }
+  const hasHeadings = points.some(({ lead }) => lead);
+  const isMovable = (point: Point, position: number): boolean => {
+    const next = points[position + 1];
+    // Under headings, a point with no lead belongs to the heading before it.
+    const isWholeSection = !hasHeadings || (point.lead !== null && next?.lead !== null);
+    return (
+      position > 0 && isWholeSection && !isContinuation(point) && !isContinuation(next)
+    );
+  };
+  const [strongest] = points.filter(isMovable).sort(byStrength);
+  return strongest && (!hasHeadings || points[0].lead)
+    ? [strongest, ...points.filter((point) => point !== strongest)]
+    : points;
+}

@@ -1,0 +1,88 @@
+import type { Unit } from '../analyze/types';
+import { countMissingReferences, type Selection } from './selection';
+
+const WEIGHTS = {
+  continuesPrevious: 0.28,
+  startsBlock: 0.1,
+  missingReference: 0.1,
+  repetition: 0.5,
+  /** "This" under a heading may mean the heading or the text before it. */
+  refersToHeading: 0.6,
+  endsBlock: 0.05,
+  endsBeforeReversal: 0.15,
+  endsBeforeCompletion: 0.12,
+  endsWithQuestion: 0.6,
+  endsInsideList: 0.15,
+  tooShort: 0.4,
+  tooLong: 0.45,
+};
+const REPETITION_RATIO = 0.7;
+const MAX_COUNTED_REFERENCES = 4;
+
+function repeats(unit: Unit, earlier: Unit): boolean {
+  if (earlier.stems.length < 2) return false;
+  const sharedCount = earlier.stems.filter((stem) => unit.stems.includes(stem)).length;
+  const opensAlike = unit.tokens[0]?.word === earlier.tokens[0]?.word;
+  const stemCount = opensAlike
+    ? earlier.stems.length
+    : Math.max(earlier.stems.length, unit.stems.length);
+  return sharedCount >= REPETITION_RATIO * stemCount;
+}
+
+/** True when `unit` restates the unit before it or another selected unit. */
+export function isRepetition(selection: Selection, unit: Unit, previous?: Unit): boolean {
+  if (previous && repeats(unit, previous)) return true;
+  const hasNewStem = unit.stems.some((stem) => !selection.usedStems.has(stem));
+  return !hasNewStem && selection.usedUnits.some((earlier) => repeats(unit, earlier));
+}
+
+/** How clear `unit` is to a reader who has seen only the output so far. */
+export function getClarity(selection: Selection, unit: Unit): number {
+  const missingCount = Math.min(
+    MAX_COUNTED_REFERENCES,
+    countMissingReferences(selection, unit)
+  );
+  return -unit.contextRisk - WEIGHTS.missingReference * missingCount;
+}
+
+/** The merit of opening a passage with `unit`, after `previous` in the output. */
+export function getStartScore(
+  selection: Selection,
+  unit: Unit,
+  previous: Unit | undefined,
+  isContinuation: boolean
+): number {
+  const repetition = isRepetition(selection, unit, previous) ? WEIGHTS.repetition : 0;
+  if (!isContinuation)
+    return (
+      (unit.isBlockStart ? WEIGHTS.startsBlock : 0) +
+      getClarity(selection, unit) -
+      repetition
+    );
+  const refersToHeading =
+    previous?.kind === 'heading' && unit.dependency === 1 && unit.index > 1;
+  return (
+    WEIGHTS.continuesPrevious -
+    repetition -
+    (refersToHeading ? WEIGHTS.refersToHeading : 0)
+  );
+}
+
+/** The merit of closing a passage with `unit`. `lengthRatio` is its length over the target. */
+export function getEndScore(
+  unit: Unit,
+  next: Unit | undefined,
+  lengthRatio: number
+): number {
+  const isInsideList = unit.isListItem && unit.needsPrevious && next?.isListItem;
+  const isIncomplete =
+    !unit.isBlockEnd && next?.needsPrevious && next.size.wordCount < 12;
+  return (
+    (lengthRatio < 1 ? WEIGHTS.tooShort : -WEIGHTS.tooLong) * (lengthRatio - 1) +
+    (unit.isBlockEnd ? WEIGHTS.endsBlock : 0) -
+    (next?.isReversal ? WEIGHTS.endsBeforeReversal : 0) -
+    (isIncomplete ? WEIGHTS.endsBeforeCompletion : 0) -
+    (unit.isQuestion ? WEIGHTS.endsWithQuestion : 0) -
+    (isInsideList ? WEIGHTS.endsInsideList : 0)
+  );
+}

@@ -1,0 +1,163 @@
+import { getRatio, splitParagraphs, sumWords } from '../analyze/outline/segments';
+import type { Outline, Segment, Unit } from '../analyze/types';
+import { isAvailable, type Selection } from './selection';
+import type { FormatBudget } from './types';
+
+const MIN_CLAIM_WORD_COUNT = { sentence: 3, heading: 4 };
+const MIN_SUPPORT_WORD_COUNT = 13;
+/** All sections are used when there are at most this many per point of the target count. */
+const MAX_SECTION_RATIO = 1.4;
+/** A section gives another point only if it has this many times the words of its points. */
+const MIN_DIVISIBLE_RATIO = 1.5;
+const MAX_SHORT_LIST_COUNT = 5;
+
+/** True for a lead that makes its point with no support: a command or a claim. */
+export function isSelfSufficient(lead: Unit | null): boolean {
+  if (!lead || lead.isQuestion || lead.isFragment) return false;
+  if (lead.isImperative) return lead.size.wordCount >= 2;
+  if (lead.kind === 'sentence')
+    return lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.sentence && !lead.needsNext;
+  const isStatement =
+    lead.dependency < 1 &&
+    !lead.tokens[0].classes.interrogative &&
+    lead.tokens.some(({ classes }) => classes.auxiliary);
+  return isStatement && lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.heading;
+}
+
+function toSegment(units: Unit[]): Segment {
+  return units[0].kind === 'heading'
+    ? { lead: units[0], units: units.slice(1) }
+    : { lead: null, units };
+}
+
+/** Merges consecutive `paragraphs` into at most `count` groups of similar length. */
+export function groupParagraphs(paragraphs: Unit[][], count: number): Unit[][] {
+  if (paragraphs.length <= count) return paragraphs;
+  const wordCounts = paragraphs.map(sumWords);
+  const totalWordCount = wordCounts.reduce((sum, wordCount) => sum + wordCount, 0);
+  const groups: Unit[][] = Array.from({ length: count }, () => []);
+  let precedingWordCount = 0;
+  paragraphs.forEach((paragraph, position) => {
+    const midpoint = precedingWordCount + wordCounts[position] / 2;
+    groups[Math.min(count - 1, Math.floor((midpoint / totalWordCount) * count))].push(
+      ...paragraph
+    );
+    precedingWordCount += wordCounts[position];
+  });
+  return groups.filter((group) => group.length > 0);
+}
+
+/** Divides the longest sections until there are `count` segments. */
+function divideSections(
+  segments: Segment[],
+  count: number,
+  pointWordCount: number
+): Segment[] {
+  const wordCounts = segments.map(({ units }) => sumWords(units));
+  const partCounts = segments.map(() => 1);
+  for (let total = segments.length; total < count; total += 1) {
+    const partWordCounts = wordCounts.map(
+      (wordCount, position) => wordCount / (partCounts[position] + 1)
+    );
+    const longest = Math.max(...partWordCounts);
+    if (longest < pointWordCount * MIN_DIVISIBLE_RATIO) break;
+    partCounts[partWordCounts.indexOf(longest)] += 1;
+  }
+  return segments.flatMap((segment, position) => {
+    if (partCounts[position] === 1) return segment;
+    const [first, ...rest] = groupParagraphs(
+      splitParagraphs(segment.units),
+      partCounts[position]
+    );
+    return [{ lead: segment.lead, units: first }, ...rest.map(toSegment)];
+  });
+}
+
+function getSegmentValue({ values }: Selection, { lead, units }: Segment): number {
+  const topValues = (lead ? [lead, ...units] : units)
+    .map(({ index }) => values[index])
+    .sort((left, right) => right - left)
+    .slice(0, 3);
+  const meanValue = topValues.reduce((sum, value) => sum + value, 0) / topValues.length;
+  return (
+    meanValue + 0.02 * Math.min(units.length, 10) + (isSelfSufficient(lead) ? 0.15 : 0)
+  );
+}
+
+function selectBest(selection: Selection, segments: Segment[], count: number): Segment[] {
+  const best = segments
+    .map((segment, position) => ({
+      segment,
+      value: getSegmentValue(selection, segment) + (position === 0 ? 0.15 : 0),
+    }))
+    .sort((left, right) => right.value - left.value)
+    .slice(0, count);
+  return segments.filter((segment) => best.some((entry) => entry.segment === segment));
+}
+
+/** A list keeps all of its items where their leads fit `wordCount`. */
+function getListedCount(
+  segments: Segment[],
+  budget: FormatBudget,
+  wordCount: number
+): number {
+  const leadWordCount = sumWords(segments.flatMap(({ lead }) => lead ?? []));
+  // Many two-word leads with no support make a table of contents, not a script.
+  const areLeadsTerse =
+    budget.hookKind === 'spoken' &&
+    segments.length > MAX_SHORT_LIST_COUNT &&
+    leadWordCount < segments.length * 5;
+  const supportedCount = segments.filter(
+    ({ lead }) => areLeadsTerse || !isSelfSufficient(lead)
+  ).length;
+  const availableWordCount = Math.min(wordCount * 1.15, budget.bodyLimit.wordCount);
+  return Math.floor(
+    (availableWordCount * segments.length) /
+      (leadWordCount + supportedCount * MIN_SUPPORT_WORD_COUNT)
+  );
+}
+
+/** Selects the segments that become points, in source order. `wordCount` is their target length. */
+export function selectSegments(
+  selection: Selection,
+  outline: Outline,
+  budget: FormatBudget,
+  wordCount: number
+): Segment[] {
+  const clamp = (count: number, maxCount: number): number =>
+    Math.max(budget.minPointCount, Math.min(count, maxCount));
+  const count = clamp(
+    Math.round(wordCount / budget.pointWordCount),
+    budget.maxPointCount
+  );
+  const segments = outline.segments.filter(({ lead, units }) =>
+    (lead?.kind === 'sentence' ? [lead, ...units] : units).some((unit) =>
+      isAvailable(selection, unit)
+    )
+  );
+  const isSpoken = budget.hookKind === 'spoken';
+  if (
+    outline.kind === 'list' ||
+    (isSpoken && getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6)
+  ) {
+    return selectBest(
+      selection,
+      segments,
+      clamp(getListedCount(segments, budget, wordCount), budget.maxListedCount)
+    );
+  }
+  // A heading that is only a label cannot be spoken, and one passage is easier to follow than two.
+  if (isSpoken)
+    return [
+      {
+        lead: null,
+        units: [...outline.introduction, ...segments.flatMap(({ units }) => units)],
+      },
+    ];
+  if (outline.kind === 'passages') return [];
+  if (segments.length < count)
+    return divideSections(segments, count, budget.pointWordCount);
+  const usesAll =
+    segments.length <= Math.min(count * MAX_SECTION_RATIO, budget.maxPointCount);
+  return usesAll ? segments : selectBest(selection, segments, count);
+}
