@@ -12,15 +12,15 @@ import { splitUnits } from './splitUnits';
 import type { AnalyzedSentence, SourceAnalysis, Unit, UnitSource } from './types';
 import { createVocabulary } from './vocabulary';
 
-/** The name of an author or a site after the title. */
-const TITLE_SUFFIX_PATTERN = / \| [^|]*$/;
+/** An issue number before the title, or the name of an author or a site after it. */
+const TITLE_AFFIX_PATTERN = /^(?:[A-Z]*#\d+|(?:Ep(?:isode|\.)? )?\d+): | \| [^|]*$/g;
 const WORKING_TITLE_QUALITY = 0.4;
 
 function createTitleSource(title: string): UnitSource {
   return {
     index: -1,
     kind: 'title',
-    text: capitalize(toHeadline(title.replace(TITLE_SUFFIX_PATTERN, ''))),
+    text: capitalize(toHeadline(title.replace(TITLE_AFFIX_PATTERN, ''))),
     sentenceIndex: null,
     blockIndex: -1,
     isBlockStart: true,
@@ -45,6 +45,7 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
         contextRisk: 0,
         quality: 1,
         centrality: 0,
+        sectionCentrality: 0,
         score: 0,
       }
     );

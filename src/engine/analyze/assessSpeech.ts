@@ -1,6 +1,7 @@
 import type { SourceKind } from '../parse/types';
 import { SPONSOR_PATTERN } from './lexicon/patterns';
 import type { Unit } from './types';
+import type { Token } from './vocabulary';
 
 const SPEECH_KINDS: SourceKind[] = [
   'captions',
@@ -9,18 +10,52 @@ const SPEECH_KINDS: SourceKind[] = [
   'unpunctuated_speech',
 ];
 /** A transcript with no timestamps or speaker labels still shows its fillers. */
-const MIN_DISFLUENT_RATIO = 0.14;
+const MIN_DISFLUENT_RATIO = 0.16;
 const MIN_TRANSCRIPT_UNIT_COUNT = 20;
+const SPOKEN_OPENING_PATTERN =
+  /^(?:And so|And then|Yeah|Okay|All right|So,? (?:I|we|yeah))\b/;
 const MAX_SPONSOR_GAP = 6;
 const MAIN_SPEAKER_RATIO = 0.55;
 
 export function isSpeechSource(sourceKind: SourceKind, units: Unit[]): boolean {
-  const disfluentCount = units.filter(({ cues }) => cues.has('disfluency')).length;
+  const disfluentCount = units.filter(
+    ({ cues, text }) => cues.has('disfluency') || SPOKEN_OPENING_PATTERN.test(text)
+  ).length;
   return (
     SPEECH_KINDS.includes(sourceKind) ||
     (units.length >= MIN_TRANSCRIPT_UNIT_COUNT &&
       disfluentCount >= units.length * MIN_DISFLUENT_RATIO)
   );
+}
+
+/** Counts false starts: "we we", "it's the, it's the", "I you". */
+function countRestarts(tokens: Token[]): number {
+  let count = 0;
+  for (let index = 0; index < tokens.length - 1; index += 1) {
+    const { word, classes, isPunctuation } = tokens[index];
+    const next = tokens[index + 1];
+    if (isPunctuation) {
+      if (word === '—' || word === '–') count += 1;
+    } else if (
+      word === next.word ||
+      (next.isPunctuation && word === tokens[index + 2]?.word)
+    ) {
+      count += 1;
+    } else if (
+      classes.subjectPronoun &&
+      word !== 'it' &&
+      word !== 'there' &&
+      word !== 'you'
+    ) {
+      if (
+        next.classes.subjectPronoun ||
+        word === tokens[index + 2]?.word ||
+        word === tokens[index + 3]?.word
+      )
+        count += 1;
+    }
+  }
+  return count;
 }
 
 /** From 0 to 1: how much a spoken sentence reads like a written one. */
@@ -31,30 +66,33 @@ export function getFluency({
   isFragment,
   isEnumerated,
   size,
+  isFirstPerson,
+  isSecondPerson,
 }: Unit): number {
-  let restartCount = 0;
-  let breakCount = 0;
-  tokens.forEach((token, index) => {
-    const isRepeated = (offset: number): boolean =>
-      token.word === tokens[index + offset]?.word &&
-      tokens[index + 1]?.word === tokens[index + offset + 1]?.word;
-    if (token.isPunctuation) breakCount += token.word === ',' ? 1 : 2;
-    else if (
-      token.classes.subjectPronoun &&
-      (isRepeated(2) || isRepeated(3) || tokens[index + 1]?.classes.subjectPronoun)
-    )
-      restartCount += 1;
-    else if (token.word === 'like' || token.word === 'so') breakCount += 1;
-  });
-  if (isEnumerated && restartCount === 0) return 1;
+  const restartFactor = 0.45 ** countRestarts(tokens);
+  if (isEnumerated) return restartFactor;
+  const breakCount = tokens.filter(
+    ({ word }) => word === ',' || word === 'like' || word === 'so'
+  ).length;
+  // Unmarked run-on speech shows as many subjects in one sentence.
+  const subjectCount = tokens.filter(({ classes }) => classes.subjectPronoun).length;
+  const last = tokens[tokens.length - 1];
+  const isCutOff =
+    last?.classes.conjunction ??
+    last?.classes.determiner ??
+    last?.classes.subordinator ??
+    last?.word === 'like';
   // Sentences of mostly function words say little outside the conversation.
-  const density = Math.min(1, 0.35 + (2 * stems.length) / Math.max(size.wordCount, 8));
+  const density = Math.min(1, 0.3 + (2 * stems.length) / Math.max(size.wordCount, 9));
   return (
     density *
-    0.5 ** restartCount *
+    restartFactor *
     0.87 ** Math.max(0, breakCount - 1) *
-    (isQuestion ? 0.6 : 1) *
-    (isFragment ? 0.6 : 1)
+    0.8 ** Math.max(0, subjectCount - 2) *
+    (isCutOff ? 0.3 : 1) *
+    (isQuestion ? 0.7 : 1) *
+    (isFragment ? 0.6 : 1) *
+    (isFirstPerson && !isSecondPerson ? 0.9 : 1)
   );
 }
 

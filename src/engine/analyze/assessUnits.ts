@@ -12,6 +12,8 @@ const TRAILING_OFF_PATTERN = /\.\.\.|…|--|[—–-]$/;
 const OPEN_ENDING_PATTERN =
   /\b(?:is|are|was|were|be|to|by|of|for|with|as|like|that|will|can|should|must|may|including|includes?|included|following|follows|this|these|example|say|says|said|wrote|writes|it|we|you|they|and|or|on|in|about|if|when|because|have|has|need|from|below|here)$/i;
 const COMFORTABLE_WORD_COUNT = 26;
+const POINTING_PATTERN =
+  /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|looks? like):$/;
 const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
 const MAX_FRAGMENT_WORD_COUNT = 8;
 const MAX_BARE_ITEM_WORD_COUNT = 3;
@@ -88,10 +90,22 @@ function linkEnclosures(units: Unit[]): void {
 
 /** A lead-in to removed code or to an image becomes a sentence, where it can be one. */
 function detachLeadIn(unit: Unit): void {
-  const closedText = unit.cues.has('signpost') ? null : closeLeadIn(unit.text);
+  const closedText =
+    unit.cues.has('signpost') || POINTING_PATTERN.test(unit.text)
+      ? null
+      : closeLeadIn(unit.text);
   unit.quality *= closedText ? 0.6 : 0;
   unit.text = closedText ?? unit.text;
   unit.standaloneText = closeLeadIn(unit.standaloneText) ?? unit.standaloneText;
+}
+
+/** True when what a lead-in announces was an image, code or an embed, which parsing removed. */
+function hasLostSequel(unit: Unit, next: Unit | undefined, blocks: Block[]): boolean {
+  if (!next || next.kind === 'heading') return true;
+  if (!unit.isBlockEnd) return false;
+  const pointsAtObject =
+    blocks[next.blockIndex].kind === 'paragraph' && POINTING_PATTERN.test(unit.text);
+  return pointsAtObject || blocks[unit.blockIndex].precedesRemovedContent === true;
 }
 
 function needsPrevious(
@@ -146,11 +160,7 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
       index > 0 &&
       unit.kind === 'sentence' &&
       needsPrevious(unit, previous, block, isUnderLeadIn);
-    const hasLostSequel =
-      !next ||
-      next.kind === 'heading' ||
-      (unit.isBlockEnd && block.precedesRemovedContent);
-    if (hasLostSequel && endsWithColon(unit)) detachLeadIn(unit);
+    if (endsWithColon(unit) && hasLostSequel(unit, next, blocks)) detachLeadIn(unit);
     unit.needsNext = needsNext(unit, next);
   });
   linkEnclosures(units);

@@ -18,10 +18,10 @@ const SENTENCE_START: Pick<Token, 'stem' | 'word' | 'classes'> = {
 };
 /** Nouns too general to name a subject. */
 const GENERAL_NOUN_PATTERN =
-  /^(?:people|person|time|days?|weeks?|months?|years?|hours?|minutes?|parts?|examples?|points?|life|world|others?)$/;
+  /^(?:people|person|time|days?|weeks?|months?|years?|hours?|minutes?|parts?|examples?|points?|chapters?|conversations?|questions?|life|world|others?)$/;
 
 function toKeyPhrase({ tokens, count, articleCount }: PhraseCount): KeyPhrase {
-  const needsArticle = articleCount > count / 2 && !tokens[1].word.endsWith('s');
+  const needsArticle = articleCount >= count / 2 && !tokens[1].word.endsWith('s');
   return {
     text: (needsArticle ? 'the ' : '') + tokens.map(({ text }) => text).join(' '),
     stems: tokens.map(({ stem }) => stem ?? ''),
@@ -46,7 +46,8 @@ export function findKeyPhrase(
       const before = tokens[index - 1] ?? SENTENCE_START;
       const after = tokens[index + 2];
       const isBounded =
-        before.stem === null && (!after || after.stem === null || after.isVerb);
+        before.stem === null &&
+        (!after || (after.stem === null && !after.classes.filler) || after.isVerb);
       const hasVerb =
         first.classes.verb ||
         second.classes.verb ||

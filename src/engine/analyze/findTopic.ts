@@ -76,5 +76,10 @@ export function findTopic(
     stems.every(namesSubject)
   );
   const [mainStem] = subjectStems;
-  return phrase?.text ?? findKeyNoun(tokenLists, mainStem, MIN_NOUN_FREQUENCY);
+  // A frequent noun that the title omits is not what the source is about.
+  const isTitled = titleUnit?.quality !== 1 || titleUnit.stems.includes(mainStem);
+  return (
+    phrase?.text ??
+    (isTitled ? findKeyNoun(tokenLists, mainStem, MIN_NOUN_FREQUENCY) : null)
+  );
 }

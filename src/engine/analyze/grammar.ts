@@ -20,6 +20,15 @@ const QUANTIFIERS = new Set([
   'all',
   'several',
 ]);
+const ELLIPTICAL_ENDINGS = new Set([
+  'too',
+  'either',
+  'though',
+  'one',
+  'so',
+  'there',
+  'both',
+]);
 const COUNT_BY_WORD = new Map(
   'two three four five six seven eight nine ten eleven twelve'
     .split(' ')
@@ -91,7 +100,13 @@ export function isFragment(tokens: Token[]): boolean {
 function isDemonstrativeThat(tokens: Token[], index: number): boolean {
   const previous = tokens[index - 1];
   const next = tokens[index + 1];
-  if (!previous || !next || next.isPunctuation) return true;
+  if (
+    !previous ||
+    !next ||
+    next.isPunctuation ||
+    (previous.isPunctuation && index < LATE_TOKEN_INDEX)
+  )
+    return true;
   if (previous.word === 'so') return false;
   const { subordinator, preposition, conjunction, interrogative } = previous.classes;
   return (
@@ -106,6 +121,13 @@ function isDemonstrativeThat(tokens: Token[], index: number): boolean {
  */
 export function getPronounDependency(tokens: Token[], text: string): number {
   if (QUANTIFIERS.has(tokens[0]?.word) && tokens[1]?.isVerb && !tokens[2]?.isVerb)
+    return 1;
+  const lastToken = tokens[tokens.length - 1];
+  // "You should too." and "I did." omit a verb phrase that an earlier sentence supplies.
+  if (
+    tokens.length < LATE_TOKEN_INDEX &&
+    (lastToken?.classes.auxiliary || ELLIPTICAL_ENDINGS.has(lastToken?.word))
+  )
     return 1;
   let dependency = 0;
   let nounCount = 0;

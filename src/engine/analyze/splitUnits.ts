@@ -32,6 +32,12 @@ export function splitUnits(blocks: Block[]): {
 } {
   const sources: UnitSource[] = [];
   const sentenceTexts: string[] = [];
+  const labelParts = blocks.map((block) =>
+    block.kind === 'heading' ? null : splitLabel(block.sentences[0], block)
+  );
+  const labelCounts = new Map<string, number>();
+  for (const [label] of labelParts.filter((parts) => parts !== null))
+    labelCounts.set(label, (labelCounts.get(label) ?? 0) + 1);
   blocks.forEach((block, blockIndex) => {
     const firstIndex = sources.length;
     const addUnit = (kind: UnitKind, text: string): void => {
@@ -50,9 +56,10 @@ export function splitUnits(blocks: Block[]): {
     block.sentences.forEach((sentence, index) => {
       if (block.kind === 'heading') return addUnit('heading', toHeadline(sentence));
       sentenceTexts.push(sentence);
-      const labelParts = index === 0 ? splitLabel(sentence, block) : null;
-      if (labelParts) addUnit('label', labelParts[0]);
-      addUnit('sentence', labelParts ? labelParts[1] : sentence);
+      const parts = index === 0 ? labelParts[blockIndex] : null;
+      // A label that recurs, such as "Why:", is a field name and not a point.
+      if (parts && labelCounts.get(parts[0]) === 1) addUnit('label', parts[0]);
+      addUnit('sentence', parts ? parts[1] : sentence);
     });
     if (sources.length > firstIndex) sources[sources.length - 1].isBlockEnd = true;
   });

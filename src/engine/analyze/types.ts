@@ -75,6 +75,8 @@ export interface Unit extends UnitSource, UnitFeatures {
   quality: number;
   /** From 0 to 1: the frequency of the unit's keywords in the source. */
   centrality: number;
+  /** The same within the unit's headed section. 0 in a source with no heading. */
+  sectionCentrality: number;
   score: number;
 }
 

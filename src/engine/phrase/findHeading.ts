@@ -1,3 +1,4 @@
+import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
 import { findKeyPhrase } from '../analyze/findKeyPhrase';
 import { getRatio } from '../analyze/outline/segments';
 import type { Unit } from '../analyze/types';
@@ -18,8 +19,8 @@ export interface HeadedText {
 }
 
 const MAX_LEAD_WORD_COUNT = 12;
-/** How often a phrase's two words must occur in a section, together, for it to head the section. */
-const MIN_PHRASE_STEM_FREQUENCY = 4;
+/** How often each word of a phrase must occur in a section for the phrase to head it. */
+const MIN_PHRASE_STEM_FREQUENCY = 2;
 const FOREIGN_HEADING_LIMIT = { wordCount: 8, characterCount: 120 };
 
 /** Headings that describe a section in which at least `minRatio` of the sentences match. */
@@ -55,8 +56,10 @@ function findPhraseHeading(
     units.map(({ tokens }) => tokens),
     1,
     (candidate) =>
-      stems.filter((stem) => candidate.stems.includes(stem)).length >=
-        MIN_PHRASE_STEM_FREQUENCY &&
+      candidate.stems.every(
+        (stem) =>
+          stems.filter((other) => other === stem).length >= MIN_PHRASE_STEM_FREQUENCY
+      ) &&
       candidate.text !== topic &&
       !usedHeadings.has(capitalize(candidate.text))
   );
@@ -71,9 +74,11 @@ export function findHeading(
 ): HeadedText {
   const excerpts = getPointExcerpts(point);
   const [first, ...rest] = excerpts;
-  const isBrief = point.lead
-    ? first.size.wordCount <= MAX_LEAD_WORD_COUNT
-    : canBeHeading(first.unit) && first.text === first.unit.standaloneText;
+  const isBrief =
+    point.lead ||
+    (endsWithColon(first.unit) && rest[0]?.unit.isListItem && closeLeadIn(first.text))
+      ? first.size.wordCount <= MAX_LEAD_WORD_COUNT
+      : canBeHeading(first.unit) && first.text === first.unit.standaloneText;
   if (rest.length > 0 && !first.isRequired && (isHeadline(first) || isBrief)) {
     return { heading: toHeadline(first.text), origin: 'source', excerpts: rest };
   }

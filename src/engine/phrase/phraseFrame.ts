@@ -1,4 +1,4 @@
-import type { Plan } from '../plan/types';
+import type { Excerpt, Plan } from '../plan/types';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import type { TextSize } from '../text/textLimit';
 import type { Span } from '../types';
@@ -30,10 +30,19 @@ export function phraseTemplateHook(voice: Voice, limit: TextSize): Span[] {
   return markLead(findFitting(topicHooks, limit) ?? [createGeneratedSpan(plainHook)]);
 }
 
+/** A plain account of events is introduced as context, and anything else as a hook. */
+export function getOpeningLeadIns({ phrases }: Voice, { unit }: Excerpt): string[] {
+  const isAccount =
+    (unit.isNarrative || unit.isFirstPerson) &&
+    !unit.cues.has('problem') &&
+    !unit.cues.has('contrast');
+  return isAccount ? phrases.contextLeadIns : phrases.hookLeadIns;
+}
+
 /** The hook of a post, a thread or a carousel. */
 export function phraseHook(voice: Voice, { hook }: Plan, limit: TextSize): Span[] {
   if (hook.length === 0) return phraseTemplateHook(voice, limit);
-  const { hookFollowUps, hookLeadIns } = voice.phrases;
+  const { hookFollowUps } = voice.phrases;
   if (hook.length === 1 && isHeadline(hook[0])) {
     return addFollowUp(
       voice,
@@ -46,7 +55,7 @@ export function phraseHook(voice: Voice, { hook }: Plan, limit: TextSize): Span[
   const spans = phrasePassage(voice, hook, 'inline', hook.length);
   return hook[0].unit.isQuestion || hook[0].text.includes(': ')
     ? addFollowUp(voice, hookFollowUps, spans, '\n', limit)
-    : addLeadIn(voice, hookLeadIns, spans, limit);
+    : addLeadIn(voice, getOpeningLeadIns(voice, hook[0]), spans, limit);
 }
 
 /** A subject or a title: the hook with no final period, or else the topic. */

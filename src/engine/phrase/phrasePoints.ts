@@ -51,7 +51,9 @@ function phraseWithLead(
   } else if (
     isHeadline(lead) &&
     !isTerminated(lead.text) &&
+    (lead.unit.kind === 'label' || !point.isListed) &&
     !isSelfSufficient(lead.unit) &&
+    !support[0].text.includes(': ') &&
     !lead.text.includes(':')
   ) {
     leadSpans = markLead(

@@ -12,7 +12,7 @@ export interface TonePhrases {
   topicHooks: string[];
   /** A hook of at most seven words for a source that offers none. */
   plainHooks: string[];
-  /** Before the first sentence under "Why this matters". */
+  /** Before an opening that is a plain account of events. */
   contextLeadIns: string[];
   /** From the setup to the points. */
   bridges: string[];

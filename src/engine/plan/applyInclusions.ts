@@ -121,8 +121,10 @@ export function applyInclusions(
   ) {
     plan.unmetOverrideIndexes.push(hookIndex);
   }
-  const maxCount =
-    plan.outline.kind === 'list' ? budget.maxListedCount : budget.maxPointCount;
+  const maxCount = Math.max(
+    plan.points.length,
+    plan.outline.kind === 'list' ? budget.maxListedCount : budget.maxPointCount
+  );
 
   for (const sentenceIndex of includedIndexes) {
     const excerpts = analysis.units

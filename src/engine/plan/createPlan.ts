@@ -39,7 +39,7 @@ function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {
       MIN_POINT_WORD_COUNT,
       budget.pointWordCount * Math.sqrt(ratio)
     ),
-    takeawayWordCount: budget.takeawayWordCount * ratio,
+    takeawayWordCount: budget.takeawayWordCount * ratio ** 0.6,
   };
 }
 
@@ -92,7 +92,7 @@ function buildPlan(
   const plan: Plan = {
     outline,
     hook,
-    setup,
+    setup: segments.length > budget.maxListedCount ? [] : setup,
     points: [],
     takeaway: endings[0] ?? [],
     closing: endings[1] ?? [],

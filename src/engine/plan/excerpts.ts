@@ -26,6 +26,11 @@ export function sumSizes(excerpts: Excerpt[]): TextSize {
   return { wordCount, characterCount };
 }
 
+/** A hook of one excerpt has no separator, so it may fill its limit exactly. */
+export function measureHook(excerpts: Excerpt[]): TextSize {
+  return excerpts.length === 1 ? excerpts[0].size : sumSizes(excerpts);
+}
+
 export function subtractSize(limit: TextSize, excerpts: Excerpt[]): TextSize {
   const size = sumSizes(excerpts);
   return {

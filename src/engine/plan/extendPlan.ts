@@ -25,11 +25,14 @@ interface Effort {
 }
 
 const NORMAL_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.6, roundCount: 1 };
-/** Expand, and a script that must fill its time, also take lower-ranked sentences. */
-const HIGH_EFFORT: Effort = { sufficientRatio: 0.87, minScore: 0.25, roundCount: 3 };
+/** A script must fill its time, so it also takes lower-ranked sentences, as Expand does. */
+const SCRIPT_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.2, roundCount: 2 };
+const EXPAND_EFFORT: Effort = { sufficientRatio: 0.87, minScore: 0.2, roundCount: 3 };
 /** A new point must be better than a sentence that extends a point. */
 const NEW_POINT_MARGIN = 0.2;
 const MIN_EXTENSION_WORD_COUNT = 5;
+/** In a spoken list, a longer remark on one item breaks the rhythm. */
+const MAX_SPOKEN_ASIDE_WORD_COUNT = 14;
 const MAX_OVERSHOOT_RATIO = 0.08;
 
 /** The best passage of `pool` that can follow `excerpts`. */
@@ -162,8 +165,11 @@ export function extendPlan(
   budget: FormatBudget,
   isExpanding: boolean
 ): void {
-  const { sufficientRatio, minScore, roundCount } =
-    isExpanding || budget.hookKind === 'spoken' ? HIGH_EFFORT : NORMAL_EFFORT;
+  const baseEffort = budget.hookKind === 'spoken' ? SCRIPT_EFFORT : NORMAL_EFFORT;
+  const { sufficientRatio, minScore, roundCount } = isExpanding
+    ? EXPAND_EFFORT
+    : baseEffort;
+  const isSpokenList = budget.hookKind === 'spoken' && plan.points.length > 3;
   let wordCount = sumSizes(getPlanExcerpts(plan)).wordCount;
   const getShortfall = (): number => budget.wordCount - wordCount;
   const isSufficient = (): boolean => wordCount >= budget.wordCount * sufficientRatio;
@@ -176,7 +182,8 @@ export function extendPlan(
       if (isSufficient()) return [];
       const maxWordCount = Math.min(
         limit.wordCount,
-        getShortfall() + budget.wordCount * MAX_OVERSHOOT_RATIO
+        getShortfall() + budget.wordCount * MAX_OVERSHOOT_RATIO,
+        isSpokenList ? MAX_SPOKEN_ASIDE_WORD_COUNT : Infinity
       );
       const extension = findExtension(
         selection,

@@ -1,10 +1,12 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
 import type { Outline, Unit } from '../analyze/types';
+import { countWords } from '../text/countWords';
 import { isWithinLimit } from '../text/textLimit';
-import { createExcerpt, subtractSize, sumSizes } from './excerpts';
+import { createExcerpt, measureHook, subtractSize, sumSizes } from './excerpts';
 import { findHooks } from './selectHook';
 import {
   isAvailable,
+  isLongRecording,
   markUsed,
   namesSubject,
   pickCandidate,
@@ -24,7 +26,48 @@ const HOOK_TOLERANCE = 0.45;
 /** Below this score, a template with the topic is a better hook than the sentence. */
 const MIN_HOOK_SCORE_WITH_TOPIC = 0.75;
 const MIN_SPOKEN_HOOK_SCORE = 0.3;
-const MIN_BODY_SETUP_SCORE = 0.4;
+const TITLE_SETUP_SCORE = 1.35;
+const MIN_TITLE_SURPLUS_WORD_COUNT = 4;
+const SPOKEN_SETUP_RATIO = 0.25;
+const MIN_BODY_SETUP_SCORE = 0.6;
+
+/** A title that is too long for a script's hook often makes its best setup. */
+function findTitleSetup(
+  selection: Selection,
+  budget: FormatBudget,
+  hook: Excerpt[],
+  listedCount: number
+): Passage | null {
+  const { titleUnit, topic } = selection.analysis;
+  if (
+    budget.hookKind !== 'spoken' ||
+    titleUnit?.quality !== 1 ||
+    hook[0]?.unit === titleUnit ||
+    !isAvailable(selection, titleUnit)
+  )
+    return null;
+  const excerpts = [createExcerpt(titleUnit, titleUnit.text)];
+  const addsToTopic =
+    titleUnit.size.wordCount >= countWords(topic ?? '') + MIN_TITLE_SURPLUS_WORD_COUNT;
+  const keepsPromise = (titleUnit.promisedCount ?? listedCount) === listedCount;
+  return addsToTopic &&
+    keepsPromise &&
+    isWithinLimit(sumSizes(excerpts), budget.setupLimit)
+    ? { excerpts, score: TITLE_SETUP_SCORE }
+    : null;
+}
+
+/** A recording opens with housekeeping, so its setup may come from further in. */
+function getSetupPool(selection: Selection, outline: Outline): Unit[] {
+  const { introduction, segments, kind } = outline;
+  if (!isLongRecording(selection.analysis, outline) || kind !== 'passages')
+    return introduction;
+  const earlySegments = segments.slice(
+    0,
+    Math.floor(segments.length * SPOKEN_SETUP_RATIO)
+  );
+  return [...introduction, ...earlySegments.flatMap(({ units }) => units)];
+}
 
 function findSetup(
   selection: Selection,
@@ -45,16 +88,25 @@ function findSetup(
     limit: budget.setupLimit,
     previous: hook[hook.length - 1],
     getStartBonus: (unit: Unit, isContinuation: boolean): number =>
-      (isContinuation ? 0.25 : 0) +
-      (unit === firstSentence && !selection.analysis.isSpeech ? 0.25 : 0) +
+      (isContinuation ? 0.15 : 0) +
+      0.35 * unit.centrality +
+      (unit === firstSentence && !isLongRecording(selection.analysis, outline)
+        ? 0.2
+        : 0) +
       (unit.role === 'problem' ? 0.12 : 0) +
-      (namesSubject(selection.analysis, unit) ? 0.15 : 0) -
-      (unit.stems.length < 2 ? 0.3 : 0),
+      (namesSubject(selection.analysis, unit)
+        ? selection.analysis.isSpeech
+          ? 0.4
+          : 0.15
+        : 0) -
+      (unit.stems.length < 3 ? 0.25 : 0),
   };
   const setup = findPassage(selection, {
     ...request,
-    pool: outline.introduction.filter(isCandidate),
+    pool: getSetupPool(selection, outline).filter(isCandidate),
   });
+  const titleSetup = findTitleSetup(selection, budget, hook, listedCount);
+  if (titleSetup && titleSetup.score > (setup?.score ?? 0)) return titleSetup;
   if (setup || outline.kind === 'list') return setup;
   const pool = outline.segments.slice(0, 2).flatMap(({ units }) => units);
   const bodySetup = findPassage(selection, {
@@ -111,7 +163,11 @@ function selectPair(
 ): Opening {
   const { topic, isEnglish } = selection.analysis;
   let minScore = -Infinity;
-  if (budget.hookKind !== 'sentence' && topic) minScore = MIN_HOOK_SCORE_WITH_TOPIC;
+  const hasTopicHook =
+    budget.hookKind === 'spoken'
+      ? topic !== null
+      : budget.hookKind === 'headline' && topic?.includes(' ');
+  if (hasTopicHook) minScore = MIN_HOOK_SCORE_WITH_TOPIC;
   else if (budget.hookKind === 'spoken' && isEnglish) minScore = MIN_SPOKEN_HOOK_SCORE;
   const pairs = findHooks(selection, outline, budget, listedCount)
     .filter(({ score }) => score >= minScore)
@@ -145,11 +201,7 @@ export function planOpening(
 ): Opening {
   const requiredHook = createRequiredHook(selection);
   const fits = (limit: FormatBudget['hookLimit']): boolean =>
-    requiredHook.length > 0 &&
-    isWithinLimit(
-      requiredHook.length === 1 ? requiredHook[0].size : sumSizes(requiredHook),
-      limit
-    );
+    requiredHook.length > 0 && isWithinLimit(measureHook(requiredHook), limit);
   let opening: Opening;
   if (budget.hookKind === 'headline' && fits(budget.setupLimit)) {
     // Under a subject or a title, the hook is the first sentence of the body.

@@ -10,13 +10,13 @@ import {
   type Selection,
 } from './selection';
 import { findPassage, type Passage } from './selectPassage';
-import { isSelfSufficient } from './selectSegments';
+import { isSelfSufficient, needsSupport } from './selectSegments';
 import { getShortForms } from './shorten';
 import type { Excerpt, FormatBudget, Plan, Point } from './types';
 
 const MIN_SUPPORT_WORD_COUNT = 7;
 /** The minimum score of support for a lead that is complete without it. */
-const MIN_OPTIONAL_SCORE = 0.4;
+const MIN_OPTIONAL_SCORE = 0.5;
 /** The minimum score of a point that has no lead. */
 const MIN_PASSAGE_SCORE = 0.25;
 const HEADING_WORD_COUNT = 10;
@@ -71,20 +71,17 @@ function getOpeningBonus(
   );
 }
 
-/** Favours a sentence that is about `lead` over an anecdote that only leads up to it. */
+/** Favours the sentence that states the lead's idea over an anecdote that leads up to it. */
 function getSupportBonus(lead: Unit, unit: Unit, isContinuation: boolean): number {
   const isRelevant = unit.stems.some((stem) => lead.stems.includes(stem));
+  if (lead.kind !== 'heading')
+    return (isRelevant ? 0.1 : 0) + (isContinuation ? 0.15 : 0);
   const isAnecdote =
-    isContinuation &&
-    lead.kind === 'heading' &&
-    lead.isImperative &&
-    unit.isFirstPerson &&
-    !isRelevant;
-  return (
-    (isRelevant ? 0.12 : 0) +
-    (unit.role === 'advice' && lead.isImperative ? 0.08 : 0) -
-    (isAnecdote ? 0.4 : 0)
-  );
+    unit.isFirstPerson && (unit.isNarrative || !isRelevant) && unit.role !== 'advice';
+  const isGeneral =
+    unit.role === 'advice' || unit.role === 'conclusion' || unit.isSecondPerson;
+  const adviceBonus = (isGeneral ? 0.12 : 0) - (isAnecdote ? 0.3 : 0);
+  return 0.35 * unit.sectionCentrality + (isSelfSufficient(lead) ? adviceBonus : 0);
 }
 
 /** The best support for `point`. `previous` is the excerpt before the point. */
@@ -100,10 +97,12 @@ export function findSupport(
   return findPassage(selection, {
     pool,
     wordCount: Math.max(
-      MIN_SUPPORT_WORD_COUNT,
+      budget.hookKind === 'spoken' ? MIN_SUPPORT_WORD_COUNT : budget.pointWordCount / 2,
       Math.min(wordCount, budget.pointLimit.wordCount - (lead?.size.wordCount ?? 0))
     ),
     limit: getRemainingLimit(plan, budget, point),
+    // A script's one passage has to fill the beat, since a second would not follow from it.
+    shortfallPenalty: budget.hookKind === 'spoken' && !lead ? 1 : 0,
     previous: lead ?? previous,
     getStartBonus: (unit, isContinuation) =>
       lead
@@ -130,7 +129,8 @@ export function planPoints(
   }
 
   const isComplete = ({ lead }: Point): boolean =>
-    (isListed || budget.hookKind === 'spoken') && isSelfSufficient(lead?.unit ?? null);
+    (isListed || budget.hookKind === 'spoken') &&
+    !needsSupport(lead?.unit ?? null, segments);
   let remainingWordCount =
     wordCount - sumSizes(plan.points.flatMap(getPointExcerpts)).wordCount;
   const isTight = remainingWordCount / plan.points.length < MIN_SUPPORT_WORD_COUNT;

@@ -5,6 +5,7 @@ import { getClarity, isRepetition } from './scorePassage';
 import {
   isAvailable,
   isIncluded,
+  isLongRecording,
   markUsed,
   namesSubject,
   pickCandidate,
@@ -22,6 +23,8 @@ const CLOSING_SENTENCE_COUNT = 9;
 const MIN_TAKEAWAY_QUALITY = 0.4;
 /** Below this score, a list of advice closes better with the tone's prompt to act on it. */
 const MIN_LIST_TAKEAWAY_SCORE = 0.7;
+const FINAL_SENTENCE_BONUS = 0.15;
+const MAX_ANTECEDENT_COUNT = 2;
 const TITLE_SCORE = 0.75;
 const SHORTENING_PENALTY = 0.15;
 
@@ -29,17 +32,16 @@ const SHORTENING_PENALTY = 0.15;
 function getTakeawayScore(selection: Selection, unit: Unit, closeness: number): number {
   const { cues, stems, role } = unit;
   const substance =
-    (role === 'conclusion' ? 0.35 : 0) +
+    (role === 'conclusion' ? (unit.isNarrative ? 0.35 * closeness : 0.35) : 0) +
     (unit.isImperative || cues.has('advice') ? 0.25 : 0) +
     (cues.has('generalization') ? 0.12 : 0) +
     (cues.has('contrast') ? 0.04 : 0) +
     (unit.isSecondPerson ? 0.1 : 0) +
-    (namesSubject(selection.analysis, unit) ? 0.18 : 0) +
+    (namesSubject(selection.analysis, unit) ? 0.14 : 0) +
     0.2 * unit.centrality;
   const weakness =
     (cues.has('announcement') ? 0.4 : 0) +
     (cues.has('signpost') || unit.promisedCount !== null ? 0.3 : 0) +
-    (unit.isQuestion ? 0.5 : 0) +
     (unit.isNarrative && role !== 'conclusion' ? 0.15 : 0) +
     (unit.isFirstPerson && role !== 'conclusion' ? 0.06 : 0) +
     (unit.isListItem ? 0.15 : 0) +
@@ -48,7 +50,12 @@ function getTakeawayScore(selection: Selection, unit: Unit, closeness: number): 
     (unit.size.wordCount < 5 ? 0.3 : 0) +
     0.9 * (1 - unit.quality);
   // A last sentence is the author's conclusion only if it says something general.
-  return substance + closeness * Math.min(0.95, 0.55 + substance) - weakness;
+  return (
+    substance +
+    closeness * Math.min(0.95, 0.6 + substance) +
+    (closeness === 1 ? FINAL_SENTENCE_BONUS : 0) -
+    weakness
+  );
 }
 
 /** `unit` with the sentence that it depends on, or alone in its longer and shorter forms. */
@@ -75,21 +82,19 @@ function getForms(
       })),
     ];
   }
-  const previous = selection.analysis.units[unit.index - 1];
-  if (
-    previous.kind !== 'sentence' ||
-    previous.needsPrevious ||
-    unit.isListItem ||
-    unit.isRepeated ||
-    !isFree(previous)
-  )
-    return [];
-  const excerpts = [
-    toExcerpt(previous, previous.standaloneText),
-    toExcerpt(unit, unit.text),
-  ];
+  const { units } = selection.analysis;
+  let start = unit.index - 1;
+  while (units[start].needsPrevious && unit.index - start < MAX_ANTECEDENT_COUNT)
+    start -= 1;
+  const chain = units.slice(start, unit.index + 1);
+  const isUsable = (link: Unit): boolean =>
+    link.kind === 'sentence' && !link.isListItem && !link.isRepeated && isFree(link);
+  if (chain[0].needsPrevious || !chain.every(isUsable)) return [];
+  const excerpts = chain.map((link, position) =>
+    toExcerpt(link, position === 0 ? link.standaloneText : link.text)
+  );
   return [
-    { excerpts, score: previous.quality - 1 + 0.7 * getClarity(selection, previous) },
+    { excerpts, score: chain[0].quality - 1 + 0.5 * getClarity(selection, chain[0]) },
   ];
 }
 
@@ -159,7 +164,7 @@ function getCloseness(
   if (unit.index >= (outline.ending[0]?.index ?? Infinity)) return 0.6 + 0.4 * ramp;
   // The end of the last tip is about that tip, and a recording may be cut anywhere.
   if (outline.kind === 'list') return 0.4 * ramp;
-  return selection.analysis.isSpeech ? 0.4 * ramp : ramp;
+  return isLongRecording(selection.analysis, outline) ? 0.25 * ramp : ramp;
 }
 
 /** Selects a closing statement. A point's lead and its first support are never used. */
@@ -176,7 +181,8 @@ export function planTakeaway(
     !reserved.has(unit) && isAvailable(selection, unit);
   const pointUnits = outline.segments.flatMap(({ units }) => units);
   const sentences = [...outline.introduction, ...pointUnits, ...outline.ending].filter(
-    (unit) => unit.kind === 'sentence' && unit.quality >= MIN_TAKEAWAY_QUALITY
+    (unit) =>
+      unit.kind === 'sentence' && unit.quality >= MIN_TAKEAWAY_QUALITY && !unit.isQuestion
   );
   const maxWordCount = budget.takeawayLimit.wordCount;
   const ranked = sentences
@@ -219,6 +225,7 @@ export function planTakeaway(
     titleUnit &&
     isAvailable(selection, titleUnit) &&
     isSelfSufficient(titleUnit) &&
+    titleUnit.stems.length >= 2 &&
     titleUnit.promisedCount === null
   ) {
     passages.push({

@@ -13,20 +13,20 @@ const WEIGHTS = {
   endsBeforeCompletion: 0.12,
   endsWithQuestion: 0.6,
   endsInsideList: 0.15,
-  tooShort: 0.4,
+  tooShort: 0.45,
   tooLong: 0.45,
 };
 const REPETITION_RATIO = 0.7;
 const MAX_COUNTED_REFERENCES = 4;
 
 function repeats(unit: Unit, earlier: Unit): boolean {
-  if (earlier.stems.length < 2) return false;
+  if (earlier.stems.length < 2) return earlier.key.includes(unit.key);
   const sharedCount = earlier.stems.filter((stem) => unit.stems.includes(stem)).length;
   const opensAlike = unit.tokens[0]?.word === earlier.tokens[0]?.word;
   const stemCount = opensAlike
     ? earlier.stems.length
     : Math.max(earlier.stems.length, unit.stems.length);
-  return sharedCount >= REPETITION_RATIO * stemCount;
+  return sharedCount >= REPETITION_RATIO * stemCount || earlier.key.includes(unit.key);
 }
 
 /** True when `unit` restates the unit before it or another selected unit. */

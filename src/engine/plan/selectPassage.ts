@@ -11,6 +11,8 @@ export interface PassageRequest {
   /** The target length. */
   wordCount: number;
   limit: TextSize;
+  /** Lowers the score of a passage by this much more per missing fraction of `wordCount`. */
+  shortfallPenalty?: number;
   /** The excerpt directly before the passage in the output. */
   previous?: Excerpt | null;
   /** Added to the score of a passage that starts at the given unit. */
@@ -58,7 +60,7 @@ function findRun(
   request: PassageRequest,
   start: number
 ): Run | undefined {
-  const { pool, limit } = request;
+  const { pool, limit, shortfallPenalty = 0 } = request;
   const { units, isEnglish } = selection.analysis;
   const first = pool[start];
   const targetWordCount = Math.max(request.wordCount, 1);
@@ -118,7 +120,8 @@ function findRun(
       const score =
         value +
         getEndScore(unit, units[unit.index + 1], lengthRatio) -
-        (shortForm ? SHORTENING_PENALTY : 0);
+        (shortForm ? SHORTENING_PENALTY : 0) -
+        shortfallPenalty * Math.max(0, 0.85 - lengthRatio);
       if (!best || score > best.score) best = { start, end, score, shortForm };
     }
     if (!isWholeFitting) break;

@@ -26,6 +26,7 @@ const ABRUPT_END_COST = 12;
 const MID_PARAGRAPH_COST = 1.5;
 /** The range of the price per word. No sentence worth less than the minimum is selected alone. */
 const PRICE_RANGE = { min: 0.35, max: 1.6 };
+const MIN_QUALITY = 0.3;
 const BISECTION_COUNT = 7;
 
 function createSteps(
@@ -34,14 +35,18 @@ function createSteps(
   budget: FormatBudget,
   previous: Excerpt | undefined
 ): Step[] {
-  const { units, isEnglish } = selection.analysis;
-  const gapCost = GAP_COST_PER_POINT_WORD * budget.pointWordCount;
+  const { units, isEnglish, isSpeech } = selection.analysis;
+  // In speech, the sentence after a good one is seldom as good, so gaps cost less.
+  const gapCost = GAP_COST_PER_POINT_WORD * budget.pointWordCount * (isSpeech ? 0.4 : 1);
   const fits = (excerpt: Excerpt): boolean =>
     isWithinLimit(sumSizes([excerpt]), budget.pointLimit);
   const steps: Step[] = [];
   for (const unit of pool) {
     const isUsable =
-      isAvailable(selection, unit) && !unit.isRepeated && unit.kind !== 'heading';
+      isAvailable(selection, unit) &&
+      (unit.quality >= MIN_QUALITY || isIncluded(selection, unit)) &&
+      !unit.isRepeated &&
+      unit.kind !== 'heading';
     const whole = createExcerpt(unit, unit.text);
     const form = !isUsable
       ? null

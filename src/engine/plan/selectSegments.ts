@@ -1,3 +1,4 @@
+import { endsWithColon } from '../analyze/assessUnits';
 import { getRatio, splitParagraphs, sumWords } from '../analyze/outline/segments';
 import type { Outline, Segment, Unit } from '../analyze/types';
 import { isAvailable, type Selection } from './selection';
@@ -10,6 +11,7 @@ const MAX_SECTION_RATIO = 1.4;
 /** A section gives another point only if it has this many times the words of its points. */
 const MIN_DIVISIBLE_RATIO = 1.5;
 const MAX_SHORT_LIST_COUNT = 5;
+const MIN_SPOKEN_LIST_WORD_COUNT = 30;
 
 /** True for a lead that makes its point with no support: a command or a claim. */
 export function isSelfSufficient(lead: Unit | null): boolean {
@@ -22,6 +24,23 @@ export function isSelfSufficient(lead: Unit | null): boolean {
     !lead.tokens[0].classes.interrogative &&
     lead.tokens.some(({ classes }) => classes.auxiliary);
   return isStatement && lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.heading;
+}
+
+/** In a list of commands, a lead of several words is taken for one even if its verb is unlisted. */
+export function needsSupport(
+  lead: Unit | null,
+  siblings: { lead: Unit | null }[]
+): boolean {
+  if (isSelfSufficient(lead)) return false;
+  const isParallel =
+    getRatio(siblings, (sibling) => isSelfSufficient(sibling.lead)) > 0.6;
+  return !(
+    lead &&
+    isParallel &&
+    lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.sentence &&
+    !lead.isQuestion &&
+    !endsWithColon(lead)
+  );
 }
 
 function toSegment(units: Unit[]): Segment {
@@ -106,9 +125,9 @@ function getListedCount(
   const areLeadsTerse =
     budget.hookKind === 'spoken' &&
     segments.length > MAX_SHORT_LIST_COUNT &&
-    leadWordCount < segments.length * 5;
+    leadWordCount < MIN_SPOKEN_LIST_WORD_COUNT;
   const supportedCount = segments.filter(
-    ({ lead }) => areLeadsTerse || !isSelfSufficient(lead)
+    ({ lead }) => areLeadsTerse || needsSupport(lead, segments)
   ).length;
   const availableWordCount = Math.min(wordCount * 1.15, budget.bodyLimit.wordCount);
   return Math.floor(
@@ -140,10 +159,14 @@ export function selectSegments(
     outline.kind === 'list' ||
     (isSpoken && getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6)
   ) {
+    // An optional setup gives way to the last item of a list.
+    const isOneOver =
+      budget.countsSetupAsPoint && segments.length === budget.maxListedCount + 1;
+    const maxCount = isOneOver ? segments.length : budget.maxListedCount;
     return selectBest(
       selection,
       segments,
-      clamp(getListedCount(segments, budget, wordCount), budget.maxListedCount)
+      clamp(getListedCount(segments, budget, wordCount), maxCount)
     );
   }
   // A heading that is only a label cannot be spoken, and one passage is easier to follow than two.

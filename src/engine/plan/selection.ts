@@ -1,7 +1,7 @@
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { mersenne } from 'pure-rand/generator/mersenne';
 import { hasWords } from '../analyze/assessUnits';
-import type { SentenceRole, SourceAnalysis, Unit } from '../analyze/types';
+import type { Outline, SentenceRole, SourceAnalysis, Unit } from '../analyze/types';
 import type { SentenceOverrides } from '../types';
 import type { Excerpt } from './types';
 
@@ -34,11 +34,14 @@ const ROLE_WEIGHTS: Record<SentenceRole, number> = {
   evidence: 0.05,
   boilerplate: 0,
 };
-const BASE_VALUE = 0.45;
-const SCORE_WEIGHT = 0.3;
+const BASE_VALUE = 0.4;
+const SCORE_WEIGHT = 0.15;
+/** Added to `score`, whose position weight would otherwise crowd out the later points. */
+const CENTRALITY_WEIGHT = 0.28;
 const NUMBER_WEIGHT = 0.08;
 const LENGTH_FIT_WEIGHT = 0.2;
 const INCLUDED_VALUE = 3;
+export const MAX_SHORT_SEGMENT_COUNT = 6;
 const FALLBACK_VALUE = 0.3;
 /** The range of the random factor that varies the selection after the first variant. */
 const JITTER_RANGE = 0.7;
@@ -52,6 +55,7 @@ function getValue(unit: Unit, sentenceWordCount: number): number {
     unit.quality *
     (BASE_VALUE +
       SCORE_WEIGHT * unit.score +
+      CENTRALITY_WEIGHT * unit.centrality +
       ROLE_WEIGHTS[unit.role] +
       (unit.hasNumber ? NUMBER_WEIGHT : 0) +
       LENGTH_FIT_WEIGHT * lengthFit)
@@ -147,4 +151,12 @@ export function pickCandidate<Candidate extends { score: number }>(
     ({ score }) => score >= ranked[0].score - tolerance
   ).length;
   return ranked[rotation % goodCount];
+}
+
+/** The start and the end of a long recording are seldom its opening and its conclusion. */
+export function isLongRecording(
+  { isSpeech }: SourceAnalysis,
+  { segments }: Outline
+): boolean {
+  return isSpeech && segments.length > MAX_SHORT_SEGMENT_COUNT;
 }

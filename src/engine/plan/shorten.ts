@@ -1,3 +1,4 @@
+import { getPronounDependency, isImperative } from '../analyze/grammar';
 import type { Unit } from '../analyze/types';
 import { countWords, hasCjk } from '../text/countWords';
 import { capitalize, terminate } from '../text/sentenceCase';
@@ -11,10 +12,11 @@ const QUALIFIER_PATTERN =
   /\b(?:but|not|unless|except|only|until|yet|though|although|if)\b|n['’]t/i;
 /** The start of a trailing clause that the main clause does not need. */
 const TRAILING_CLAUSE_PATTERN =
-  /; | ?— ?| [–-] |, (?=which |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then)\b|because |especially |such as |including |even |whether |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can )/g;
+  /; | ?— ?| [–-] |, (?=which |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then|for|in|if|when|now|so|my|our|your|most|as)\b|because |especially |such as |including |even |whether |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can |and (?:I|we) \w+ \w)/g;
 const FOREIGN_TRAILING_CLAUSE_PATTERN = /; | [—–] |[；，]/g;
 const COORDINATION_PATTERN =
   /; |, (?=(?:and|but|so) (?:I|we|you|it|they|he|she|the|my|our)\b)|[；，]/;
+const MAIN_TAIL_PATTERN = /^(.+?)(?:[:;]|, but) (.+)$/;
 const OPEN_ENDING_PATTERN =
   /\b(?:a|an|the|and|or|but|to|of|in|on|for|with|at|by|from|is|are|was|were|be|that|just|simply|mostly|partly|only|not|it['’]s|that['’]s)$/i;
 const INTRODUCTORY_PATTERN =
@@ -40,6 +42,32 @@ function hasMainClause(head: string, unit: Unit): boolean {
         (classes.auxiliary ?? classes.irregularPast ?? classes.subjectPronoun)
     )
   );
+}
+
+/** The main statement after a colon, a semicolon or "but", when it is a command or has a personal subject. */
+function findTail(text: string, { tokens, isNarrative }: Unit): string[] {
+  const match = MAIN_TAIL_PATTERN.exec(text);
+  const boundary = tokens.findIndex(
+    ({ word }, index) =>
+      word === ':' || word === ';' || (word === 'but' && tokens[index - 1]?.word === ',')
+  );
+  if (
+    !match ||
+    boundary < 0 ||
+    countWords(match[2]) < MIN_CLAUSE_WORD_COUNT ||
+    hasOpenEnclosure(match[2])
+  )
+    return [];
+  const tailTokens = tokens.slice(boundary + 1);
+  const hasSubject = !isNarrative && /^(?:I|we|you)\b/i.test(match[2]);
+  const isConditional = /\b(?:if|when|unless)\b/i.test(match[1]);
+  const isIndependent =
+    !isConditional &&
+    getPronounDependency(tailTokens, match[2]) === 0 &&
+    !/\b(?:also|too|it|them|so)\b/.test(match[2]);
+  return isIndependent && (hasSubject || isImperative(tailTokens))
+    ? [capitalize(match[2])]
+    : [];
 }
 
 function createShortForms(unit: Unit, isEnglish: boolean): string[] {
@@ -71,10 +99,11 @@ function createShortForms(unit: Unit, isEnglish: boolean): string[] {
       continue;
     if (!isEnglish || hasMainClause(head, unit)) heads.unshift(terminate(head));
   }
-  return text === standaloneText ? heads : [text, ...heads];
+  const tails = isEnglish && !hasQuotation ? findTail(text, unit) : [];
+  return [...(text === standaloneText ? [] : [text]), ...heads, ...tails];
 }
 
-/** Shorter complete sentences with the meaning of `unit`, longest first. */
+/** Shorter complete sentences with the meaning of `unit`. */
 export function getShortForms(unit: Unit, isEnglish: boolean): Excerpt[] {
   let shortForms = shortFormsByUnit.get(unit);
   if (!shortForms) {

@@ -1,4 +1,9 @@
-import { phraseBareTakeaway, phraseHeadline, phraseSetup } from '../phrase/phraseFrame';
+import {
+  getOpeningLeadIns,
+  phraseBareTakeaway,
+  phraseHeadline,
+  phraseSetup,
+} from '../phrase/phraseFrame';
 import { phrasePoint } from '../phrase/phrasePoints';
 import { addLeadIn, type Voice } from '../phrase/voice';
 import type { Plan } from '../plan/types';
@@ -23,7 +28,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
     createSection(
       'Why this matters',
       plan.setup.length > 0
-        ? addLeadIn(voice, voice.phrases.contextLeadIns, setup, NO_LIMIT)
+        ? addLeadIn(voice, getOpeningLeadIns(voice, plan.setup[0]), setup, NO_LIMIT)
         : setup
     ),
     ...plan.points.map((point, position) =>

@@ -1,5 +1,6 @@
 import { findHeading } from '../phrase/findHeading';
 import {
+  getOpeningLeadIns,
   getTakeawayLeadIns,
   phraseBareTakeaway,
   phraseHeadline,
@@ -112,13 +113,17 @@ function createFrameSection(
 }
 
 function createOpeningSection(plan: Plan, voice: Voice): Section {
-  const { headings, bridges, hookLeadIns } = voice.phrases;
+  const { headings, bridges } = voice.phrases;
   let spans = phraseSetup(voice, plan, 'paragraphs');
   const last = plan.setup[plan.setup.length - 1];
   // Prose reads on into its next section, and a list needs only one announcement.
-  if (last && (last.unit.cues.has('signpost') || plan.outline.kind === 'passages'))
-    spans = addLeadIn(voice, hookLeadIns, spans, NO_LIMIT);
-  else if (last) spans = addFollowUp(voice, bridges, spans, '\n', NO_LIMIT);
+  const takesBridge =
+    last &&
+    ((plan.outline.kind !== 'passages' && !last.unit.cues.has('signpost')) ||
+      plan.setup[0].unit.isQuestion);
+  if (takesBridge) spans = addFollowUp(voice, bridges, spans, '\n', NO_LIMIT);
+  else if (last)
+    spans = addLeadIn(voice, getOpeningLeadIns(voice, plan.setup[0]), spans, NO_LIMIT);
   return createFrameSection(
     voice,
     plan.setup,

@@ -40,10 +40,10 @@ export const THREAD: FormatDefinition = {
     setupLimit: POST_LIMIT,
     pointLimit: POST_LIMIT,
     bodyLimit: { wordCount: Infinity, characterCount: Infinity },
-    takeawayLimit: { wordCount: 38, characterCount: 240 },
+    takeawayLimit: { wordCount: 48, characterCount: 255 },
     setupWordCount: 34,
     pointWordCount: 32,
-    takeawayWordCount: 20,
+    takeawayWordCount: 24,
     shortLeadBonus: 0.04,
     // The hook and the takeaway are the other posts.
     minPointCount: MIN_POST_COUNT - 2,

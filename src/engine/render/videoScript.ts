@@ -83,7 +83,7 @@ function phraseValue(voice: Voice, { points }: Plan): Span[] {
     spareWordCount -= countWords(getSpanText(spans)) - wordCount;
     return spans;
   });
-  return joinSpans(parts, ' ');
+  return joinSpans(parts, '\n');
 }
 
 function phraseCallToAction(voice: Voice, { closing }: Plan): Span[] {

@@ -24,7 +24,9 @@ export const CUE_PHRASES = {
     hope this helps, hope you found, hope this was, if this helped, if you enjoyed,
     if you liked this, if you have any questions, if you have questions, join us,
     find me on, find us on, joined by, joining us, on the show, five star review,
-    art by, illustration by, illustrations by, illustrated by, edited by, image by, photos by, first appeared, ask me a, ask me anything, follow up post, these notes, to the podcast, to the show, to the channel, my guest, our guest, today's guest, delighted to, pleased to introduce, to introduce my, to introduce our, round of applause, for being here, for coming, ^todo, affiliate, dear reader, hope it has been, hope you have, hope you enjoy, hope you like, hope that helps, share this post, share this article, discuss on, tweet me, dm me, hit reply`,
+    art by, illustration by, illustrations by, illustrated by, edited by, image by, photos by, first appeared, ask me a, ask me anything, follow up post, these notes, to the podcast, to the show, to the channel, my guest, our guest, today's guest, delighted to, pleased to introduce, to introduce my, to introduce our, round of applause, for being here, for coming, ^todo, affiliate, dear reader, hope it has been, hope you have, hope you enjoy, hope you like, hope that helps, share this post, share this article, discuss on, tweet me, dm me, hit reply,
+    ^happy birthday, ^happy new year, ^happy holidays, since i've written, since i last, since my last post,
+    please welcome, you're listening to`,
   /** Refers to the document itself, or to content that the output does not carry. */
   pointer: `this post, this article, this blog, this guide, this essay, this piece,
     this section, this chapter, this series, this tutorial, this talk, this video,
@@ -48,11 +50,13 @@ export const CUE_PHRASES = {
     tell you, talk about, talking about, talked about, talk a little, i'm going to,
     i'm gonna, we're going to, we're gonna, hand it over, raise your hand, any questions,
     great question, good question, tell us, tell me about, on the screen, on stage,
-    i mentioned, you mentioned, you said, i want to ask, i'd love to, i thought i'd, i wanted to, going to talk, going to go, going to show, going to start, the slide, slides, the chat, everybody, you guys, sounds like`,
+    i mentioned, you mentioned, you said, i want to ask, i'd love to, i thought i'd, i wanted to, going to talk, going to go, going to show, going to start, the slide, slides, the chat, everybody, you guys, sounds like,
+    i am going to, i'll be, i will be, minutes to, this session, another session, the session, joining, my screen, can you hear, this call, the webinar, this webinar, we'll see, all right, make sense, makes sense, good place to start, we chat, our conversation, this conversation, you must be, i asked you, the demo, next up`,
   /** Unplanned speech. */
   disfluency: `you know, i mean, kind of, sort of, kinda, i guess, or whatever,
     or something, and stuff, i don't know, yeah, like that, was like, it's like, i'm like,
-    they're like, you're like, blah, gonna, wanna, oh, basically, stuff`,
+    they're like, you're like, blah, gonna, wanna, oh, basically, stuff,
+    sorry, let's say, literally, i believe it, okay, right because, super`,
   /** Requires the preceding sentence. */
   backReference: `^that, ^that's, ^that'll, ^which, ^or, ^nor, ^both, ^neither, ^either,
     ^otherwise, ^therefore, ^thus, ^hence, ^consequently, ^rather, ^others, ^other,
@@ -73,10 +77,13 @@ export const CUE_PHRASES = {
     the other hand, in other words, the opposite, the same goes, the same is,
     the same thing, the same applies, the flip side, said the same, in the process,
     ^such as, ^like, ^for one, ^back then, ^put another way, ^that is, ^one of these, ^one way, ^as such, ^the good news, ^the bad news, ^the problem is that, ^the trick, ^the only difference, ^but not, ^not only that, ^on the other, ^in this case, like that, than that, all of that,
-    ^not if, ^not when`,
+    ^not if, ^not when,
+    ^it's that, ^it's about, ^it's not about, ^it's just, ^it's also, ^at this point,
+    ^the final, ^the last`,
   /** Suggests an earlier statement without requiring it. */
   continuation: `also, too, as well, again, another, the other, the same, still, either,
-    here, instead, further, additional, similar, then, though, however, therefore, else`,
+    here, instead, further, additional, similar, then, though, however, therefore, else,
+    some other, ^maybe, ^even, ^sometimes, ^in practice, both, in fact`,
   /** Announces what follows. */
   signpost: `here's why, here's how, here's what, here's the, here's a, here's an,
     here's my, here's where, here is, here are, here they are, the following, as follows,

@@ -81,7 +81,8 @@ export const WORD_CLASSES = {
     totally used using usually various very wanna way ways well whatever whole yeah yes
     be come do get give go keep know let look make put say see take think try use want
     need like mean
-    nobody none anybody yesterday tomorrow`,
+    nobody none anybody yesterday tomorrow
+    hopefully honestly`,
 } as const;
 
 export type WordClass = keyof typeof WORD_CLASSES;

@@ -15,7 +15,7 @@ const MAX_SCORE_GAP = 0.2;
 const MAX_OUTLINE_COUNT = 3;
 const INTRODUCTION_RATIO = 0.16;
 const MAX_INTRODUCTION_WORD_COUNT = 130;
-const TALK_WINDOW_WORD_COUNT = 1400;
+const TALK_WINDOW_WORD_COUNT = 1700;
 
 function createPassageOutline(units: Unit[]): Outline {
   const paragraphs = splitParagraphs(units).filter((paragraph) =>

@@ -22,10 +22,10 @@ export const CASUAL_PHRASES: TonePhrases = {
     'Stick with me on this one.',
   ],
   contextLeadIns: [
-    'Here’s the deal:',
+    'To set the scene:',
+    'Quick bit of context:',
     'Quick backstory:',
-    'So, here’s where it starts:',
-    'First, a bit of background:',
+    'So, some background:',
   ],
   bridges: [
     'Let’s get into it.',

@@ -22,7 +22,7 @@ export const DIRECT_PHRASES: TonePhrases = {
   closingLeadIns: ['Last point:', 'Last thing:', 'To close:', 'Finally:', 'End note:'],
   listTakeaways: ['Pick one. Start today.', 'Choose one. Do it.', 'Start with one.'],
   callsToAction: [
-    'Save this. Use it.',
+    'Save this. Then use it.',
     'Share this with one person today.',
     'Pick one thing. Act on it.',
     'Send this to someone who needs it.',

@@ -1,0 +1,86 @@
+import { countWords } from '../text/countWords';
+import { capitalize } from '../text/sentenceCase';
+import { isWithinLimit } from '../text/textLimit';
+import { createExcerpt } from './excerpts';
+import { isAvailable, type Selection } from './selection';
+import type { Passage } from './selectPassage';
+import { isSelfSufficient } from './selectSegments';
+import type { FormatBudget } from './types';
+
+const PART_SEPARATOR_PATTERN = /[:：] ?| [–—|-] |—| \(/;
+const LEADING_COUNT_PATTERN =
+  /^(?:(?:the|my|our|top) )*(?:\d+|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve) /i;
+const TAIL_PATTERN = /, not | (?:to|for|with|in|at|from|while|by|without|using|as) /gi;
+const OPEN_ENDING_PATTERN =
+  /, |[:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|and|the|an?|\w+ing)$/i;
+const MIN_PART_WORD_COUNT = 3;
+const MIN_PREFIX_WORD_COUNT = 4;
+const MAX_LABEL_WORD_COUNT = 4;
+const SCORES = {
+  informative: 1.12,
+  promise: 0.4,
+  headlineBonus: 0.6,
+  vague: 0.55,
+  part: -0.15,
+};
+
+/** The title without a trailing phrase, longest first. Each keeps at least half of its words. */
+function getPrefixes(title: string): string[] {
+  const minWordCount = Math.max(MIN_PREFIX_WORD_COUNT, countWords(title) / 2);
+  return [...title.matchAll(TAIL_PATTERN)]
+    .map(({ index }) => title.slice(0, index))
+    .filter(
+      (prefix) => countWords(prefix) >= minWordCount && !OPEN_ENDING_PATTERN.test(prefix)
+    )
+    .reverse();
+}
+
+/** The title as a hook, or its parts when it is too long. A count that the output breaks is removed. */
+export function findTitleHooks(
+  selection: Selection,
+  budget: FormatBudget,
+  listedCount: number
+): Passage[] {
+  const { titleUnit, isEnglish, units, topic } = selection.analysis;
+  if (!titleUnit || !isAvailable(selection, titleUnit)) return [];
+  const { hookKind, hookLimit } = budget;
+  let title = titleUnit.text;
+  if (titleUnit.promisedCount !== null && titleUnit.promisedCount !== listedCount) {
+    if (!LEADING_COUNT_PATTERN.test(title)) return [];
+    title = capitalize(title.replace(LEADING_COUNT_PATTERN, ''));
+  }
+  // "Challah bread" is a fine title, but a speaker would put it in a sentence.
+  const isLabel =
+    !isSelfSufficient(titleUnit) &&
+    !titleUnit.isQuestion &&
+    titleUnit.size.wordCount <= MAX_LABEL_WORD_COUNT;
+  if (hookKind === 'spoken' && isLabel && topic !== null) return [];
+
+  const namesContent =
+    titleUnit.size.wordCount >= 2 &&
+    units.some(({ stems }) => stems.some((stem) => titleUnit.stems.includes(stem)));
+  const isInformative =
+    titleUnit.quality === 1 && (!isEnglish || hookKind === 'headline' || namesContent);
+  const score = isInformative
+    ? SCORES.informative + (hookKind === 'sentence' ? 0 : SCORES.headlineBonus)
+    : SCORES.vague;
+  const whole = createExcerpt(titleUnit, title);
+  if (isWithinLimit(whole.size, hookLimit))
+    return [
+      {
+        excerpts: [whole],
+        score: score + (titleUnit.promisedCount === listedCount ? SCORES.promise : 0),
+      },
+    ];
+  const parts = title
+    .split(PART_SEPARATOR_PATTERN)
+    .filter((part) => countWords(part) >= MIN_PART_WORD_COUNT && !/[()"“”]/.test(part));
+  const uncounted =
+    titleUnit.promisedCount === null ? [] : [title.replace(LEADING_COUNT_PATTERN, '')];
+  return [...uncounted, ...parts, ...(isEnglish ? getPrefixes(title) : [])].map(
+    (part, position) => ({
+      excerpts: [createExcerpt(titleUnit, capitalize(part))],
+      score: score + SCORES.part * (1 + position / 2),
+    })
+  );
+}
