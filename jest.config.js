@@ -2,6 +2,9 @@ const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^lucide-react-native/icons/(.*)$':
     '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  // The entry that Metro uses. Babel does not recognise the worklets in the CommonJS build.
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
 };
 
 /** Packages that publish only ES modules or TypeScript. */

@@ -5,14 +5,13 @@ import { faultNamesSchema, parseSwitches } from '../switches';
 import { createBrowserServices } from './createBrowserServices';
 import { emulateFontScale } from './emulateFontScale';
 
-/** Removed from the URL at launch, so that a reload does not apply them again. */
-const SINGLE_USE_PARAMETERS = ['seed', 'fullSources', 'incomingShare'];
-
 export function launchInBrowser(): Services {
-  const url = new URL(window.location.href);
-  const switches = parseSwitches(url.search);
-  for (const name of SINGLE_USE_PARAMETERS) url.searchParams.delete(name);
-  window.history.replaceState(null, '', url);
+  const switches = parseSwitches(window.location.search);
+  // The query outlives a reload, which must not replace the library again.
+  const [navigation] = performance.getEntriesByType(
+    'navigation'
+  ) as PerformanceNavigationTiming[];
+  if (navigation.type !== 'navigate') delete switches.seed;
 
   window.sixfoldDev = {
     sharedTexts: [],
