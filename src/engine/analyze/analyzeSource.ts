@@ -45,6 +45,7 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
         contextRisk: 0,
         quality: 1,
         centrality: 0,
+        nameCount: 0,
         sectionCentrality: 0,
         score: 0,
       }

@@ -6,6 +6,8 @@ import type { SentenceRole, Unit } from './types';
 
 const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
 const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
+/** A sentence about markup quotes it, and a publishing tool would interpret it. */
+const MARKUP_PATTERN = /<\/?[a-z][^>]{0,80}>|\]\(|\*\*|```|\{[{%]|^#+ /;
 const ENCLOSURE_PATTERN = /["“”()]/g;
 const TRAILING_OFF_PATTERN = /\.\.\.|…|--|[—–-]$/;
 /** A lead-in that ends with one of these words is not a sentence without its list. */
@@ -14,6 +16,8 @@ const OPEN_ENDING_PATTERN =
 const COMFORTABLE_WORD_COUNT = 26;
 const POINTING_PATTERN =
   /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|looks? like):$/;
+const SIGN_OFF_START_RATIO = 0.85;
+const MAX_SIGN_OFF_UNIT_COUNT = 20;
 const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
 const MAX_FRAGMENT_WORD_COUNT = 8;
 const MAX_BARE_ITEM_WORD_COUNT = 3;
@@ -59,6 +63,7 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (cues.has('disfluency')) quality *= isSpeech ? 0.5 : 0.9;
   if (cues.has('announcement')) quality *= 0.7;
   if (TECHNICAL_TOKEN_PATTERN.test(text)) quality *= hasWords(text) ? 0.45 : 0;
+  if (MARKUP_PATTERN.test(text)) return 0;
   if (TRAILING_OFF_PATTERN.test(text)) quality *= 0.45;
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
   if (text.startsWith('(')) quality *= 0.3;
@@ -86,6 +91,27 @@ function linkEnclosures(units: Unit[]): void {
       if (unit.isBlockEnd) unit.quality *= 0.1;
     }
   }
+}
+
+/** Near the end, a paragraph that opens with a farewell or is half promotion starts the sign-off. */
+function demoteSignOff(units: Unit[]): void {
+  const tail = units.slice(
+    Math.max(
+      Math.floor(units.length * SIGN_OFF_START_RATIO),
+      units.length - MAX_SIGN_OFF_UNIT_COUNT
+    )
+  );
+  const signOffStart = tail.find(({ isBlockStart, blockIndex, role }) => {
+    if (!isBlockStart) return false;
+    const paragraph = tail.filter((unit) => unit.blockIndex === blockIndex);
+    return (
+      role === 'boilerplate' ||
+      paragraph.filter((unit) => unit.role === 'boilerplate').length >=
+        paragraph.length / 2
+    );
+  });
+  for (const unit of units.slice(signOffStart?.index ?? units.length))
+    unit.quality *= 0.45;
 }
 
 /** A lead-in to removed code or to an image becomes a sentence, where it can be one. */
@@ -164,4 +190,5 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     unit.needsNext = needsNext(unit, next);
   });
   linkEnclosures(units);
+  if (!isSpeech) demoteSignOff(units);
 }

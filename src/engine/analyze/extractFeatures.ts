@@ -9,6 +9,7 @@ import {
 } from './grammar';
 import type { Cue } from './lexicon/cuePhrases';
 import {
+  CONCLUSION_CONNECTIVE_PATTERN,
   CONNECTIVE_PATTERN,
   ENUMERATOR_PATTERN,
   ORDINAL_PATTERN,
@@ -91,14 +92,7 @@ export function extractFeatures(
   }
   if (isEnglish)
     collectCues(OPENING_CUE_ROOT.children.get(tokens[0]?.word), tokens, 0, cues);
-  if (connective) {
-    const connectiveTokens = vocabulary.tokenize(connective);
-    const connectiveCues = new Set<Cue>();
-    connectiveTokens.forEach((token, index) =>
-      collectCues(token.cueNode, connectiveTokens, index, connectiveCues)
-    );
-    if (connectiveCues.has('conclusion')) cues.add('conclusion');
-  }
+  if (CONCLUSION_CONNECTIVE_PATTERN.test(connective)) cues.add('conclusion');
 
   const isQuestion = QUESTION_END_PATTERN.test(text.slice(-2));
   const isCommand = isEnglish && !isQuestion && isImperative(tokens);

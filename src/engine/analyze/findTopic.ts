@@ -29,7 +29,7 @@ function toSentenceCase(text: string, isCommonWord: Vocabulary['isCommonWord']):
 }
 
 function findTitleTopic(
-  { text, isFragment, tokens }: Unit,
+  { text, isFragment, tokens, stems }: Unit,
   vocabulary: Vocabulary
 ): string | null {
   const phrases = text
@@ -38,7 +38,11 @@ function findTitleTopic(
       TITLE_PATTERNS.flatMap((pattern) => pattern.exec(part)?.[1] ?? [])
     );
   const isNounPhrase =
-    isFragment && tokens.length >= 2 && !tokens[0].isVerb && !tokens[0].isNumber;
+    isFragment &&
+    stems.length >= 2 &&
+    text !== text.toUpperCase() &&
+    !tokens[0].isVerb &&
+    !tokens[0].isNumber;
   const phrase = [...phrases, ...(isNounPhrase ? [text] : [])].find(
     (candidate) =>
       PLAIN_PHRASE_PATTERN.test(candidate) &&

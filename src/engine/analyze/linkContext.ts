@@ -48,6 +48,10 @@ export function linkContext(units: Unit[], subjectStems: Set<string>): void {
         (distance < MAX_DEFINITE_DISTANCE && unit.referenceStems.includes(stem));
       if (distance > 0 && isReference && !subjectStems.has(stem)) references.add(stem);
     }
+    unit.nameCount = unit.tokens.filter(
+      ({ isCapitalized, stem }, index) =>
+        isCapitalized && index > 0 && stem !== null && !subjectStems.has(stem)
+    ).length;
     unit.referenceStems = [...references];
     unit.contextRisk = getContextRisk(unit, units[unit.index - 1]);
   }

@@ -75,6 +75,8 @@ export interface Unit extends UnitSource, UnitFeatures {
   quality: number;
   /** From 0 to 1: the frequency of the unit's keywords in the source. */
   centrality: number;
+  /** The number of names other than the subject's, which mark a detail. */
+  nameCount: number;
   /** The same within the unit's headed section. 0 in a source with no heading. */
   sectionCentrality: number;
   score: number;
@@ -84,6 +86,8 @@ export interface Unit extends UnitSource, UnitFeatures {
 export interface Segment {
   lead: Unit | null;
   units: Unit[];
+  /** The leads of further steps that share this point, when there are too many for one each. */
+  laterSteps?: Unit[];
 }
 
 export interface Outline {

@@ -86,11 +86,11 @@ export function phraseBareTakeaway(
   layout: Layout
 ): Span[] {
   if (takeaway.length > 0) return phrasePassage(voice, takeaway, layout);
-  const { fallbacks, listTakeaways } = voice.phrases;
+  const { fallbacks, listTakeaways, stepTakeaways } = voice.phrases;
   if (outline.kind !== 'list') return [createGeneratedSpan(fallbacks.takeaway)];
   return [
     createGeneratedSpan(
-      outline.isSequential ? fallbacks.steps : rotatePhrases(voice, listTakeaways)[0]
+      rotatePhrases(voice, outline.isSequential ? stepTakeaways : listTakeaways)[0]
     ),
   ];
 }

@@ -28,10 +28,14 @@ export interface TonePhrases {
   closingLeadIns: string[];
   /** The close of a list of advice whose author wrote none. */
   listTakeaways: string[];
-  /** At most twelve words each. */
+  /** The same for a list of steps. */
+  stepTakeaways: string[];
+  /** At most three words, before a call to action in later variants. */
+  callOpeners: string[];
+  /** At most nine words each. */
   callsToAction: string[];
   /** Newsletter headings for a section whose text offers none. */
   headings: { opening: string[]; list: string; points: string[] };
   /** Fixed parts for a source that has no sentence left for them. */
-  fallbacks: { body: string; steps: string; takeaway: string };
+  fallbacks: { body: string; takeaway: string };
 }

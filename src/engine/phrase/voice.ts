@@ -40,6 +40,19 @@ export function rotatePhrases(voice: Voice, table: string[], offset = 0): string
   return table.map((_, index) => table[(voice.rotation + offset + index) % table.length]);
 }
 
+/**
+ * The entry of `table` for the current cycle of variants through a table of `cycleLength`
+ * entries. The first cycle has none. The pair of phrases differs in every variant.
+ */
+export function getCyclePhrases(
+  voice: Voice,
+  table: string[],
+  cycleLength: number
+): string[] {
+  const cycle = Math.floor(voice.request.variantIndex / cycleLength);
+  return cycle === 0 ? [] : [table[(cycle - 1) % table.length]];
+}
+
 export function findFitting(candidates: Span[][], limit: TextSize): Span[] | undefined {
   return candidates.find((spans) => fitsLimit(getSpanText(spans), limit));
 }
@@ -48,7 +61,10 @@ function lowercaseOpening(voice: Voice, [first, ...rest]: Span[]): Span[] {
   const [, word = '', nextInitial = ''] =
     /^([A-Z][\w'’]*)(?![.\w-])[,]? ?(\w?)/.exec(first.text) ?? [];
   const continuesName =
-    /[A-HJ-Z]/.test(nextInitial) && !/^(?:The|An?|My|Our|In|On|At|When|If)$/.test(word);
+    /[A-HJ-Z]/.test(nextInitial) &&
+    !/^(?:The|An?|My|Our|Your|In|On|At|By|For|With|During|After|Before|When|While|If|As|Since)$/.test(
+      word
+    );
   const isCommon =
     first.origin === 'generated' ||
     (word !== '' && !continuesName && voice.analysis.isCommonWord(word));

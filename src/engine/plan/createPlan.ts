@@ -12,16 +12,19 @@ import { planTakeaway } from './planTakeaway';
 import { reorderPoints } from './reorderPoints';
 import { createSelection, type Preferences } from './selection';
 import { selectSegments } from './selectSegments';
+import { trimPlan } from './trimPlan';
 import type { FormatBudget, Plan } from './types';
 
-const LENGTH_RATIOS = { summarise: 0.37, expand: 1.55 };
+const LENGTH_RATIOS = { summarise: 0.38, expand: 1.55 };
 /** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
 const MAX_SOURCE_RATIO = 0.62;
 /** A short source is used almost whole, since every gap in it shows. */
 const SHORT_SOURCE_RATIO = 0.9;
 const SHORT_SOURCE_WORD_COUNT = 300;
+const MIN_USABLE_QUALITY = 0.55;
 const MIN_WORD_COUNT = 100;
 const TYPICAL_HOOK_WORD_COUNT = 10;
+const TYPICAL_PHRASE_WORD_COUNT = 9;
 const MIN_POINT_WORD_COUNT = 12;
 /** Every third variant uses the source's next outline, when it has one. */
 const OUTLINE_INTERVAL = 3;
@@ -103,6 +106,7 @@ function buildPlan(
   else planProse(selection, plan, budget, bodyWordCount);
   completePlan(selection, plan, budget);
   extendPlan(selection, plan, budget, operation === 'expand');
+  if (operation === 'summarise' || operation === 'expand') trimPlan(plan, budget);
   applyInclusions(selection, plan, budget);
   plan.isSourceShort = countMissingPoints(plan, budget) > 0;
   return plan;
@@ -115,7 +119,7 @@ export function createPlan(
   operation: Operation
 ): Plan {
   const usableWordCount = sumWords(
-    preferences.analysis.units.filter(({ quality }) => quality > 0.4)
+    preferences.analysis.units.filter(({ quality }) => quality > MIN_USABLE_QUALITY)
   );
   const wordCount = Math.min(
     formatBudget.wordCount,
@@ -134,11 +138,12 @@ export function createPlan(
   if (operation === 'repurpose') return plan;
   if (operation === 'rewrite')
     return { ...plan, points: reorderPoints(plan, preferences) };
-  const targetWordCount =
-    sumSizes(getPlanExcerpts(plan)).wordCount * LENGTH_RATIOS[operation];
-  return buildPlan(
-    preferences,
-    scaleBudget(formatBudget, Math.max(targetWordCount, 1)),
-    operation
+  // The ratio applies to the output, which has the tone's phrases beside the plan's words.
+  const outputWordCount =
+    sumSizes(getPlanExcerpts(plan)).wordCount + TYPICAL_PHRASE_WORD_COUNT;
+  const targetWordCount = Math.max(
+    outputWordCount * LENGTH_RATIOS[operation] - TYPICAL_PHRASE_WORD_COUNT,
+    MIN_POINT_WORD_COUNT
   );
+  return buildPlan(preferences, scaleBudget(formatBudget, targetWordCount), operation);
 }

@@ -29,6 +29,7 @@ const MIN_SPOKEN_HOOK_SCORE = 0.3;
 const TITLE_SETUP_SCORE = 1.35;
 const MIN_TITLE_SURPLUS_WORD_COUNT = 4;
 const SPOKEN_SETUP_RATIO = 0.25;
+const BODY_SETUP_UNIT_COUNT = 4;
 const MIN_BODY_SETUP_SCORE = 0.6;
 
 /** A title that is too long for a script's hook often makes its best setup. */
@@ -99,7 +100,8 @@ function findSetup(
           ? 0.4
           : 0.15
         : 0) -
-      (unit.stems.length < 3 ? 0.25 : 0),
+      (unit.stems.length < 3 ? 0.25 : 0) -
+      (unit.cues.has('signpost') ? 0.45 : 0),
   };
   const setup = findPassage(selection, {
     ...request,
@@ -108,7 +110,7 @@ function findSetup(
   const titleSetup = findTitleSetup(selection, budget, hook, listedCount);
   if (titleSetup && titleSetup.score > (setup?.score ?? 0)) return titleSetup;
   if (setup || outline.kind === 'list') return setup;
-  const pool = outline.segments.slice(0, 2).flatMap(({ units }) => units);
+  const pool = outline.segments[0]?.units.slice(0, BODY_SETUP_UNIT_COUNT) ?? [];
   const bodySetup = findPassage(selection, {
     ...request,
     pool: pool.filter(isCandidate),

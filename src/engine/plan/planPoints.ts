@@ -64,6 +64,10 @@ function getOpeningBonus(
   budget: FormatBudget
 ): number {
   return (
+    // A script has one passage, and the source's opening states its subject best.
+    (budget.hookKind === 'spoken' && !analysis.isSpeech
+      ? 0.3 * (1 - unit.index / analysis.units.length)
+      : 0) +
     (canBeHeading(unit) ? budget.shortLeadBonus : 0) +
     (unit.role === 'advice' || unit.role === 'conclusion' ? 0.1 : 0) +
     (unit.cues.has('generalization') ? 0.05 : 0) +
@@ -97,12 +101,14 @@ export function findSupport(
   return findPassage(selection, {
     pool,
     wordCount: Math.max(
-      budget.hookKind === 'spoken' ? MIN_SUPPORT_WORD_COUNT : budget.pointWordCount / 2,
+      budget.hookKind === 'spoken'
+        ? MIN_SUPPORT_WORD_COUNT
+        : budget.pointWordCount * 0.45,
       Math.min(wordCount, budget.pointLimit.wordCount - (lead?.size.wordCount ?? 0))
     ),
     limit: getRemainingLimit(plan, budget, point),
     // A script's one passage has to fill the beat, since a second would not follow from it.
-    shortfallPenalty: budget.hookKind === 'spoken' && !lead ? 1 : 0,
+    shortfallPenalty: budget.hookKind === 'spoken' && !lead ? 1.6 : 0,
     previous: lead ?? previous,
     getStartBonus: (unit, isContinuation) =>
       lead
@@ -124,6 +130,10 @@ export function planPoints(
   for (const segment of segments) {
     const point: Point = { lead: null, support: [], pool: segment.units, isListed };
     point.lead = createLead(selection, segment.lead, getRemainingLimit(plan, budget));
+    for (const step of segment.laterSteps ?? []) {
+      const excerpt = createLead(selection, step, getRemainingLimit(plan, budget, point));
+      if (excerpt) point.support.push(excerpt);
+    }
     markUsed(selection, getPointExcerpts(point));
     plan.points.push(point);
   }
@@ -134,7 +144,9 @@ export function planPoints(
   let remainingWordCount =
     wordCount - sumSizes(plan.points.flatMap(getPointExcerpts)).wordCount;
   const isTight = remainingWordCount / plan.points.length < MIN_SUPPORT_WORD_COUNT;
-  const unsupported = plan.points.filter((point) => !isTight || !isComplete(point));
+  const unsupported = plan.points.filter(
+    (point) => point.support.length === 0 && (!isTight || !isComplete(point))
+  );
   let previous = [...plan.hook, ...plan.setup].pop();
   unsupported.forEach((point, position) => {
     const passage = findSupport(
@@ -160,7 +172,9 @@ export function planPoints(
     lead !== null &&
     (lead.isRequired ||
       isSelfSufficient(lead.unit) ||
-      (isListed && !lead.unit.needsNext));
+      (isListed &&
+        !lead.unit.needsNext &&
+        (budget.hookKind !== 'spoken' || !needsSupport(lead.unit, segments))));
   plan.points = plan.points.filter(
     (point) => point.support.length > 0 || standsAlone(point)
   );

@@ -26,18 +26,20 @@ const MIN_LIST_TAKEAWAY_SCORE = 0.7;
 const FINAL_SENTENCE_BONUS = 0.15;
 const MAX_ANTECEDENT_COUNT = 2;
 const TITLE_SCORE = 0.75;
+const EXCESS_PENALTY = 0.3;
 const SHORTENING_PENALTY = 0.15;
 
 /** How well `unit` sums up the source. `closeness` is 1 for its last sentence. */
 function getTakeawayScore(selection: Selection, unit: Unit, closeness: number): number {
   const { cues, stems, role } = unit;
+  const isOnSubject = namesSubject(selection.analysis, unit);
   const substance =
     (role === 'conclusion' ? (unit.isNarrative ? 0.35 * closeness : 0.35) : 0) +
     (unit.isImperative || cues.has('advice') ? 0.25 : 0) +
     (cues.has('generalization') ? 0.12 : 0) +
     (cues.has('contrast') ? 0.04 : 0) +
     (unit.isSecondPerson ? 0.1 : 0) +
-    (namesSubject(selection.analysis, unit) ? 0.14 : 0) +
+    (isOnSubject ? 0.12 : 0) +
     0.2 * unit.centrality;
   const weakness =
     (cues.has('announcement') ? 0.4 : 0) +
@@ -46,6 +48,8 @@ function getTakeawayScore(selection: Selection, unit: Unit, closeness: number): 
     (unit.isFirstPerson && role !== 'conclusion' ? 0.06 : 0) +
     (unit.isListItem ? 0.15 : 0) +
     (unit.isFragment ? 0.5 : 0) +
+    (isOnSubject || role === 'conclusion' || unit.isImperative ? 0 : 0.1) +
+    0.12 * Math.min(unit.nameCount, 3) +
     (stems.length < (unit.isFirstPerson ? 3 : 2) && !unit.isImperative ? 0.3 : 0) +
     (unit.size.wordCount < 5 ? 0.3 : 0) +
     0.9 * (1 - unit.quality);
@@ -216,9 +220,12 @@ export function planTakeaway(
     getForms(selection, unit, isFree).map((form) => {
       const excess = Math.max(
         0,
-        sumSizes(form.excerpts).wordCount - Math.max(budget.takeawayWordCount, 14)
+        sumSizes(form.excerpts).wordCount - budget.takeawayWordCount
       );
-      return { excerpts: form.excerpts, score: score + form.score - 0.012 * excess };
+      return {
+        excerpts: form.excerpts,
+        score: score + form.score - (EXCESS_PENALTY * excess) / budget.takeawayWordCount,
+      };
     })
   );
   if (

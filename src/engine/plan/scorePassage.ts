@@ -14,7 +14,7 @@ const WEIGHTS = {
   endsWithQuestion: 0.6,
   endsInsideList: 0.15,
   tooShort: 0.45,
-  tooLong: 0.45,
+  tooLong: 0.5,
 };
 const REPETITION_RATIO = 0.7;
 const MAX_COUNTED_REFERENCES = 4;

@@ -49,9 +49,20 @@ function continues(previous: Excerpt | null | undefined, unit: Unit): boolean {
 
 /** A lead-in is followed by at least two of its items, and by all that it promises. */
 function getEarliestEnd(unit: Unit, units: Unit[]): number {
-  if (!unit.needsNext) return unit.index;
-  const opensList = unit.kind === 'sentence' && units[unit.index + 2]?.isListItem;
-  return unit.index + (unit.promisedCount ?? (opensList ? 2 : 1));
+  const next = units[unit.index + 1];
+  const hasAnswer = unit.isQuestion && next?.kind === 'sentence' && !unit.isBlockEnd;
+  if (!unit.needsNext) return unit.index + (hasAnswer ? 1 : 0);
+  const isItem = (item: Unit | undefined): boolean =>
+    item !== undefined && item.kind !== 'heading' && (item.isListItem || item.isFragment);
+  let remainingCount =
+    unit.kind === 'sentence' && isItem(next) ? (unit.promisedCount ?? 2) - 1 : 0;
+  let end = unit.index + 1;
+  for (let index = end + 1; remainingCount > 0 && isItem(units[index]); index += 1) {
+    if (!units[index].isBlockStart) continue;
+    end = index;
+    remainingCount -= 1;
+  }
+  return Math.max(end, unit.index + (unit.promisedCount ?? 1));
 }
 
 /** The best run that begins at `pool[start]`, scored without the merit of that start. */

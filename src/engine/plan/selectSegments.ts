@@ -6,8 +6,8 @@ import type { FormatBudget } from './types';
 
 const MIN_CLAIM_WORD_COUNT = { sentence: 3, heading: 4 };
 const MIN_SUPPORT_WORD_COUNT = 13;
-/** All sections are used when there are at most this many per point of the target count. */
-const MAX_SECTION_RATIO = 1.4;
+/** More sections with less text each cover the source better, up to this ratio. */
+const MAX_SECTION_RATIO = 1.35;
 /** A section gives another point only if it has this many times the words of its points. */
 const MIN_DIVISIBLE_RATIO = 1.5;
 const MAX_SHORT_LIST_COUNT = 5;
@@ -92,6 +92,14 @@ function divideSections(
   });
 }
 
+/** A procedure fails without any one step, so neighbouring steps share a point. */
+function mergeSteps(segments: Segment[], count: number): Segment[] {
+  return groupParagraphs(
+    segments.map(({ lead }) => (lead ? [lead] : [])),
+    count
+  ).map(([lead, ...laterSteps]) => ({ lead, units: [], laterSteps }));
+}
+
 function getSegmentValue({ values }: Selection, { lead, units }: Segment): number {
   const topValues = (lead ? [lead, ...units] : units)
     .map(({ index }) => values[index])
@@ -163,11 +171,16 @@ export function selectSegments(
     const isOneOver =
       budget.countsSetupAsPoint && segments.length === budget.maxListedCount + 1;
     const maxCount = isOneOver ? segments.length : budget.maxListedCount;
-    return selectBest(
-      selection,
-      segments,
-      clamp(getListedCount(segments, budget, wordCount), maxCount)
-    );
+    const listedCount = clamp(getListedCount(segments, budget, wordCount), maxCount);
+    const isProcedure =
+      outline.isSequential &&
+      getRatio(segments, ({ lead }) => lead?.kind === 'sentence' && lead.isImperative) >
+        0.5;
+    const mergesSteps =
+      isProcedure && !isSpoken && listedCount === maxCount && segments.length > maxCount;
+    return mergesSteps
+      ? mergeSteps(segments, maxCount)
+      : selectBest(selection, segments, listedCount);
   }
   // A heading that is only a label cannot be spoken, and one passage is easier to follow than two.
   if (isSpoken)
@@ -180,7 +193,9 @@ export function selectSegments(
   if (outline.kind === 'passages') return [];
   if (segments.length < count)
     return divideSections(segments, count, budget.pointWordCount);
-  const usesAll =
-    segments.length <= Math.min(count * MAX_SECTION_RATIO, budget.maxPointCount);
-  return usesAll ? segments : selectBest(selection, segments, count);
+  return selectBest(
+    selection,
+    segments,
+    Math.min(Math.floor(count * MAX_SECTION_RATIO), budget.maxPointCount)
+  );
 }

@@ -5,9 +5,9 @@ import {
   phraseSetup,
 } from '../phrase/phraseFrame';
 import { phrasePoint } from '../phrase/phrasePoints';
-import { addLeadIn, type Voice } from '../phrase/voice';
+import { addFollowUp, addLeadIn, getCyclePhrases, type Voice } from '../phrase/voice';
 import type { Plan } from '../plan/types';
-import type { Section } from '../types';
+import type { Section, Span } from '../types';
 import {
   createSection,
   limitWords,
@@ -21,16 +21,29 @@ const POINT_LABEL = 'Point';
 const TITLE_LIMIT = { wordCount: 16, characterCount: 110 };
 const NO_LIMIT = limitWords(Infinity);
 
-function createSections(plan: Plan, voice: Voice): Section[] {
+function phraseContext(plan: Plan, voice: Voice): Span[] {
   const setup = phraseSetup(voice, plan, 'inline');
+  if (plan.setup.length === 0) return setup;
+  const { bridges } = voice.phrases;
+  const spans = addLeadIn(
+    voice,
+    getOpeningLeadIns(voice, plan.setup[0]),
+    setup,
+    NO_LIMIT
+  );
+  return addFollowUp(
+    voice,
+    getCyclePhrases(voice, bridges, bridges.length),
+    spans,
+    ' ',
+    NO_LIMIT
+  );
+}
+
+function createSections(plan: Plan, voice: Voice): Section[] {
   return [
     createSection(TITLE_LABEL, phraseHeadline(voice, plan, TITLE_LIMIT)),
-    createSection(
-      'Why this matters',
-      plan.setup.length > 0
-        ? addLeadIn(voice, getOpeningLeadIns(voice, plan.setup[0]), setup, NO_LIMIT)
-        : setup
-    ),
+    createSection('Why this matters', phraseContext(plan, voice)),
     ...plan.points.map((point, position) =>
       createSection(POINT_LABEL, phrasePoint(voice, point, position, 'inline', NO_LIMIT))
     ),

@@ -1,3 +1,4 @@
+import type { Unit } from '../analyze/types';
 import { findHeading } from '../phrase/findHeading';
 import {
   getOpeningLeadIns,
@@ -17,7 +18,7 @@ import {
   rotatePhrases,
   type Voice,
 } from '../phrase/voice';
-import { createPoint } from '../plan/excerpts';
+import { createPoint, getPlanExcerpts } from '../plan/excerpts';
 import type { Excerpt, Plan, Point } from '../plan/types';
 import { toHeadline } from '../text/sentenceCase';
 import type { Section, Span, SpanOrigin } from '../types';
@@ -55,6 +56,17 @@ function hasRole(section: Section, label: string): boolean {
   return section.label === label && section.labelOrigin === undefined;
 }
 
+function isHeadingFree(
+  plan: Plan,
+  voice: Voice,
+  { quality, key, promisedCount }: Unit
+): boolean {
+  const isShown = getPlanExcerpts(plan).some(({ unit }) => unit.key === key);
+  return (
+    quality > 0 && promisedCount === null && !isShown && !voice.excludedKeys.has(key)
+  );
+}
+
 function createPointSections(plan: Plan, voice: Voice): Section[] {
   const { headings } = voice.phrases;
   const usedHeadings = new Set<string>();
@@ -80,14 +92,8 @@ function createPointSections(plan: Plan, voice: Voice): Section[] {
     '\n'
   );
   const { heading } = plan.outline;
-  const isHeadingFree =
-    heading &&
-    heading.quality > 0 &&
-    plan.hook[0]?.unit.key !== heading.key &&
-    !voice.excludedKeys.has(heading.key) &&
-    heading.promisedCount === null;
-  if (isHeadingFree)
-    return [createHeadedSection(toHeadline(heading.text), 'source', items)];
+  if (heading && isHeadingFree(plan, voice, heading))
+    return [createHeadedSection(heading.text, 'source', items)];
   return [
     voice.analysis.isEnglish
       ? createHeadedSection(headings.list, 'generated', items)
@@ -124,6 +130,19 @@ function createOpeningSection(plan: Plan, voice: Voice): Section {
   if (takesBridge) spans = addFollowUp(voice, bridges, spans, '\n', NO_LIMIT);
   else if (last)
     spans = addLeadIn(voice, getOpeningLeadIns(voice, plan.setup[0]), spans, NO_LIMIT);
+  const heading = plan.outline.introduction
+    .filter(
+      ({ kind, index }) => kind === 'heading' && index < (plan.setup[0]?.unit.index ?? 0)
+    )
+    .pop();
+  // Later variants use the tone's headings, so that they differ here too.
+  if (
+    heading &&
+    voice.request.variantIndex === 0 &&
+    heading !== plan.outline.heading &&
+    isHeadingFree(plan, voice, heading)
+  )
+    return createHeadedSection(heading.text, 'source', spans);
   return createFrameSection(
     voice,
     plan.setup,

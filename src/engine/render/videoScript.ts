@@ -9,7 +9,7 @@ import { createGeneratedSpan, getSpanText, joinSpans } from '../phrase/spans';
 import {
   addCallToAction,
   addLeadIn,
-  findFitting,
+  getCyclePhrases,
   rotatePhrases,
   type Voice,
 } from '../phrase/voice';
@@ -90,10 +90,11 @@ function phraseCallToAction(voice: Voice, { closing }: Plan): Span[] {
   const ownCallToAction = addCallToAction(voice, [], CTA_LIMIT);
   if (ownCallToAction) return ownCallToAction;
   if (closing.length > 0) return phrasePassage(voice, closing, 'inline');
-  const phrases = rotatePhrases(voice, voice.phrases.callsToAction).map((phrase) => [
-    createGeneratedSpan(phrase),
-  ]);
-  return findFitting(phrases, CTA_LIMIT) ?? [];
+  const { callOpeners, callsToAction } = voice.phrases;
+  const openers = getCyclePhrases(voice, callOpeners, callsToAction.length);
+  return [
+    createGeneratedSpan([...openers, rotatePhrases(voice, callsToAction)[0]].join(' ')),
+  ];
 }
 
 function createSections(plan: Plan, voice: Voice): Section[] {

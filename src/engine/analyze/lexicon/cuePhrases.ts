@@ -26,7 +26,8 @@ export const CUE_PHRASES = {
     find me on, find us on, joined by, joining us, on the show, five star review,
     art by, illustration by, illustrations by, illustrated by, edited by, image by, photos by, first appeared, ask me a, ask me anything, follow up post, these notes, to the podcast, to the show, to the channel, my guest, our guest, today's guest, delighted to, pleased to introduce, to introduce my, to introduce our, round of applause, for being here, for coming, ^todo, affiliate, dear reader, hope it has been, hope you have, hope you enjoy, hope you like, hope that helps, share this post, share this article, discuss on, tweet me, dm me, hit reply,
     ^happy birthday, ^happy new year, ^happy holidays, since i've written, since i last, since my last post,
-    please welcome, you're listening to`,
+    please welcome, you're listening to,
+    free course, free guide, free ebook, sign up for my, sign up for our, book a call, hire me, work with me, work with us`,
   /** Refers to the document itself, or to content that the output does not carry. */
   pointer: `this post, this article, this blog, this guide, this essay, this piece,
     this section, this chapter, this series, this tutorial, this talk, this video,
@@ -42,7 +43,8 @@ export const CUE_PHRASES = {
     more details, more on that, more on this, check out, check it out, ^see, take a look,
     can be found, available here, found here, like this, like so, ^update, ^edit, ^ps,
     this letter, this issue of, this podcast, last letter, last newsletter, last issue, last article, previous article, in a minute, in a moment, later in this, a video by, link to it, linked, you can watch, you can read, you can find, read about it, wrote about, written about,
-    the presentation, my talk, my presentation`,
+    the presentation, my talk, my presentation,
+    previously published, previously wrote, ^pictured, ^source`,
   /** A speaker's management of the talk or the room. */
   stageDirection: `let me, let's see, let's go, let's get, let's talk, let's take,
     let's look, let's move, let's start, let's dive, you can see, you'll see, you see,
@@ -56,7 +58,8 @@ export const CUE_PHRASES = {
   disfluency: `you know, i mean, kind of, sort of, kinda, i guess, or whatever,
     or something, and stuff, i don't know, yeah, like that, was like, it's like, i'm like,
     they're like, you're like, blah, gonna, wanna, oh, basically, stuff,
-    sorry, let's say, literally, i believe it, okay, right because, super`,
+    sorry, let's say, literally, i believe it, okay, right because, super,
+    uh, um`,
   /** Requires the preceding sentence. */
   backReference: `^that, ^that's, ^that'll, ^which, ^or, ^nor, ^both, ^neither, ^either,
     ^otherwise, ^therefore, ^thus, ^hence, ^consequently, ^rather, ^others, ^other,

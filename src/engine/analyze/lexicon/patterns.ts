@@ -15,7 +15,7 @@ const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, 
   nevertheless, nonetheless, actually, honestly, all right, right, look, oh, again,
   you know, i mean, in short, in summary, in conclusion, to sum up, overall, all in all,
   at the same time, on top of that, more importantly, most importantly, naturally,
-  thankfully, obviously, importantly, sadly, personally, for starters, as such, in any case, either way, by the way, to be clear`);
+  thankfully, obviously, importantly, remember, sadly, personally, for starters, as such, in any case, either way, by the way, to be clear`);
 const SUMMARY_LABELS = toAlternation(`main point, (?:the )?bottom line, (?:key )?takeaway,
   (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip,
   (?:pg?|page)\\.? ?\\d+`);
@@ -27,6 +27,8 @@ export const CONNECTIVE_PATTERN = new RegExp(
 /** Connectives that qualify or reverse the preceding sentence. */
 export const REVERSAL_PATTERN =
   /\b(?:but|yet|however|instead|that said|unfortunately)\b/i;
+export const CONCLUSION_CONNECTIVE_PATTERN =
+  /main point|bottom line|takeaway|lesson|tl;?dr|crux|remember|ultimately|in the end|in short|summary|conclusion|sum up|overall|all in all|most importantly/i;
 export const ORDINAL_PATTERN = /\b(?:first|second|third|fourth|fifth|finally|last)/i;
 
 const ORDINALS = 'first|second|third|fourth|fifth|sixth|seventh|next|last|final';

@@ -85,7 +85,12 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
   );
   const surplusCount = segments.length - (titleUnit?.promisedCount ?? Infinity);
   const keepsPromise = surplusCount >= 0 && surplusCount <= MAX_SURPLUS_COUNT;
-  if (keepsPromise) segments = segments.slice(0, segments.length - surplusCount);
+  if (keepsPromise) {
+    const surplus = segments.splice(segments.length - surplusCount);
+    segments[segments.length - 1].units.push(
+      ...surplus.flatMap(({ lead, units: body }) => (lead ? [lead, ...body] : body))
+    );
+  }
 
   const isNumbered =
     getRatio(group.leads, (lead) => blocks[lead.blockIndex].isOrdered === true) > 0.5;
@@ -94,9 +99,12 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
     isNumbered ||
     keepsPromise ||
     getRatio(group.leads, (lead) => lead.isImperative) >= 0.6;
-  const hasIntroduction = units
+  const preambleSentences = units
     .slice(0, segments[0]?.lead?.index)
-    .some((unit) => unit.kind === 'sentence' && unit.quality > 0.5);
+    .filter((unit) => unit.kind === 'sentence' && unit.quality > 0.5);
+  const hasIntroduction = preambleSentences.some(
+    (unit) => !unit.needsPrevious && !unit.needsNext && !unit.isFragment
+  );
   if (!hasIntroduction && !isList) segments = segments.slice(1);
   const leads = segments.flatMap(({ lead }) => lead ?? []);
   if (leads.length < (hasHeadings ? 2 : MIN_LEAD_COUNT)) return null;
@@ -130,7 +138,7 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
       segments:
         remainder.length > 0 ? [{ lead: null, units: remainder }, ...segments] : segments,
       ending: units.slice(
-        leads[leads.length - 1].index + segments[segments.length - 1].units.length + 1
+        (segments[segments.length - 1].units.at(-1) ?? leads[leads.length - 1]).index + 1
       ),
     },
     score: getScore(group, leads, segments, source),

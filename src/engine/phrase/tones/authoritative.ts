@@ -25,6 +25,7 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'This deserves your full attention.',
     'Here is what you need to know.',
     'Pay close attention to this.',
+    'Let’s be clear about this.',
   ],
   contextLeadIns: [
     'Understand this first:',
@@ -59,13 +60,23 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'Choose one of these and commit to it.',
     'Decide which of these comes first, then act.',
     'Put one of these into practice now.',
+    'Adopt one of these and hold to it.',
+    'Start with the one you have been avoiding.',
   ],
+  stepTakeaways: [
+    'Those are the steps. Follow them in order.',
+    'Follow the steps, and skip none.',
+    'That is the method. Use it.',
+    'Take the steps in order.',
+    'You have the steps. Begin with the first.',
+  ],
+  callOpeners: ['Now act.', 'One more thing.', 'Your turn.'],
   callsToAction: [
-    'Keep this for reference, and share it with your team.',
-    'Save this. Come back to it when it counts.',
+    'Keep this, and share it with your team.',
+    'Save this, and return to it when it counts.',
     'Put this in front of someone who needs it.',
-    'Disagree? Make your case in the comments.',
-    'You have the essentials. Now use them.',
+    'Make your case in the comments.',
+    'Put this to use today.',
   ],
   headings: {
     opening: ['Where things stand', 'The situation', 'The premise', 'What is at issue'],
@@ -79,7 +90,7 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
   },
   fallbacks: {
     body: 'Give that the attention it deserves.',
-    steps: 'Those are the steps. Follow them in order.',
+
     takeaway: 'That is the point. Remember it.',
   },
 };

@@ -20,6 +20,7 @@ export const CASUAL_PHRASES: TonePhrases = {
     'Got a minute? Hear me out.',
     'Okay, here’s a quick one.',
     'Stick with me on this one.',
+    'Quick one for you.',
   ],
   contextLeadIns: [
     'To set the scene:',
@@ -54,27 +55,32 @@ export const CASUAL_PHRASES: TonePhrases = {
     'Pick one and give it a go this week.',
     'No need to do them all. Just start with one.',
     'Try whichever one jumped out at you.',
+    'Grab the easiest one and start there.',
+    'Try one and see how it goes.',
   ],
+  stepTakeaways: [
+    'That’s all the steps. Now give it a go.',
+    'And that’s it. Your turn.',
+    'Take it one step at a time.',
+    'That’s the lot. Go try it.',
+    'Start at the top and work your way down.',
+  ],
+  callOpeners: ['Like this one?', 'Still with me?', 'Worth a minute?'],
   callsToAction: [
-    'Know someone who’d like this? Send it their way.',
-    'What do you think? Tell me in the comments.',
-    'Save this one for later.',
-    'Sound familiar? Drop a comment.',
     'Send this to a friend who’d get it.',
+    'Tell me what you think in the comments.',
+    'Save this one for later.',
+    'Drop your own take in the comments.',
+    'Share it with someone who’d like it.',
   ],
   headings: {
-    opening: [
-      'Where it starts',
-      'The backstory',
-      'First things first',
-      'A bit of background',
-    ],
+    opening: ['Where it starts', 'To kick off', 'First things first', 'Up first'],
     list: 'The short list',
     points: ['Digging in', 'The bigger picture', 'Another angle', 'One more bit'],
   },
   fallbacks: {
     body: 'Yep, that’s the whole idea.',
-    steps: 'That’s all the steps. Now give it a go.',
+
     takeaway: 'That’s it. That’s the thought.',
   },
 };

@@ -6,9 +6,9 @@ export const DIRECT_PHRASES: TonePhrases = {
   spokenLeadIns: [],
   hookFollowUps: [],
   topicHooks: ['Straight to it: {topic}.', 'Focus on {topic}.', 'Today: {topic}.'],
-  plainHooks: ['Stop. Hear this.', 'Take one minute.', 'Start here.'],
+  plainHooks: ['Stop. Hear this.', 'Take one minute.', 'Start here.', 'Listen up.'],
   contextLeadIns: [],
-  bridges: ['Read on.', 'Start here.', 'Keep reading.', 'Here it is.'],
+  bridges: ['Read on.', 'Get to it.', 'Keep reading.', 'Here it is.'],
   transitions: ['Next:', 'Also:', 'One more:'],
   elaborations: ['Specifics:', 'Details:', 'Look closer:'],
   alwaysElaborates: false,
@@ -20,7 +20,21 @@ export const DIRECT_PHRASES: TonePhrases = {
     'Don’t forget:',
   ],
   closingLeadIns: ['Last point:', 'Last thing:', 'To close:', 'Finally:', 'End note:'],
-  listTakeaways: ['Pick one. Start today.', 'Choose one. Do it.', 'Start with one.'],
+  listTakeaways: [
+    'Pick one. Start today.',
+    'Choose one. Do it.',
+    'Start with one.',
+    'Try one this week.',
+    'Pick the easiest. Begin.',
+  ],
+  stepTakeaways: [
+    'Follow the steps. Start now.',
+    'Start with step one.',
+    'Those are the steps. Go.',
+    'Do them in order.',
+    'Now do it.',
+  ],
+  callOpeners: ['Your turn.', 'Now act.', 'Don’t wait.'],
   callsToAction: [
     'Save this. Then use it.',
     'Share this with one person today.',
@@ -35,7 +49,7 @@ export const DIRECT_PHRASES: TonePhrases = {
   },
   fallbacks: {
     body: 'That’s the point.',
-    steps: 'Follow the steps. Start now.',
+
     takeaway: 'Remember it.',
   },
 };

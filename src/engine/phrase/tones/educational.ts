@@ -25,6 +25,7 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'Let’s work through one idea together.',
     'Here’s a one-minute lesson.',
     'Let’s break this one down.',
+    'Let’s think this through.',
   ],
   contextLeadIns: [
     'Let’s begin with the background:',
@@ -56,30 +57,40 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'The last piece:',
   ],
   listTakeaways: [
-    'Practise one of these first, then add the next.',
+    'Try one of these first, then add the next.',
     'Pick one idea, try it, and notice what changes.',
-    'Review the list, and choose one to practise.',
+    'Review the list, and choose one to work on.',
+    'Learn these one at a time, by trying each.',
+    'Choose one, and note what you learn from it.',
   ],
+  stepTakeaways: [
+    'Work through the steps once, then try it unaided.',
+    'Read the steps through once before you start.',
+    'Try each step before you move to the next.',
+    'Go through the steps slowly the first time.',
+    'Review the steps, then try them yourself.',
+  ],
+  callOpeners: ['Learned something?', 'Want to remember?', 'Following so far?'],
   callsToAction: [
     'Save this so you can review it later.',
-    'Now try explaining it to someone in your own words.',
-    'Which part should we unpack next? Ask in the comments.',
-    'Write down the one idea you want to remember.',
+    'Try explaining it in your own words.',
+    'Ask your questions in the comments.',
+    'Write down the one idea you want to keep.',
     'Share this with someone who’s learning too.',
   ],
   headings: {
     opening: [
-      'First, the background',
+      'Getting our bearings',
       'The groundwork',
       'What to know first',
       'The starting point',
     ],
-    list: 'One idea at a time',
+    list: 'What to learn',
     points: ['Breaking it down', 'Going deeper', 'The next piece', 'One more idea'],
   },
   fallbacks: {
     body: 'Take a moment to think that through.',
-    steps: 'Work through the steps once, then try it unaided.',
+
     takeaway: 'That’s the idea to remember.',
   },
 };

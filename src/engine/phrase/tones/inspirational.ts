@@ -25,6 +25,7 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'Give yourself a minute for this.',
     'Let this be your starting point.',
     'Pause, and take this in.',
+    'Stay a moment for this.',
   ],
   contextLeadIns: [
     'It starts here:',
@@ -59,22 +60,32 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'You only need one of these to begin.',
     'Choose one, and let it be your first step.',
     'Start with one, and see how far it takes you.',
+    'Begin with the one that speaks to you.',
+    'Let one of these be today’s small step.',
   ],
+  stepTakeaways: [
+    'One step at a time, you can do this.',
+    'Take the first step, and go from there.',
+    'You have the steps. The rest is yours.',
+    'Begin with step one, whenever you’re ready.',
+    'Start where you are, one step at a time.',
+  ],
+  callOpeners: ['Ready to begin?', 'Feeling it?', 'Your move.'],
   callsToAction: [
     'Share this with someone who needs it today.',
-    'Take one small step today, and see where it leads.',
+    'Take one small step today.',
     'Save this for a day when you need it.',
-    'What will you do with it? Your move.',
-    'Pass it on. It might be someone’s starting point.',
+    'Pass it on to someone just starting out.',
+    'Make a start, and see where it leads.',
   ],
   headings: {
-    opening: ['Where it begins', 'The first step', 'How it starts', 'The beginning'],
+    opening: ['Setting out', 'The first step', 'How it starts', 'The beginning'],
     list: 'Ideas to take with you',
     points: ['Where it leads', 'Going further', 'The bigger picture', 'One step more'],
   },
   fallbacks: {
     body: 'Stay with that thought for a moment.',
-    steps: 'One step at a time, you can do this.',
+
     takeaway: 'Carry that with you today.',
   },
 };

@@ -25,6 +25,7 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'This is worth a moment’s thought.',
     'A short briefing for your day.',
     'One subject, in under a minute.',
+    'A brief note, worth your time.',
   ],
   contextLeadIns: [
     'For context:',
@@ -59,17 +60,27 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'Choose one of these to apply this week.',
     'Start with the one that fits your situation best.',
     'Consider which of these you could adopt first.',
+    'Select one of these and review the result.',
+    'Begin with whichever of these is most relevant.',
   ],
+  stepTakeaways: [
+    'Follow the steps in order, and adapt them as needed.',
+    'Work through the steps in order.',
+    'Keep these steps at hand when you begin.',
+    'Begin with the first step and proceed from there.',
+    'Use these steps as your checklist.',
+  ],
+  callOpeners: ['Was this useful?', 'One request.', 'Worth keeping?'],
   callsToAction: [
-    'If this was useful, share it with a colleague.',
-    'Share your own perspective in the comments.',
+    'Share this with a colleague who could use it.',
+    'Add your own perspective in the comments.',
     'Save this for future reference.',
-    'Pass this on to someone who would find it useful.',
-    'How does this compare with your experience?',
+    'Pass this on to your team.',
+    'Keep this for your next discussion.',
   ],
   headings: {
-    opening: ['The context', 'Where things start', 'The background', 'Setting the scene'],
-    list: 'The key points',
+    opening: ['Overview', 'Where things start', 'Introduction', 'In this issue'],
+    list: 'Point by point',
     points: [
       'A closer look',
       'In more detail',
@@ -79,7 +90,7 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
   },
   fallbacks: {
     body: 'It is a simple point, and worth considering.',
-    steps: 'Follow the steps in order, and adapt them as needed.',
+
     takeaway: 'That is the point to keep in mind.',
   },
 };
