@@ -8,10 +8,10 @@ import { emulateFontScale } from './emulateFontScale';
 export function launchInBrowser(): Services {
   const switches = parseSwitches(window.location.search);
   // The query outlives a reload, which must not replace the library again.
-  const [navigation] = performance.getEntriesByType(
+  const navigations = performance.getEntriesByType(
     'navigation'
   ) as PerformanceNavigationTiming[];
-  if (navigation.type !== 'navigate') delete switches.seed;
+  if (navigations.some(({ type }) => type !== 'navigate')) delete switches.seed;
 
   window.sixfoldDev = {
     sharedTexts: [],

@@ -4,6 +4,9 @@ import { SCENES } from './scenes';
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_WAIT_MS = 600;
 
+/** The browser sends no keyboard event, which is what hides the tab bar on a phone. */
+const HIDDEN_TAB_BAR_STYLE = 'div:has(> [role="tablist"]) { display: none }';
+
 const PHONE = {
   width: 390,
   height: 844,
@@ -32,7 +35,7 @@ for (const [
   { width, height, top, bottom, keyboardHeight, fontScale },
 ] of Object.entries(DEVICES)) {
   test.describe(deviceName, () => {
-    test.use({ viewport: { width, height }, deviceScaleFactor: 2 });
+    test.use({ viewport: { width, height }, deviceScaleFactor: 2, hasTouch: true });
 
     for (const [sceneName, runScene] of Object.entries(SCENES)) {
       test(sceneName, async ({ page, context, app }) => {
@@ -46,11 +49,12 @@ for (const [
           });
         }
 
-        async function capture(name: string) {
+        async function capture(name: string, style = '') {
           await page.waitForTimeout(ANIMATION_WAIT_MS);
           const number = String(++captureCount).padStart(2, '0');
           await page.screenshot({
             path: `${OUTPUT_DIRECTORY}/${deviceName}/${sceneName}-${number}-${name}.png`,
+            style,
           });
         }
 
@@ -67,7 +71,7 @@ for (const [
           },
           async captureWithKeyboard(name) {
             await setViewport(height - keyboardHeight, 0);
-            await capture(name);
+            await capture(name, width < height ? HIDDEN_TAB_BAR_STYLE : '');
             await setViewport(height, bottom);
           },
         });

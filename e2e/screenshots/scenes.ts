@@ -25,10 +25,13 @@ async function openExampleResult({ app, openUrl }: SceneContext, query = '') {
 
 async function swipeLeft(page: Page, testId: string) {
   const { x, y, width } = await page.getByTestId(testId).first().boundingBox();
-  await page.mouse.move(x + width - 30, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 150, y + 20, { steps: 10 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.synthesizeScrollGesture', {
+    x: x + width - 30,
+    y: y + 20,
+    xDistance: -120,
+    gestureSourceType: 'touch',
+  });
 }
 
 /** Each scene starts with an empty database. */
@@ -213,6 +216,7 @@ export const SCENES: Record<string, (context: SceneContext) => Promise<void>> = 
     await app.getField('Type DELETE to confirm').fill('DELETE');
     await captureWithKeyboard('delete-all');
     await app.pressButton('Delete all');
+    await page.getByText('0 / 200', { exact: true }).waitFor();
     const backupText = await page.evaluate(
       () => window.sixfoldDev.sharedFiles[0].content
     );

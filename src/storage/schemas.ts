@@ -51,7 +51,7 @@ export const savedOutputSchema: z.ZodType<SavedOutput> = z.object({
   ...variantKeyFields,
   sourceText: z.string(),
   body: z.string(),
-  sections: z.array(sectionSchema),
+  sections: z.array(sectionSchema).min(1),
   signOffUsed: z.string().nullable(),
   sentenceRules: z.array(sentenceRuleSchema),
   copiedIndexes: z.array(indexSchema),

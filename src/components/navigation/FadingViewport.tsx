@@ -17,7 +17,7 @@ export function FadingViewport({
   return (
     <View style={tw`flex-1`}>
       {children}
-      <EdgeFade edge="top" height={8} />
+      <EdgeFade edge="top" height={6} />
       <EdgeFade edge="bottom" height={bottomFadeHeight} />
     </View>
   );

@@ -3,6 +3,7 @@ export { DoneButton } from './DoneButton';
 export { FadingViewport } from './FadingViewport';
 export { MessageScreen } from './MessageScreen';
 export { NotFoundScreen } from './NotFoundScreen';
+export { ResetButton } from './ResetButton';
 export { Screen } from './Screen';
 export { StackHeader } from './StackHeader';
 export { TabBar } from './TabBar';

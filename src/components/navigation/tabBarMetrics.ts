@@ -19,10 +19,9 @@ export function useBottomMargin(): number {
 /** The bottom padding that content of a tab screen needs to clear the tab bar. */
 export function useTabBarClearance(): number {
   const { isWide } = useLayout();
-  const { bottom } = useSafeAreaInsets();
-  return (
-    Math.max(bottom, MIN_BOTTOM_MARGIN) +
-    (isWide ? 0 : TAB_BAR_HEIGHT) +
-    MIN_BOTTOM_MARGIN
-  );
+  const bottomMargin = useBottomMargin();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return isWide || isKeyboardVisible
+    ? bottomMargin
+    : bottomMargin + TAB_BAR_HEIGHT + MIN_BOTTOM_MARGIN;
 }

@@ -1,35 +1,92 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
+import Animated, {
+  FadeIn,
+  FadeInDown,
+  FadeOut,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomMargin } from '@/components/navigation';
 import { IconButton, Text } from '@/components/ui';
 import { tw } from '@/lib/tw';
 
-interface OverlayFrameProps extends PropsWithChildren {
-  kind: 'dialog' | 'sheet';
+const DISMISS_DISTANCE = 80;
+const PANEL_STYLE = tw`shrink rounded-xl border border-outline bg-raised pb-4`;
+
+interface PanelProps extends PropsWithChildren {
   title: string;
   onDismiss(): void;
 }
 
+function DialogPanel({ title, children }: PanelProps): ReactNode {
+  return (
+    <View style={PANEL_STYLE}>
+      <Text role="heading" variant="lead" style={tw`px-4 pb-2 pt-4`}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** Dragging the header down dismisses the sheet. */
+function SheetPanel({ title, onDismiss, children }: PanelProps): ReactNode {
+  const { t } = useTranslation();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: dragOffset.get() }],
+  }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) onDismiss();
+      else dragOffset.set(withSpring(0));
+    });
+  return (
+    <Animated.View style={[PANEL_STYLE, dragStyle]}>
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={tw`px-4 pb-2`}>
+          <View style={tw`mb-1 mt-2 h-1 w-9 self-center rounded-full bg-outline`} />
+          <View style={tw`flex-row items-center gap-3`}>
+            <Text role="heading" variant="lead" style={tw`flex-1`}>
+              {title}
+            </Text>
+            <IconButton variant="small" icon={X} label={t('close')} onPress={onDismiss} />
+          </View>
+        </View>
+      </GestureDetector>
+      {children}
+    </Animated.View>
+  );
+}
+
 export function OverlayFrame({
   kind,
-  title,
-  onDismiss,
-  children,
-}: OverlayFrameProps): ReactNode {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  ...panelProps
+}: PanelProps & { kind: 'dialog' | 'sheet' }): ReactNode {
+  const { title, onDismiss } = panelProps;
+  const { top } = useSafeAreaInsets();
+  const bottomMargin = useBottomMargin();
   const isSheet = kind === 'sheet';
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <Animated.View
       entering={FadeIn.duration(150)}
+      exiting={FadeOut.duration(120)}
       style={tw`absolute inset-0 bg-background/70`}
     >
       <Pressable
@@ -40,52 +97,26 @@ export function OverlayFrame({
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[tw`flex-1`, { pointerEvents: 'box-none' }]}
+        pointerEvents="box-none"
+        style={[
+          tw`flex-1 items-center`,
+          isSheet ? tw`justify-end px-2` : tw`justify-center px-6`,
+          { paddingTop: top + 8 },
+        ]}
       >
-        <View
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onDismiss}
+          entering={FadeInDown.duration(200)}
           style={[
-            tw`flex-1 items-center`,
-            isSheet ? tw`justify-end px-2` : tw`justify-center px-6`,
-            {
-              paddingTop: insets.top + 8,
-              paddingBottom: Math.max(insets.bottom, 8),
-              pointerEvents: 'box-none',
-            },
+            tw`w-full shrink`,
+            { maxWidth: isSheet ? 480 : 360, marginBottom: bottomMargin },
           ]}
         >
-          <Animated.View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            onAccessibilityEscape={onDismiss}
-            entering={FadeInDown.duration(200)}
-            style={[
-              tw`w-full shrink overflow-hidden rounded-xl border border-outline bg-raised`,
-              isSheet ? tw`max-w-[480px]` : tw`max-w-[360px]`,
-            ]}
-          >
-            <ScrollView
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={isSheet ? tw`gap-2 pb-3 pt-4` : tw`gap-2 p-5`}
-            >
-              <View style={[tw`flex-row items-center gap-3`, isSheet && tw`px-4`]}>
-                <Text role="heading" variant="lead" style={tw`flex-1`}>
-                  {title}
-                </Text>
-                {isSheet && (
-                  <IconButton
-                    variant="small"
-                    icon={X}
-                    label={t('close')}
-                    onPress={onDismiss}
-                  />
-                )}
-              </View>
-              {children}
-            </ScrollView>
-          </Animated.View>
-        </View>
+          {isSheet ? <SheetPanel {...panelProps} /> : <DialogPanel {...panelProps} />}
+        </Animated.View>
       </KeyboardAvoidingView>
     </Animated.View>
   );

@@ -6,6 +6,7 @@ import { Button, Text, TextField } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { tw } from '@/lib/tw';
 
+import { OverlayActions, OverlayBody } from './OverlayParts';
 import { useOverlay } from './OverlayProvider';
 
 interface ConfirmOptions {
@@ -29,22 +30,24 @@ function ConfirmContent({
   const [typedText, setTypedText] = useState('');
   return (
     <>
-      {message && <Text color={COLORS.secondary}>{message}</Text>}
-      {requiredText && (
-        <View style={tw`mt-2 gap-2`}>
-          <Text variant="label">{t('typeToConfirm', { requiredText })}</Text>
-          <TextField
-            label={t('typeToConfirm', { requiredText })}
-            value={typedText}
-            onChangeText={setTypedText}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            autoFocus
-            style={tw`min-h-12 rounded-md border border-outline bg-surface px-4`}
-          />
-        </View>
-      )}
-      <View style={tw`mt-3 flex-row flex-wrap-reverse gap-2`}>
+      <OverlayBody>
+        {message && <Text color={COLORS.secondary}>{message}</Text>}
+        {requiredText && (
+          <View style={tw`gap-2`}>
+            <Text variant="label">{t('typeToConfirm', { requiredText })}</Text>
+            <TextField
+              label={t('typeToConfirm', { requiredText })}
+              value={typedText}
+              onChangeText={setTypedText}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              autoFocus
+              style={tw`min-h-12 rounded-md border border-outline bg-surface px-4`}
+            />
+          </View>
+        )}
+      </OverlayBody>
+      <OverlayActions>
         <Button
           label={confirmLabel ? t('cancel') : t('ok')}
           onPress={() => onClose(false)}
@@ -59,7 +62,7 @@ function ConfirmContent({
             style={tw`grow`}
           />
         )}
-      </View>
+      </OverlayActions>
     </>
   );
 }

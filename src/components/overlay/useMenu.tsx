@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/ui';
+import { tw } from '@/lib/tw';
 
 import { useOverlay } from './OverlayProvider';
 
@@ -14,11 +15,11 @@ export function useMenu(): (title: string, items: MenuItem[]) => Promise<void> {
       kind: 'sheet',
       title,
       renderContent: (close) => (
-        <View>
+        <ScrollView bounces={false} style={tw`shrink grow-0`}>
           {items.map((item) => (
             <ListRow key={item.label} {...item} onPress={() => close(item)} />
           ))}
-        </View>
+        </ScrollView>
       ),
     });
     selectedItem?.onPress();

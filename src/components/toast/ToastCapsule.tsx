@@ -33,7 +33,7 @@ export function ToastCapsule({ kind, message, action }: ToastOptions): ReactNode
         action ? tw`w-full pr-1` : tw`pr-4`,
       ]}
     >
-      <Icon size={18} color={color} />
+      <Icon size={18} color={color} style={tw`shrink-0`} />
       <Text variant="label" style={[tw`shrink py-1`, action && tw`grow`]}>
         {message}
       </Text>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { OverlayActions, OverlayBody } from '@/components/overlay';
 import { Button, Control, Text } from '@/components/ui';
 import {
   CAROUSEL_THEME_IDS,
@@ -37,55 +38,60 @@ export function PdfThemePicker({
     MAX_THUMBNAIL_WIDTH
   );
   return (
-    <View style={tw`gap-4 px-4 pb-1`}>
-      <Text color={COLORS.secondary}>
-        {t(authorName ? 'pdf.description' : 'pdf.descriptionWithoutName')}
-      </Text>
-      <View
-        role="radiogroup"
-        aria-label={t('pdf.themeGroup')}
-        style={tw`flex-row justify-between`}
-      >
-        {CAROUSEL_THEME_IDS.map((themeId) => (
-          <Control
-            key={themeId}
-            role="radio"
-            label={t(`pdf.theme.${themeId}`)}
-            aria-checked={themeId === selectedId}
-            onPress={() => setSelectedId(themeId)}
-            style={tw`items-center gap-1.5`}
-          >
-            <View
-              aria-hidden
-              style={[
-                tw`rounded-md border-2 p-[3px]`,
-                {
-                  pointerEvents: 'none',
-                  borderColor: themeId === selectedId ? COLORS.primary : COLORS.raised,
-                },
-              ]}
+    <>
+      <OverlayBody>
+        <Text color={COLORS.secondary}>
+          {t(authorName ? 'pdf.description' : 'pdf.descriptionWithoutName')}
+        </Text>
+        <View
+          role="radiogroup"
+          aria-label={t('pdf.themeGroup')}
+          style={tw`flex-row justify-between`}
+        >
+          {CAROUSEL_THEME_IDS.map((themeId) => (
+            <Control
+              key={themeId}
+              role="radio"
+              label={t(`pdf.theme.${themeId}`)}
+              aria-checked={themeId === selectedId}
+              onPress={() => setSelectedId(themeId)}
+              style={tw`items-center gap-1.5`}
             >
-              <Slide
-                layout={layout}
-                theme={CAROUSEL_THEMES[themeId]}
-                authorName={authorName}
-                width={thumbnailWidth}
-              />
-            </View>
-            <Text
-              variant="label"
-              color={themeId === selectedId ? COLORS.primary : COLORS.secondary}
-            >
-              {t(`pdf.theme.${themeId}`)}
-            </Text>
-          </Control>
-        ))}
-      </View>
-      <Button
-        variant="primary"
-        label={t('pdf.confirm')}
-        onPress={() => onExport(selectedId)}
-      />
-    </View>
+              <View
+                aria-hidden
+                style={[
+                  tw`rounded-md border-2 p-[3px]`,
+                  {
+                    pointerEvents: 'none',
+                    borderColor: themeId === selectedId ? COLORS.primary : COLORS.raised,
+                  },
+                ]}
+              >
+                <Slide
+                  layout={layout}
+                  theme={CAROUSEL_THEMES[themeId]}
+                  authorName={authorName}
+                  width={thumbnailWidth}
+                />
+              </View>
+              <Text
+                variant="label"
+                color={themeId === selectedId ? COLORS.primary : COLORS.secondary}
+              >
+                {t(`pdf.theme.${themeId}`)}
+              </Text>
+            </Control>
+          ))}
+        </View>
+      </OverlayBody>
+      <OverlayActions>
+        <Button
+          style={tw`grow`}
+          variant="primary"
+          label={t('pdf.confirm')}
+          onPress={() => onExport(selectedId)}
+        />
+      </OverlayActions>
+    </>
   );
 }

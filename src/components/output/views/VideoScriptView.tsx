@@ -33,15 +33,17 @@ export function VideoScriptView(props: OutputViewProps): ReactNode {
           key={beat.label}
           style={tw`gap-2 rounded-lg border border-border bg-surface px-4 py-3`}
         >
-          <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
-            <Text
-              variant="overline"
-              color={FORMAT_COLORS.video_script}
-              style={tw`shrink`}
-            >
-              {beat.label}
-            </Text>
-            <LimitCounter measure={measureSection('video_script', beat)} />
+          <View style={tw`flex-row items-center`}>
+            <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5`}>
+              <Text
+                variant="overline"
+                color={FORMAT_COLORS.video_script}
+                style={tw`shrink`}
+              >
+                {beat.label}
+              </Text>
+              <LimitCounter measure={measureSection('video_script', beat)} />
+            </View>
             <SectionActions
               {...props}
               sectionIndex={index}

@@ -14,7 +14,7 @@ import { useDraftStore } from '@/stores';
 
 export function CreateHeader(): ReactNode {
   const { t } = useTranslation(['create', 'common']);
-  const { isCompact, isWide } = useLayout();
+  const { isCompact, isLargeText, isWide } = useLayout();
   const canUndo = useDraftStore((state) => state.replacedDraft !== null);
   const { undoReplace } = useReplaceSource();
   return (
@@ -23,7 +23,7 @@ export function CreateHeader(): ReactNode {
       leading={!isWide && <Mark size={26} />}
       trailing={
         <>
-          {!(canUndo && isCompact) && (
+          {!(isCompact && (canUndo || isLargeText)) && (
             <View style={tw`flex-row items-center gap-1.5`}>
               <ShieldCheck size={14} color={COLORS.muted} />
               <Text variant="caption" color={COLORS.muted}>

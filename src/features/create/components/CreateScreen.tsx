@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SourceNotice } from '@/components/draft';
 import {
@@ -30,7 +29,7 @@ export function CreateScreen(): ReactNode {
   const { t } = useTranslation('create');
   const { isWide } = useLayout();
   const tabBarClearance = useTabBarClearance();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
   const isValid = useDraftStore((state) => isValidSource(state.content.sourceText));
   const settledSource = useSettledSource();
   const analysis = isValidSource(settledSource) ? getSourceAnalysis(settledSource) : null;
@@ -44,16 +43,16 @@ export function CreateScreen(): ReactNode {
   return (
     <Screen maxWidth={MAX_WIDTH}>
       <CreateHeader />
-      <FadingViewport>
+      <FadingViewport bottomFadeHeight={10}>
         <ScrollView
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
-            tw`grow px-4 pb-3 pt-2`,
-            isWide ? tw`flex-row gap-4` : tw`gap-2.5`,
+            tw`grow px-4 pb-2.5 pt-1.5`,
+            isWide ? tw`flex-row gap-4` : tw`gap-2`,
           ]}
         >
-          <View style={[tw`gap-2.5`, isWide && tw`flex-1`]}>
+          <View style={[tw`gap-2`, isWide && tw`flex-1 overflow-hidden`]}>
             <DraftBanners />
             <SourceCard sentenceCount={analysis?.sentences.length ?? 0} />
             {analysis && <SourceNotice analysis={analysis} />}
@@ -64,7 +63,7 @@ export function CreateScreen(): ReactNode {
           </View>
         </ScrollView>
       </FadingViewport>
-      <ActionBar bottomPadding={isKeyboardVisible ? undefined : tabBarClearance}>
+      <ActionBar bottomPadding={tabBarClearance}>
         <Button
           variant="primary"
           label={t('generate')}

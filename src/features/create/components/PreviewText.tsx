@@ -12,9 +12,12 @@ import { EdgeFade, Text } from '@/components/ui';
 import { COLORS, FORMAT_COLORS } from '@/constants/theme';
 import type { Format, Section } from '@/engine';
 import { tw } from '@/lib/tw';
+import { useLayout } from '@/lib/useLayout';
 import type { DraftOutput } from '@/stores';
 
 const CROSSFADE_MS = 180;
+/** A phone's card clips the later sections, so they are not laid out. */
+const PHONE_SECTION_COUNT = 5;
 
 /** The part of the label that precedes a section's text in the preview. */
 function getPreviewPrefix(format: Format, { label, labelOrigin }: Section): string {
@@ -25,7 +28,9 @@ function getPreviewPrefix(format: Format, { label, labelOrigin }: Section): stri
 
 export function PreviewText({ output }: { output: DraftOutput }): ReactNode {
   const { t } = useTranslation('create');
+  const { isWide } = useLayout();
   const { key, sections } = output;
+  const visibleSections = isWide ? sections : sections.slice(0, PHONE_SECTION_COUNT);
   const color = FORMAT_COLORS[key.format];
   return (
     <View testID="preview" style={tw`grow pt-3.5`}>
@@ -46,7 +51,7 @@ export function PreviewText({ output }: { output: DraftOutput }): ReactNode {
             exiting={FadeOut.duration(CROSSFADE_MS)}
             style={tw`absolute inset-x-0 top-0 gap-2.5 px-4`}
           >
-            {sections.map((section, index) => (
+            {visibleSections.map((section, index) => (
               <Text
                 key={index}
                 variant={index === 0 ? 'lead' : 'body'}

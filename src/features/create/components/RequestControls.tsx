@@ -12,7 +12,7 @@ import { useDraftStore } from '@/stores';
 
 function FormatGrid(): ReactNode {
   const { t } = useTranslation(['common', 'create']);
-  const { isCompact } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const selectedFormat = useDraftStore((state) => state.content.format);
   const updateDraft = useDraftStore((state) => state.update);
   return (
@@ -22,7 +22,10 @@ function FormatGrid(): ReactNode {
       style={tw`-m-1 flex-row flex-wrap`}
     >
       {FORMATS.map((format) => (
-        <View key={format} style={tw`min-w-[33.3%] grow p-1`}>
+        <View
+          key={format}
+          style={[tw`grow p-1`, isLargeText ? tw`min-w-1/2` : tw`min-w-[33.3%]`]}
+        >
           <Option
             variant="chip"
             item={{

@@ -30,12 +30,12 @@ export function SourceCard({ sentenceCount }: { sentenceCount: number }): ReactN
   return (
     <View
       style={[
-        tw`gap-3 rounded-lg border border-border bg-surface px-4 py-3`,
+        tw`gap-2.5 rounded-lg border border-border bg-surface px-4 pb-2.5 pt-3`,
         isWide && tw`grow`,
       ]}
     >
       <SourceField variant="body" style={[{ height: fieldHeight }, isWide && tw`grow`]} />
-      <View style={tw`-ml-1 flex-row flex-wrap items-center gap-2.5`}>
+      <View style={tw`-ml-1 flex-row flex-wrap items-center gap-2`}>
         {isEmpty ? (
           <ImportButtons />
         ) : (
@@ -43,7 +43,8 @@ export function SourceCard({ sentenceCount }: { sentenceCount: number }): ReactN
             {sentenceCount > 0 && (
               <Button
                 size="small"
-                icon={isCompact ? undefined : Highlighter}
+                icon={Highlighter}
+                title={isCompact ? String(sentenceCount) : undefined}
                 label={t('source.sentenceCount', { count: sentenceCount })}
                 onPress={() => router.navigate('/sentences')}
                 style={tw`px-2.5`}

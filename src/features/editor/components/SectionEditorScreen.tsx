@@ -4,10 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WriteFailureBanner, type DraftScreenProps } from '@/components/draft';
-import { ActionBar, DoneButton, Screen, StackHeader } from '@/components/navigation';
+import {
+  ActionBar,
+  DoneButton,
+  ResetButton,
+  Screen,
+  StackHeader,
+} from '@/components/navigation';
 import { LimitCounter } from '@/components/output';
 import { useConfirm } from '@/components/overlay';
-import { Button, ChipRow, TextField } from '@/components/ui';
+import { ChipRow, TextField } from '@/components/ui';
 import { FORMAT_COLORS } from '@/constants/theme';
 import {
   measureOutput,
@@ -18,6 +24,7 @@ import {
 } from '@/engine';
 import { parseIndexParam } from '@/lib/navigation';
 import { tw } from '@/lib/tw';
+import { useLayout } from '@/lib/useLayout';
 import { useDraftOutput, useDraftStore } from '@/stores';
 
 import { SectionToolbar } from './SectionToolbar';
@@ -43,6 +50,7 @@ export function SectionEditorScreen({
   const { t } = useTranslation(['editor', 'common']);
   const params = useLocalSearchParams<{ sectionIndex?: string }>();
   const confirm = useConfirm();
+  const { isCompact } = useLayout();
   const updateRevision = useDraftStore((state) => state.updateRevision);
   const {
     key,
@@ -105,15 +113,12 @@ export function SectionEditorScreen({
   return (
     <Screen>
       <StackHeader
-        title={t(`title.${format}`)}
+        title={isCompact ? t('shortTitle') : t(`title.${format}`)}
         leading={
-          <Button
-            size="small"
-            variant="plain"
+          <ResetButton
             label={t('revert')}
             disabled={!canRevert}
             onPress={revertSection}
-            style={tw`pl-0`}
           />
         }
         trailing={<DoneButton />}

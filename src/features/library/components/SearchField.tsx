@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { IconButton, TextField } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { tw } from '@/lib/tw';
+import { useLayout } from '@/lib/useLayout';
 
 interface SearchFieldProps {
   query: string;
@@ -15,6 +16,7 @@ interface SearchFieldProps {
 
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactNode {
   const { t } = useTranslation('library');
+  const { isLargeText } = useLayout();
   return (
     <View style={tw`flex-row items-center gap-2.5 rounded-full bg-raised pl-4`}>
       <Search size={18} color={COLORS.muted} />
@@ -22,7 +24,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactNo
         variant="body"
         role="searchbox"
         label={t('search.label')}
-        placeholder={t('search.label')}
+        placeholder={t(isLargeText ? 'search.shortLabel' : 'search.label')}
         value={query}
         onChangeText={onChangeQuery}
         autoCapitalize="none"

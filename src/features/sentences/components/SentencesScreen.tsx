@@ -10,12 +10,13 @@ import {
 import {
   DoneButton,
   FadingViewport,
+  ResetButton,
   Screen,
   StackHeader,
   useBottomMargin,
 } from '@/components/navigation';
 import { useToast, useToastInset } from '@/components/toast';
-import { Button, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { COLORS, FORMAT_COLORS } from '@/constants/theme';
 import { getSentenceReferences, isSameSentence, setSentenceRule } from '@/engine';
 import { tw } from '@/lib/tw';
@@ -55,13 +56,10 @@ export function SentencesScreen({
       <StackHeader
         title={t('title')}
         leading={
-          <Button
-            size="small"
-            variant="plain"
+          <ResetButton
             label={t('reset')}
             disabled={rules.length === 0}
             onPress={resetRules}
-            style={tw`pl-0`}
           />
         }
         trailing={<DoneButton />}

@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LimitCounter } from '@/components/output';
-import { useOverlay } from '@/components/overlay';
+import { OverlayActions, OverlayBody, useOverlay } from '@/components/overlay';
 import { Button, ListRow, Text, TextField } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { tw } from '@/lib/tw';
@@ -37,32 +36,43 @@ function TextSettingForm({
   const updateSettings = useSettingsStore((state) => state.update);
   const { maxLength, isMultiline } = TEXT_SETTINGS[name];
   return (
-    <View style={tw`gap-3 px-4 pb-1`}>
-      <Text color={COLORS.secondary}>{t(`${name}.description`)}</Text>
-      <TextField
-        autoFocus
-        label={t(`${name}.label`)}
-        placeholder={t(`${name}.placeholder`)}
-        value={value}
-        maxLength={maxLength}
-        multiline={isMultiline}
-        autoCapitalize={isMultiline ? 'sentences' : 'words'}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
-        onSubmitEditing={onDone}
-        onChangeText={(text) => updateSettings({ [name]: text })}
-        style={[
-          tw`rounded-md border border-outline bg-surface px-4 py-3`,
-          isMultiline ? tw`min-h-24` : tw`min-h-12`,
-        ]}
-      />
-      <View style={tw`flex-row justify-end`}>
-        <LimitCounter
-          measure={{ count: value.length, limit: maxLength, unit: 'characters' }}
+    <>
+      <OverlayBody>
+        <TextField
+          autoFocus
+          label={t(`${name}.label`)}
+          placeholder={t(`${name}.placeholder`)}
+          value={value}
+          maxLength={maxLength}
+          multiline={isMultiline}
+          autoCapitalize={isMultiline ? 'sentences' : 'words'}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          onSubmitEditing={onDone}
+          onChangeText={(text) => updateSettings({ [name]: text })}
+          style={[
+            tw`rounded-md border border-outline bg-surface px-4 py-3`,
+            isMultiline ? tw`min-h-24` : tw`min-h-12`,
+          ]}
         />
-      </View>
-      <Button variant="primary" label={t('common:done')} onPress={onDone} />
-    </View>
+        <View style={tw`flex-row gap-3 px-1`}>
+          <Text variant="caption" color={COLORS.secondary} style={tw`flex-1`}>
+            {t(`${name}.description`)}
+          </Text>
+          <Text variant="caption" color={COLORS.muted} isTabular>
+            {value.length} / {maxLength}
+          </Text>
+        </View>
+      </OverlayBody>
+      <OverlayActions>
+        <Button
+          variant="primary"
+          label={t('common:done')}
+          onPress={onDone}
+          style={tw`grow`}
+        />
+      </OverlayActions>
+    </>
   );
 }
 
