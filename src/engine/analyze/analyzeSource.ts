@@ -45,7 +45,7 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
         contextRisk: 0,
         quality: 1,
         centrality: 0,
-        nameCount: 0,
+        namesSubject: false,
         sectionCentrality: 0,
         score: 0,
       }
@@ -84,7 +84,6 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
     units,
     outlines: findOutlines({ units, blocks, titleUnit, isSpeech }),
     topic: isEnglish ? findTopic(titleUnit, units, subjectStems, vocabulary) : null,
-    subjectStems,
     isCommonWord: vocabulary.isCommonWord,
   };
 }

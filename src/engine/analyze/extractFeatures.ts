@@ -3,7 +3,6 @@ import { measureText } from '../text/textLimit';
 import {
   getPromisedCount,
   getPronounDependency,
-  getReferenceStems,
   isFragment,
   isImperative,
 } from './grammar';
@@ -12,6 +11,7 @@ import {
   CONCLUSION_CONNECTIVE_PATTERN,
   CONNECTIVE_PATTERN,
   ENUMERATOR_PATTERN,
+  FOREIGN_DEPENDENT_OPENING_PATTERN,
   ORDINAL_PATTERN,
   REVERSAL_PATTERN,
 } from './lexicon/patterns';
@@ -25,6 +25,9 @@ import {
 
 const QUESTION_END_PATTERN = /[?？؟]["”’)]?$/;
 const CONTINUATION_DEPENDENCY = 0.25;
+const FOREIGN_DEPENDENCY = 0.9;
+const POINTER_ENDINGS = new Set(['above', 'below']);
+const FINAL_MARKS = '.!?:。！？';
 const CONNECTIVE_DEPENDENCY = 0.15;
 
 /** Adds the cues of every phrase that continues from `firstNode`, at `tokens[start]`. */
@@ -55,6 +58,63 @@ function splitOpening(text: string): {
     : { connective: '', enumerator: '', remainder: text };
 }
 
+function toKey(text: string): string {
+  const hasFinalMark = text.length > 1 && FINAL_MARKS.includes(text[text.length - 1]);
+  return (hasFinalMark ? text.slice(0, -1) : text).toLowerCase();
+}
+
+/** The features that one pass over the words gives. */
+type WordFeatures = Pick<
+  UnitFeatures,
+  | 'stems'
+  | 'referenceStems'
+  | 'nameStems'
+  | 'cues'
+  | 'isFirstPerson'
+  | 'isSecondPerson'
+  | 'hasNumber'
+  | 'isNarrative'
+>;
+
+function scanTokens(tokens: Token[], isBodyText: boolean): WordFeatures {
+  const features: WordFeatures = {
+    stems: [],
+    referenceStems: [],
+    nameStems: [],
+    cues: new Set(),
+    isFirstPerson: false,
+    isSecondPerson: false,
+    hasNumber: false,
+    isNarrative: false,
+  };
+  let hasTense = false;
+  for (let index = 0; index < tokens.length; index += 1) {
+    const token = tokens[index];
+    const { stem, classes } = token;
+    if (token.cueNode) collectCues(token.cueNode, tokens, index, features.cues);
+    if (!hasTense && (token.isPastTense || classes.auxiliary)) {
+      hasTense = true;
+      features.isNarrative = token.isPastTense;
+    }
+    if (stem === null) {
+      if (classes.firstPerson) features.isFirstPerson = true;
+      else if (classes.secondPerson) features.isSecondPerson = true;
+      else if (token.isNumber) features.hasNumber = true;
+      continue;
+    }
+    features.stems.push(stem);
+    if (index === 0) continue;
+    const previous = tokens[index - 1];
+    if (token.isCapitalized) {
+      if (isBodyText && !previous.isPunctuation) token.occursMidSentence = true;
+      if (!previous.isCapitalized) features.nameStems.push(stem);
+    } else if (previous.word === 'the' && tokens[index + 1]?.word !== 'of') {
+      features.referenceStems.push(stem);
+    }
+  }
+  return features;
+}
+
 export function extractFeatures(
   text: string,
   vocabulary: Vocabulary,
@@ -64,56 +124,45 @@ export function extractFeatures(
   const { connective, enumerator, remainder } = splitOpening(isEnglish ? text : '');
   const standaloneText = connective || enumerator ? capitalize(remainder) : text;
   const tokens = vocabulary.tokenize(standaloneText);
-  const cues = new Set<Cue>();
-  const stems: string[] = [];
-  let key = '';
-  let isFirstPerson = false;
-  let isSecondPerson = false;
-  let hasNumber = false;
-  let firstVerb: Token | undefined;
-  for (let index = 0; index < tokens.length; index += 1) {
-    const token = tokens[index];
-    if (token.isPunctuation) continue;
-    key += token.word;
-    if (token.cueNode) collectCues(token.cueNode, tokens, index, cues);
-    if (token.stem !== null) stems.push(token.stem);
-    else if (token.classes.firstPerson) isFirstPerson = true;
-    else if (token.classes.secondPerson) isSecondPerson = true;
-    else if (token.isNumber) hasNumber = true;
-    if (!firstVerb && (token.isPastTense || token.classes.auxiliary)) firstVerb = token;
-    if (
-      token.isCapitalized &&
-      isBodyText &&
-      index > 0 &&
-      !tokens[index - 1].isPunctuation
-    ) {
-      token.occursMidSentence = true;
-    }
-  }
+  const {
+    stems,
+    referenceStems,
+    nameStems,
+    cues,
+    isFirstPerson,
+    isSecondPerson,
+    hasNumber,
+    isNarrative,
+  } = scanTokens(tokens, isBodyText);
   if (isEnglish)
     collectCues(OPENING_CUE_ROOT.children.get(tokens[0]?.word), tokens, 0, cues);
-  if (CONCLUSION_CONNECTIVE_PATTERN.test(connective)) cues.add('conclusion');
+  if (connective && CONCLUSION_CONNECTIVE_PATTERN.test(connective))
+    cues.add('conclusion');
+
+  if (POINTER_ENDINGS.has(tokens[tokens.length - 1]?.word)) cues.add('pointer');
 
   const isQuestion = QUESTION_END_PATTERN.test(text.slice(-2));
   const isCommand = isEnglish && !isQuestion && isImperative(tokens);
   const dependency = Math.max(
     cues.has('backReference') && !cues.has('signpost') ? 1 : 0,
     cues.has('continuation') ? CONTINUATION_DEPENDENCY : 0,
+    !isEnglish && FOREIGN_DEPENDENT_OPENING_PATTERN.test(text) ? FOREIGN_DEPENDENCY : 0,
     connective ? CONNECTIVE_DEPENDENCY : 0,
     getPronounDependency(tokens, standaloneText)
   );
   return {
     standaloneText,
-    key: key || text,
+    key: toKey(standaloneText),
     size: measureText(text),
     tokens,
     stems,
-    referenceStems: isEnglish ? getReferenceStems(tokens) : [],
+    referenceStems,
+    nameStems: isEnglish ? nameStems : [],
     cues,
     isImperative: isCommand,
     isQuestion,
     isFragment: isEnglish && !isCommand && isFragment(tokens),
-    isNarrative: !isCommand && firstVerb?.isPastTense === true,
+    isNarrative: !isCommand && isNarrative,
     isFirstPerson,
     isSecondPerson,
     hasNumber,

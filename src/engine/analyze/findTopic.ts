@@ -74,7 +74,7 @@ export function findTopic(
   const namesSubject = (stem: string): boolean =>
     subjectStems.has(stem) || titleUnit?.stems.includes(stem) === true;
   const tokenLists = units
-    .filter(({ stems }) => stems.some(namesSubject))
+    .filter((unit) => unit.namesSubject)
     .map(({ tokens }) => tokens);
   const phrase = findKeyPhrase(tokenLists, MIN_PHRASE_FREQUENCY, ({ stems }) =>
     stems.every(namesSubject)

@@ -129,11 +129,14 @@ export function getPronounDependency(tokens: Token[], text: string): number {
     (lastToken?.classes.auxiliary || ELLIPTICAL_ENDINGS.has(lastToken?.word))
   )
     return 1;
+  // Only the words before the last pronoun can be antecedents.
+  let end = tokens.length;
+  while (end > 0 && !tokens[end - 1].isAnaphor) end -= 1;
   let dependency = 0;
   let nounCount = 0;
   let hasPlural = false;
   let hasName = false;
-  for (let index = 0; index < tokens.length; index += 1) {
+  for (let index = 0; index < end; index += 1) {
     const token = tokens[index];
     const { classes } = token;
     if (token.stem !== null) {
@@ -172,20 +175,6 @@ export function getPronounDependency(tokens: Token[], text: string): number {
     }
   }
   return dependency;
-}
-
-/** The stems that follow "the" and the stems of names. */
-export function getReferenceStems(tokens: Token[]): string[] {
-  const stems: string[] = [];
-  for (let index = 1; index < tokens.length; index += 1) {
-    const { stem, isCapitalized } = tokens[index];
-    if (stem === null) continue;
-    const isDefinite =
-      tokens[index - 1].word === 'the' && tokens[index + 1]?.word !== 'of';
-    if (isDefinite || (isCapitalized && !tokens[index - 1].isCapitalized))
-      stems.push(stem);
-  }
-  return stems;
 }
 
 /** The number in "seven tips" or "5 common mistakes". */

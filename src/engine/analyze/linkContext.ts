@@ -28,6 +28,18 @@ function getContextRisk(unit: Unit, previous: Unit | undefined): number {
   );
 }
 
+function refersBack(
+  { referenceStems, nameStems }: Unit,
+  stem: string,
+  distance: number
+): boolean {
+  if (distance <= MAX_RECENT_DISTANCE) return distance > 0;
+  return (
+    distance < MAX_DEFINITE_DISTANCE &&
+    (referenceStems.includes(stem) || nameStems.includes(stem))
+  );
+}
+
 /** Sets, in place, what each unit loses when it is read without the text before it. */
 export function linkContext(units: Unit[], subjectStems: Set<string>): void {
   const firstIndexByStem = new Map<string, number>();
@@ -35,24 +47,19 @@ export function linkContext(units: Unit[], subjectStems: Set<string>): void {
   for (const unit of units) {
     unit.isRepeated = keys.has(unit.key);
     keys.add(unit.key);
-    const references = new Set<string>();
+    const references: string[] = [];
     for (const stem of unit.stems) {
       const firstIndex = firstIndexByStem.get(stem);
-      if (firstIndex === undefined) {
-        firstIndexByStem.set(stem, unit.index);
-        continue;
-      }
-      const distance = unit.index - firstIndex;
-      const isReference =
-        distance <= MAX_RECENT_DISTANCE ||
-        (distance < MAX_DEFINITE_DISTANCE && unit.referenceStems.includes(stem));
-      if (distance > 0 && isReference && !subjectStems.has(stem)) references.add(stem);
+      if (subjectStems.has(stem)) unit.namesSubject = true;
+      else if (firstIndex === undefined) firstIndexByStem.set(stem, unit.index);
+      else if (
+        refersBack(unit, stem, unit.index - firstIndex) &&
+        !references.includes(stem)
+      )
+        references.push(stem);
     }
-    unit.nameCount = unit.tokens.filter(
-      ({ isCapitalized, stem }, index) =>
-        isCapitalized && index > 0 && stem !== null && !subjectStems.has(stem)
-    ).length;
-    unit.referenceStems = [...references];
+    unit.referenceStems = references;
+    unit.nameStems = unit.nameStems.filter((stem) => !subjectStems.has(stem));
     unit.contextRisk = getContextRisk(unit, units[unit.index - 1]);
   }
 }

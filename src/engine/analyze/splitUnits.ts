@@ -1,6 +1,7 @@
 import type { Block } from '../parse/types';
 import { countWords } from '../text/countWords';
 import { capitalize, toHeadline, trimSeparator } from '../text/sentenceCase';
+import { PAGE_REFERENCE_PATTERN } from './lexicon/patterns';
 import type { UnitKind, UnitSource } from './types';
 
 const MAX_LABEL_WORD_COUNT = 9;
@@ -33,7 +34,9 @@ export function splitUnits(blocks: Block[]): {
   const sources: UnitSource[] = [];
   const sentenceTexts: string[] = [];
   const labelParts = blocks.map((block) =>
-    block.kind === 'heading' ? null : splitLabel(block.sentences[0], block)
+    block.kind === 'heading'
+      ? null
+      : splitLabel(block.sentences[0].replace(PAGE_REFERENCE_PATTERN, ''), block)
   );
   const labelCounts = new Map<string, number>();
   for (const [label] of labelParts.filter((parts) => parts !== null))
@@ -59,7 +62,10 @@ export function splitUnits(blocks: Block[]): {
       const parts = index === 0 ? labelParts[blockIndex] : null;
       // A label that recurs, such as "Why:", is a field name and not a point.
       if (parts && labelCounts.get(parts[0]) === 1) addUnit('label', parts[0]);
-      addUnit('sentence', parts ? parts[1] : sentence);
+      addUnit(
+        'sentence',
+        parts ? parts[1] : sentence.replace(PAGE_REFERENCE_PATTERN, '')
+      );
     });
     if (sources.length > firstIndex) sources[sources.length - 1].isBlockEnd = true;
   });

@@ -40,8 +40,9 @@ export interface UnitFeatures {
   size: TextSize;
   tokens: Token[];
   stems: string[];
-  /** Stems of definite noun phrases and names, which may need an earlier mention. */
+  /** Stems that may need an earlier mention, such as a noun after "the". */
   referenceStems: string[];
+  nameStems: string[];
   cues: Set<Cue>;
   isImperative: boolean;
   isQuestion: boolean;
@@ -75,8 +76,8 @@ export interface Unit extends UnitSource, UnitFeatures {
   quality: number;
   /** From 0 to 1: the frequency of the unit's keywords in the source. */
   centrality: number;
-  /** The number of names other than the subject's, which mark a detail. */
-  nameCount: number;
+  /** True when the unit has one of the source's most frequent keywords. */
+  namesSubject: boolean;
   /** The same within the unit's headed section. 0 in a source with no heading. */
   sectionCentrality: number;
   score: number;
@@ -118,8 +119,6 @@ export interface SourceAnalysis {
   outlines: Outline[];
   /** A phrase that completes "Let's talk about", or null when none is certain. */
   topic: string | null;
-  /** The stems that name the source's subject. */
-  subjectStems: Set<string>;
   /** Reports whether `word` is capitalised only because it opens a sentence or a title. */
   isCommonWord: (word: string) => boolean;
 }

@@ -23,6 +23,8 @@ export interface Token {
   isCapitalized: boolean;
   isPunctuation: boolean;
   isNumber: boolean;
+  /** True for a pronoun or a demonstrative, which may refer to an earlier sentence. */
+  isAnaphor: boolean;
   isPastTense: boolean;
   /** True when the word's ending marks an adjective or an adverb. */
   isModifier: boolean;
@@ -43,13 +45,18 @@ const TOKEN_PATTERN = new RegExp(
   'g'
 );
 const PUNCTUATION = ',;:—–';
+/** The last letters of the suffixes that the stemmer removes. */
+const STEMMABLE_ENDINGS = 'cdegilmnrsty';
 const MAX_STEMMED_LENGTH = 30;
 /** With no stopword list for a language, short words stand in for its function words. */
 const MIN_FOREIGN_KEYWORD_LENGTH = 5;
 const FOREIGN_STEM_LENGTH = 6;
 const COMMON_ENDING_PATTERN = /(?:ing|ly|tion|ness|ment|ity|est|ful|ous|ive|[^aeiosu]s)$/;
 const MODIFIER_ENDING_PATTERN = /(?:[^ip]ly|ful|ous|less|[ai]ble)$/;
-const NO_CLASSES: Token['classes'] = {};
+/** Every `classes` object has all keys, because one object shape keeps property reads fast. */
+const NO_CLASSES: Token['classes'] = Object.fromEntries(
+  Object.keys(WORD_CLASSES).map((wordClass) => [wordClass, undefined])
+);
 const CONTENT_CLASSES: WordClass[] = [
   'verb',
   'nounOrVerb',
@@ -63,7 +70,9 @@ const stopwords = new Set(eng);
 for (const wordClass of Object.keys(WORD_CLASSES) as WordClass[]) {
   const isContentClass = CONTENT_CLASSES.includes(wordClass);
   for (const word of parseWords(WORD_CLASSES[wordClass])) {
-    classesByWord.set(word, { ...classesByWord.get(word), [wordClass]: true });
+    const classes = classesByWord.get(word) ?? { ...NO_CLASSES };
+    classes[wordClass] = true;
+    classesByWord.set(word, classes);
     if (!isContentClass) stopwords.add(word);
   }
 }
@@ -93,7 +102,10 @@ function getStem(word: string, isEnglish: boolean): string | null {
       : word.slice(0, FOREIGN_STEM_LENGTH);
   }
   if (word.length < 2 || stopwords.has(word)) return null;
-  return word.length > MAX_STEMMED_LENGTH ? word : stem(word);
+  return word.length <= MAX_STEMMED_LENGTH &&
+    STEMMABLE_ENDINGS.includes(word[word.length - 1])
+    ? stem(word)
+    : word;
 }
 
 function isBaseVerb(word: string): boolean {
@@ -103,7 +115,9 @@ function isBaseVerb(word: string): boolean {
 
 function createToken(text: string, isEnglish: boolean): Token {
   const lowercaseText = text.toLowerCase();
-  const word = lowercaseText.replace('’', "'");
+  const word = lowercaseText.includes('’')
+    ? lowercaseText.replace('’', "'")
+    : lowercaseText;
   const classes = (isEnglish && classesByWord.get(word)) || NO_CLASSES;
   const isPunctuation = PUNCTUATION.includes(text);
   const isNumeral = text[0] >= '0' && text[0] <= '9';
@@ -120,8 +134,13 @@ function createToken(text: string, isEnglish: boolean): Token {
     isCapitalized: text[0] !== lowercaseText[0],
     isPunctuation,
     isNumber: isNumeral || classes.numberWord === true,
+    isAnaphor:
+      classes.thingPronoun ??
+      classes.personPronoun ??
+      classes.demonstrative ??
+      word.startsWith('that'),
     isPastTense,
-    isModifier: isEnglish && MODIFIER_ENDING_PATTERN.test(word.slice(-5)),
+    isModifier: isEnglish && word.length > 4 && MODIFIER_ENDING_PATTERN.test(word),
     isVerb:
       isPastTense ||
       (classes.auxiliary ?? classes.verb ?? classes.nounOrVerb ?? false) ||
@@ -132,16 +151,16 @@ function createToken(text: string, isEnglish: boolean): Token {
 
 export function createVocabulary(isEnglish: boolean): Vocabulary {
   const tokensByText = new Map<string, Token>();
-  const getToken = (text: string): Token => {
-    let token = tokensByText.get(text);
-    if (!token) {
-      token = createToken(text, isEnglish);
-      tokensByText.set(text, token);
-    }
+  const addToken = (text: string): Token => {
+    const token = createToken(text, isEnglish);
+    tokensByText.set(text, token);
     return token;
   };
   return {
-    tokenize: (text) => (text.match(TOKEN_PATTERN) ?? []).map(getToken),
+    tokenize: (text) =>
+      (text.match(TOKEN_PATTERN) ?? []).map(
+        (match) => tokensByText.get(match) ?? addToken(match)
+      ),
     isCommonWord: (text) => {
       const word = text.toLowerCase().replace('’', "'");
       const hasOwnCasing = text.slice(1) !== text.slice(1).toLowerCase();

@@ -88,7 +88,9 @@ function addRemainingText(selection: Selection, plan: Plan, budget: FormatBudget
       continue;
     const limit = getRemainingLimit(plan, budget);
     const chunkCount =
-      budget.hookKind === 'spoken' ? 1 : budget.maxPointCount - plan.points.length;
+      budget.bodyLimit.characterCount < Infinity
+        ? 1
+        : budget.maxPointCount - plan.points.length;
     const chunks = splitToLimit(
       unit.text,
       { ...limit, characterCount: limit.characterCount - EXCERPT_OVERHEAD },

@@ -82,23 +82,22 @@ function buildPlan(
   );
   const takeaway = planTakeaway(selection, outline, budget);
   const needsClosing = budget.hookKind === 'spoken' && !preferences.analysis.isEnglish;
-  const endings = needsClosing
-    ? [planTakeaway(selection, outline, budget), takeaway].filter(
-        (ending) => ending.length > 0
-      )
-    : [takeaway];
+  // The user's call to action replaces the closing, so an included sentence may not be there.
+  const closing = needsClosing
+    ? planTakeaway(selection, outline, budget).filter(({ isRequired }) => !isRequired)
+    : [];
 
   const bodyWordCount = Math.min(
     budget.bodyLimit.wordCount,
-    budget.wordCount - sumSizes([...hook, ...setup, ...endings.flat()]).wordCount
+    budget.wordCount - sumSizes([...hook, ...setup, ...takeaway]).wordCount
   );
   const plan: Plan = {
     outline,
     hook,
     setup: segments.length > budget.maxListedCount ? [] : setup,
     points: [],
-    takeaway: endings[0] ?? [],
-    closing: endings[1] ?? [],
+    takeaway,
+    closing,
     isSourceShort: false,
     unmetOverrideIndexes: [],
   };

@@ -65,7 +65,8 @@ function findExtension(
     getStartBonus: (unit, isContinuation) =>
       isContinuation
         ? 0
-        : (unit.stems.some((stem) => stems.includes(stem)) ? 0 : -0.2) -
+        : (unit.stems.some((stem) => stems.includes(stem)) ? 0 : -0.2) +
+          (unit.role === 'advice' || unit.role === 'conclusion' ? 0.08 : 0) -
           0.02 * Math.min(10, unit.index - previousIndex),
   });
   return passage && passage.score >= minScore

@@ -8,11 +8,11 @@ import {
   isAvailable,
   isLongRecording,
   markUsed,
-  namesSubject,
   pickCandidate,
   type Selection,
 } from './selection';
 import { findPassage, type Passage } from './selectPassage';
+import { isSelfSufficient } from './selectSegments';
 import type { Excerpt, FormatBudget } from './types';
 
 export interface Opening {
@@ -26,7 +26,7 @@ const HOOK_TOLERANCE = 0.45;
 /** Below this score, a template with the topic is a better hook than the sentence. */
 const MIN_HOOK_SCORE_WITH_TOPIC = 0.75;
 const MIN_SPOKEN_HOOK_SCORE = 0.3;
-const TITLE_SETUP_SCORE = 1.35;
+const TITLE_SETUP_SCORES = { statement: 1.5, label: 1 };
 const MIN_TITLE_SURPLUS_WORD_COUNT = 4;
 const SPOKEN_SETUP_RATIO = 0.25;
 const BODY_SETUP_UNIT_COUNT = 4;
@@ -50,11 +50,17 @@ function findTitleSetup(
   const excerpts = [createExcerpt(titleUnit, titleUnit.text)];
   const addsToTopic =
     titleUnit.size.wordCount >= countWords(topic ?? '') + MIN_TITLE_SURPLUS_WORD_COUNT;
+  const isStatement =
+    hook.length === 0 &&
+    (topic === null || isSelfSufficient(titleUnit) || titleUnit.promisedCount !== null);
   const keepsPromise = (titleUnit.promisedCount ?? listedCount) === listedCount;
   return addsToTopic &&
     keepsPromise &&
     isWithinLimit(sumSizes(excerpts), budget.setupLimit)
-    ? { excerpts, score: TITLE_SETUP_SCORE }
+    ? {
+        excerpts,
+        score: isStatement ? TITLE_SETUP_SCORES.statement : TITLE_SETUP_SCORES.label,
+      }
     : null;
 }
 
@@ -95,11 +101,7 @@ function findSetup(
         ? 0.2
         : 0) +
       (unit.role === 'problem' ? 0.12 : 0) +
-      (namesSubject(selection.analysis, unit)
-        ? selection.analysis.isSpeech
-          ? 0.4
-          : 0.15
-        : 0) -
+      (unit.namesSubject ? (selection.analysis.isSpeech ? 0.4 : 0.15) : 0) -
       (unit.stems.length < 3 ? 0.25 : 0) -
       (unit.cues.has('signpost') ? 0.45 : 0),
   };

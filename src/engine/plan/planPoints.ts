@@ -2,13 +2,7 @@ import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
 import type { Segment, Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { createExcerpt, getPointExcerpts, getRemainingLimit, sumSizes } from './excerpts';
-import {
-  isAvailable,
-  isIncluded,
-  markUsed,
-  namesSubject,
-  type Selection,
-} from './selection';
+import { isAvailable, isIncluded, markUsed, type Selection } from './selection';
 import { findPassage, type Passage } from './selectPassage';
 import { isSelfSufficient, needsSupport } from './selectSegments';
 import { getShortForms } from './shorten';
@@ -71,7 +65,7 @@ function getOpeningBonus(
     (canBeHeading(unit) ? budget.shortLeadBonus : 0) +
     (unit.role === 'advice' || unit.role === 'conclusion' ? 0.1 : 0) +
     (unit.cues.has('generalization') ? 0.05 : 0) +
-    (namesSubject(analysis, unit) ? 0.12 : 0)
+    (unit.namesSubject ? 0.12 : 0)
   );
 }
 
@@ -108,7 +102,7 @@ export function findSupport(
     ),
     limit: getRemainingLimit(plan, budget, point),
     // A script's one passage has to fill the beat, since a second would not follow from it.
-    shortfallPenalty: budget.hookKind === 'spoken' && !lead ? 1.6 : 0,
+    shortfallPenalty: lead ? 0 : budget.hookKind === 'spoken' ? 1.6 : 0.4,
     previous: lead ?? previous,
     getStartBonus: (unit, isContinuation) =>
       lead

@@ -5,7 +5,6 @@ const WEIGHTS = {
   continuesPrevious: 0.28,
   startsBlock: 0.1,
   missingReference: 0.1,
-  repetition: 0.5,
   /** "This" under a heading may mean the heading or the text before it. */
   refersToHeading: 0.6,
   endsBlock: 0.05,
@@ -16,6 +15,7 @@ const WEIGHTS = {
   tooShort: 0.45,
   tooLong: 0.5,
 };
+const REPETITION_PENALTY = 0.5;
 const REPETITION_RATIO = 0.7;
 const MAX_COUNTED_REFERENCES = 4;
 
@@ -29,11 +29,17 @@ function repeats(unit: Unit, earlier: Unit): boolean {
   return sharedCount >= REPETITION_RATIO * stemCount || earlier.key.includes(unit.key);
 }
 
-/** True when `unit` restates the unit before it or another selected unit. */
-export function isRepetition(selection: Selection, unit: Unit, previous?: Unit): boolean {
-  if (previous && repeats(unit, previous)) return true;
+/** The penalty for a `unit` that restates the unit before it or another selected unit. */
+export function getRepetitionPenalty(
+  selection: Selection,
+  unit: Unit,
+  previous?: Unit
+): number {
+  if (previous && repeats(unit, previous)) return REPETITION_PENALTY;
   const hasNewStem = unit.stems.some((stem) => !selection.usedStems.has(stem));
-  return !hasNewStem && selection.usedUnits.some((earlier) => repeats(unit, earlier));
+  return !hasNewStem && selection.usedUnits.some((earlier) => repeats(unit, earlier))
+    ? REPETITION_PENALTY
+    : 0;
 }
 
 /** How clear `unit` is to a reader who has seen only the output so far. */
@@ -52,20 +58,11 @@ export function getStartScore(
   previous: Unit | undefined,
   isContinuation: boolean
 ): number {
-  const repetition = isRepetition(selection, unit, previous) ? WEIGHTS.repetition : 0;
   if (!isContinuation)
-    return (
-      (unit.isBlockStart ? WEIGHTS.startsBlock : 0) +
-      getClarity(selection, unit) -
-      repetition
-    );
+    return (unit.isBlockStart ? WEIGHTS.startsBlock : 0) + getClarity(selection, unit);
   const refersToHeading =
     previous?.kind === 'heading' && unit.dependency === 1 && unit.index > 1;
-  return (
-    WEIGHTS.continuesPrevious -
-    repetition -
-    (refersToHeading ? WEIGHTS.refersToHeading : 0)
-  );
+  return WEIGHTS.continuesPrevious - (refersToHeading ? WEIGHTS.refersToHeading : 0);
 }
 
 /** The merit of closing a passage with `unit`. `lengthRatio` is its length over the target. */

@@ -6,7 +6,6 @@ import {
   isIncluded,
   isLongRecording,
   MAX_SHORT_SEGMENT_COUNT,
-  namesSubject,
   type Selection,
 } from './selection';
 import type { Passage } from './selectPassage';
@@ -30,7 +29,7 @@ const SCORES = {
 };
 
 /** How much `unit` draws a reader in, apart from how important it is. */
-function getHookScore(selection: Selection, unit: Unit, wordCount: number): number {
+function getHookScore(unit: Unit, wordCount: number): number {
   const { cues } = unit;
   const tension = (cues.has('contrast') ? 1 : 0) + (cues.has('problem') ? 1 : 0);
   const appeal =
@@ -39,7 +38,7 @@ function getHookScore(selection: Selection, unit: Unit, wordCount: number): numb
     (unit.isQuestion ? 0.15 : 0) +
     (unit.isSecondPerson ? 0.08 : 0) +
     (cues.has('generalization') ? 0.1 : 0) +
-    (namesSubject(selection.analysis, unit) ? 0.3 : 0) +
+    (unit.namesSubject ? 0.3 : 0) +
     0.2 * unit.centrality +
     0.2 -
     0.03 * Math.max(0, wordCount - IDEAL_WORD_COUNT);
@@ -116,7 +115,7 @@ function findSentenceHooks(
   const hooks = (unit.needsNext ? [] : forms).map((excerpt) => ({
     excerpts: [excerpt],
     score:
-      getHookScore(selection, unit, excerpt.size.wordCount) +
+      getHookScore(unit, excerpt.size.wordCount) +
       (excerpt.isClipped ? SCORES.shortened : 0) +
       (isUnfinished ? SCORES.unfinished : 0),
   }));
@@ -132,9 +131,7 @@ function findSentenceHooks(
     ...hooks,
     {
       excerpts,
-      score:
-        getHookScore(selection, unit, unit.size.wordCount) +
-        (hasTwist ? SCORES.twist : -0.05),
+      score: getHookScore(unit, unit.size.wordCount) + (hasTwist ? SCORES.twist : -0.05),
     },
   ];
 }

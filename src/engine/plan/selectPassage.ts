@@ -1,7 +1,7 @@
 import type { Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
 import { createExcerpt, EXCERPT_OVERHEAD } from './excerpts';
-import { getEndScore, getStartScore } from './scorePassage';
+import { getEndScore, getRepetitionPenalty, getStartScore } from './scorePassage';
 import { isAvailable, isIncluded, type Selection } from './selection';
 import { getShortForms } from './shorten';
 import type { Excerpt } from './types';
@@ -36,6 +36,8 @@ const BLOCK_CROSSING_PENALTY = 0.04;
 const SHORTENING_PENALTY = 0.1;
 /** One weak sentence spoils a passage, so the minimum value counts beside the mean. */
 const MIN_VALUE_WEIGHT = 0.35;
+/** A run seldom scores this much more than its first unit, so weaker starts are not explored. */
+const MAX_RUN_GAIN = 0.08;
 const MAX_LENGTH_RATIO = 1.2;
 const MIN_SHORTENED_WORD_COUNT = 11;
 
@@ -167,22 +169,38 @@ export function findPassage(
   selection: Selection,
   request: PassageRequest
 ): Passage | null {
-  let best: Run | undefined;
-  request.pool.forEach((first, start) => {
-    const isContinuation = continues(request.previous, first);
+  const { pool, previous, getStartBonus } = request;
+  const starts: { start: number; startScore: number; estimate: number }[] = [];
+  for (let start = 0; start < pool.length; start += 1) {
+    const first = pool[start];
+    const isContinuation = continues(previous, first);
     if (
       (first.needsPrevious && !isContinuation) ||
       first.kind === 'heading' ||
       !isAvailable(selection, first)
     )
-      return;
+      continue;
+    const startScore =
+      getStartScore(selection, first, previous?.unit, isContinuation) +
+      (getStartBonus?.(first, isContinuation) ?? 0);
+    starts.push({
+      start,
+      startScore,
+      estimate: startScore + selection.values[first.index],
+    });
+  }
+
+  let best: Run | undefined;
+  for (const { start, startScore, estimate } of starts.sort(
+    (left, right) => right.estimate - left.estimate
+  )) {
+    if (best && estimate + MAX_RUN_GAIN < best.score) break;
     const run = findRun(selection, request, start);
-    if (!run) return;
+    if (!run) continue;
     run.score +=
-      getStartScore(selection, first, request.previous?.unit, isContinuation) +
-      (request.getStartBonus?.(first, isContinuation) ?? 0);
+      startScore - getRepetitionPenalty(selection, pool[start], previous?.unit);
     if (!best || run.score > best.score) best = run;
-  });
+  }
   return best
     ? { excerpts: toExcerpts(selection, request, best), score: best.score }
     : null;

@@ -16,7 +16,7 @@ const MIN_SPOKEN_LIST_WORD_COUNT = 30;
 /** True for a lead that makes its point with no support: a command or a claim. */
 export function isSelfSufficient(lead: Unit | null): boolean {
   if (!lead || lead.isQuestion || lead.isFragment) return false;
-  if (lead.isImperative) return lead.size.wordCount >= 2;
+  if (lead.isImperative) return true;
   if (lead.kind === 'sentence')
     return lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.sentence && !lead.needsNext;
   const isStatement =
@@ -126,12 +126,14 @@ function selectBest(selection: Selection, segments: Segment[], count: number): S
 function getListedCount(
   segments: Segment[],
   budget: FormatBudget,
-  wordCount: number
+  wordCount: number,
+  isSequential: boolean
 ): number {
   const leadWordCount = sumWords(segments.flatMap(({ lead }) => lead ?? []));
   // Many two-word leads with no support make a table of contents, not a script.
   const areLeadsTerse =
     budget.hookKind === 'spoken' &&
+    !isSequential &&
     segments.length > MAX_SHORT_LIST_COUNT &&
     leadWordCount < MIN_SPOKEN_LIST_WORD_COUNT;
   const supportedCount = segments.filter(
@@ -171,7 +173,10 @@ export function selectSegments(
     const isOneOver =
       budget.countsSetupAsPoint && segments.length === budget.maxListedCount + 1;
     const maxCount = isOneOver ? segments.length : budget.maxListedCount;
-    const listedCount = clamp(getListedCount(segments, budget, wordCount), maxCount);
+    const listedCount = clamp(
+      getListedCount(segments, budget, wordCount, outline.isSequential),
+      maxCount
+    );
     const isProcedure =
       outline.isSequential &&
       getRatio(segments, ({ lead }) => lead?.kind === 'sentence' && lead.isImperative) >

@@ -136,10 +136,6 @@ export function countMissingReferences(selection: Selection, unit: Unit): number
   return count;
 }
 
-export function namesSubject({ subjectStems }: SourceAnalysis, unit: Unit): boolean {
-  return unit.stems.some((stem) => subjectStems.has(stem));
-}
-
 /** Rotates through the candidates whose score is within `tolerance` of the best. */
 export function pickCandidate<Candidate extends { score: number }>(
   candidates: Candidate[],

@@ -21,6 +21,9 @@ const OPEN_ENDING_PATTERN =
   /\b(?:a|an|the|and|or|but|to|of|in|on|for|with|at|by|from|is|are|was|were|be|that|just|simply|mostly|partly|only|not|it['’]s|that['’]s)$/i;
 const INTRODUCTORY_PATTERN =
   /^(?:if|when|whenever|while|although|though|because|since|after|before|once|as|unless|whether|with|for|to|in|by|despite|instead|rather|even|\w+ing)\b/i;
+/** "For six years I worked": a short prepositional phrase needs no comma before the subject. */
+const ADVERBIAL_OPENING_PATTERN =
+  /^(?:for|in|by|after|with) (?!I |we |you )(?:\w+ ){1,3}(?:I|we) /i;
 const shortFormsByUnit = new WeakMap<Unit, Excerpt[]>();
 
 function hasOpenEnclosure(text: string): boolean {
@@ -30,7 +33,10 @@ function hasOpenEnclosure(text: string): boolean {
 
 /** Reports whether `head`, a prefix of the text of `unit`, contains a main clause. */
 function hasMainClause(head: string, unit: Unit): boolean {
-  const mainClause = INTRODUCTORY_PATTERN.test(head) ? /, (.+)/.exec(head)?.[1] : head;
+  const mainClause =
+    INTRODUCTORY_PATTERN.test(head) && !ADVERBIAL_OPENING_PATTERN.test(head)
+      ? /, (.+)/.exec(head)?.[1]
+      : head;
   if (!mainClause || countWords(mainClause) < 3 || OPEN_ENDING_PATTERN.test(head))
     return false;
   const words = new Set(mainClause.split(/[\s,]+/));

@@ -54,7 +54,13 @@ export function findTitleHooks(
     !isSelfSufficient(titleUnit) &&
     !titleUnit.isQuestion &&
     titleUnit.size.wordCount <= MAX_LABEL_WORD_COUNT;
-  if (hookKind === 'spoken' && isLabel && topic !== null) return [];
+  if (
+    hookKind === 'spoken' &&
+    isLabel &&
+    !titleUnit.tokens[0]?.classes.interrogative &&
+    topic?.length === title.length
+  )
+    return [];
 
   const namesContent =
     titleUnit.size.wordCount >= 2 &&

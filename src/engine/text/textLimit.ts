@@ -9,7 +9,12 @@ export interface TextSize {
   characterCount: number;
 }
 
+/** Anything but single-spaced Latin text with no URL, which is measured directly. */
+const IRREGULAR_PATTERN = /[^ -~’“”–—]|\.[a-zA-Z]| (?: |$)|^(?: |$)/;
+
 export function measureText(text: string): TextSize {
+  if (!IRREGULAR_PATTERN.test(text))
+    return { wordCount: text.split(' ').length, characterCount: text.length };
   return { wordCount: countWords(text), characterCount: estimatePostLength(text) };
 }
 

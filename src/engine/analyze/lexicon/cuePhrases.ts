@@ -44,7 +44,8 @@ export const CUE_PHRASES = {
     can be found, available here, found here, like this, like so, ^update, ^edit, ^ps,
     this letter, this issue of, this podcast, last letter, last newsletter, last issue, last article, previous article, in a minute, in a moment, later in this, a video by, link to it, linked, you can watch, you can read, you can find, read about it, wrote about, written about,
     the presentation, my talk, my presentation,
-    previously published, previously wrote, ^pictured, ^source`,
+    previously published, previously wrote, ^pictured, ^source,
+    screenshot, screenshots, the diagram`,
   /** A speaker's management of the talk or the room. */
   stageDirection: `let me, let's see, let's go, let's get, let's talk, let's take,
     let's look, let's move, let's start, let's dive, you can see, you'll see, you see,
@@ -94,7 +95,8 @@ export const CUE_PHRASES = {
     several things, a number of, some tips, some of the tips, some ways, some things,
     some of the things, let me explain, read on, is simple, was simple, is this,
     these are some, there are steps, a couple of things, consider this, picture this,
-    there are different, there are several, there are a few, there are many ways, a couple of reasons, below are`,
+    there are different, there are several, there are a few, there are many ways, a couple of reasons, below are,
+    some other things`,
   /** Introduces a view that the next sentence rejects. */
   concession: `^sure, ^at first, ^initially, you might think, you may think,
     you'd think, people think, people assume, people believe, used to think, tempting to,

@@ -17,8 +17,7 @@ const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, 
   at the same time, on top of that, more importantly, most importantly, naturally,
   thankfully, obviously, importantly, remember, sadly, personally, for starters, as such, in any case, either way, by the way, to be clear`);
 const SUMMARY_LABELS = toAlternation(`main point, (?:the )?bottom line, (?:key )?takeaway,
-  (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip,
-  (?:pg?|page)\\.? ?\\d+`);
+  (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip`);
 
 export const CONNECTIVE_PATTERN = new RegExp(
   `^(?:(?:${COMMA_CONNECTIVES}), |(?:${BARE_CONNECTIVES}),? |(?:${SUMMARY_LABELS})(?::| ->| →) ){1,3}`,
@@ -63,3 +62,8 @@ export const SPONSOR_PATTERN =
 /** Introduces a list whose order is free, even when it is numbered. */
 export const TIP_PATTERN =
   /\b(?:tips|ways|reasons|lessons|ideas|rules|mistakes|things)\b/i;
+/** A page number before a reading note. */
+export const PAGE_REFERENCE_PATTERN = /^(?:pg?|page)\.? ?\d+(?:[-–]\d+)?: (?=\S)/i;
+/** Connectives and demonstratives of Spanish, Portuguese, French, German and Chinese. */
+export const FOREIGN_DEPENDENT_OPENING_PATTERN =
+  /^(?:(?:sin embargo|pero|por lo tanto|por eso|por ejemplo|además|esto|eso|estas?|estos|mas|porém|no entanto|por isso|por exemplo|além disso|isso|isto|mais|cependant|donc|cela|par exemple|aber|jedoch|deshalb|dies|außerdem)[ ,]|但是?|所以|因此|由此|那么|而且?|也|这|例如|比如)/i;
