@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { tw } from '@/lib/tw';
 
-const READING_WIDTH = 680;
+const READING_WIDTH = 720;
 
 interface ScreenProps extends PropsWithChildren {
   /** Defaults to a width at which a line of text stays readable on a tablet. */

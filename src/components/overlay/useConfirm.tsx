@@ -31,7 +31,6 @@ function ConfirmContent({
   return (
     <>
       <OverlayBody>
-        {message && <Text color={COLORS.secondary}>{message}</Text>}
         {requiredText && (
           <View style={tw`gap-2`}>
             <Text variant="label">{t('typeToConfirm', { requiredText })}</Text>
@@ -46,6 +45,7 @@ function ConfirmContent({
             />
           </View>
         )}
+        {message && <Text color={COLORS.secondary}>{message}</Text>}
       </OverlayBody>
       <OverlayActions>
         <Button

@@ -19,8 +19,9 @@ import { usePublishing } from '../usePublishing';
 import { PdfThemePicker } from './PdfThemePicker';
 import { Slide } from './Slide';
 
-const SLIDE_WIDTH_RATIO = 0.8;
-const MAX_SLIDE_WIDTH = 440;
+/** A slide's maximum width, as fractions of the window's dimensions. */
+const WINDOW_WIDTH_FRACTION = 0.8;
+const WINDOW_HEIGHT_FRACTION = 0.38;
 const SLIDE_GAP = 12;
 const GUTTER = 16;
 
@@ -30,15 +31,14 @@ export function CarouselView(props: OutputViewProps): ReactNode {
   const { sections: slides, authorName } = output;
   const openOverlay = useOverlay();
   const { sharePdf } = usePublishing();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const [viewportWidth, setViewportWidth] = useState(windowWidth);
   const [pageIndex, setPageIndex] = useState(0);
   const [isExporting, setIsExporting] = useState(false);
   const layouts = useMemo(() => getSlideLayouts(slides), [slides]);
 
-  const slideWidth = Math.min(
-    Math.round(windowWidth * SLIDE_WIDTH_RATIO),
-    MAX_SLIDE_WIDTH
+  const slideWidth = Math.round(
+    Math.min(windowWidth * WINDOW_WIDTH_FRACTION, windowHeight * WINDOW_HEIGHT_FRACTION)
   );
   const pageWidth = slideWidth + SLIDE_GAP;
   const slideIndex = Math.min(Math.max(pageIndex, 0), slides.length - 1);
