@@ -15,6 +15,7 @@ const MIN_TRANSCRIPT_UNIT_COUNT = 20;
 const SPOKEN_OPENING_PATTERN =
   /^(?:And so|And then|Yeah|Okay|All right|So,? (?:I|we|yeah))\b/;
 const MAX_SPONSOR_GAP = 6;
+const MIN_MEDIAN_QUALITY = 0.62;
 const MAIN_SPEAKER_RATIO = 0.55;
 
 export function isSpeechSource(sourceKind: SourceKind, units: Unit[]): boolean {
@@ -130,8 +131,21 @@ function favorMainSpeaker(units: Unit[]): void {
   for (const unit of units) if (unit.speaker !== mainSpeaker[0]) unit.quality *= 0.55;
 }
 
+/** Lifts the qualities of a rambling recording, so that its better sentences are still usable. */
+function normalizeQualities(units: Unit[]): void {
+  const qualities = units
+    .map(({ quality }) => quality)
+    .filter((quality) => quality > 0)
+    .sort((left, right) => left - right);
+  const median = qualities[Math.floor(qualities.length / 2)];
+  if (qualities.length === 0 || median >= MIN_MEDIAN_QUALITY) return;
+  const exponent = Math.log(MIN_MEDIAN_QUALITY) / Math.log(median);
+  for (const unit of units) unit.quality **= exponent;
+}
+
 /** Lowers, in place, the quality of the parts of a recording that are not its content. */
 export function assessSpeech(units: Unit[]): void {
   removeSponsorMessages(units);
   favorMainSpeaker(units);
+  normalizeQualities(units);
 }

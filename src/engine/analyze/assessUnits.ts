@@ -6,8 +6,8 @@ import type { SentenceRole, Unit } from './types';
 
 const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
 const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
-/** A sentence about markup quotes it, and a publishing tool would interpret it. */
-const MARKUP_PATTERN = /<\/?[a-z][^>]{0,80}>|\]\(|\*\*|```|\{[{%]|^#+ /;
+/** Quoted markup, which a publishing tool would interpret, or the gap of a removed element. */
+const MARKUP_PATTERN = /<\/?[a-z][^>]{0,80}>|\]\(|\*\*|```|\{[{%]|^#+ | \.$/;
 const ENCLOSURE_PATTERN = /["“”()]/g;
 const TRAILING_OFF_PATTERN = /\.\.\.|…|--|[—–-]$/;
 /** A lead-in that ends with one of these words is not a sentence without its list. */
@@ -52,6 +52,24 @@ function getLinkRatio(unit: Unit, block: Block): number {
   return links.join('').length / unit.text.length;
 }
 
+/** A line that is only a name, as under a quotation or a title. */
+function isAttribution({
+  isBlockStart,
+  isBlockEnd,
+  isListItem,
+  isFragment,
+  tokens,
+}: Unit): boolean {
+  return (
+    isBlockStart &&
+    isBlockEnd &&
+    !isListItem &&
+    isFragment &&
+    tokens.length > 1 &&
+    tokens.every((token) => token.isCapitalized || token.isPunctuation || token.isNumber)
+  );
+}
+
 function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   const { text, cues, size } = unit;
   if (unit.role === 'boilerplate' || (unit.stems.length === 0 && !hasWords(text)))
@@ -66,6 +84,7 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (MARKUP_PATTERN.test(text)) return 0;
   if (TRAILING_OFF_PATTERN.test(text)) quality *= 0.45;
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
+  if (isAttribution(unit)) quality *= 0.1;
   if (text.startsWith('(')) quality *= 0.3;
   if (block.kind === 'quotation') quality *= 0.3;
   if (block.linkTexts && getLinkRatio(unit, block) > 0.7) quality *= 0.35;
@@ -158,7 +177,10 @@ function needsNext(unit: Unit, next: Unit | undefined): boolean {
     unit.cues.has('signpost') &&
     !unit.text.includes(': ') &&
     unit.size.wordCount <= MAX_SIGNPOST_WORD_COUNT;
-  return isSignpost || (unit.cues.has('concession') && next.isReversal);
+  return (
+    isSignpost ||
+    (unit.cues.has('concession') && (next.isReversal || next.dependency === 1))
+  );
 }
 
 /** Sets each unit's role, quality and links to its neighbours, in place. */
@@ -170,7 +192,9 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     const previous = units[index - 1];
     const next = units[index + 1];
     if (unit.kind === 'heading')
-      isBackMatter = BACK_MATTER_HEADING_PATTERN.test(unit.text);
+      isBackMatter =
+        BACK_MATTER_HEADING_PATTERN.test(unit.text) ||
+        (unit.cues.has('boilerplate') && index > units.length * 0.7);
     unit.role = isBackMatter ? 'boilerplate' : getRole(unit);
     unit.quality = getQuality(unit, block, isSpeech);
     if (unit.kind === 'heading') return;

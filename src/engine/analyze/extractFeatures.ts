@@ -106,7 +106,8 @@ function scanTokens(tokens: Token[], isBodyText: boolean): WordFeatures {
     if (index === 0) continue;
     const previous = tokens[index - 1];
     if (token.isCapitalized) {
-      if (isBodyText && !previous.isPunctuation) token.occursMidSentence = true;
+      const isInLongerName = previous.isCapitalized || tokens[index + 1]?.isCapitalized;
+      if (isBodyText && !previous.isPunctuation && !isInLongerName) token.isName = true;
       if (!previous.isCapitalized) features.nameStems.push(stem);
     } else if (previous.word === 'the' && tokens[index + 1]?.word !== 'of') {
       features.referenceStems.push(stem);

@@ -18,7 +18,9 @@ const SENTENCE_START: Pick<Token, 'stem' | 'word' | 'classes'> = {
 };
 /** Nouns too general to name a subject. */
 const GENERAL_NOUN_PATTERN =
-  /^(?:people|person|time|days?|weeks?|months?|years?|hours?|minutes?|parts?|examples?|points?|chapters?|conversations?|questions?|life|world|others?)$/;
+  /^(?:people|person|time|days?|weeks?|months?|years?|hours?|minutes?|parts?|examples?|points?|users?|chapters?|conversations?|questions?|life|world|others?)$/;
+
+const ARTICLES = new Set(['a', 'an', 'the', 'your', 'our', 'my']);
 
 function toKeyPhrase({ tokens, count, articleCount }: PhraseCount): KeyPhrase {
   const needsArticle = articleCount >= count / 2 && !tokens[1].word.endsWith('s');
@@ -72,7 +74,7 @@ export function findKeyPhrase(
         articleCount: 0,
       };
       phrase.count += 1;
-      if (before.classes.determiner) phrase.articleCount += 1;
+      if (ARTICLES.has(before.word)) phrase.articleCount += 1;
       phrases.set(key, phrase);
     }
   }

@@ -79,6 +79,7 @@ function hasFiniteVerb(tokens: Token[]): boolean {
     if (!previous || previous.isPunctuation || (token.stem === null && !token.isVerb))
       return false;
     if (previous.classes.determiner || previous.classes.preposition) return false;
+    if (token.isCapitalized) return false;
     const next = tokens[index + 1];
     if (token.isVerb)
       return (

@@ -7,13 +7,13 @@ import type { UnitKind, UnitSource } from './types';
 const MAX_LABEL_WORD_COUNT = 9;
 const MIN_LABELLED_WORD_COUNT = 4;
 const LIST_LABEL_PATTERN = /^([^:,.!?"“]{3,48})(?::| [–—-]) /;
+const FIELD_NAME_PATTERN = /^(What|Why|How|When|Where|Who): /;
 const LABEL_SEPARATOR_PATTERN = /^\s*[:：–—-]\s*/;
 
 /** Splits "Use tools: automate the dull work." into its label and the rest. */
 function splitLabel(sentence: string, block: Block): [string, string] | null {
-  const prefix =
-    block.boldPrefix ??
-    (block.kind === 'list_item' ? LIST_LABEL_PATTERN.exec(sentence)?.[1] : undefined);
+  const pattern = block.kind === 'list_item' ? LIST_LABEL_PATTERN : FIELD_NAME_PATTERN;
+  const prefix = block.boldPrefix ?? pattern.exec(sentence)?.[1];
   if (!prefix) return null;
   const label = trimSeparator(prefix);
   const suffix = sentence.slice(label.length);

@@ -30,8 +30,8 @@ export interface Token {
   isModifier: boolean;
   /** True when the word can be a verb, in any inflection. */
   isVerb: boolean;
-  /** True when the token occurs after the first word of a sentence. */
-  occursMidSentence: boolean;
+  /** True when the token is a one-word name: capitalised within a sentence. */
+  isName: boolean;
 }
 
 export interface Vocabulary {
@@ -145,7 +145,7 @@ function createToken(text: string, isEnglish: boolean): Token {
       isPastTense ||
       (classes.auxiliary ?? classes.verb ?? classes.nounOrVerb ?? false) ||
       (word.endsWith('s') && isBaseVerb(word.slice(0, -1))),
-    occursMidSentence: false,
+    isName: false,
   };
 }
 
@@ -165,7 +165,7 @@ export function createVocabulary(isEnglish: boolean): Vocabulary {
       const word = text.toLowerCase().replace('’', "'");
       const hasOwnCasing = text.slice(1) !== text.slice(1).toLowerCase();
       if (hasOwnCasing || word === 'i' || word.startsWith("i'")) return false;
-      const isName = tokensByText.get(text)?.occursMidSentence ?? false;
+      const isName = tokensByText.get(text)?.isName ?? false;
       if (stopwords.has(word) && !classesByWord.get(word)?.verb) return true;
       return (
         !isName &&

@@ -76,7 +76,7 @@ export function phraseHeadline(voice: Voice, { hook }: Plan, limit: TextSize): S
 /** The setup, or the tone's bridge when the source has no sentence for it. */
 export function phraseSetup(voice: Voice, { setup }: Plan, layout: Layout): Span[] {
   if (setup.length > 0) return phrasePassage(voice, setup, layout);
-  return [createGeneratedSpan(rotatePhrases(voice, voice.phrases.bridges, 2)[0])];
+  return [createGeneratedSpan(rotatePhrases(voice, voice.phrases.bridges, 1)[0])];
 }
 
 /** The takeaway with no lead-in, for a format whose label already announces it. */

@@ -69,6 +69,7 @@ function phraseWithLead(
     !getSpanText(leadSpans).endsWith(':') &&
     !lead.unit.isQuestion &&
     !unit.isReversal &&
+    !unit.isImperative &&
     !unit.isQuestion &&
     !unit.needsNext &&
     !unit.isFragment;

@@ -3,19 +3,19 @@ import type { Outline } from '../analyze/types';
 import type { Operation } from '../types';
 import { applyInclusions } from './applyInclusions';
 import { completePlan, countMissingPoints } from './completePlan';
-import { getPlanExcerpts, sumSizes } from './excerpts';
+import { createPoint, getPlanExcerpts, subtractSize, sumSizes } from './excerpts';
 import { extendPlan } from './extendPlan';
+import { planEnding } from './planEnding';
 import { planOpening } from './planOpening';
 import { planPoints } from './planPoints';
 import { planProse } from './planProse';
-import { planTakeaway } from './planTakeaway';
 import { reorderPoints } from './reorderPoints';
 import { createSelection, type Preferences } from './selection';
 import { selectSegments } from './selectSegments';
 import { trimPlan } from './trimPlan';
-import type { FormatBudget, Plan } from './types';
+import type { Excerpt, FormatBudget, Plan } from './types';
 
-const LENGTH_RATIOS = { summarise: 0.38, expand: 1.55 };
+const LENGTH_RATIOS = { summarise: 0.36, expand: 1.55 };
 /** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
 const MAX_SOURCE_RATIO = 0.62;
 /** A short source is used almost whole, since every gap in it shows. */
@@ -54,39 +54,42 @@ function selectOutline({
   return outlines[rotation % outlines.length];
 }
 
+function reserveSpace(budget: FormatBudget, excerpts: Excerpt[]): FormatBudget {
+  return {
+    ...budget,
+    wordCount: budget.wordCount - sumSizes(excerpts).wordCount,
+    bodyLimit: subtractSize(budget.bodyLimit, excerpts),
+  };
+}
+
 function buildPlan(
   preferences: Preferences,
-  budget: FormatBudget,
+  formatBudget: FormatBudget,
   operation: Operation
 ): Plan {
   const selection = createSelection(preferences);
   const outline = selectOutline(preferences);
   const frameWordCount =
     TYPICAL_HOOK_WORD_COUNT +
-    budget.setupWordCount +
-    Math.max(budget.takeawayWordCount, TYPICAL_HOOK_WORD_COUNT);
+    formatBudget.setupWordCount +
+    Math.max(formatBudget.takeawayWordCount, TYPICAL_HOOK_WORD_COUNT);
   const segments = selectSegments(
     selection,
     outline,
-    budget,
-    budget.wordCount - frameWordCount
+    formatBudget,
+    formatBudget.wordCount - frameWordCount
   );
   const listedCount = segments.filter(({ lead }) => lead).length;
   const hookRotation = preferences.variantIndex + (operation === 'rewrite' ? 1 : 0);
   const { hook, setup } = planOpening(
     selection,
     outline,
-    budget,
+    formatBudget,
     listedCount,
     hookRotation
   );
-  const takeaway = planTakeaway(selection, outline, budget);
-  const needsClosing = budget.hookKind === 'spoken' && !preferences.analysis.isEnglish;
-  // The user's call to action replaces the closing, so an included sentence may not be there.
-  const closing = needsClosing
-    ? planTakeaway(selection, outline, budget).filter(({ isRequired }) => !isRequired)
-    : [];
-
+  const { conclusion, takeaway, closing } = planEnding(selection, outline, formatBudget);
+  const budget = reserveSpace(formatBudget, conclusion);
   const bodyWordCount = Math.min(
     budget.bodyLimit.wordCount,
     budget.wordCount - sumSizes([...hook, ...setup, ...takeaway]).wordCount
@@ -106,7 +109,8 @@ function buildPlan(
   completePlan(selection, plan, budget);
   extendPlan(selection, plan, budget, operation === 'expand');
   if (operation === 'summarise' || operation === 'expand') trimPlan(plan, budget);
-  applyInclusions(selection, plan, budget);
+  if (conclusion.length > 0) plan.points.push(createPoint(conclusion));
+  applyInclusions(selection, plan, formatBudget);
   plan.isSourceShort = countMissingPoints(plan, budget) > 0;
   return plan;
 }

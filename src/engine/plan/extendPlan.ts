@@ -24,9 +24,9 @@ interface Effort {
   roundCount: number;
 }
 
-const NORMAL_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.6, roundCount: 1 };
+const NORMAL_EFFORT: Effort = { sufficientRatio: 0.85, minScore: 0.6, roundCount: 1 };
 /** A script must fill its time, so it also takes lower-ranked sentences, as Expand does. */
-const SCRIPT_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.2, roundCount: 2 };
+const SCRIPT_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.35, roundCount: 2 };
 const EXPAND_EFFORT: Effort = { sufficientRatio: 0.87, minScore: 0.2, roundCount: 3 };
 /** A new point must be better than a sentence that extends a point. */
 const NEW_POINT_MARGIN = 0.2;
@@ -184,7 +184,7 @@ export function extendPlan(
       const maxWordCount = Math.min(
         limit.wordCount,
         getShortfall() + budget.wordCount * MAX_OVERSHOOT_RATIO,
-        isSpokenList ? MAX_SPOKEN_ASIDE_WORD_COUNT : Infinity
+        isSpokenList && round === 0 ? MAX_SPOKEN_ASIDE_WORD_COUNT : Infinity
       );
       const extension = findExtension(
         selection,
@@ -197,7 +197,10 @@ export function extendPlan(
       wordCount += sumSizes(extension).wordCount;
       return extension;
     };
-    if (sumSizes(plan.setup).wordCount < budget.setupWordCount) {
+    if (
+      sumSizes(plan.setup).wordCount < budget.setupWordCount &&
+      plan.setup[0]?.unit.kind !== 'title'
+    ) {
       const firstPointIndex =
         plan.points.length > 0 ? getPointIndex(plan.points[0]) : Infinity;
       const pool = plan.outline.introduction.filter(
@@ -223,7 +226,7 @@ export function extendPlan(
     if ((isExpanding || plan.outline.kind !== 'list') && !isSufficient()) {
       const count = Math.min(
         budget.maxPointCount - plan.points.length,
-        Math.ceil(getShortfall() / budget.pointWordCount - 0.3)
+        Math.ceil(getShortfall() / budget.pointWordCount - 0.2)
       );
       addPoints(selection, plan, budget, count, roundMinScore + NEW_POINT_MARGIN);
       wordCount = sumSizes(getPlanExcerpts(plan)).wordCount;

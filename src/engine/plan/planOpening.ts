@@ -26,10 +26,11 @@ const HOOK_TOLERANCE = 0.45;
 /** Below this score, a template with the topic is a better hook than the sentence. */
 const MIN_HOOK_SCORE_WITH_TOPIC = 0.75;
 const MIN_SPOKEN_HOOK_SCORE = 0.3;
-const TITLE_SETUP_SCORES = { statement: 1.5, label: 1 };
+const TITLE_SETUP_SCORES = { statement: 1.9, label: 1 };
 const MIN_TITLE_SURPLUS_WORD_COUNT = 4;
 const SPOKEN_SETUP_RATIO = 0.25;
 const BODY_SETUP_UNIT_COUNT = 4;
+const MIN_SPOKEN_SETUP_SCORE = 1;
 const MIN_BODY_SETUP_SCORE = 0.6;
 
 /** A title that is too long for a script's hook often makes its best setup. */
@@ -103,6 +104,7 @@ function findSetup(
       (unit.role === 'problem' ? 0.12 : 0) +
       (unit.namesSubject ? (selection.analysis.isSpeech ? 0.4 : 0.15) : 0) -
       (unit.stems.length < 3 ? 0.25 : 0) -
+      (unit.isFragment || unit.isImperative ? 0.3 : 0) -
       (unit.cues.has('signpost') ? 0.45 : 0),
   };
   const setup = findPassage(selection, {
@@ -111,6 +113,26 @@ function findSetup(
   });
   const titleSetup = findTitleSetup(selection, budget, hook, listedCount);
   if (titleSetup && titleSetup.score > (setup?.score ?? 0)) return titleSetup;
+  if (budget.hookKind === 'spoken' && (setup?.score ?? 0) < MIN_SPOKEN_SETUP_SCORE) {
+    // A beat is too short for many opening sentences, so a later statement may stand in.
+    const pool = outline.segments
+      .flatMap(({ units }) => units.slice(outline.kind === 'passages' ? 0 : 1))
+      .filter(
+        (unit) =>
+          unit.namesSubject &&
+          unit.role !== 'advice' &&
+          !unit.isNarrative &&
+          unit.dependency === 0 &&
+          unit.nameStems.length === 0 &&
+          isCandidate(unit)
+      );
+    const statement = findPassage(selection, {
+      ...request,
+      pool: pool.slice(0, Math.ceil(pool.length / 2)),
+    });
+    if (statement && statement.score > MIN_SPOKEN_SETUP_SCORE)
+      return { ...statement, score: statement.score / 2 };
+  }
   if (setup || outline.kind === 'list') return setup;
   const pool = outline.segments[0]?.units.slice(0, BODY_SETUP_UNIT_COUNT) ?? [];
   const bodySetup = findPassage(selection, {

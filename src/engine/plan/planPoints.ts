@@ -10,10 +10,10 @@ import type { Excerpt, FormatBudget, Plan, Point } from './types';
 
 const MIN_SUPPORT_WORD_COUNT = 7;
 /** The minimum score of support for a lead that is complete without it. */
-const MIN_OPTIONAL_SCORE = 0.5;
+const MIN_OPTIONAL_SCORE = 0.55;
 /** The minimum score of a point that has no lead. */
 const MIN_PASSAGE_SCORE = 0.25;
-const HEADING_WORD_COUNT = 10;
+const HEADING_WORD_COUNT = 11;
 const MAX_HEADING_RISK = 0.25;
 
 function createLead(
@@ -62,6 +62,7 @@ function getOpeningBonus(
     (budget.hookKind === 'spoken' && !analysis.isSpeech
       ? 0.3 * (1 - unit.index / analysis.units.length)
       : 0) +
+    0.3 * unit.sectionCentrality +
     (canBeHeading(unit) ? budget.shortLeadBonus : 0) +
     (unit.role === 'advice' || unit.role === 'conclusion' ? 0.1 : 0) +
     (unit.cues.has('generalization') ? 0.05 : 0) +
@@ -73,7 +74,7 @@ function getOpeningBonus(
 function getSupportBonus(lead: Unit, unit: Unit, isContinuation: boolean): number {
   const isRelevant = unit.stems.some((stem) => lead.stems.includes(stem));
   if (lead.kind !== 'heading')
-    return (isRelevant ? 0.1 : 0) + (isContinuation ? 0.15 : 0);
+    return (isRelevant ? 0.1 : 0) + (isContinuation ? 0.15 : unit.isNarrative ? -0.2 : 0);
   const isAnecdote =
     unit.isFirstPerson && (unit.isNarrative || !isRelevant) && unit.role !== 'advice';
   const isGeneral =
@@ -102,7 +103,11 @@ export function findSupport(
     ),
     limit: getRemainingLimit(plan, budget, point),
     // A script's one passage has to fill the beat, since a second would not follow from it.
-    shortfallPenalty: lead ? 0 : budget.hookKind === 'spoken' ? 1.6 : 0.4,
+    shortfallPenalty: lead
+      ? 0
+      : budget.hookKind === 'spoken' && plan.points.length === 1
+        ? 3
+        : 0.4,
     previous: lead ?? previous,
     getStartBonus: (unit, isContinuation) =>
       lead

@@ -11,6 +11,8 @@ import type { Excerpt, FormatBudget, Plan } from './types';
 /** The source is divided into zones that share the budget, so that the points cover all of it. */
 const POINTS_PER_ZONE = 2;
 const MIN_ZONE_RATIO = 2;
+/** From this ratio of source to budget, every required point has its own zone. */
+const MIN_SUMMARY_RATIO = 6;
 /** A takeaway within this many units of the end closes the source, so no point follows it. */
 const MAX_CLOSING_DISTANCE = 6;
 const BREAK_COSTS = {
@@ -21,20 +23,25 @@ const BREAK_COSTS = {
   spannedGap: 0.9,
   spannedLocalGap: 0.3,
 };
+const HEADING_BREAK_WEIGHT = 2.5;
 const POINT_COSTS = [0, 0.6, 3];
 
 const isAdjacent = (left: Excerpt, right: Excerpt): boolean =>
   left.unit.index + 1 === right.unit.index;
 
 function getBreakCost(previous: Excerpt, next: Excerpt, budget: FormatBudget): number {
-  const headingBonus = canBeHeading(next.unit) ? budget.shortLeadBonus : 0;
+  const headingBonus = canBeHeading(next.unit)
+    ? HEADING_BREAK_WEIGHT * budget.shortLeadBonus
+    : 0;
   if (!isAdjacent(previous, next)) return -headingBonus;
   return (
     (previous.unit.needsNext || previous.unit.isQuestion ? BREAK_COSTS.afterLeadIn : 0) +
     (next.unit.needsPrevious
       ? BREAK_COSTS.beforeDependent * (next.unit.isFragment ? 3 : 1)
       : 0) +
-    (next.unit.isBlockStart ? 0 : BREAK_COSTS.midParagraph) +
+    (next.unit.isBlockStart
+      ? 0
+      : BREAK_COSTS.midParagraph * (previous.unit.isBlockStart ? 3 : 1)) +
     (previous.unit.isListItem && next.unit.isListItem && next.unit.isFragment
       ? BREAK_COSTS.insideList
       : 0) -
@@ -127,9 +134,11 @@ export function planProse(
     wordCount / budget.pointWordCount / POINTS_PER_ZONE,
     sumWords(units) / wordCount / MIN_ZONE_RATIO + 1
   );
+  const minZoneCount =
+    sumWords(units) > wordCount * MIN_SUMMARY_RATIO ? budget.minPointCount : 1;
   const zones = groupParagraphs(
     splitParagraphs(units),
-    Math.max(1, Math.round(zoneCount))
+    Math.max(minZoneCount, Math.round(zoneCount))
   );
   const opening = [...plan.hook, ...plan.setup].pop();
   const excerpts: Excerpt[] = [];

@@ -10,6 +10,8 @@ const WEIGHTS = {
   endsBlock: 0.05,
   endsBeforeReversal: 0.15,
   endsBeforeCompletion: 0.12,
+  /** "That changed in May." opens a paragraph and promises the rest of it. */
+  endsOnTransition: 0.3,
   endsWithQuestion: 0.6,
   endsInsideList: 0.15,
   tooShort: 0.45,
@@ -79,6 +81,9 @@ export function getEndScore(
     (unit.isBlockEnd ? WEIGHTS.endsBlock : 0) -
     (next?.isReversal ? WEIGHTS.endsBeforeReversal : 0) -
     (isIncomplete ? WEIGHTS.endsBeforeCompletion : 0) -
+    (unit.isBlockStart && !unit.isBlockEnd && unit.needsPrevious
+      ? WEIGHTS.endsOnTransition
+      : 0) -
     (unit.isQuestion ? WEIGHTS.endsWithQuestion : 0) -
     (isInsideList ? WEIGHTS.endsInsideList : 0)
   );

@@ -2,7 +2,7 @@ import type { Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
 import { createExcerpt, EXCERPT_OVERHEAD } from './excerpts';
 import { getEndScore, getRepetitionPenalty, getStartScore } from './scorePassage';
-import { isAvailable, isIncluded, type Selection } from './selection';
+import { isAvailable, isIncluded, MIN_QUALITY, type Selection } from './selection';
 import { getShortForms } from './shorten';
 import type { Excerpt } from './types';
 
@@ -102,6 +102,7 @@ function findRun(
         !isAdjacent ||
         unit.kind === 'heading' ||
         unit.isRepeated ||
+        (unit.quality < MIN_QUALITY && !isIncluded(selection, unit)) ||
         !isAvailable(selection, unit)
       )
         break;

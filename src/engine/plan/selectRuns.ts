@@ -1,8 +1,9 @@
 import type { Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt, sumSizes } from './excerpts';
+import { canBeHeading } from './planPoints';
 import { getClarity, getEndScore } from './scorePassage';
-import { isAvailable, isIncluded, type Selection } from './selection';
+import { isAvailable, isIncluded, MIN_QUALITY, type Selection } from './selection';
 import { getShortForms } from './shorten';
 import type { Excerpt, FormatBudget } from './types';
 
@@ -26,7 +27,6 @@ const ABRUPT_END_COST = 12;
 const MID_PARAGRAPH_COST = 1.5;
 /** The range of the price per word. No sentence worth less than the minimum is selected alone. */
 const PRICE_RANGE = { min: 0.35, max: 1.6 };
-const MIN_QUALITY = 0.3;
 const BISECTION_COUNT = 7;
 
 function createSteps(
@@ -62,7 +62,9 @@ function createSteps(
       ? Infinity
       : gapCost +
         (unit.isBlockStart ? 0 : MID_PARAGRAPH_COST) -
-        UNCLEAR_START_COST * getClarity(selection, unit);
+        UNCLEAR_START_COST *
+          (getClarity(selection, unit) +
+            (canBeHeading(unit) ? budget.shortLeadBonus : 0));
     steps.push({
       unit,
       form,

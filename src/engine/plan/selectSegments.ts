@@ -10,6 +10,11 @@ const MIN_SUPPORT_WORD_COUNT = 13;
 const MAX_SECTION_RATIO = 1.35;
 /** A section gives another point only if it has this many times the words of its points. */
 const MIN_DIVISIBLE_RATIO = 1.5;
+/** A list may exceed its target length by this ratio to keep its items. */
+const MAX_LIST_LENGTH_RATIO = 1.4;
+const SPOKEN_SECTION_COUNT = 3;
+/** A section states its topic within this many units. */
+const TOPIC_SENTENCE_COUNT = 4;
 const MAX_SHORT_LIST_COUNT = 5;
 const MIN_SPOKEN_LIST_WORD_COUNT = 30;
 
@@ -19,10 +24,9 @@ export function isSelfSufficient(lead: Unit | null): boolean {
   if (lead.isImperative) return true;
   if (lead.kind === 'sentence')
     return lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.sentence && !lead.needsNext;
+  const [first] = lead.tokens;
   const isStatement =
-    lead.dependency < 1 &&
-    !lead.tokens[0].classes.interrogative &&
-    lead.tokens.some(({ classes }) => classes.auxiliary);
+    lead.dependency < 1 && !first?.classes.interrogative && !first?.word.endsWith('ing');
   return isStatement && lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.heading;
 }
 
@@ -33,13 +37,21 @@ export function needsSupport(
 ): boolean {
   if (isSelfSufficient(lead)) return false;
   const isParallel =
-    getRatio(siblings, (sibling) => isSelfSufficient(sibling.lead)) > 0.6;
+    getRatio(siblings, (sibling) => isSelfSufficient(sibling.lead)) > 0.45;
   return !(
     lead &&
     isParallel &&
     lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.sentence &&
     !lead.isQuestion &&
     !endsWithColon(lead)
+  );
+}
+
+/** True for a list, and for sections whose headings are claims: neither builds to a conclusion. */
+export function hasParallelLeads({ kind, segments, isSequential }: Outline): boolean {
+  return (
+    kind === 'list' ||
+    (!isSequential && getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6)
   );
 }
 
@@ -139,7 +151,10 @@ function getListedCount(
   const supportedCount = segments.filter(
     ({ lead }) => areLeadsTerse || needsSupport(lead, segments)
   ).length;
-  const availableWordCount = Math.min(wordCount * 1.15, budget.bodyLimit.wordCount);
+  const availableWordCount = Math.min(
+    wordCount * MAX_LIST_LENGTH_RATIO,
+    budget.bodyLimit.wordCount
+  );
   return Math.floor(
     (availableWordCount * segments.length) /
       (leadWordCount + supportedCount * MIN_SUPPORT_WORD_COUNT)
@@ -165,10 +180,7 @@ export function selectSegments(
     )
   );
   const isSpoken = budget.hookKind === 'spoken';
-  if (
-    outline.kind === 'list' ||
-    (isSpoken && getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6)
-  ) {
+  if (outline.kind === 'list' || (isSpoken && hasParallelLeads(outline))) {
     // An optional setup gives way to the last item of a list.
     const isOneOver =
       budget.countsSetupAsPoint && segments.length === budget.maxListedCount + 1;
@@ -187,7 +199,18 @@ export function selectSegments(
       ? mergeSteps(segments, maxCount)
       : selectBest(selection, segments, listedCount);
   }
-  // A heading that is only a label cannot be spoken, and one passage is easier to follow than two.
+  // A heading that is only a label cannot be spoken, so a script states each section instead.
+  if (
+    isSpoken &&
+    outline.kind === 'sections' &&
+    !outline.isSequential &&
+    segments.length >= SPOKEN_SECTION_COUNT
+  ) {
+    return selectBest(selection, segments, Math.min(count + 1, SPOKEN_SECTION_COUNT)).map(
+      ({ units }) => ({ lead: null, units: units.slice(0, TOPIC_SENTENCE_COUNT) })
+    );
+  }
+  // In a story or an argument, one passage is easier to follow than several.
   if (isSpoken)
     return [
       {

@@ -35,13 +35,15 @@ const ROLE_WEIGHTS: Record<SentenceRole, number> = {
   boilerplate: 0,
 };
 const BASE_VALUE = 0.4;
-const SCORE_WEIGHT = 0.15;
+const SCORE_WEIGHT = 0.12;
 /** Added to `score`, whose position weight would otherwise crowd out the later points. */
-const CENTRALITY_WEIGHT = 0.28;
+const CENTRALITY_WEIGHT = 0.3;
 const NUMBER_WEIGHT = 0.08;
 const LENGTH_FIT_WEIGHT = 0.2;
 const INCLUDED_VALUE = 3;
 export const MAX_SHORT_SEGMENT_COUNT = 6;
+/** A sentence below this quality is not selected to fill out a passage. */
+export const MIN_QUALITY = 0.3;
 const FALLBACK_VALUE = 0.3;
 /** The range of the random factor that varies the selection after the first variant. */
 const JITTER_RANGE = 0.7;

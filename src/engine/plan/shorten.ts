@@ -1,4 +1,4 @@
-import { getPronounDependency, isImperative } from '../analyze/grammar';
+import { getPronounDependency, isFragment, isImperative } from '../analyze/grammar';
 import type { Unit } from '../analyze/types';
 import { countWords, hasCjk } from '../text/countWords';
 import { capitalize, terminate } from '../text/sentenceCase';
@@ -12,10 +12,12 @@ const QUALIFIER_PATTERN =
   /\b(?:but|not|unless|except|only|until|yet|though|although|if)\b|n['’]t/i;
 /** The start of a trailing clause that the main clause does not need. */
 const TRAILING_CLAUSE_PATTERN =
-  /; | ?— ?| [–-] |, (?=which |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then|for|in|if|when|now|so|my|our|your|most|as)\b|because |especially |such as |including |even |whether |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can |and (?:I|we) \w+ \w)/g;
+  /; | ?— ?| [–-] |, (?=which |where |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then|for|in|if|when|now|so|my|our|your|most|as)\b|because |especially |such as |including |even |whether |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can |in order to |to help (?:you|us) |and (?:I|we) \w+ \w)/g;
 const FOREIGN_TRAILING_CLAUSE_PATTERN = /; | [—–] |[；，]/g;
 const COORDINATION_PATTERN =
   /; |, (?=(?:and|but|so) (?:I|we|you|it|they|he|she|the|my|our)\b)|[；，]/;
+const CIRCUMSTANCE_PATTERN =
+  /^(?:As (?!long|soon)|With |After |Since |Because |Over |During |Throughout )[^,]+, (.+)$/;
 const MAIN_TAIL_PATTERN = /^(.+?)(?:[:;]|, but) (.+)$/;
 const OPEN_ENDING_PATTERN =
   /\b(?:a|an|the|and|or|but|to|of|in|on|for|with|at|by|from|is|are|was|were|be|that|just|simply|mostly|partly|only|not|it['’]s|that['’]s)$/i;
@@ -76,6 +78,20 @@ function findTail(text: string, { tokens, isNarrative }: Unit): string[] {
     : [];
 }
 
+/** `text` without an opening clause of time or circumstance. A condition is never removed. */
+function dropIntroduction(text: string, { tokens }: Unit): string[] {
+  const mainClause = CIRCUMSTANCE_PATTERN.exec(text)?.[1];
+  if (!mainClause || countWords(mainClause) < MIN_CLAUSE_WORD_COUNT) return [];
+  const mainTokens = tokens.slice(tokens.findIndex(({ word }) => word === ',') + 1);
+  const opensClause =
+    mainTokens[0]?.classes.subjectPronoun ?? mainTokens[0]?.classes.determiner;
+  return opensClause &&
+    getPronounDependency(mainTokens, mainClause) === 0 &&
+    !isFragment(mainTokens)
+    ? [capitalize(mainClause)]
+    : [];
+}
+
 function createShortForms(unit: Unit, isEnglish: boolean): string[] {
   const { standaloneText } = unit;
   if (unit.isQuestion || unit.needsNext || standaloneText.length > MAX_SHORTENED_LENGTH)
@@ -105,7 +121,13 @@ function createShortForms(unit: Unit, isEnglish: boolean): string[] {
       continue;
     if (!isEnglish || hasMainClause(head, unit)) heads.unshift(terminate(head));
   }
-  const tails = isEnglish && !hasQuotation ? findTail(text, unit) : [];
+  const tails =
+    isEnglish && !hasQuotation
+      ? [
+          ...findTail(text, unit),
+          ...[text, ...heads].flatMap((form) => dropIntroduction(form, unit)),
+        ]
+      : [];
   return [...(text === standaloneText ? [] : [text]), ...heads, ...tails];
 }
 

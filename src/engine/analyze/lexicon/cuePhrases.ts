@@ -27,7 +27,8 @@ export const CUE_PHRASES = {
     art by, illustration by, illustrations by, illustrated by, edited by, image by, photos by, first appeared, ask me a, ask me anything, follow up post, these notes, to the podcast, to the show, to the channel, my guest, our guest, today's guest, delighted to, pleased to introduce, to introduce my, to introduce our, round of applause, for being here, for coming, ^todo, affiliate, dear reader, hope it has been, hope you have, hope you enjoy, hope you like, hope that helps, share this post, share this article, discuss on, tweet me, dm me, hit reply,
     ^happy birthday, ^happy new year, ^happy holidays, since i've written, since i last, since my last post,
     please welcome, you're listening to,
-    free course, free guide, free ebook, sign up for my, sign up for our, book a call, hire me, work with me, work with us`,
+    free course, free guide, free ebook, sign up for my, sign up for our, book a call, hire me, work with me, work with us,
+    contributors to this, ready to learn more, want to learn more, want to know more`,
   /** Refers to the document itself, or to content that the output does not carry. */
   pointer: `this post, this article, this blog, this guide, this essay, this piece,
     this section, this chapter, this series, this tutorial, this talk, this video,
@@ -45,7 +46,9 @@ export const CUE_PHRASES = {
     this letter, this issue of, this podcast, last letter, last newsletter, last issue, last article, previous article, in a minute, in a moment, later in this, a video by, link to it, linked, you can watch, you can read, you can find, read about it, wrote about, written about,
     the presentation, my talk, my presentation,
     previously published, previously wrote, ^pictured, ^source,
-    screenshot, screenshots, the diagram`,
+    screenshot, screenshots, the diagram,
+    previous point, we posted, i posted, this report,
+    yesterday's post, today's post, we shared, we detailed, last week's`,
   /** A speaker's management of the talk or the room. */
   stageDirection: `let me, let's see, let's go, let's get, let's talk, let's take,
     let's look, let's move, let's start, let's dive, you can see, you'll see, you see,
@@ -101,7 +104,8 @@ export const CUE_PHRASES = {
   concession: `^sure, ^at first, ^initially, you might think, you may think,
     you'd think, people think, people assume, people believe, used to think, tempting to,
     might seem, may seem, might sound, may sound, at first glance, on the surface,
-    in theory, on paper, conventional wisdom, i thought, we thought, i assumed, we assumed`,
+    in theory, on paper, conventional wisdom, i thought, we thought, i assumed, we assumed,
+    might say, may say, people say, some say, might argue, will tell you, often said, common belief`,
   contrast: `but, not, yet, never, instead, without, nobody, no one, isn't, aren't,
     doesn't, don't, didn't, and still, rather than, despite, only, too much, too many`,
   problem: `problem, problems, mistake, mistakes, fail, fails, failed, failure, lose,
@@ -128,7 +132,8 @@ export const CUE_PHRASES = {
   announcement: `look forward, looking forward, we're excited, we are excited, i'm excited,
     we're thrilled, we're proud, we hope, i hope, we plan, we'll be, we will be, can't wait,
     coming soon, coming weeks, coming months, next week, feel free, sign up, good luck,
-    i intend to, i plan to, in the near future, going forward, stay safe`,
+    i intend to, i plan to, in the near future, going forward, stay safe,
+    ^tomorrow, next time, we'll detail, we'll cover, we'll share, i'll cover, i'll share, i'll be sharing, i'll write`,
 } as const;
 
 export type Cue = keyof typeof CUE_PHRASES;

@@ -15,7 +15,7 @@ const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, 
   nevertheless, nonetheless, actually, honestly, all right, right, look, oh, again,
   you know, i mean, in short, in summary, in conclusion, to sum up, overall, all in all,
   at the same time, on top of that, more importantly, most importantly, naturally,
-  thankfully, obviously, importantly, remember, sadly, personally, for starters, as such, in any case, either way, by the way, to be clear`);
+  thankfully, obviously, importantly, interestingly, what['’]s more, remember, sadly, personally, for starters, as such, in any case, either way, by the way, to be clear`);
 const SUMMARY_LABELS = toAlternation(`main point, (?:the )?bottom line, (?:key )?takeaway,
   (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip`);
 

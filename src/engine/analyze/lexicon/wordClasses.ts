@@ -67,7 +67,9 @@ export const WORD_CLASSES = {
     return review reward run schedule search serve shape share ship sign sleep slow sort
     split stand state step stick store study support switch talk test touch track train
     trust update value visit walk wash watch water welcome work
-    assess benefit cause depend exist happen matter occur require result seem suck tend`,
+    assess benefit cause depend exist happen matter occur require result seem suck tend
+    affect appear boost bridge compete decrease demand deserve drive ease force gain guide harm hurt impact increase influence inspire kill lack motivate produce promote rely remain reveal rise scale shed strengthen struggle succeed suffer thrive transform trigger waste
+    approach batch bookmark brainstorm chat comment contact default deploy email film journal log mentor mute network outline pitch reply roast season sketch stretch tag text toss volunteer`,
   /** Words with no topical meaning that the stopword package omits. */
   filler: `able actually again ago almost already also always anyone anything anyway away
     back bad basically best better big bit bunch certain certainly cool couple definitely

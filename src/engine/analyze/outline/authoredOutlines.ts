@@ -113,7 +113,7 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
 
   const preamble = units.slice(0, leads[0].index);
   const heading = findParentHeading(preamble, leads, source);
-  const hasSteps = [titleUnit, heading, preamble[preamble.length - 1]].some(
+  const hasSteps = [titleUnit, heading].some(
     (unit) => unit && STEP_PATTERN.test(unit.text)
   );
   const isStory =

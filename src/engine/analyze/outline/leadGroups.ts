@@ -108,7 +108,7 @@ function findParagraphGroups({ units, isSpeech }: OutlineSource): LeadGroup[] {
     : starts.filter((unit) => unit.isImperative && !unit.needsPrevious);
   const ordinals = sentences.filter((unit) => unit.isEnumerated && !unit.needsPrevious);
   return [
-    { leads: getLongestRun(commands, 2), priorScore: PRIOR_SCORES.commands },
+    { leads: getLongestRun(commands, 3), priorScore: PRIOR_SCORES.commands },
     { leads: getLongestRun(ordinals, 4), priorScore: PRIOR_SCORES.ordinals },
     {
       leads: getLongestRun(

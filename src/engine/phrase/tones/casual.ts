@@ -81,6 +81,6 @@ export const CASUAL_PHRASES: TonePhrases = {
   fallbacks: {
     body: 'Yep, that’s the whole idea.',
 
-    takeaway: 'That’s it. That’s the thought.',
+    takeaway: 'And that’s the bit worth remembering.',
   },
 };

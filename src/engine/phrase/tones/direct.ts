@@ -50,6 +50,6 @@ export const DIRECT_PHRASES: TonePhrases = {
   fallbacks: {
     body: 'That’s the point.',
 
-    takeaway: 'Remember it.',
+    takeaway: 'That’s what matters. Remember it.',
   },
 };

@@ -12,7 +12,7 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
   hookFollowUps: [
     'Let’s break it down.',
     'Here’s a short walk-through.',
-    'Let’s take it one idea at a time.',
+    'Here’s how it fits together.',
     'Let’s work through it.',
   ],
   topicHooks: [
