@@ -22,6 +22,7 @@ export function applySwitches(services: Services, switches: Switches): Services 
       // Neither a browser nor Expo Go can receive a share.
       sharing: {
         ...services.sharing,
+        hasIncomingShare: () => pendingShareText !== '',
         getIncomingShare: () =>
           classifySharePayloads([{ shareType: 'text', value: pendingShareText }]),
         clearIncomingShare: () => {

@@ -7,11 +7,14 @@ import { emulateFontScale } from './emulateFontScale';
 
 export function launchInBrowser(): Services {
   const switches = parseSwitches(window.location.search);
-  // The query outlives a reload, which must not replace the library again.
+  // The query outlives a reload, which must not replace the library or the draft again.
   const navigations = performance.getEntriesByType(
     'navigation'
   ) as PerformanceNavigationTiming[];
-  if (navigations.some(({ type }) => type !== 'navigate')) delete switches.seed;
+  if (navigations.some(({ type }) => type !== 'navigate')) {
+    delete switches.seed;
+    delete switches.incomingShareText;
+  }
 
   window.sixfoldDev = {
     sharedTexts: [],

@@ -6,6 +6,7 @@ import { createDraft } from '../fakes/createDraft';
 import { BAKERY_SOURCE, MEDIUM_SOURCE } from '../fixtures/sources';
 import {
   advanceTime,
+  AUTOSAVE_DELAY_MS,
   createServices,
   editSection,
   getSourceText,
@@ -92,4 +93,25 @@ test.each([
 
 test('other links are not redirected', () => {
   expect(redirectSystemPath({ path: 'sixfold://library' })).toBe('sixfold://library');
+});
+
+test('a share leaves no screen to go back to', async () => {
+  await renderApp(createServicesWithShare(TEXT_SHARE), SHARE_PATH);
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('a payload that opened no URL is imported at launch', async () => {
+  await renderApp(createServicesWithShare(TEXT_SHARE), '/');
+  expect(getSourceText()).toBe(MEDIUM_SOURCE);
+});
+
+test('a cold start does not ask about edits that are in the library', async () => {
+  const services = await launchResult();
+  await editSection('post 1', 'My own hook.');
+  await pressButton('Save');
+  await advanceTime(AUTOSAVE_DELAY_MS);
+  screen.unmount();
+  services.state.incomingShare = TEXT_SHARE;
+  await renderApp(services, SHARE_PATH);
+  expect(getSourceText()).toBe(MEDIUM_SOURCE);
 });

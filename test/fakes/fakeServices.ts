@@ -97,6 +97,7 @@ export function createFakeServices(storage: MemoryStorage = createMemoryStorage(
         throwIfFailing('shareText');
         state.sharedTexts.push(message);
       },
+      hasIncomingShare: () => state.incomingShare !== null,
       getIncomingShare() {
         throwIfFailing('getIncomingShare');
         return state.incomingShare ?? { kind: 'unsupported' };

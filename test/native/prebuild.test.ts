@@ -224,3 +224,9 @@ describe('iOS', () => {
     expect(readPlist(APP_PLIST)).toContain('<key>UIApplicationSceneManifest</key>');
   });
 });
+
+test('a recreated Android activity discards its share intent before expo-sharing reads it', () => {
+  expect(readOutput('android/app/src/main/java/com/sixfold/app/MainActivity.kt')).toMatch(
+    /Intent\.ACTION_MAIN\)[^]*super\.onCreate\(/
+  );
+});

@@ -7,7 +7,11 @@ import { clipboardService } from './device/clipboard';
 import { openDatabase } from './device/database';
 import { pickFile } from './device/documentPicker';
 import { triggerHaptic } from './device/haptics';
-import { clearIncomingShare, getIncomingShare } from './device/incomingShare';
+import {
+  clearIncomingShare,
+  getIncomingShare,
+  hasIncomingShare,
+} from './device/incomingShare';
 import { setKeepAwake } from './device/keepAwake';
 import { writeTemporaryPdf } from './device/print';
 import { shareFile, shareText } from './device/shareSheet';
@@ -18,7 +22,13 @@ export function createDeviceServices(): Services {
   return {
     storage: createSqliteStorage(openDatabase),
     clipboard: clipboardService,
-    sharing: { shareFile, shareText, getIncomingShare, clearIncomingShare },
+    sharing: {
+      shareFile,
+      shareText,
+      hasIncomingShare,
+      getIncomingShare,
+      clearIncomingShare,
+    },
     files: {
       pickFile,
       writeTemporaryText,

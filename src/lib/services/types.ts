@@ -20,6 +20,7 @@ export type IncomingShare =
 export interface SharingService {
   shareFile(uri: string, fileType: SharedFileType): Promise<void>;
   shareText(message: string): Promise<void>;
+  hasIncomingShare(): boolean;
   /** Reads what another app shared. A share with no text payload is `unsupported`. */
   getIncomingShare(): IncomingShare;
   clearIncomingShare(): void;

@@ -1,18 +1,21 @@
+import { router } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReplaceSource } from '@/components/draft';
 import { Screen } from '@/components/navigation';
 import { useToast } from '@/components/toast';
-import { navigateToTab } from '@/lib/navigation';
+
 import { useServices } from '@/lib/services';
-import { useStores } from '@/stores';
+import { useLibraryStore, useStores } from '@/stores';
 
 /** The route that a share from another app opens. It hands the text to Create and closes. */
 export function IncomingShareScreen(): ReactNode {
   const { t } = useTranslation('create');
   const { sharing } = useServices();
   const { draft } = useStores();
+  // The library tells `replaceSource` whether the draft's edits have been saved.
+  const isLibraryLoading = useLibraryStore((state) => state.status === 'loading');
   const { replaceSource } = useReplaceSource();
   const showToast = useToast();
 
@@ -27,13 +30,15 @@ export function IncomingShareScreen(): ReactNode {
     sharing.clearIncomingShare();
   }
 
-  const handleMount = useEffectEvent(() => {
+  const handleShare = useEffectEvent(() => {
     importShare().catch(() =>
       showToast({ kind: 'error', message: t('incomingShare.failed') })
     );
-    navigateToTab('/');
+    router.dismissTo('/');
   });
-  useEffect(() => handleMount(), []);
+  useEffect(() => {
+    if (!isLibraryLoading) handleShare();
+  }, [isLibraryLoading]);
 
   return <Screen />;
 }

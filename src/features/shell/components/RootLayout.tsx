@@ -12,6 +12,7 @@ import { COLORS } from '@/constants/theme';
 import { useBackgroundEffect } from '@/lib/useBackgroundEffect';
 import { useLaunchStore, useStores } from '@/stores';
 
+import { usePendingShareRedirect } from '../hooks/usePendingShareRedirect';
 import { StorageErrorScreen } from './StorageErrorScreen';
 
 const NAVIGATION_THEME = {
@@ -30,6 +31,7 @@ const COVERING_ROUTES = [
 
 function RootStack(): ReactNode {
   const isReducedMotion = useReducedMotion();
+  usePendingShareRedirect();
   return (
     <Stack
       screenOptions={{
