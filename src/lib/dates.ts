@@ -3,8 +3,9 @@ import relativeTime from 'dayjs/plugin/relativeTime';
 
 extend(relativeTime);
 
-export function formatRelativeDate(isoDate: string): string {
-  return dayjs(isoDate).fromNow();
+export function formatRelativeDate(isoDate: string, currentTimeMs: number): string {
+  // A date that is later than `currentTimeMs` still reads as past.
+  return dayjs(Math.min(Date.parse(isoDate), currentTimeMs)).from(currentTimeMs);
 }
 
 export function formatDate(isoDate: string): string {

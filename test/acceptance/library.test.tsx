@@ -173,3 +173,12 @@ test('temporary files are removed at launch', async () => {
   await renderApp(services);
   expect(services.state.temporaryFiles.size).toBe(0);
 });
+
+test('a relative date advances while the Library is open', async () => {
+  await launchApp(
+    { outputs: [createSavedOutput({ createdAt: new Date().toISOString() })] },
+    '/library'
+  );
+  await advanceTime(5 * 60_000);
+  expect(getRowNames()[0]).toMatch(/5 minutes ago$/);
+});

@@ -79,3 +79,10 @@ test('Send as text hands over a whole professional post', async () => {
   await pressButton('Send post as text');
   expect(services.state.sharedTexts).toEqual([await copyBody(services)]);
 });
+
+test('a post copied on Result after Save is ticked in the saved output', async () => {
+  const { storage } = await launchResult();
+  await pressButton('Save');
+  await pressButton('Copy post 2');
+  expect(storage.rows.outputs[0].copiedIndexes).toEqual([1]);
+});

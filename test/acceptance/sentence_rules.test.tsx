@@ -92,10 +92,11 @@ test('Sentences opens from Result', async () => {
   expect(getButton(SENTENCE)).toBeVisible();
 });
 
-test('Reset removes every rule', async () => {
+test('Reset removes every rule after a confirmation', async () => {
   await launchWithDraft();
   await setRule(SENTENCE, 'Hook');
   await pressButton(/^\d+ sentences$/);
+  await pressButton('Reset');
   await pressButton('Reset');
   expect(screen.queryByText('Hook')).toBeNull();
 });

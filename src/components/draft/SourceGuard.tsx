@@ -1,6 +1,7 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
+import { CreateRedirect } from '@/components/navigation';
 import { isValidSource, VARIANT_COUNT } from '@/engine';
 import { parseIndexParam } from '@/lib/navigation';
 import { useDraftStore } from '@/stores';
@@ -19,7 +20,7 @@ export function SourceGuard({
 }): ReactNode {
   const params = useLocalSearchParams<{ variantIndex?: string }>();
   const sourceText = useDraftStore((state) => state.content.sourceText);
-  if (!isValidSource(sourceText)) return <Redirect href="/" />;
+  if (!isValidSource(sourceText)) return <CreateRedirect />;
   return (
     <DraftScreen
       sourceText={sourceText}

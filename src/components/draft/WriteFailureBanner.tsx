@@ -1,6 +1,8 @@
+import { useFocusEffect } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui';
@@ -16,12 +18,20 @@ export function WriteFailureBanner({
   const { t } = useTranslation();
   const store = useStores()[storeName];
   const hasWriteFailed = useStore(store, (state) => state.hasWriteFailed);
+  const message = t(`writeFailed.${storeName}`);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (hasWriteFailed) AccessibilityInfo.announceForAccessibility(message);
+    }, [hasWriteFailed, message])
+  );
+
   if (!hasWriteFailed) return null;
   return (
     <Banner
       icon={CircleAlert}
       iconColor={COLORS.error}
-      message={t(`writeFailed.${storeName}`)}
+      message={message}
       action={{ label: t('retry'), onPress: store.getState().flush }}
     />
   );

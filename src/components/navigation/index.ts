@@ -1,4 +1,5 @@
 export { ActionBar } from './ActionBar';
+export { CreateRedirect } from './CreateRedirect';
 export { DoneButton } from './DoneButton';
 export { FadingViewport } from './FadingViewport';
 export { MessageScreen } from './MessageScreen';

@@ -57,6 +57,7 @@ export function SpanText({
   ...appearance
 }: SpansProps & TextAppearance & { style?: StyleProp<TextStyle> }): ReactNode {
   const { t } = useTranslation('output');
+  const isUnderlined = use(UnderlineContext);
   const textStyle = [getTextStyle({ variant: 'reading', ...appearance }), style];
   const content = <InlineSpans spans={spans} hasBoldLead={hasBoldLead} />;
 
@@ -65,8 +66,16 @@ export function SpanText({
   }
   // On iOS, a selectable Text copies only as a whole. A read-only input selects a range.
   if (Platform.OS === 'ios') {
+    // The input is not measured again when its children change, so a change remounts it.
+    const contentKey = [isUnderlined, ...spans.map(({ text }) => text)].join('');
     return (
-      <TextInput multiline readOnly scrollEnabled={false} style={[tw`p-0`, textStyle]}>
+      <TextInput
+        key={contentKey}
+        multiline
+        readOnly
+        scrollEnabled={false}
+        style={[tw`p-0`, textStyle]}
+      >
         <NativeText>{content}</NativeText>
       </TextInput>
     );

@@ -13,3 +13,4 @@ export type { DisplayedOutput } from './types';
 export { useDeleteOutput } from './useDeleteOutput';
 export { LibraryErrorState } from './LibraryErrorState';
 export { SavedOutputGuard } from './SavedOutputGuard';
+export { useMarkSavedSection } from './useMarkSavedSection';

@@ -19,5 +19,5 @@ export function OverlayBody({ children }: PropsWithChildren): ReactNode {
 
 /** Stays visible below the body. When the buttons wrap, the last one is on top. */
 export function OverlayActions({ children }: PropsWithChildren): ReactNode {
-  return <View style={tw`flex-row flex-wrap-reverse gap-2 px-4 pt-4`}>{children}</View>;
+  return <View style={tw`mt-4 flex-row flex-wrap-reverse gap-2 px-4`}>{children}</View>;
 }

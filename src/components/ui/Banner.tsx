@@ -33,7 +33,7 @@ export function Banner({
     >
       <View style={[tw`flex-1 flex-row items-center gap-2 py-1 pr-1`, { minWidth }]}>
         <Icon size={16} color={iconColor} />
-        <Text variant="label" aria-live="polite" style={tw`flex-1`}>
+        <Text variant="label" style={tw`flex-1`}>
           {message}
         </Text>
       </View>

@@ -3,6 +3,7 @@ export { Button } from './Button';
 export { ChipRow } from './ChipRow';
 export { Control } from './Control';
 export { EdgeFade } from './EdgeFade';
+export { EditorViewport } from './EditorViewport';
 export { EmptyState, type EmptyStateProps } from './EmptyState';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

@@ -93,7 +93,7 @@ export function CarouselView(props: OutputViewProps): ReactNode {
         ))}
       </ScrollView>
       <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1 pr-1`}>
-        <Text variant="label" weight="semibold" aria-live="polite">
+        <Text variant="label" weight="semibold">
           {slides[slideIndex].label}
         </Text>
         <LimitCounter measure={measureSection('carousel', slides[slideIndex])} />

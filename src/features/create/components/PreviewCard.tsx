@@ -35,7 +35,10 @@ function PreviewHint({
 function OutputPreview({ sourceText }: { sourceText: string }): ReactNode {
   const { t } = useTranslation('create');
   const output = useDraftOutput(sourceText, 0);
-  if (output.sections.length > 0) return <PreviewText output={output} />;
+  // A stale edit would hide the effect of the user's latest change.
+  const { sections } = output.isEditStale ? output.generatedResult : output;
+  if (sections.length > 0)
+    return <PreviewText variantKey={output.key} sections={sections} />;
   const { hasUsableSentence } = getSourceAnalysis(sourceText);
   return (
     <PreviewHint

@@ -13,7 +13,7 @@ import { COLORS, FORMAT_COLORS } from '@/constants/theme';
 import type { Format, Section } from '@/engine';
 import { tw } from '@/lib/tw';
 import { useLayout } from '@/lib/useLayout';
-import type { DraftOutput } from '@/stores';
+import type { VariantKey } from '@/storage';
 
 const CROSSFADE_MS = 180;
 /** A phone's card clips the later sections, so they are not laid out. */
@@ -26,10 +26,15 @@ function getPreviewPrefix(format: Format, { label, labelOrigin }: Section): stri
   return label === 'Point' ? '• ' : '';
 }
 
-export function PreviewText({ output }: { output: DraftOutput }): ReactNode {
+interface PreviewTextProps {
+  variantKey: VariantKey;
+  sections: Section[];
+}
+
+export function PreviewText({ variantKey: key, sections }: PreviewTextProps): ReactNode {
   const { t } = useTranslation('create');
   const { isWide } = useLayout();
-  const { key, sections } = output;
+
   const visibleSections = isWide ? sections : sections.slice(0, PHONE_SECTION_COUNT);
   const color = FORMAT_COLORS[key.format];
   return (

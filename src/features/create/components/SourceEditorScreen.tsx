@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { WriteFailureBanner } from '@/components/draft';
 import { ActionBar, DoneButton, Screen, StackHeader } from '@/components/navigation';
+import { EditorViewport } from '@/components/ui';
 import { tw } from '@/lib/tw';
 
 import { CharacterCount } from './CharacterCount';
@@ -19,7 +20,9 @@ export function SourceEditorScreen(): ReactNode {
         leading={<View />}
         trailing={<DoneButton />}
       />
-      <SourceField style={tw`my-2 flex-1 px-4`} />
+      <EditorViewport>
+        <SourceField style={tw`flex-1`} />
+      </EditorViewport>
       <ActionBar>
         <WriteFailureBanner storeName="draft" />
         <View

@@ -8,8 +8,7 @@ import { TextField, type TextAppearance } from '@/components/ui';
 import { isFullReplacement, limitSourceText } from '@/engine';
 import { useDraftStore, useStores } from '@/stores';
 
-type SourceFieldProps = Pick<TextInputProps, 'style' | 'autoFocus'> &
-  Pick<TextAppearance, 'variant'>;
+type SourceFieldProps = Pick<TextInputProps, 'style'> & Pick<TextAppearance, 'variant'>;
 
 export function SourceField(props: SourceFieldProps): ReactNode {
   const { t } = useTranslation('create');

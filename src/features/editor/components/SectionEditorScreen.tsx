@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { WriteFailureBanner, type DraftScreenProps } from '@/components/draft';
 import {
   ActionBar,
+  CreateRedirect,
   DoneButton,
   ResetButton,
   Screen,
@@ -13,7 +14,7 @@ import {
 } from '@/components/navigation';
 import { LimitCounter } from '@/components/output';
 import { useConfirm } from '@/components/overlay';
-import { ChipRow, TextField } from '@/components/ui';
+import { ChipRow, EditorViewport, TextField } from '@/components/ui';
 import { FORMAT_COLORS } from '@/constants/theme';
 import {
   measureOutput,
@@ -62,7 +63,7 @@ export function SectionEditorScreen({
     parseIndexParam(params.sectionIndex, sections.length)
   );
   const [caretOffset, setCaretOffset] = useState(0);
-  if (sections.length === 0) return <Redirect href="/" />;
+  if (sections.length === 0) return <CreateRedirect />;
 
   const { format } = key;
   const sectionIndex = Math.min(selectedIndex, sections.length - 1);
@@ -123,7 +124,7 @@ export function SectionEditorScreen({
         }
         trailing={<DoneButton />}
       />
-      <View style={tw`flex-1 gap-3 px-4 py-2`}>
+      <EditorViewport>
         <ChipRow
           label={t('sectionGroup')}
           items={getSectionNames(sections, t('section')).map((label, value) => ({
@@ -144,7 +145,8 @@ export function SectionEditorScreen({
           />
         )}
         <TextField
-          key={sectionIndex}
+          // A structural edit remounts the field, because iOS moves its caret with no event.
+          key={`${sectionIndex}/${sections.length}`}
           multiline
           autoFocus
           label={t('text')}
@@ -156,7 +158,7 @@ export function SectionEditorScreen({
           }
           style={tw`flex-1 text-[18px] leading-[26px]`}
         />
-      </View>
+      </EditorViewport>
       <ActionBar>
         <WriteFailureBanner storeName="draft" />
         <View style={tw`flex-row justify-end px-1`}>
@@ -176,7 +178,8 @@ export function SectionEditorScreen({
           caretOffset={caretOffset}
           onChange={(nextSections, nextIndex) => {
             commitSections(nextSections);
-            selectSection(nextIndex);
+            setCaretOffset(0);
+            setSelectedIndex(nextIndex);
           }}
         />
       </ActionBar>

@@ -18,6 +18,7 @@ import { tw } from '@/lib/tw';
 import { MAX_OUTPUT_COUNT } from '@/storage';
 import { selectOutputCount, useLibraryStore } from '@/stores';
 
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { searchOutputs } from '../search/searchOutputs';
 import { LibraryEmptyState } from './LibraryEmptyState';
@@ -33,6 +34,7 @@ export function LibraryScreen(): ReactNode {
   const unreadableIds = useLibraryStore((state) => state.unreadableIds);
   const outputCount = useLibraryStore(selectOutputCount);
   const deleteOutput = useDeleteOutput();
+  const currentTimeMs = useCurrentTime();
   const tabBarClearance = useTabBarClearance();
   useToastInset(tabBarClearance);
 
@@ -92,7 +94,9 @@ export function LibraryScreen(): ReactNode {
         <SectionList
           sections={visibleGroups}
           keyExtractor={({ output }) => output.id}
-          renderItem={({ item }) => <OutputRow {...item} onDelete={deleteOutput} />}
+          renderItem={({ item }) => (
+            <OutputRow {...item} currentTimeMs={currentTimeMs} onDelete={deleteOutput} />
+          )}
           renderSectionHeader={({ section: { key, data } }) => (
             <Text
               role="heading"

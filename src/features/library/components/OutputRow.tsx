@@ -47,12 +47,14 @@ function MatchExcerpt({
 }
 
 interface OutputRowProps extends SearchResult {
+  currentTimeMs: number;
   onDelete(id: string): void;
 }
 
 export const OutputRow = memo(function OutputRow({
   output,
   match,
+  currentTimeMs,
   onDelete,
 }: OutputRowProps): ReactNode {
   const { t } = useTranslation(['library', 'common']);
@@ -62,7 +64,7 @@ export const OutputRow = memo(function OutputRow({
   const caption = [
     t(`common:tone.${tone}`),
     t(`common:operation.${operation}`),
-    formatRelativeDate(createdAt),
+    formatRelativeDate(createdAt, currentTimeMs),
   ].join(' · ');
 
   // Screen readers reach Delete through the row's accessibility action instead.

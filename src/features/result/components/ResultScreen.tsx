@@ -15,6 +15,7 @@ import {
   describeVariant,
   OutputButtons,
   OutputView,
+  useMarkSavedSection,
   type DisplayedOutput,
 } from '@/components/output';
 import { useMenu } from '@/components/overlay';
@@ -57,18 +58,24 @@ export function ResultScreen({
     authorName,
     copiedIndexes,
   };
-  const isSaved = useLibraryStore((state) =>
-    state.outputs.some((savedOutput) =>
-      isDuplicateOutput(savedOutput, { ...key, sourceText, body })
+  const savedOutput = useLibraryStore((state) =>
+    state.outputs.find((candidate) =>
+      isDuplicateOutput(candidate, { ...key, sourceText, body })
     )
   );
   const { saveOutput, saveAllFormats } = useSaveOutputs();
   const showMenu = useMenu();
+  const markSavedSection = useMarkSavedSection();
 
   const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [key]);
+
+  function handleSectionCopied(sectionIndex: number): void {
+    markSectionCopied(key, sections[sectionIndex].text);
+    if (savedOutput) markSavedSection(savedOutput, sectionIndex);
+  }
 
   function openSentences(): void {
     router.navigate({ pathname: '/sentences', params: { variantIndex } });
@@ -122,7 +129,7 @@ export function ResultScreen({
           {sections.length > 0 ? (
             <OutputView
               output={displayedOutput}
-              onSectionCopied={(index) => markSectionCopied(key, sections[index].text)}
+              onSectionCopied={handleSectionCopied}
               onEditSection={(sectionIndex) =>
                 router.navigate({
                   pathname: '/edit',
@@ -155,8 +162,8 @@ export function ResultScreen({
           <OutputButtons
             output={displayedOutput}
             middleAction={{
-              icon: isSaved ? BookmarkCheck : Bookmark,
-              label: t(isSaved ? 'save.savedAction' : 'save.action'),
+              icon: savedOutput ? BookmarkCheck : Bookmark,
+              label: t(savedOutput ? 'save.savedAction' : 'save.action'),
               onPress: () => saveOutput(output),
             }}
           />

@@ -12,9 +12,10 @@ import {
   OutputButtons,
   OutputView,
   useDeleteOutput,
+  useMarkSavedSection,
   type DisplayedOutput,
 } from '@/components/output';
-import { useToast } from '@/components/toast';
+
 import { IconButton, Text } from '@/components/ui';
 import { COLORS } from '@/constants/theme';
 import { formatDate } from '@/lib/dates';
@@ -22,17 +23,16 @@ import { navigateToTab } from '@/lib/navigation';
 import { tw } from '@/lib/tw';
 import { useExclusiveTask } from '@/lib/useExclusiveTask';
 import type { SavedOutput } from '@/storage';
-import { useLibraryStore, useSettingsStore } from '@/stores';
+import { useSettingsStore } from '@/stores';
 
 export function SavedDetailScreen({ output }: { output: SavedOutput }): ReactNode {
   const { t } = useTranslation(['library', 'common']);
-  const { id, format, operation, tone, sourceText, sentenceRules, copiedIndexes } =
-    output;
+  const { id, format, operation, tone, sourceText, sentenceRules } = output;
   const authorName = useSettingsStore((state) => state.settings.signOffName.trim());
-  const updateCopiedIndexes = useLibraryStore((state) => state.updateCopiedIndexes);
+  const markSavedSection = useMarkSavedSection();
   const { replaceSource } = useReplaceSource();
   const deleteOutput = useDeleteOutput();
-  const showToast = useToast();
+
   const runExclusiveTask = useExclusiveTask();
   const displayedOutput: DisplayedOutput = { ...output, authorName };
 
@@ -50,12 +50,6 @@ export function SavedDetailScreen({ output }: { output: SavedOutput }): ReactNod
 
   async function handleDelete(): Promise<void> {
     if (await deleteOutput(id)) navigateToTab('/library');
-  }
-
-  function markSectionCopied(sectionIndex: number): void {
-    updateCopiedIndexes(id, [...new Set([...copiedIndexes, sectionIndex])]).catch(() =>
-      showToast({ kind: 'warning', message: t('detail.markFailed') })
-    );
   }
 
   return (
@@ -77,7 +71,7 @@ export function SavedDetailScreen({ output }: { output: SavedOutput }): ReactNod
         <ScrollView contentContainerStyle={tw`gap-4 px-4 pb-6 pt-2`}>
           <OutputView
             output={displayedOutput}
-            onSectionCopied={markSectionCopied}
+            onSectionCopied={(index) => markSavedSection(output, index)}
             onRehearse={() =>
               router.navigate({ pathname: '/rehearse/[id]', params: { id } })
             }

@@ -15,7 +15,7 @@ import {
   StackHeader,
   useBottomMargin,
 } from '@/components/navigation';
-import { useToast, useToastInset } from '@/components/toast';
+import { useConfirm } from '@/components/overlay';
 import { Text } from '@/components/ui';
 import { COLORS, FORMAT_COLORS } from '@/constants/theme';
 import { getSentenceReferences, isSameSentence, setSentenceRule } from '@/engine';
@@ -28,7 +28,7 @@ export function SentencesScreen({
   sourceText,
   variantIndex,
 }: DraftScreenProps): ReactNode {
-  const { t } = useTranslation(['sentences', 'create']);
+  const { t } = useTranslation('sentences');
   const rules = useDraftStore((state) => state.content.sentenceRules);
   const updateDraft = useDraftStore((state) => state.update);
   const { key, generatedResult } = useDraftOutput(sourceText, variantIndex);
@@ -36,19 +36,16 @@ export function SentencesScreen({
   const references = useMemo(() => getSentenceReferences(analysis.sentences), [analysis]);
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
   const bottomMargin = useBottomMargin();
-  const showToast = useToast();
-  useToastInset(bottomMargin);
+  const confirm = useConfirm();
 
-  function resetRules(): void {
-    updateDraft({ sentenceRules: [] });
-    showToast({
-      kind: 'info',
-      message: t('resetDone'),
-      action: {
-        label: t('create:undo'),
-        onPress: () => updateDraft({ sentenceRules: rules }),
-      },
+  async function resetRules(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('resetDialog.title'),
+      message: t('resetDialog.message'),
+      confirmLabel: t('reset'),
+      isDestructive: true,
     });
+    if (isConfirmed) updateDraft({ sentenceRules: [] });
   }
 
   return (

@@ -4,7 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { ActionBar, Screen, StackHeader } from '@/components/navigation';
 import { BeatTimeline } from '@/components/output';
@@ -28,6 +28,13 @@ export function TeleprompterScreen({ beats }: { beats: Section[] }): ReactNode {
     0
   );
 
+  const countdownSec = Math.max(Math.ceil(-elapsedSec), 0);
+
+  useEffect(() => {
+    if (countdownSec > 0)
+      AccessibilityInfo.announceForAccessibility(String(countdownSec));
+  }, [countdownSec]);
+
   useEffect(() => {
     device.setKeepAwake(true);
     return () => device.setKeepAwake(false);
@@ -41,7 +48,7 @@ export function TeleprompterScreen({ beats }: { beats: Section[] }): ReactNode {
           duration: formatTimestamp(durationSec),
         })}
         subtitle={t(
-          `status.${elapsedSec < 0 && status === 'playing' ? 'countdown' : status}`
+          `status.${countdownSec > 0 && status === 'playing' ? 'countdown' : status}`
         )}
         leading={
           <IconButton
@@ -61,20 +68,20 @@ export function TeleprompterScreen({ beats }: { beats: Section[] }): ReactNode {
           currentIndex={currentIndex}
           elapsedSec={elapsedSec}
         />
-        {elapsedSec < 0 && (
+        {countdownSec > 0 && (
           <View
             testID="fixed-size-text"
             style={tw`absolute inset-x-0 top-0 h-[28%] items-center justify-center`}
           >
             <Text
               role="timer"
-              aria-live="assertive"
+
               weight="bold"
               allowFontScaling={false}
               isTabular
               style={tw`text-[80px] leading-[88px]`}
             >
-              {Math.ceil(-elapsedSec)}
+              {countdownSec}
             </Text>
           </View>
         )}
