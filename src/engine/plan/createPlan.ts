@@ -15,7 +15,7 @@ import { selectSegments } from './selectSegments';
 import { trimPlan } from './trimPlan';
 import type { Excerpt, FormatBudget, Plan } from './types';
 
-const LENGTH_RATIOS = { summarise: 0.36, expand: 1.55 };
+const LENGTH_RATIOS = { summarise: 0.385, expand: 1.55 };
 /** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
 const MAX_SOURCE_RATIO = 0.62;
 /** A short source is used almost whole, since every gap in it shows. */
@@ -108,7 +108,8 @@ function buildPlan(
   else planProse(selection, plan, budget, bodyWordCount);
   completePlan(selection, plan, budget);
   extendPlan(selection, plan, budget, operation === 'expand');
-  if (operation === 'summarise' || operation === 'expand') trimPlan(plan, budget);
+  if (operation === 'summarise' || operation === 'expand')
+    trimPlan(plan, budget, preferences.analysis.isEnglish);
   if (conclusion.length > 0) plan.points.push(createPoint(conclusion));
   applyInclusions(selection, plan, formatBudget);
   plan.isSourceShort = countMissingPoints(plan, budget) > 0;

@@ -27,9 +27,10 @@ interface Effort {
 const NORMAL_EFFORT: Effort = { sufficientRatio: 0.85, minScore: 0.6, roundCount: 1 };
 /** A script must fill its time, so it also takes lower-ranked sentences, as Expand does. */
 const SCRIPT_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.35, roundCount: 2 };
-const EXPAND_EFFORT: Effort = { sufficientRatio: 0.87, minScore: 0.2, roundCount: 3 };
+const EXPAND_EFFORT: Effort = { sufficientRatio: 0.87, minScore: 0.15, roundCount: 3 };
 /** A new point must be better than a sentence that extends a point. */
 const NEW_POINT_MARGIN = 0.2;
+const LATE_ROUND_STEP = 0.3;
 const MIN_EXTENSION_WORD_COUNT = 5;
 /** In a spoken list, a longer remark on one item breaks the rhythm. */
 const MAX_SPOKEN_ASIDE_WORD_COUNT = 14;
@@ -178,7 +179,8 @@ export function extendPlan(
   for (let round = 0; round < roundCount && !isSufficient(); round += 1) {
     const share = getShortfall() / (plan.points.length + 1);
     // Each round lowers the bar, so that good sentences are taken everywhere first.
-    const roundMinScore = round === 0 ? NORMAL_EFFORT.minScore : minScore;
+    const roundMinScore =
+      round === 0 ? NORMAL_EFFORT.minScore : minScore - (round - 1) * LATE_ROUND_STEP;
     const extend = (excerpts: Excerpt[], pool: Unit[], limit: TextSize): Excerpt[] => {
       if (isSufficient()) return [];
       const maxWordCount = Math.min(

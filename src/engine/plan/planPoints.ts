@@ -73,6 +73,7 @@ function getOpeningBonus(
 /** Favours the sentence that states the lead's idea over an anecdote that leads up to it. */
 function getSupportBonus(lead: Unit, unit: Unit, isContinuation: boolean): number {
   const isRelevant = unit.stems.some((stem) => lead.stems.includes(stem));
+  if (lead.isQuestion && isContinuation) return 0.5;
   if (lead.kind !== 'heading')
     return (isRelevant ? 0.1 : 0) + (isContinuation ? 0.15 : unit.isNarrative ? -0.2 : 0);
   const isAnecdote =

@@ -43,7 +43,7 @@ function getHookScore(unit: Unit, wordCount: number): number {
     0.2 -
     0.03 * Math.max(0, wordCount - IDEAL_WORD_COUNT);
   const obscurity =
-    unit.contextRisk +
+    0.6 * unit.contextRisk +
     (unit.dependency > 0.3 ? 0.2 : 0) +
     0.08 * unit.referenceStems.length +
     (unit.stems.length < 2 ? 0.2 : 0) +
@@ -131,7 +131,9 @@ function findSentenceHooks(
     ...hooks,
     {
       excerpts,
-      score: getHookScore(unit, unit.size.wordCount) + (hasTwist ? SCORES.twist : -0.05),
+      score:
+        getHookScore(unit, measureHook(excerpts).wordCount) +
+        (hasTwist ? SCORES.twist : 0),
     },
   ];
 }

@@ -48,7 +48,8 @@ export const CUE_PHRASES = {
     previously published, previously wrote, ^pictured, ^source,
     screenshot, screenshots, the diagram,
     previous point, we posted, i posted, this report,
-    yesterday's post, today's post, we shared, we detailed, last week's`,
+    yesterday's post, today's post, we shared, we detailed, last week's,
+    included here, listed here`,
   /** A speaker's management of the talk or the room. */
   stageDirection: `let me, let's see, let's go, let's get, let's talk, let's take,
     let's look, let's move, let's start, let's dive, you can see, you'll see, you see,
