@@ -93,7 +93,12 @@ function hasFiniteVerb(tokens: Token[]): boolean {
 
 /** Matches a phrase with no finite verb, and a subordinate clause with no main clause. */
 export function isFragment(tokens: Token[]): boolean {
-  if (tokens[0]?.word === 'because') return !tokens.some((token) => token.isPunctuation);
+  const opensSubordinate =
+    tokens[0]?.word === 'because' ||
+    (tokens[0]?.classes.subordinator &&
+      tokens[1]?.classes.subjectPronoun &&
+      tokens.length < LATE_TOKEN_INDEX);
+  if (opensSubordinate && !tokens.some((token) => token.isPunctuation)) return true;
   return !hasFiniteVerb(tokens);
 }
 

@@ -2,6 +2,7 @@ import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
 import { findKeyPhrase } from '../analyze/findKeyPhrase';
 import { getRatio } from '../analyze/outline/segments';
 import type { Unit } from '../analyze/types';
+import type { Token } from '../analyze/vocabulary';
 import { getPointExcerpts } from '../plan/excerpts';
 import { canBeHeading } from '../plan/planPoints';
 import type { Excerpt, Point } from '../plan/types';
@@ -21,7 +22,7 @@ export interface HeadedText {
 const MAX_LEAD_WORD_COUNT = 12;
 /** How often each word of a phrase must occur in a section for the phrase to head it. */
 const MIN_PHRASE_STEM_FREQUENCY = 2;
-const FOREIGN_HEADING_LIMIT = { wordCount: 8, characterCount: 120 };
+const KEYWORD_LIMIT = { wordCount: 4, characterCount: 40 };
 
 /** Headings that describe a section in which at least `minRatio` of the sentences match. */
 const CONTENT_HEADINGS: {
@@ -66,6 +67,21 @@ function findPhraseHeading(
   return phrase && capitalize(phrase.text);
 }
 
+/** The section's most frequent keyword, for a language that has no generic headings. */
+function findKeywordHeading(units: Unit[], usedHeadings: Set<string>): string {
+  const keywords = units.flatMap(({ tokens }) =>
+    tokens.filter(
+      ({ stem, text }) => stem !== null && !usedHeadings.has(capitalize(text))
+    )
+  );
+  const counts = new Map<string | null, number>();
+  for (const { stem } of keywords) counts.set(stem, (counts.get(stem) ?? 0) + 1);
+  const getWeight = ({ stem, text }: Token): number =>
+    (counts.get(stem) ?? 0) * Math.min(text.length, 8);
+  const [keyword] = keywords.sort((left, right) => getWeight(right) - getWeight(left));
+  return capitalize(truncateText(keyword?.text ?? units[0].text, KEYWORD_LIMIT));
+}
+
 /** Heads a section with its lead, its opening sentence, its key phrase or its kind of content. */
 export function findHeading(
   voice: Voice,
@@ -82,15 +98,13 @@ export function findHeading(
   if (rest.length > 0 && !first.isRequired && (isHeadline(first) || isBrief)) {
     return { heading: toHeadline(first.text), origin: 'source', excerpts: rest };
   }
-  if (!voice.analysis.isEnglish) {
-    const [clause] = first.text.split(/[,:;，：；。]/);
+  const units = excerpts.map(({ unit }) => unit);
+  if (!voice.analysis.isEnglish)
     return {
-      heading: toHeadline(truncateText(clause || first.text, FOREIGN_HEADING_LIMIT)),
+      heading: findKeywordHeading(units, usedHeadings),
       origin: 'source',
       excerpts,
     };
-  }
-  const units = excerpts.map(({ unit }) => unit);
   const phraseHeading = findPhraseHeading(units, usedHeadings, voice.analysis.topic);
   if (phraseHeading) return { heading: phraseHeading, origin: 'source', excerpts };
 

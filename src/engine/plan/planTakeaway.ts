@@ -116,7 +116,10 @@ function addContext(
   const { blockIndex } = excerpts[0].unit;
   const canAdd = (unit: Unit | undefined): unit is Unit =>
     unit?.kind === 'sentence' &&
-    unit.blockIndex === blockIndex &&
+    (unit.blockIndex === blockIndex ||
+      (unit.blockIndex > blockIndex &&
+        !unit.isListItem &&
+        (unit.needsPrevious || unit.isReversal))) &&
     unit.quality > 0.7 &&
     !unit.isRepeated &&
     isFree(unit) &&
@@ -161,16 +164,13 @@ function addContext(
   return fits(extended) ? extended : passage;
 }
 
-/** A long last section often ends with a paragraph that concludes the whole source. */
-function isInClosingParagraph({ segments, ending }: Outline, unit: Unit): boolean {
-  const { lead, units } = segments[segments.length - 1];
-  const isLastParagraph =
-    !unit.isListItem && unit.blockIndex === units[units.length - 1]?.blockIndex;
-  return (
-    ending.length === 0 &&
-    isLastParagraph &&
-    unit.blockIndex - (lead?.blockIndex ?? 0) >= MIN_CLOSING_BLOCK_DISTANCE
-  );
+/** A long last section often ends by concluding the whole source. */
+function isInClosingParagraph({ segments, ending, kind }: Outline, unit: Unit): boolean {
+  const { lead } = segments[segments.length - 1];
+  const isLate =
+    kind === 'sections' ||
+    unit.blockIndex - (lead?.blockIndex ?? 0) >= MIN_CLOSING_BLOCK_DISTANCE;
+  return ending.length === 0 && !unit.isListItem && isLate;
 }
 
 function getCloseness(
@@ -229,10 +229,16 @@ export function planTakeaway(
         sentences.length > MAX_EXHAUSTIVE_COUNT
       )
         return [];
+      const isBackground =
+        closeness === 0 &&
+        unit.role !== 'advice' &&
+        unit.role !== 'conclusion' &&
+        !unit.cues.has('generalization');
       const isDetail =
-        isParallel &&
-        closeness < 0.5 &&
-        unit.index > (outline.segments[0].lead?.index ?? 0);
+        isBackground ||
+        (isParallel &&
+          closeness < 0.5 &&
+          unit.index > (outline.segments[0].lead?.index ?? 0));
       return {
         unit,
         score: getTakeawayScore(unit, closeness) - (isDetail ? 0.3 : 0),
@@ -256,7 +262,10 @@ export function planTakeaway(
       // "It is not X." without "It is Y." is half of a thought.
       const isCutShort =
         next !== undefined &&
-        (next.isReversal || (next.needsPrevious && next.text.startsWith('It'))) &&
+        (next.isReversal ||
+          (next.needsPrevious &&
+            next.kind === 'sentence' &&
+            unit.cues.has('contrast'))) &&
         !isWithinLimit(sumSizes([...form.excerpts, createExcerpt(next, next.text)]), {
           ...budget.takeawayLimit,
           wordCount: budget.takeawayWordCount,

@@ -184,7 +184,8 @@ export function selectSegments(
     // An optional setup gives way to the last item of a list.
     const isOneOver =
       budget.countsSetupAsPoint && segments.length === budget.maxListedCount + 1;
-    const maxCount = isOneOver ? segments.length : budget.maxListedCount;
+    const maxListedCount = isOneOver ? segments.length : budget.maxListedCount;
+    const maxCount = outline.kind === 'list' ? maxListedCount : budget.maxPointCount;
     const listedCount = clamp(
       getListedCount(segments, budget, wordCount, outline.isSequential),
       maxCount

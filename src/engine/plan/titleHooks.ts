@@ -1,5 +1,5 @@
 import { countWords } from '../text/countWords';
-import { capitalize } from '../text/sentenceCase';
+import { capitalize, toHeadline } from '../text/sentenceCase';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt } from './excerpts';
 import { isAvailable, type Selection } from './selection';
@@ -7,12 +7,13 @@ import type { Passage } from './selectPassage';
 import { isSelfSufficient } from './selectSegments';
 import type { FormatBudget } from './types';
 
-const PART_SEPARATOR_PATTERN = /[:：] ?| [–—|-] |—| \(/;
+const PART_SEPARATOR_PATTERN = /[:：] ?| [–—|-] |—| \(|(?<=\w{3}[.?!]) (?=[A-Z])/;
 const LEADING_COUNT_PATTERN =
   /^(?:(?:the|my|our|top) )*(?:\d+|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve) /i;
 const TAIL_PATTERN = /, not | (?:to|for|with|in|at|from|while|by|without|using|as) /gi;
 const OPEN_ENDING_PATTERN =
   /, |[:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|and|the|an?|\w+ing)$/i;
+const DEPENDENT_PART_PATTERN = /[()"“”]|^(?:it|this|that|they|but|and|or)\b/i;
 const MIN_PART_WORD_COUNT = 3;
 const MIN_PREFIX_WORD_COUNT = 4;
 const MAX_LABEL_WORD_COUNT = 4;
@@ -80,12 +81,15 @@ export function findTitleHooks(
     ];
   const parts = title
     .split(PART_SEPARATOR_PATTERN)
-    .filter((part) => countWords(part) >= MIN_PART_WORD_COUNT && !/[()"“”]/.test(part));
+    .filter(
+      (part) =>
+        countWords(part) >= MIN_PART_WORD_COUNT && !DEPENDENT_PART_PATTERN.test(part)
+    );
   const uncounted =
     titleUnit.promisedCount === null ? [] : [title.replace(LEADING_COUNT_PATTERN, '')];
   return [...uncounted, ...parts, ...(isEnglish ? getPrefixes(title) : [])].map(
     (part, position) => ({
-      excerpts: [createExcerpt(titleUnit, capitalize(part))],
+      excerpts: [createExcerpt(titleUnit, capitalize(toHeadline(part)))],
       score: score + SCORES.part * (1 + position / 2),
     })
   );

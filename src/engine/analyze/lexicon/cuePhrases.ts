@@ -49,7 +49,8 @@ export const CUE_PHRASES = {
     screenshot, screenshots, the diagram,
     previous point, we posted, i posted, this report,
     yesterday's post, today's post, we shared, we detailed, last week's,
-    included here, listed here`,
+    included here, listed here,
+    ^updated, ^last updated`,
   /** A speaker's management of the talk or the room. */
   stageDirection: `let me, let's see, let's go, let's get, let's talk, let's take,
     let's look, let's move, let's start, let's dive, you can see, you'll see, you see,
@@ -87,7 +88,8 @@ export const CUE_PHRASES = {
     ^such as, ^like, ^for one, ^back then, ^put another way, ^that is, ^one of these, ^one way, ^as such, ^the good news, ^the bad news, ^the problem is that, ^the trick, ^the only difference, ^but not, ^not only that, ^on the other, ^in this case, like that, than that, all of that,
     ^not if, ^not when,
     ^it's that, ^it's about, ^it's not about, ^it's just, ^it's also, ^at this point,
-    ^the final, ^the last`,
+    ^the final, ^the last,
+    ^along with, ^one that, ^some of it, ^a third`,
   /** Suggests an earlier statement without requiring it. */
   continuation: `also, too, as well, again, another, the other, the same, still, either,
     here, instead, further, additional, similar, then, though, however, therefore, else,

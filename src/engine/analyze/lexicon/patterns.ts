@@ -48,7 +48,7 @@ export const INTRODUCTION_HEADING_PATTERN =
 export const CONCLUSION_HEADING_PATTERN =
   /^(?:(?:in )?(?:conclusions?|summary|closing)|in short|(?:some |a few |a )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks)|lessons? learn(?:ed|t)$|what (?:i|we) learn(?:ed|t)$|wrap(?:ping)?[ -](?:it )?up|(?:the |key )?takeaways?|(?:the )?bottom line|what['’]?s next|what is next|next steps|(?:looking|moving|going) (?:ahead|forward)|to sum up|recap|conclusi[oó]n|conclusão)\b/i;
 export const BACK_MATTER_HEADING_PATTERN =
-  /^(?:(?:additional |more |other |further |related |useful )?(?:resources|reading|links|posts|articles)|references|footnotes|sources|acknowledge?ments?|credits|thanks|thank you|contributors|about (?:the authors?|me|us)|attendees|participants|(?:table of )?contents|see also|learn more|get involved|get in touch|contact(?: us)?|join us|comments|disclaimer|appendix|agenda)\W*$/i;
+  /^(?:(?:additional |more |other |further |related |useful )?(?:resources|reading|links|posts|articles)|references|footnotes|sources|acknowledge?ments?|credits|thanks|thank you|contributors|about (?:the authors?|me|us)|attendees|participants|(?:table of )?contents|see also|learn more|get involved|get in touch|contact(?: us)?|join us|comments|disclaimer|appendix|agenda|faqs?|frequently asked questions)\W*$/i;
 
 /** Code, paths, URLs and handles, which read poorly out of context. */
 export const TECHNICAL_TOKEN_PATTERN = /:\/\/|[_={}<>|\\@`]|\(\)|\[|--/;
