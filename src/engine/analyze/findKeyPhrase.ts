@@ -1,6 +1,6 @@
 import type { Token } from './vocabulary';
 
-export interface KeyPhrase {
+interface KeyPhrase {
   text: string;
   stems: string[];
 }
@@ -91,7 +91,7 @@ export function findKeyPhrase(
  */
 export function findKeyNoun(
   tokenLists: Token[][],
-  stem: string | undefined,
+  stem: string,
   minFrequency: number
 ): string | null {
   let frequency = 0;

@@ -6,6 +6,8 @@ import type { Vocabulary } from './vocabulary';
 const MAX_TOPIC_WORD_COUNT = 5;
 const MIN_PHRASE_FREQUENCY = 3;
 const MIN_NOUN_FREQUENCY = 5;
+/** In a short source, a noun is the topic if it occurs once in this many units. */
+const UNITS_PER_MENTION = 8;
 const INTRODUCTION_UNIT_COUNT = 6;
 const TITLE_PART_PATTERN = /[:.!] | [–—|-] /;
 const PLAIN_PHRASE_PATTERN = /^[\w'’ -]+$/;
@@ -79,11 +81,15 @@ export function findTopic(
   const phrase = findKeyPhrase(tokenLists, MIN_PHRASE_FREQUENCY, ({ stems }) =>
     stems.every(namesSubject)
   );
-  const [mainStem] = subjectStems;
+  if (phrase) return phrase.text;
   // A frequent noun that the title omits is not what the source is about.
-  const isTitled = titleUnit?.quality !== 1 || titleUnit.stems.includes(mainStem);
+  const stems = [...subjectStems]
+    .slice(0, 2)
+    .filter((stem) => titleUnit?.quality !== 1 || titleUnit.stems.includes(stem));
+  const minFrequency = Math.min(MIN_NOUN_FREQUENCY, units.length / UNITS_PER_MENTION);
   return (
-    phrase?.text ??
-    (isTitled ? findKeyNoun(tokenLists, mainStem, MIN_NOUN_FREQUENCY) : null)
+    stems
+      .map((stem) => findKeyNoun(tokenLists, stem, minFrequency))
+      .find((noun) => noun !== null) ?? null
   );
 }

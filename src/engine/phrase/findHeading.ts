@@ -12,7 +12,7 @@ import type { SpanOrigin } from '../types';
 import { isHeadline } from './phrasePassage';
 import type { Voice } from './voice';
 
-export interface HeadedText {
+interface HeadedText {
   heading: string;
   origin: SpanOrigin;
   /** The excerpts that remain under the heading. */

@@ -58,19 +58,20 @@ export function phraseHook(voice: Voice, { hook }: Plan, limit: TextSize): Span[
     : addLeadIn(voice, getOpeningLeadIns(voice, hook[0]), spans, limit);
 }
 
-/** A subject or a title: the hook with no final period, or else the topic. */
+/** A subject or a title: the hook, the topic or the tone's template, with no final period. */
 export function phraseHeadline(voice: Voice, { hook }: Plan, limit: TextSize): Span[] {
   const { topic } = voice.analysis;
   if (hook.length > 0) {
     const [{ text, unit }] = hook;
     return [createSourceSpan(unit.kind === 'sentence' ? toHeadline(text) : text, true)];
   }
-  const [plainHook] = rotatePhrases(voice, voice.phrases.plainHooks);
-  return (
-    findFitting(topic ? [[createSourceSpan(capitalize(topic), true)]] : [], limit) ?? [
-      createGeneratedSpan(toHeadline(plainHook), true),
-    ]
-  );
+  const phraseTitle = topic?.includes(' ')
+    ? findFitting([[createSourceSpan(capitalize(topic), true)]], limit)
+    : undefined;
+  if (phraseTitle) return phraseTitle;
+  const spans = phraseTemplateHook(voice, limit);
+  const last = spans[spans.length - 1];
+  return [...spans.slice(0, -1), { ...last, text: last.text.replace(/\.$/, '') }];
 }
 
 /** The setup, or the tone's bridge when the source has no sentence for it. */

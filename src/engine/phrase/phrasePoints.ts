@@ -1,6 +1,6 @@
 import { getPointExcerpts } from '../plan/excerpts';
 import { isSelfSufficient } from '../plan/selectSegments';
-import type { Point } from '../plan/types';
+import type { Excerpt, Point } from '../plan/types';
 import { hasCjk } from '../text/countWords';
 import { isTerminated } from '../text/sentenceCase';
 import { fitsLimit, type TextSize } from '../text/textLimit';
@@ -10,7 +10,7 @@ import { getSpanText, joinSpans, markLead } from './spans';
 import { addLeadIn, type Voice } from './voice';
 
 /** `stacked`: the lead has its own line. `flowing`: only a heading has. `inline`: one line. */
-export type PointLayout = 'stacked' | 'flowing' | 'inline';
+type PointLayout = 'stacked' | 'flowing' | 'inline';
 
 const CONNECTOR_INTERVAL = 3;
 const MAX_CONNECTOR_COUNT = 3;
@@ -21,6 +21,18 @@ function getConnectorOffset(position: number, firstPosition: number): number | n
   return Number.isInteger(offset) && offset >= 0 && offset < MAX_CONNECTOR_COUNT
     ? offset
     : null;
+}
+
+/** True when a connector such as "In more detail:" can come between `lead` and `support`. */
+export function canElaborate(lead: Excerpt, { unit }: Excerpt): boolean {
+  const isStatement = !unit.isImperative && !unit.isQuestion && !unit.isFragment;
+  return (
+    unit !== lead.unit &&
+    !lead.unit.isQuestion &&
+    isStatement &&
+    !unit.isReversal &&
+    !unit.needsNext
+  );
 }
 
 function phraseWithLead(
@@ -63,17 +75,9 @@ function phraseWithLead(
   const separator = hasOwnLine ? '\n' : hasCjk(lead.text.slice(-2)) ? '' : ' ';
   const plain = joinSpans([leadSpans, supportSpans], separator);
 
-  const [{ unit }] = support;
-  const canElaborate =
-    point.lead &&
-    !getSpanText(leadSpans).endsWith(':') &&
-    !lead.unit.isQuestion &&
-    !unit.isReversal &&
-    !unit.isImperative &&
-    !unit.isQuestion &&
-    !unit.needsNext &&
-    !unit.isFragment;
-  if (elaborationOffset === null || !canElaborate) return plain;
+  const isElaborated =
+    point.lead && !getSpanText(leadSpans).endsWith(':') && canElaborate(lead, support[0]);
+  if (elaborationOffset === null || !isElaborated) return plain;
   const elaborated = joinSpans(
     [
       leadSpans,

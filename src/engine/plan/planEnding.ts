@@ -6,7 +6,7 @@ import type { Selection } from './selection';
 import { hasParallelLeads } from './selectSegments';
 import type { Excerpt, FormatBudget } from './types';
 
-export interface Ending {
+interface Ending {
   /** The author's conclusion as the last point, when it is too long for a script's payoff. */
   conclusion: Excerpt[];
   takeaway: Excerpt[];

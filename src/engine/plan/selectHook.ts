@@ -3,15 +3,17 @@ import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt, measureHook } from './excerpts';
 import {
   isAvailable,
-  isIncluded,
+  keepsPromise,
+  toExcerpt,
   isLongRecording,
   MAX_SHORT_SEGMENT_COUNT,
   type Selection,
 } from './selection';
 import type { Passage } from './selectPassage';
+import { findFirstSentence } from './selectSetup';
 import { getShortForms } from './shorten';
 import { findTitleHooks } from './titleHooks';
-import type { Excerpt, FormatBudget } from './types';
+import type { FormatBudget } from './types';
 
 const HEADLINE_PATTERN = /^(?:why|how|what)\b/i;
 const IDEAL_WORD_COUNT = 16;
@@ -44,7 +46,7 @@ function getHookScore(unit: Unit, wordCount: number): number {
     0.03 * Math.max(0, wordCount - IDEAL_WORD_COUNT);
   const obscurity =
     0.6 * unit.contextRisk +
-    (unit.dependency > 0.3 ? 0.2 : 0) +
+    (unit.dependency > 0.2 ? 0.2 : 0) +
     0.08 * unit.referenceStems.length +
     (unit.stems.length < 2 ? 0.2 : 0) +
     (unit.isFragment ? 0.3 : 0) +
@@ -102,11 +104,7 @@ function findSentenceHooks(
   introduction: Set<Unit>
 ): Passage[] {
   const { units, isEnglish } = selection.analysis;
-  const toExcerpt = (source: Unit, text: string): Excerpt =>
-    isIncluded(selection, source)
-      ? createExcerpt(source, source.text, true)
-      : createExcerpt(source, text);
-  const whole = toExcerpt(unit, unit.standaloneText);
+  const whole = toExcerpt(selection, unit, unit.standaloneText);
   const fits = isWithinLimit(whole.size, budget.hookLimit);
   const next = units[unit.index + 1];
   const isUnfinished =
@@ -126,7 +124,10 @@ function findSentenceHooks(
   if (sequels.length === 0) return hooks;
   const hasTwist =
     next.isReversal || next.cues.has('problem') || next.cues.has('contrast');
-  const excerpts = [whole, ...sequels.map((sequel) => toExcerpt(sequel, sequel.text))];
+  const excerpts = [
+    whole,
+    ...sequels.map((sequel) => toExcerpt(selection, sequel, sequel.text)),
+  ];
   return [
     ...hooks,
     {
@@ -145,12 +146,10 @@ export function findHooks(
   budget: FormatBudget,
   listedCount: number
 ): Passage[] {
-  const { isEnglish, isSpeech } = selection.analysis;
+  const { isEnglish, isSpeech, titleUnit } = selection.analysis;
   const { hookLimit, hookKind } = budget;
   const introduction = new Set(outline.introduction);
-  const firstSentence = outline.introduction.find(
-    (unit) => unit.kind === 'sentence' && unit.quality > 0.5
-  );
+  const firstSentence = findFirstSentence(outline);
   const getPositionScore = (unit: Unit): number => {
     if (isLongRecording(selection.analysis, outline))
       return introduction.has(unit) ? 0 : SCORES.outsideSpokenIntroduction;
@@ -158,25 +157,28 @@ export function findHooks(
     return introduction.has(unit) ? 0 : SCORES.outsideIntroduction;
   };
   // An authored point keeps its sentences, and the first variant of prose starts at its start.
+  const isLongProse =
+    outline.kind === 'passages' && outline.segments.length > MAX_SHORT_SEGMENT_COUNT;
+  const lacksHeadline = hookKind === 'headline' && titleUnit === null;
   const searchesBody =
     !isEnglish ||
-    (outline.kind === 'passages' &&
-      outline.segments.length > MAX_SHORT_SEGMENT_COUNT &&
-      (isSpeech || selection.variantIndex > 0));
+    lacksHeadline ||
+    (isLongProse && (isSpeech || selection.variantIndex > 0));
   const maxBodyWordCount = Math.min(hookLimit.wordCount, MAX_BODY_HOOK_WORD_COUNT);
   const bodyUnits = searchesBody
     ? outline.segments.flatMap(({ units }) =>
-        units.filter(({ size }) => size.wordCount <= maxBodyWordCount)
+        units.filter(
+          ({ size, namesSubject }) =>
+            size.wordCount <= maxBodyWordCount && (namesSubject || !isEnglish)
+        )
       )
     : [];
 
   const hooks = [...outline.introduction, ...bodyUnits].flatMap((unit): Passage[] => {
-    const breaksPromise =
-      unit.promisedCount !== null && unit.promisedCount !== listedCount;
     if (
       unit.needsPrevious ||
       unit.kind === 'label' ||
-      breaksPromise ||
+      !keepsPromise(unit, listedCount) ||
       !isAvailable(selection, unit)
     )
       return [];

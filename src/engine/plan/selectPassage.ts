@@ -6,7 +6,7 @@ import { isAvailable, isIncluded, MIN_QUALITY, type Selection } from './selectio
 import { getShortForms } from './shorten';
 import type { Excerpt } from './types';
 
-export interface PassageRequest {
+interface PassageRequest {
   pool: Unit[];
   /** The target length. */
   wordCount: number;

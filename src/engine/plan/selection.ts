@@ -3,6 +3,7 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 import { hasWords } from '../analyze/assessUnits';
 import type { Outline, SentenceRole, SourceAnalysis, Unit } from '../analyze/types';
 import type { SentenceOverrides } from '../types';
+import { createExcerpt } from './excerpts';
 import type { Excerpt } from './types';
 
 /** The inputs of one plan that do not change while it is built. */
@@ -120,6 +121,18 @@ export function isAvailable(selection: Selection, unit: Unit): boolean {
 
 export function isIncluded(selection: Selection, unit: Unit): boolean {
   return unit.sentenceIndex !== null && selection.includedIndexes.has(unit.sentenceIndex);
+}
+
+/** `unit` as `text`, or whole when the user included it. */
+export function toExcerpt(selection: Selection, unit: Unit, text: string): Excerpt {
+  return isIncluded(selection, unit)
+    ? createExcerpt(unit, unit.text, true)
+    : createExcerpt(unit, text);
+}
+
+/** False for a unit that announces a number of points other than `listedCount`. */
+export function keepsPromise({ promisedCount }: Unit, listedCount: number): boolean {
+  return promisedCount === null || promisedCount === listedCount;
 }
 
 export function markUsed(selection: Selection, excerpts: Excerpt[]): Excerpt[] {

@@ -2,7 +2,7 @@ import { countWords } from '../text/countWords';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt } from './excerpts';
-import { isAvailable, type Selection } from './selection';
+import { isAvailable, keepsPromise, type Selection } from './selection';
 import type { Passage } from './selectPassage';
 import { isSelfSufficient } from './selectSegments';
 import type { FormatBudget } from './types';
@@ -46,7 +46,7 @@ export function findTitleHooks(
   if (!titleUnit || !isAvailable(selection, titleUnit)) return [];
   const { hookKind, hookLimit } = budget;
   let title = titleUnit.text;
-  if (titleUnit.promisedCount !== null && titleUnit.promisedCount !== listedCount) {
+  if (!keepsPromise(titleUnit, listedCount)) {
     if (!LEADING_COUNT_PATTERN.test(title)) return [];
     title = capitalize(title.replace(LEADING_COUNT_PATTERN, ''));
   }

@@ -19,6 +19,7 @@ import {
 const TITLE_LABEL = 'Title';
 const POINT_LABEL = 'Point';
 const TITLE_LIMIT = { wordCount: 16, characterCount: 110 };
+const SETUP_LIMIT = limitWords(100);
 const NO_LIMIT = limitWords(Infinity);
 
 function phraseContext(plan: Plan, voice: Voice): Span[] {
@@ -56,8 +57,8 @@ export const BLOG_OUTLINE: FormatDefinition = {
     wordCount: 260,
     hookKind: 'headline',
     hookLimit: TITLE_LIMIT,
-    requiredHookLimit: TITLE_LIMIT,
-    setupLimit: limitWords(100),
+    requiredHookLimit: SETUP_LIMIT,
+    setupLimit: SETUP_LIMIT,
     pointLimit: limitWords(75),
     bodyLimit: NO_LIMIT,
     takeawayLimit: limitWords(50),

@@ -9,7 +9,7 @@ import {
   phraseTakeaway,
 } from '../phrase/phraseFrame';
 import { phrasePassage } from '../phrase/phrasePassage';
-import { phrasePoint } from '../phrase/phrasePoints';
+import { canElaborate, phrasePoint } from '../phrase/phrasePoints';
 import { createGeneratedSpan, createSourceSpan, joinSpans } from '../phrase/spans';
 import {
   addCallToAction,
@@ -33,6 +33,7 @@ import {
 const SUBJECT_LABEL = 'Subject';
 const SIGN_OFF_LABEL = 'Sign-off';
 const SUBJECT_LIMIT = { wordCount: 14, characterCount: 60 };
+const SETUP_LIMIT = limitWords(130);
 const MAX_SECTION_COUNT = 5;
 const NO_LIMIT = limitWords(Infinity);
 
@@ -70,13 +71,23 @@ function isHeadingFree(
 function createPointSections(plan: Plan, voice: Voice): Section[] {
   const { headings } = voice.phrases;
   const usedHeadings = new Set<string>();
-  const sections = plan.points.map((point) => {
+  const sections = plan.points.map((point, position) => {
     const { heading, origin, excerpts } = findHeading(voice, point, usedHeadings);
     usedHeadings.add(heading);
+    const spans = phrasePassage(voice, excerpts, 'paragraphs');
+    const isElaboration =
+      voice.request.operation === 'expand' &&
+      point.lead !== null &&
+      position % 2 === 0 &&
+      canElaborate(point.lead, excerpts[0]);
     return createHeadedSection(
       heading,
       origin,
-      phrasePassage(voice, excerpts, 'paragraphs')
+      isElaboration
+        ? addLeadIn(voice, voice.phrases.elaborations, spans, NO_LIMIT, {
+            offset: position / 2,
+          })
+        : spans
     );
   });
   const isBare = ({ isListed, support }: Point): boolean =>
@@ -86,7 +97,7 @@ function createPointSections(plan: Plan, voice: Voice): Section[] {
   // A long list is one section, so that none of its items is lost.
   const items = joinSpans(
     plan.points.map((point, position) => [
-      createGeneratedSpan(`${position + 1}. `),
+      createGeneratedSpan(point.isListed ? `${position + 1}. ` : ''),
       ...phrasePoint(voice, point, position, 'inline', NO_LIMIT),
     ]),
     '\n'
@@ -190,8 +201,8 @@ export const NEWSLETTER: FormatDefinition = {
     wordCount: 330,
     hookKind: 'headline',
     hookLimit: SUBJECT_LIMIT,
-    requiredHookLimit: SUBJECT_LIMIT,
-    setupLimit: limitWords(130),
+    requiredHookLimit: SETUP_LIMIT,
+    setupLimit: SETUP_LIMIT,
     pointLimit: limitWords(170),
     bodyLimit: NO_LIMIT,
     takeawayLimit: limitWords(70),

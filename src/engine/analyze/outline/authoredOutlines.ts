@@ -3,7 +3,7 @@ import type { Outline, Segment, Unit } from '../types';
 import { findLeadGroups, type LeadGroup } from './leadGroups';
 import { getRatio, splitIntroduction, sumWords, type OutlineSource } from './segments';
 
-export interface ScoredOutline {
+interface ScoredOutline {
   outline: Outline;
   score: number;
 }
