@@ -96,6 +96,24 @@ test("a sponsor's message is boilerplate up to the last mention of the sponsor",
   ]);
 });
 
+test('everything under a closing FAQ heading is boilerplate', () => {
+  const { sentences } = analyzeSource(
+    `${GARDEN}\n\n## FAQ\n\n### Can I sow in winter?\n\nBroad beans survive most frosts.`
+  );
+  expect(sentences.at(-1)).toMatchObject({
+    text: 'Broad beans survive most frosts.',
+    role: 'boilerplate',
+  });
+});
+
+test('a sentence with an unlisted verb is not a fragment', () => {
+  expect(analyzeSentence('Most ferns wilt from too much water.').isFragment).toBe(false);
+});
+
+test('a quotation that is never closed is not selected', () => {
+  expect(analyzeSentence('The baker said “rye is difficult to shape.').quality).toBe(0);
+});
+
 describe('outline', () => {
   test('headings become the points, without the concluding one', () => {
     expect(getLeadTexts(GARDEN)).toEqual(GARDEN_TIPS);

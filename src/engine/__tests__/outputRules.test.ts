@@ -62,6 +62,25 @@ test('a name keeps its capital after a lead-in', () => {
   expect(generateTexts(source)[0]).toMatch(/: Priya never/);
 });
 
+test("a title of two sentences gives its first as a script's hook", () => {
+  const source = BAKERY.replace(
+    /^.*/,
+    '# Low prices will sink you. Here is what works instead.'
+  );
+  expect(generateTexts(source, { format: 'video_script' })[0]).toBe(
+    'Low prices will sink you.'
+  );
+});
+
+test("a conclusion too long for a script's payoff ends the value beat", () => {
+  const conclusion =
+    'The best thing that you can do for your shop is to count what is waiting.';
+  const source = STORY.replace(/A queue.*$/, conclusion);
+  expect(generateTexts(source, { format: 'video_script' })[2].endsWith(conclusion)).toBe(
+    true
+  );
+});
+
 describe('shortening', () => {
   test('drops a trailing clause', () => {
     expect(
@@ -163,11 +182,19 @@ describe('tones', () => {
   );
 
   test.each(TONES)("the %s phrases fit a script's beats", (tone) => {
-    const { plainHooks, callOpeners, callsToAction, listTakeaways, stepTakeaways } =
-      TONE_PHRASES[tone];
+    const {
+      plainHooks,
+      callOpeners,
+      callsToAction,
+      listTakeaways,
+      stepTakeaways,
+      plainTakeaways,
+    } = TONE_PHRASES[tone];
     const getMaxWordCount = (phrases) => Math.max(...phrases.map(countWords));
     expect(getMaxWordCount(plainHooks)).toBeLessThanOrEqual(7);
-    expect(getMaxWordCount([...listTakeaways, ...stepTakeaways])).toBeLessThanOrEqual(12);
+    expect(
+      getMaxWordCount([...listTakeaways, ...stepTakeaways, ...plainTakeaways])
+    ).toBeLessThanOrEqual(12);
     expect(
       getMaxWordCount(callOpeners) + getMaxWordCount(callsToAction)
     ).toBeLessThanOrEqual(12);

@@ -66,6 +66,7 @@ export function getFluency({
   isQuestion,
   isFragment,
   isEnumerated,
+  isImperative,
   size,
   isFirstPerson,
   isSecondPerson,
@@ -77,6 +78,11 @@ export function getFluency({
   ).length;
   // Unmarked run-on speech shows as many subjects in one sentence.
   const subjectCount = tokens.filter(({ classes }) => classes.subjectPronoun).length;
+  const lacksSubject =
+    !isQuestion &&
+    !isImperative &&
+    tokens[0]?.classes.auxiliary &&
+    !tokens[0].word.includes("'");
   const last = tokens[tokens.length - 1];
   const isCutOff =
     last?.classes.conjunction ??
@@ -92,7 +98,7 @@ export function getFluency({
     0.8 ** Math.max(0, subjectCount - 2) *
     (isCutOff ? 0.3 : 1) *
     (isQuestion ? 0.7 : 1) *
-    (isFragment ? 0.6 : 1) *
+    (isFragment || lacksSubject ? 0.5 : 1) *
     (isFirstPerson && !isSecondPerson ? 0.9 : 1)
   );
 }

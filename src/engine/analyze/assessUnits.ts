@@ -1,5 +1,6 @@
 import type { Block } from '../parse/types';
 import { terminate, trimSeparator } from '../text/sentenceCase';
+import { demoteSignOff, linkEnclosures } from './assessParagraphs';
 import { getFluency } from './assessSpeech';
 import { BACK_MATTER_HEADING_PATTERN, TECHNICAL_TOKEN_PATTERN } from './lexicon/patterns';
 import type { SentenceRole, Unit } from './types';
@@ -7,8 +8,9 @@ import type { SentenceRole, Unit } from './types';
 const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
 const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
 /** Quoted markup, which a publishing tool would interpret, or the gap of a removed element. */
-const MARKUP_PATTERN = /<\/?[a-z][^>]{0,80}>|\]\(|\*\*|```|\{[{%]|^#+ | \.$/;
-const ENCLOSURE_PATTERN = /["“”()]/g;
+const MARKUP_PATTERN =
+  /<\/?[a-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=\{|^#+ | \.$/;
+const FAQ_ENTRY_PATTERN = /^[QA]\d?: /;
 const TRAILING_OFF_PATTERN = /\.\.\.|…|--|[—–-]$/;
 /** A lead-in that ends with one of these words is not a sentence without its list. */
 const OPEN_ENDING_PATTERN =
@@ -16,8 +18,8 @@ const OPEN_ENDING_PATTERN =
 const COMFORTABLE_WORD_COUNT = 26;
 const POINTING_PATTERN =
   /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|looks? like):$/;
-const SIGN_OFF_START_RATIO = 0.85;
-const MAX_SIGN_OFF_UNIT_COUNT = 20;
+const BACK_MATTER_START_RATIO = 0.7;
+const MODAL_ENDING_PATTERN = /\b(?:will|would|could|to):$/;
 const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
 const MAX_FRAGMENT_WORD_COUNT = 8;
 const MAX_BARE_ITEM_WORD_COUNT = 3;
@@ -74,6 +76,7 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   const { text, cues, size } = unit;
   if (unit.role === 'boilerplate' || (unit.stems.length === 0 && !hasWords(text)))
     return 0;
+  if (MARKUP_PATTERN.test(text)) return 0;
   if (unit.kind !== 'sentence') return 1;
   let quality = Math.min(1, COMFORTABLE_WORD_COUNT / size.wordCount);
   if (cues.has('pointer')) quality *= 0.2;
@@ -81,56 +84,14 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (cues.has('disfluency')) quality *= isSpeech ? 0.5 : 0.9;
   if (cues.has('announcement')) quality *= 0.7;
   if (TECHNICAL_TOKEN_PATTERN.test(text)) quality *= hasWords(text) ? 0.45 : 0;
-  if (MARKUP_PATTERN.test(text)) return 0;
   if (TRAILING_OFF_PATTERN.test(text)) quality *= 0.45;
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
+  if (FAQ_ENTRY_PATTERN.test(text)) quality *= 0.2;
   if (isAttribution(unit)) quality *= 0.1;
   if (text.startsWith('(')) quality *= 0.3;
   if (block.kind === 'quotation') quality *= 0.3;
   if (block.linkTexts && getLinkRatio(unit, block) > 0.7) quality *= 0.35;
   return isSpeech ? quality * getFluency(unit) : quality;
-}
-
-/** Keeps the sentences of one quotation or parenthesis together. */
-function linkEnclosures(units: Unit[]): void {
-  let depth = 0;
-  let isInStraightQuote = false;
-  for (const unit of units) {
-    if (unit.isBlockStart) {
-      depth = 0;
-      isInStraightQuote = false;
-    }
-    if (depth > 0 || isInStraightQuote) unit.needsPrevious = true;
-    for (const mark of unit.text.match(ENCLOSURE_PATTERN) ?? []) {
-      if (mark === '"') isInStraightQuote = !isInStraightQuote;
-      else depth = Math.max(0, depth + (mark === '(' || mark === '“' ? 1 : -1));
-    }
-    if (depth > 0 || isInStraightQuote) {
-      unit.needsNext = true;
-      if (unit.isBlockEnd) unit.quality *= 0.1;
-    }
-  }
-}
-
-/** Near the end, a paragraph that opens with a farewell or is half promotion starts the sign-off. */
-function demoteSignOff(units: Unit[]): void {
-  const tail = units.slice(
-    Math.max(
-      Math.floor(units.length * SIGN_OFF_START_RATIO),
-      units.length - MAX_SIGN_OFF_UNIT_COUNT
-    )
-  );
-  const signOffStart = tail.find(({ isBlockStart, blockIndex, role }) => {
-    if (!isBlockStart) return false;
-    const paragraph = tail.filter((unit) => unit.blockIndex === blockIndex);
-    return (
-      role === 'boilerplate' ||
-      paragraph.filter((unit) => unit.role === 'boilerplate').length >=
-        paragraph.length / 2
-    );
-  });
-  for (const unit of units.slice(signOffStart?.index ?? units.length))
-    unit.quality *= 0.45;
 }
 
 /** A lead-in to removed code or to an image becomes a sentence, where it can be one. */
@@ -157,14 +118,16 @@ function needsPrevious(
   unit: Unit,
   previous: Unit,
   block: Block,
-  isUnderLeadIn: boolean
+  leadIn: Unit | null
 ): boolean {
   if (unit.dependency === 1 || previous.kind === 'label' || block.kind === 'quotation')
     return true;
+  // After "Participants will:", an item that looks like a command completes the lead-in.
+  if (leadIn && unit.isBlockStart && MODAL_ENDING_PATTERN.test(leadIn.text)) return true;
   if (unit.isImperative || unit.isEnumerated) return false;
   if (!unit.isListItem || !unit.isBlockStart)
     return unit.isFragment && unit.size.wordCount <= MAX_FRAGMENT_WORD_COUNT;
-  if (isUnderLeadIn)
+  if (leadIn)
     return unit.isFragment || LIST_CONTINUATION_PATTERN.test(block.sentences[0]);
   return unit.isFragment && unit.size.wordCount <= MAX_BARE_ITEM_WORD_COUNT;
 }
@@ -185,31 +148,36 @@ function needsNext(unit: Unit, next: Unit | undefined): boolean {
 
 /** Sets each unit's role, quality and links to its neighbours, in place. */
 export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): void {
-  let isBackMatter = false;
-  let isUnderLeadIn = false;
+  // The depth of the heading of the references or credits that the unit is under.
+  let backMatterDepth = Infinity;
+  let leadIn: Unit | null = null;
   units.forEach((unit, index) => {
     const block = blocks[unit.blockIndex];
     const previous = units[index - 1];
     const next = units[index + 1];
-    if (unit.kind === 'heading')
-      isBackMatter =
+    // A table of contents near the start may be the parent of the real sections.
+    const isInTail = index > units.length * BACK_MATTER_START_RATIO;
+    if (unit.kind === 'heading' && (block.depth <= backMatterDepth || !isInTail)) {
+      backMatterDepth =
         BACK_MATTER_HEADING_PATTERN.test(unit.text) ||
-        (unit.cues.has('boilerplate') && index > units.length * 0.7);
-    unit.role = isBackMatter ? 'boilerplate' : getRole(unit);
+        (isInTail && unit.cues.has('boilerplate'))
+          ? block.depth
+          : Infinity;
+    }
+    unit.role = backMatterDepth < Infinity ? 'boilerplate' : getRole(unit);
     unit.quality = getQuality(unit, block, isSpeech);
     if (unit.kind === 'heading') return;
 
-    isUnderLeadIn =
-      unit.isListItem &&
-      index > 0 &&
-      (previous.isListItem ? isUnderLeadIn : endsWithColon(previous));
+    if (!unit.isListItem) leadIn = null;
+    else if (previous && !previous.isListItem)
+      leadIn = endsWithColon(previous) ? previous : null;
     const followsRemovedContent =
       unit.isBlockStart && blocks[unit.blockIndex - 1]?.precedesRemovedContent;
     if (followsRemovedContent && unit.dependency === 1) unit.quality *= 0.2;
     unit.needsPrevious =
       index > 0 &&
       unit.kind === 'sentence' &&
-      needsPrevious(unit, previous, block, isUnderLeadIn);
+      needsPrevious(unit, previous, block, leadIn);
     if (endsWithColon(unit) && hasLostSequel(unit, next, blocks)) detachLeadIn(unit);
     unit.needsNext = needsNext(unit, next);
   });

@@ -104,6 +104,7 @@ export function findKeyNoun(
       const endsPhrase = !tokens[index + 1]?.stem;
       const isPlural =
         /[^su']s$/.test(token.word) &&
+        !(token.isVerb && before.classes.demonstrative) &&
         (before.classes.determiner ?? before.classes.preposition ?? !token.isVerb);
       const isBare =
         before.classes.preposition &&

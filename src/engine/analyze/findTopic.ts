@@ -85,7 +85,7 @@ export function findTopic(
   // A frequent noun that the title omits is not what the source is about.
   const stems = [...subjectStems]
     .slice(0, 2)
-    .filter((stem) => titleUnit?.quality !== 1 || titleUnit.stems.includes(stem));
+    .filter((stem) => titleUnit?.stems.includes(stem) ?? true);
   const minFrequency = Math.min(MIN_NOUN_FREQUENCY, units.length / UNITS_PER_MENTION);
   return (
     stems

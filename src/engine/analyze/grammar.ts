@@ -37,6 +37,7 @@ const COUNT_BY_WORD = new Map(
 const MAX_PROMISED_COUNT = 30;
 /** A pronoun this far into a sentence probably refers to something within it. */
 const LATE_TOKEN_INDEX = 9;
+const MIN_PREDICATE_LENGTH = 3;
 const WEAK_DEPENDENCY = 0.4;
 
 function opensWithCommand(tokens: Token[], start: number): boolean {
@@ -86,7 +87,21 @@ function hasFiniteVerb(tokens: Token[]): boolean {
         (next !== undefined && !next.isPunctuation && next.word !== 'of') ||
         token.isPastTense
       );
-    // An unlisted verb shows by its object: "Yeast raises the dough."
+    // An unlisted verb agrees with its subject: "houseplants die from", "soreness peaks on".
+    const agrees =
+      previous.stem !== null &&
+      !previous.isModifier &&
+      previous.word.endsWith('s') !== token.word.endsWith('s');
+    const isPlainWord = !token.isModifier && !token.word.endsWith('ing');
+    if (
+      agrees &&
+      isPlainWord &&
+      index < tokens.length - MIN_PREDICATE_LENGTH &&
+      next.word !== 'of' &&
+      !next.isPunctuation
+    )
+      return true;
+    // An unlisted verb also shows by its object: "Yeast raises the dough."
     return next?.classes.determiner === true && !token.word.endsWith('ing');
   });
 }

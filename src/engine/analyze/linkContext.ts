@@ -7,6 +7,7 @@ const RISKS = {
   midParagraph: 0.12,
   narrative: 0.15,
   definiteSubject: 0.12,
+  reversal: 0.1,
   fragment: 0.25,
   fewKeywords: 0.2,
 };
@@ -23,6 +24,7 @@ function getContextRisk(unit: Unit, previous: Unit | undefined): number {
   return (
     0.5 * unit.dependency +
     (isMidParagraph ? positionRisk : 0) +
+    (unit.isReversal ? RISKS.reversal : 0) +
     (unit.isFragment ? RISKS.fragment : 0) +
     (unit.stems.length < 2 ? RISKS.fewKeywords : 0)
   );

@@ -83,15 +83,19 @@ export function phraseSetup(voice: Voice, { setup }: Plan, layout: Layout): Span
 /** The takeaway with no lead-in, for a format whose label already announces it. */
 export function phraseBareTakeaway(
   voice: Voice,
-  { takeaway, outline }: Plan,
+  { takeaway, outline, points }: Plan,
   layout: Layout
 ): Span[] {
   if (takeaway.length > 0) return phrasePassage(voice, takeaway, layout);
-  const { fallbacks, listTakeaways, stepTakeaways } = voice.phrases;
-  if (outline.kind !== 'list') return [createGeneratedSpan(fallbacks.takeaway)];
+  const { plainTakeaways, listTakeaways, stepTakeaways } = voice.phrases;
+  // A script's value beat may end with the author's conclusion instead of the last item.
+  const followsList =
+    outline.kind === 'list' &&
+    (voice.request.format !== 'video_script' || points[points.length - 1]?.isListed);
+  const listTable = outline.isSequential ? stepTakeaways : listTakeaways;
   return [
     createGeneratedSpan(
-      rotatePhrases(voice, outline.isSequential ? stepTakeaways : listTakeaways)[0]
+      rotatePhrases(voice, followsList ? listTable : plainTakeaways)[0]
     ),
   ];
 }

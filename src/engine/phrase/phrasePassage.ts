@@ -41,7 +41,7 @@ function getSentenceText(
   if (isClipped && !isTerminated(text) && unit.kind === 'sentence') return text;
   if (unit.kind === 'label' && next && !isTerminated(text)) return `${text}:`;
   if (!next && /[:：]$/.test(text)) return terminate(trimSeparator(text));
-  return terminate(unit.isListItem ? text.replace(/[,;] (?:and|or)$/, '') : text);
+  return terminate(text.replace(/[,;] (?:and|or)$/, ''));
 }
 
 function getSeparator(previous: Excerpt, current: Excerpt, layout: Layout): string {

@@ -36,6 +36,8 @@ export interface TonePhrases {
   callsToAction: string[];
   /** Newsletter headings for a section whose text offers none. */
   headings: { opening: string[]; list: string; points: string[] };
-  /** Fixed parts for a source that has no sentence left for them. */
-  fallbacks: { body: string; takeaway: string };
+  /** The close of any other source that has no sentence left for it. */
+  plainTakeaways: string[];
+  /** The middle of a source that has no sentence left for it. */
+  plainBody: string;
 }

@@ -83,11 +83,7 @@ export function addLeadIn(
   // Two colons in one sentence read badly, so the lead-in then ends with a dash.
   const hasColon = /^[^.!?]*:(?:\s|$)/.test(getSpanText(spans));
   const continuation = keepsCase ? spans : lowercaseOpening(voice, spans);
-  const [firstWord] = spans[0].text.replace("'", '’').split(' ');
-  const leadIns = rotatePhrases(voice, table, offset).filter(
-    (leadIn) => !leadIn.startsWith(`${firstWord} `) || /^(?:The|An?|One)$/.test(firstWord)
-  );
-  const candidates = leadIns.map((leadIn) => [
+  const candidates = rotatePhrases(voice, table, offset).map((leadIn) => [
     createGeneratedSpan(
       `${hasColon ? leadIn.replace(/:$/, ' —') : leadIn} `,
       spans[0].isLead

@@ -24,9 +24,10 @@ interface Effort {
   roundCount: number;
 }
 
-const NORMAL_EFFORT: Effort = { sufficientRatio: 0.85, minScore: 0.6, roundCount: 1 };
+const FIRST_ROUND_MIN_SCORE = 0.6;
+const NORMAL_EFFORT: Effort = { sufficientRatio: 0.85, minScore: 0.45, roundCount: 2 };
 /** A script must fill its time, so it also takes lower-ranked sentences, as Expand does. */
-const SCRIPT_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.35, roundCount: 2 };
+const SCRIPT_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.35, roundCount: 3 };
 const EXPAND_EFFORT: Effort = { sufficientRatio: 0.87, minScore: 0.15, roundCount: 3 };
 /** A new point must be better than a sentence that extends a point. */
 const NEW_POINT_MARGIN = 0.2;
@@ -180,7 +181,7 @@ export function extendPlan(
     const share = getShortfall() / (plan.points.length + 1);
     // Each round lowers the bar, so that good sentences are taken everywhere first.
     const roundMinScore =
-      round === 0 ? NORMAL_EFFORT.minScore : minScore - (round - 1) * LATE_ROUND_STEP;
+      round === 0 ? FIRST_ROUND_MIN_SCORE : minScore - (round - 1) * LATE_ROUND_STEP;
     const extend = (excerpts: Excerpt[], pool: Unit[], limit: TextSize): Excerpt[] => {
       if (isSufficient()) return [];
       const maxWordCount = Math.min(

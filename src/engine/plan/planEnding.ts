@@ -19,6 +19,7 @@ const MIN_CONCLUSION_SCORE = 0.7;
 const MIN_PAYOFF_SCORE = 0.85;
 /** After the conclusion, a weaker line than this is worse than the tone's own. */
 const MIN_SECOND_PAYOFF_SCORE = 0.5;
+const MAX_SHORT_LIST_COUNT = 3;
 const MIN_CONCLUSION_BUDGET = 70;
 
 export function planEnding(
@@ -40,9 +41,11 @@ export function planEnding(
     };
   }
   const payoff = selectTakeaway(MIN_PAYOFF_SCORE);
+  const isShortClosedList =
+    outline.ending.length > 0 && outline.segments.length <= MAX_SHORT_LIST_COUNT;
   const needsConclusion =
     payoff.length === 0 &&
-    !hasParallelLeads(outline) &&
+    (!hasParallelLeads(outline) || isShortClosedList) &&
     budget.wordCount >= MIN_CONCLUSION_BUDGET;
   const conclusionBudget = {
     ...budget,
@@ -58,7 +61,8 @@ export function planEnding(
       takeaway: payoff.length > 0 ? payoff : selectTakeaway(),
       closing: [],
     };
-  return isWithinLimit(sumSizes(conclusion), budget.takeawayLimit)
-    ? { conclusion: [], takeaway: conclusion, closing: [] }
+  const lastSentence = conclusion.slice(-1);
+  return isWithinLimit(sumSizes(lastSentence), budget.takeawayLimit)
+    ? { conclusion: conclusion.slice(0, -1), takeaway: lastSentence, closing: [] }
     : { conclusion, takeaway: selectTakeaway(MIN_SECOND_PAYOFF_SCORE), closing: [] };
 }

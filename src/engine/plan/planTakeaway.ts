@@ -74,6 +74,14 @@ function fitsTarget(excerpts: Excerpt[], budget: FormatBudget): boolean {
   );
 }
 
+/** "It is not X." without "It is Y." is half of a thought. */
+function hasSequel(unit: Unit, next: Unit | undefined): boolean {
+  return (
+    next?.kind === 'sentence' &&
+    (next.isReversal || (next.needsPrevious && unit.cues.has('contrast')))
+  );
+}
+
 function getLengthPenalty(
   { analysis }: Selection,
   excerpts: Excerpt[],
@@ -81,12 +89,9 @@ function getLengthPenalty(
 ): number {
   const { unit } = excerpts[excerpts.length - 1];
   const next = analysis.units[unit.index + 1];
-  // "It is not X." without "It is Y." is half of a thought.
-  const hasSequel =
-    next?.kind === 'sentence' &&
-    (next.isReversal || (next.needsPrevious && unit.cues.has('contrast')));
   const losesSequel =
-    hasSequel && !fitsTarget([...excerpts, createExcerpt(next, next.text)], budget);
+    hasSequel(unit, next) &&
+    !fitsTarget([...excerpts, createExcerpt(next, next.text)], budget);
   const excessRatio = Math.max(
     0,
     sumSizes(excerpts).wordCount / budget.takeawayWordCount - 1
@@ -120,6 +125,9 @@ function addContext(
     if (!continuesThought || !fitsTarget([...passage, sequel], budget)) break;
     passage.push(sequel);
   }
+  const { unit: last } = passage[passage.length - 1];
+  if (passage.length > excerpts.length && hasSequel(last, units[last.index + 1]))
+    passage.pop();
 
   const previous = units[first.unit.index - 1];
   if (first.unit.isBlockStart || first.unit.isRepeated || !canAdd(previous))

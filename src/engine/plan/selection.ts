@@ -44,7 +44,7 @@ const LENGTH_FIT_WEIGHT = 0.2;
 const INCLUDED_VALUE = 3;
 export const MAX_SHORT_SEGMENT_COUNT = 6;
 /** A sentence below this quality is not selected to fill out a passage. */
-export const MIN_QUALITY = 0.3;
+export const MIN_QUALITY = 0.35;
 const FALLBACK_VALUE = 0.3;
 /** The range of the random factor that varies the selection after the first variant. */
 const JITTER_RANGE = 0.7;

@@ -112,7 +112,13 @@ function createShortForms(unit: Unit, isEnglish: boolean): string[] {
     const isQualified =
       QUALIFIER_PATTERN.test(tail) ||
       (tail.includes('because') && QUALIFIER_PATTERN.test(head));
+    // With no comma, a purpose or a reason may belong to a definition or to a list's last item.
+    const isRestrictive =
+      match[0] === ' ' &&
+      !tail.startsWith(' and') &&
+      / (?:is|are) (?:an?|the) |, .*, /.test(head);
     if (
+      isRestrictive ||
       countWords(head) < MIN_CLAUSE_WORD_COUNT ||
       isQualified ||
       hasOpenEnclosure(head) ||

@@ -42,7 +42,7 @@ export const CAROUSEL: FormatDefinition = {
     setupLimit: SLIDE_LIMIT,
     pointLimit: SLIDE_LIMIT,
     bodyLimit: limitWords(Infinity),
-    takeawayLimit: limitWords(36),
+    takeawayLimit: limitWords(34),
     setupWordCount: 25,
     pointWordCount: 25,
     takeawayWordCount: 22,

@@ -28,7 +28,7 @@ function phraseInsights(plan: Plan, voice: Voice): Span[][] {
   ].filter((spans) => spans.length > 0);
   return insights.length > 0
     ? insights
-    : [[createGeneratedSpan(voice.phrases.fallbacks.body)]];
+    : [[createGeneratedSpan(voice.phrases.plainBody)]];
 }
 
 function createSections(plan: Plan, voice: Voice): Section[] {

@@ -40,7 +40,7 @@ export const THREAD: FormatDefinition = {
     setupLimit: POST_LIMIT,
     pointLimit: POST_LIMIT,
     bodyLimit: { wordCount: Infinity, characterCount: Infinity },
-    takeawayLimit: { wordCount: 48, characterCount: 255 },
+    takeawayLimit: { wordCount: 48, characterCount: 244 },
     setupWordCount: 34,
     pointWordCount: 32,
     takeawayWordCount: 24,

@@ -64,7 +64,7 @@ function phraseSpokenHook(voice: Voice, { hook }: Plan): Span[] {
 
 /** Each point may spend the words that the others leave on its connector. */
 function phraseValue(voice: Voice, { points }: Plan): Span[] {
-  if (points.length === 0) return [createGeneratedSpan(voice.phrases.fallbacks.body)];
+  if (points.length === 0) return [createGeneratedSpan(voice.phrases.plainBody)];
   let spareWordCount = subtractSize(
     VALUE_LIMIT,
     points.flatMap(getPointExcerpts)

@@ -7,7 +7,8 @@ const BARE_CONNECTIVES = toAlternation(`and so, and then, and yet, but then, and
   so(?! (?:far|much|many|long|that|do|does|did|is|was|few|little|often)\\b), yet(?! another),
   also, then, finally, lastly, additionally, furthermore, moreover, of course, in fact,
   okay, ok, anyway, yeah, alright, basically, fortunately, unfortunately, luckily,
-  instead(?! of), in the end(?!-| of), ultimately`);
+  instead(?! of), because(?= in the end| at the end| ultimately),
+  in the end(?!-| of), ultimately`);
 /** Connectives that are also ordinary words, so that a comma is required. */
 const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, last,
   first off, first of all, first, firstly, second, secondly, third, thirdly, fourth, fifth,

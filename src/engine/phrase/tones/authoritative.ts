@@ -88,9 +88,12 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
       'The remaining point',
     ],
   },
-  fallbacks: {
-    body: 'Give that the attention it deserves.',
-
-    takeaway: 'That is the point. Remember it.',
-  },
+  plainTakeaways: [
+    'That is the point. Remember it.',
+    'That is what matters.',
+    'Do not lose sight of that.',
+    'That is the essential point.',
+    'Keep that in view.',
+  ],
+  plainBody: 'Give that the attention it deserves.',
 };

@@ -78,9 +78,12 @@ export const CASUAL_PHRASES: TonePhrases = {
     list: 'The short list',
     points: ['Digging in', 'The bigger picture', 'Another angle', 'One more bit'],
   },
-  fallbacks: {
-    body: 'Yep, that’s the whole idea.',
-
-    takeaway: 'And that’s the bit worth remembering.',
-  },
+  plainTakeaways: [
+    'And that’s the bit worth remembering.',
+    'That’s the gist of it.',
+    'Something to chew on.',
+    'And that’s pretty much it.',
+    'Worth a think, right?',
+  ],
+  plainBody: 'Yep, that’s the whole idea.',
 };

@@ -47,9 +47,12 @@ export const DIRECT_PHRASES: TonePhrases = {
     list: 'The list',
     points: ['The details', 'Keep going', 'Know this too', 'One more'],
   },
-  fallbacks: {
-    body: 'That’s the point.',
-
-    takeaway: 'That’s what matters. Remember it.',
-  },
+  plainTakeaways: [
+    'That’s what matters. Remember it.',
+    'That’s the point.',
+    'Keep that in mind.',
+    'Now use it.',
+    'Don’t forget it.',
+  ],
+  plainBody: 'Think about it.',
 };

@@ -53,7 +53,7 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'One last thing to notice:',
     'To finish:',
     'A final idea to think over:',
-    'Let’s end here:',
+    'To round it off:',
     'The last piece:',
   ],
   listTakeaways: [
@@ -88,9 +88,12 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     list: 'What to learn',
     points: ['Breaking it down', 'Going deeper', 'The next piece', 'One more idea'],
   },
-  fallbacks: {
-    body: 'Take a moment to think that through.',
-
-    takeaway: 'That’s the idea to remember.',
-  },
+  plainTakeaways: [
+    'That’s the idea to remember.',
+    'That’s the core of the lesson.',
+    'Try putting that in your own words.',
+    'Take a moment to think that through.',
+    'That’s the part to write down.',
+  ],
+  plainBody: 'Go over that once more.',
 };

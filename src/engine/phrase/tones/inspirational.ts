@@ -51,7 +51,7 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
   ],
   closingLeadIns: [
     'One parting thought:',
-    'Let’s end on this:',
+    'A note to end on:',
     'A thought to leave with:',
     'And so, to close:',
     'One more to take with you:',
@@ -83,9 +83,12 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     list: 'Ideas to take with you',
     points: ['Where it leads', 'Going further', 'The bigger picture', 'One step more'],
   },
-  fallbacks: {
-    body: 'Stay with that thought for a moment.',
-
-    takeaway: 'Carry that with you today.',
-  },
+  plainTakeaways: [
+    'Carry that with you today.',
+    'Let that stay with you.',
+    'See where that takes you.',
+    'Make that your starting point.',
+    'Hold on to that.',
+  ],
+  plainBody: 'Stay with that thought for a moment.',
 };

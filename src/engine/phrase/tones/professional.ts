@@ -88,9 +88,12 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
       'One more point',
     ],
   },
-  fallbacks: {
-    body: 'It is a simple point, and worth considering.',
-
-    takeaway: 'That is the point to keep in mind.',
-  },
+  plainTakeaways: [
+    'That is the point to keep in mind.',
+    'That is worth taking into your own work.',
+    'Consider how that applies to you.',
+    'That is the essence of it.',
+    'It is a point worth returning to.',
+  ],
+  plainBody: 'It is a simple point, and worth considering.',
 };
