@@ -75,8 +75,14 @@ export function isImperative(tokens: Token[]): boolean {
 
 function hasFiniteVerb(tokens: Token[]): boolean {
   return tokens.some((token, index) => {
-    if (token.classes.auxiliary || token.classes.subjectPronoun) return true;
     const previous = tokens[index - 1];
+    if (token.classes.auxiliary) return true;
+    if (token.classes.subjectPronoun)
+      return (
+        token.word !== 'you' ||
+        !previous?.classes.preposition ||
+        previous.classes.subordinator === true
+      );
     if (!previous || previous.isPunctuation || (token.stem === null && !token.isVerb))
       return false;
     if (previous.classes.determiner || previous.classes.preposition) return false;

@@ -96,6 +96,8 @@ export interface Outline {
   kind: 'list' | 'sections' | 'passages';
   /** True when the order of `segments` carries meaning. */
   isSequential: boolean;
+  /** True when `segments` are steps for the reader to follow. */
+  isProcedure: boolean;
   /** The heading above all of `segments`. */
   heading: Unit | null;
   introduction: Unit[];

@@ -1,3 +1,4 @@
+import { isAdviceList } from '../plan/planTakeaway';
 import type { Excerpt, Plan } from '../plan/types';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import type { TextSize } from '../text/textLimit';
@@ -90,9 +91,9 @@ export function phraseBareTakeaway(
   const { plainTakeaways, listTakeaways, stepTakeaways } = voice.phrases;
   // A script's value beat may end with the author's conclusion instead of the last item.
   const followsList =
-    outline.kind === 'list' &&
+    isAdviceList(outline) &&
     (voice.request.format !== 'video_script' || points[points.length - 1]?.isListed);
-  const listTable = outline.isSequential ? stepTakeaways : listTakeaways;
+  const listTable = outline.isProcedure ? stepTakeaways : listTakeaways;
   return [
     createGeneratedSpan(
       rotatePhrases(voice, followsList ? listTable : plainTakeaways)[0]

@@ -40,7 +40,7 @@ function getSentenceText(
 ): string {
   if (isClipped && !isTerminated(text) && unit.kind === 'sentence') return text;
   if (unit.kind === 'label' && next && !isTerminated(text)) return `${text}:`;
-  if (!next && /[:：]$/.test(text)) return terminate(trimSeparator(text));
+  if (!next && /[:：]$/.test(text)) return terminate(trimSeparator(text) || text);
   return terminate(text.replace(/[,;] (?:and|or)$/, ''));
 }
 

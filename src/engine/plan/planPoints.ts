@@ -13,6 +13,7 @@ const MIN_SUPPORT_WORD_COUNT = 7;
 const MIN_OPTIONAL_SCORE = 0.55;
 /** The minimum score of a point that has no lead. */
 const MIN_PASSAGE_SCORE = 0.25;
+const RESERVED_WORD_COUNT = 12;
 const HEADING_WORD_COUNT = 11;
 const MAX_HEADING_RISK = 0.25;
 
@@ -91,9 +92,11 @@ export function findSupport(
   point: Point,
   budget: FormatBudget,
   wordCount: number,
-  previous?: Excerpt
+  previous?: Excerpt,
+  reservedWordCount = 0
 ): Passage | null {
   const { lead, pool } = point;
+  const limit = getRemainingLimit(plan, budget, point);
   return findPassage(selection, {
     pool,
     wordCount: Math.max(
@@ -102,7 +105,7 @@ export function findSupport(
         : budget.pointWordCount * 0.45,
       Math.min(wordCount, budget.pointLimit.wordCount - (lead?.size.wordCount ?? 0))
     ),
-    limit: getRemainingLimit(plan, budget, point),
+    limit: { ...limit, wordCount: limit.wordCount - reservedWordCount },
     // A script's one passage has to fill the beat, since a second would not follow from it.
     shortfallPenalty: lead
       ? 0
@@ -155,7 +158,12 @@ export function planPoints(
       point,
       budget,
       remainingWordCount / (unsupported.length - position),
-      previous
+      previous,
+      // A script's points share one limit, so each leaves words for those that follow.
+      budget.hookKind === 'spoken'
+        ? RESERVED_WORD_COUNT *
+            unsupported.slice(position + 1).filter((later) => !isComplete(later)).length
+        : 0
     );
     const minScore = isComplete(point)
       ? MIN_OPTIONAL_SCORE

@@ -21,8 +21,7 @@ type UnitPredicate = (unit: Unit) => boolean;
 
 const TAKEAWAY_TOLERANCE = 0.2;
 const SHORTLIST_LENGTH = 7;
-/** Below this score, a list of advice closes better with the tone's prompt to act on it. */
-const MIN_LIST_TAKEAWAY_SCORE = 0.7;
+const MIN_LIST_SCORES = { advice: 0.7, other: 0.45 };
 const MAX_ANTECEDENT_COUNT = 2;
 const MAX_SHORTENING_RATIO = 3;
 const TITLE_SCORE = 0.75;
@@ -159,11 +158,18 @@ function findTitleTakeaways(selection: Selection): Passage[] {
     : [];
 }
 
-function isAdviceList({ kind, isSequential, segments }: Outline): boolean {
+export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean {
   return (
-    kind === 'list' &&
-    (isSequential || getRatio(segments, ({ lead }) => lead?.isImperative === true) > 0.45)
+    isProcedure ||
+    (kind === 'list' &&
+      getRatio(segments, ({ lead }) => lead?.isImperative === true) > 0.45)
   );
+}
+
+/** Below this score, a detail of one item closes a list worse than the tone's own line does. */
+function getMinScore(outline: Outline): number {
+  if (isAdviceList(outline)) return MIN_LIST_SCORES.advice;
+  return outline.kind === 'list' ? MIN_LIST_SCORES.other : -Infinity;
 }
 
 /** Selects a closing statement. A point's lead and its first support are never used. */
@@ -201,10 +207,10 @@ export function planTakeaway(
     }))
   );
 
-  const threshold =
-    analysis.isEnglish && isAdviceList(outline)
-      ? Math.max(minScore, MIN_LIST_TAKEAWAY_SCORE)
-      : minScore;
+  const threshold = Math.max(
+    minScore,
+    analysis.isEnglish ? getMinScore(outline) : -Infinity
+  );
   const candidates = [...passages, ...findTitleTakeaways(selection)].filter(
     ({ excerpts, score }) =>
       score >= threshold && isWithinLimit(sumSizes(excerpts), budget.takeawayLimit)

@@ -190,12 +190,14 @@ export function selectSegments(
       getListedCount(segments, budget, wordCount, outline.isSequential),
       maxCount
     );
-    const isProcedure =
-      outline.isSequential &&
-      getRatio(segments, ({ lead }) => lead?.kind === 'sentence' && lead.isImperative) >
-        0.5;
+    const hasSentenceSteps =
+      outline.isProcedure &&
+      getRatio(segments, ({ lead }) => lead?.kind === 'sentence') > 0.5;
     const mergesSteps =
-      isProcedure && !isSpoken && listedCount === maxCount && segments.length > maxCount;
+      hasSentenceSteps &&
+      !isSpoken &&
+      listedCount === maxCount &&
+      segments.length > maxCount;
     return mergesSteps
       ? mergeSteps(segments, maxCount)
       : selectBest(selection, segments, listedCount);

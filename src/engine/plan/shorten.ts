@@ -117,8 +117,11 @@ function createShortForms(unit: Unit, isEnglish: boolean): string[] {
       match[0] === ' ' &&
       !tail.startsWith(' and') &&
       / (?:is|are) (?:an?|the) |, .*, /.test(head);
+    const endsSeries =
+      tail.startsWith(', and') && head.includes(', ') && !INTRODUCTORY_PATTERN.test(head);
     if (
       isRestrictive ||
+      endsSeries ||
       countWords(head) < MIN_CLAUSE_WORD_COUNT ||
       isQualified ||
       hasOpenEnclosure(head) ||

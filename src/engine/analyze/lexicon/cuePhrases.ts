@@ -39,7 +39,7 @@ export const CUE_PHRASES = {
     i write about, follow along, like button, share this with, buy me a coffee,
     my patreon, have a great week, have a great day, leave us a, star review,
     talk to you again, talk to you soon, talk to you next, read the entire,
-    read the whole`,
+    read the whole, your inbox every, straight to your inbox, delivered to your inbox`,
   /** Refers to the document itself, or to content that the output does not carry. */
   pointer: `this post, this article, this blog, this guide, this essay, this piece,
     this section, this chapter, this series, this tutorial, this talk, this video,
@@ -61,7 +61,7 @@ export const CUE_PHRASES = {
     previously published, previously wrote, ^pictured, ^source, screenshot, screenshots,
     the diagram, previous point, we posted, i posted, this report, yesterday's post,
     today's post, we shared, we detailed, last week's, included here, listed here,
-    ^updated, ^last updated`,
+    ^updated, ^last updated, read here, see part, see also`,
   /** A speaker's management of the talk or the room. */
   stageDirection: `let me, let's see, let's go, let's get, let's talk, let's take,
     let's look, let's move, let's start, let's dive, you can see, you'll see, you see,

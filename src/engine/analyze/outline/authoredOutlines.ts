@@ -121,18 +121,23 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
       segments.flatMap((segment) => segment.units),
       (unit) => unit.isNarrative
     ) > 0.35;
+  const isSequential =
+    hasSteps ||
+    (!isList && isStory) ||
+    (isNumbered &&
+      !keepsPromise &&
+      !TIP_PATTERN.test(preamble[preamble.length - 1]?.text ?? '')) ||
+    getRatio(leads, (lead) => lead.isEnumerated) > 0.5;
   // A long preamble to headed sections is content, so the rest of it gives points too.
   const [introduction, remainder] = isList ? [preamble, []] : splitIntroduction(preamble);
   return {
     outline: {
       kind: isList ? 'list' : 'sections',
-      isSequential:
-        hasSteps ||
-        (!isList && isStory) ||
-        (isNumbered &&
-          !keepsPromise &&
-          !TIP_PATTERN.test(preamble[preamble.length - 1]?.text ?? '')) ||
-        getRatio(leads, (lead) => lead.isEnumerated) > 0.5,
+      isSequential,
+      isProcedure:
+        isList &&
+        (hasSteps ||
+          (isSequential && getRatio(leads, (lead) => lead.isImperative) > 0.5)),
       heading,
       introduction,
       segments:

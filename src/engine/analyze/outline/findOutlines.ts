@@ -28,6 +28,7 @@ function createPassageOutline(units: Unit[]): Outline {
   return {
     kind: 'passages',
     isSequential: getRatio(units, (unit) => unit.isNarrative || unit.isEnumerated) > 0.3,
+    isProcedure: false,
     heading: null,
     introduction: paragraphs.slice(0, introductionCount).flat(),
     segments: paragraphs
