@@ -1,4 +1,4 @@
-const NON_ASCII_RUN_PATTERN = /[^\0-\x7f]+/g;
+const NON_ASCII_RUN_PATTERN = /[\x80-\uffff]+/g;
 const MARK_PATTERN = new RegExp('\\p{M}', 'gu');
 
 /** Phone keyboards type curly quotes, and lower-casing has a separate word-final sigma. */
