@@ -1,9 +1,8 @@
 import { stem } from 'porter2';
-import { eng } from 'stopword';
 import { CJK_RANGES, hasCjk } from '../text/countWords';
 import { parsePhrases, parseWords } from '../text/wordList';
 import { CUE_PHRASES, type Cue } from './lexicon/cuePhrases';
-import { WORD_CLASSES, type WordClass } from './lexicon/wordClasses';
+import { CONTENT_CLASSES, WORD_CLASSES, type WordClass } from './lexicon/wordClasses';
 
 /** A node of the cue phrase trie, keyed by lowercase word. */
 export interface CueNode {
@@ -57,16 +56,9 @@ const MODIFIER_ENDING_PATTERN = /(?:[^ip]ly|ful|ous|less|[ai]ble)$/;
 const NO_CLASSES: Token['classes'] = Object.fromEntries(
   Object.keys(WORD_CLASSES).map((wordClass) => [wordClass, undefined])
 );
-const CONTENT_CLASSES: WordClass[] = [
-  'verb',
-  'nounOrVerb',
-  'irregularPast',
-  'listNoun',
-  'timeNoun',
-];
 
 const classesByWord = new Map<string, Token['classes']>();
-const stopwords = new Set(eng);
+const stopwords = new Set<string>();
 for (const wordClass of Object.keys(WORD_CLASSES) as WordClass[]) {
   const isContentClass = CONTENT_CLASSES.includes(wordClass);
   for (const word of parseWords(WORD_CLASSES[wordClass])) {

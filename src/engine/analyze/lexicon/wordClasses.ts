@@ -1,4 +1,7 @@
-/** English word classes, as whitespace-separated lowercase words. */
+/**
+ * English word classes, as whitespace-separated lowercase words. Every word of a class
+ * outside `CONTENT_CLASSES` is a stopword.
+ */
 export const WORD_CLASSES = {
   determiner: `a an the my our your their his her its every each any some no all one two
     three another this these those`,
@@ -76,10 +79,12 @@ export const WORD_CLASSES = {
     succeed suck suffer support switch tag talk tend test text thrive toss touch track
     train transform trigger trust update value visit volunteer walk wash waste watch water
     welcome work`,
-  /** Words with no topical meaning that the stopword package omits. */
+  /** Function words that belong to no class above. */
+  functionWord: `been being both here himself that`,
+  /** Common words with no topical meaning. */
   filler: `able actually again ago almost already also always anybody anyone anything
-    anyway away back bad basically be best better big bit bunch certain certainly come
-    cool couple definitely different do doing done either else enough especially etc even
+    anyway away back bad basically be best better big bit bunch came certain certainly
+    come cool couple definitely different do doing done either else enough especially etc even
     ever everybody everyone everything far few first five four get gets getting give go
     goes going gonna good got great guess guy guys honestly hopefully however instead just
     keep kind kinda know last later least less let like little long look lot lots make
@@ -92,3 +97,12 @@ export const WORD_CLASSES = {
 } as const;
 
 export type WordClass = keyof typeof WORD_CLASSES;
+
+/** The classes whose words can be keywords. */
+export const CONTENT_CLASSES: WordClass[] = [
+  'verb',
+  'nounOrVerb',
+  'irregularPast',
+  'listNoun',
+  'timeNoun',
+];
