@@ -1,5 +1,6 @@
 import { capitalize } from '../text/sentenceCase';
 import { measureText } from '../text/textLimit';
+import { OPENING_CUE_ROOTS, type CueNode } from './cueTrie';
 import {
   getPromisedCount,
   getPronounDependency,
@@ -16,12 +17,7 @@ import {
   REVERSAL_PATTERN,
 } from './lexicon/patterns';
 import type { UnitFeatures } from './types';
-import {
-  OPENING_CUE_ROOT,
-  type CueNode,
-  type Token,
-  type Vocabulary,
-} from './vocabulary';
+import type { Token, Vocabulary } from './vocabulary';
 
 const QUESTION_END_PATTERN = /[?？؟]["”’)]?$/;
 const CONTINUATION_DEPENDENCY = 0.25;
@@ -39,8 +35,8 @@ function collectCues(
 ): void {
   let node = firstNode;
   for (let index = start + 1; node; index += 1) {
-    if (node.cues.length > 0) node.cues.forEach((cue) => cues.add(cue));
-    node = index < tokens.length ? node.children.get(tokens[index].word) : undefined;
+    if (node.cues) for (const cue of node.cues) cues.add(cue);
+    node = node.children?.get(tokens[index]?.word);
   }
 }
 
@@ -135,8 +131,7 @@ export function extractFeatures(
     hasNumber,
     isNarrative,
   } = scanTokens(tokens, isBodyText);
-  if (isEnglish)
-    collectCues(OPENING_CUE_ROOT.children.get(tokens[0]?.word), tokens, 0, cues);
+  if (isEnglish) collectCues(OPENING_CUE_ROOTS.get(tokens[0]?.word), tokens, 0, cues);
   if (connective && CONCLUSION_CONNECTIVE_PATTERN.test(connective))
     cues.add('conclusion');
 

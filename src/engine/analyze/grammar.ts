@@ -38,11 +38,14 @@ const MAX_PROMISED_COUNT = 30;
 /** A pronoun this far into a sentence probably refers to something within it. */
 const LATE_TOKEN_INDEX = 9;
 const MIN_PREDICATE_LENGTH = 3;
+const INFLECTED_ENDING_PATTERN = /(?:ing|ly|s)$/;
 const WEAK_DEPENDENCY = 0.4;
 
 function opensWithCommand(tokens: Token[], start: number): boolean {
   const offset = IMPERATIVE_PREFIXES.has(tokens[start]?.word) ? start + 1 : start;
-  const [verb, second, third] = tokens.slice(offset, offset + 3);
+  const verb = tokens[offset];
+  const second = tokens[offset + 1];
+  const third = tokens[offset + 2];
   if (!verb) return false;
   if (verb.word === "don't") return true;
   if (verb.word === 'do' || verb.word === 'have') return !second?.classes.subjectPronoun;
@@ -60,9 +63,12 @@ function opensWithCommand(tokens: Token[], start: number): boolean {
       (isSecondPlural && third?.isVerb)
     );
   }
-  const isUninflected =
-    verb.stem !== null && !verb.isPastTense && !/(?:ing|ly|s)$/.test(verb.word);
-  return isUninflected && OBJECT_OPENERS.has(second.word);
+  return (
+    OBJECT_OPENERS.has(second.word) &&
+    verb.stem !== null &&
+    !verb.isPastTense &&
+    !INFLECTED_ENDING_PATTERN.test(verb.word)
+  );
 }
 
 /** Matches a command, also after a condition: "If it rains, stay home." */
@@ -179,12 +185,10 @@ export function getPronounDependency(tokens: Token[], text: string): number {
       }
       if (token.isCapitalized && !token.isVerb) hasName = true;
     } else if (classes.thingPronoun) {
-      const isExpletive = (): boolean =>
-        token.word.startsWith('it') && EXPLETIVE_IT_PATTERN.test(text);
-      const hasAntecedent = token.word.startsWith('it')
-        ? nounCount > 0
-        : hasPlural || nounCount > 1;
-      if (!hasAntecedent && index < LATE_TOKEN_INDEX && !isExpletive()) return 1;
+      const isSingular = token.word.startsWith('it');
+      const hasAntecedent = isSingular ? nounCount > 0 : hasPlural || nounCount > 1;
+      if (hasAntecedent || index >= LATE_TOKEN_INDEX) continue;
+      if (!isSingular || !EXPLETIVE_IT_PATTERN.test(text)) return 1;
     } else if (classes.personPronoun) {
       if (!hasName && nounCount < 2) return 1;
       if (!hasName) dependency = WEAK_DEPENDENCY;

@@ -1,14 +1,8 @@
 import { stem } from 'porter2';
 import { CJK_RANGES, hasCjk } from '../text/countWords';
-import { parsePhrases, parseWords } from '../text/wordList';
-import { CUE_PHRASES, type Cue } from './lexicon/cuePhrases';
-import { CONTENT_CLASSES, WORD_CLASSES, type WordClass } from './lexicon/wordClasses';
-
-/** A node of the cue phrase trie, keyed by lowercase word. */
-export interface CueNode {
-  cues: Cue[];
-  children: Map<string, CueNode>;
-}
+import { parseWords } from '../text/wordList';
+import { CUE_ROOTS, type CueNode } from './cueTrie';
+import { UNLISTED_WORD_ENTRY, WORD_ENTRIES, type WordClasses } from './wordEntries';
 
 /** One spelling of a word or a punctuation mark. Each is analysed once per source. */
 export interface Token {
@@ -17,7 +11,7 @@ export interface Token {
   word: string;
   /** Null for a stopword, a number or punctuation. */
   stem: string | null;
-  classes: Partial<Record<WordClass, true>>;
+  classes: WordClasses;
   cueNode: CueNode | undefined;
   isCapitalized: boolean;
   isPunctuation: boolean;
@@ -44,125 +38,92 @@ const TOKEN_PATTERN = new RegExp(
   'g'
 );
 const PUNCTUATION = ',;:—–';
-/** The last letters of the suffixes that the stemmer removes. */
-const STEMMABLE_ENDINGS = 'cdegilmnrsty';
+/** The stemmer changes only a word with one of these last letters or last two letters. */
+const STEMMABLE_LETTERS = 'eisy';
+const STEMMABLE_ENDINGS = new Set(parseWords('al ed er ic ll ng nt on or sm ul'));
 const MAX_STEMMED_LENGTH = 30;
 /** With no stopword list for a language, short words stand in for its function words. */
 const MIN_FOREIGN_KEYWORD_LENGTH = 5;
 const FOREIGN_STEM_LENGTH = 6;
 const COMMON_ENDING_PATTERN = /(?:ing|ly|tion|ness|ment|ity|est|ful|ous|ive|[^aeiosu]s)$/;
 const MODIFIER_ENDING_PATTERN = /(?:[^ip]ly|ful|ous|less|[ai]ble)$/;
-/** Every `classes` object has all keys, because one object shape keeps property reads fast. */
-const NO_CLASSES: Token['classes'] = Object.fromEntries(
-  Object.keys(WORD_CLASSES).map((wordClass) => [wordClass, undefined])
-);
+const MIN_SUFFIXED_LENGTH = 5;
 
-const classesByWord = new Map<string, Token['classes']>();
-const stopwords = new Set<string>();
-for (const wordClass of Object.keys(WORD_CLASSES) as WordClass[]) {
-  const isContentClass = CONTENT_CLASSES.includes(wordClass);
-  for (const word of parseWords(WORD_CLASSES[wordClass])) {
-    const classes = classesByWord.get(word) ?? { ...NO_CLASSES };
-    classes[wordClass] = true;
-    classesByWord.set(word, classes);
-    if (!isContentClass) stopwords.add(word);
-  }
+function getEnglishStem(word: string): string | null {
+  if (word.length < 2) return null;
+  const isStemmable =
+    STEMMABLE_LETTERS.includes(word[word.length - 1]) ||
+    STEMMABLE_ENDINGS.has(word.slice(-2));
+  return isStemmable && word.length <= MAX_STEMMED_LENGTH ? stem(word) : word;
 }
 
-const createCueNode = (): CueNode => ({ cues: [], children: new Map() });
-const cueRoot = createCueNode();
-/** The root of the phrases that match only at the start of a sentence. */
-export const OPENING_CUE_ROOT = createCueNode();
-for (const cue of Object.keys(CUE_PHRASES) as Cue[]) {
-  for (const phrase of parsePhrases(CUE_PHRASES[cue])) {
-    const isAnchored = phrase.startsWith('^');
-    let node = isAnchored ? OPENING_CUE_ROOT : cueRoot;
-    for (const word of phrase.slice(isAnchored ? 1 : 0).split(' ')) {
-      const child = node.children.get(word) ?? createCueNode();
-      node.children.set(word, child);
-      node = child;
-    }
-    node.cues.push(cue);
-  }
+function getForeignStem(word: string): string | null {
+  if (hasCjk(word)) return word.length > 1 ? word : null;
+  return word.length < MIN_FOREIGN_KEYWORD_LENGTH
+    ? null
+    : word.slice(0, FOREIGN_STEM_LENGTH);
 }
 
-function getStem(word: string, isEnglish: boolean): string | null {
-  if (!isEnglish) {
-    if (hasCjk(word)) return word.length > 1 ? word : null;
-    return word.length < MIN_FOREIGN_KEYWORD_LENGTH
-      ? null
-      : word.slice(0, FOREIGN_STEM_LENGTH);
-  }
-  if (word.length < 2 || stopwords.has(word)) return null;
-  return word.length <= MAX_STEMMED_LENGTH &&
-    STEMMABLE_ENDINGS.includes(word[word.length - 1])
-    ? stem(word)
-    : word;
-}
-
-function isBaseVerb(word: string): boolean {
-  const classes = classesByWord.get(word);
-  return classes?.verb ?? classes?.nounOrVerb ?? false;
+function normalizeWord(text: string): string {
+  const word = text.toLowerCase();
+  return word.includes('’') ? word.replace('’', "'") : word;
 }
 
 function createToken(text: string, isEnglish: boolean): Token {
-  const lowercaseText = text.toLowerCase();
-  const word = lowercaseText.includes('’')
-    ? lowercaseText.replace('’', "'")
-    : lowercaseText;
-  const classes = (isEnglish && classesByWord.get(word)) || NO_CLASSES;
-  const isPunctuation = PUNCTUATION.includes(text);
-  const isNumeral = text[0] >= '0' && text[0] <= '9';
+  const word = normalizeWord(text);
+  const entry = (isEnglish && WORD_ENTRIES.get(word)) || UNLISTED_WORD_ENTRY;
+  const { classes } = entry;
+  const firstLetter = text[0];
+  const isPunctuation = text.length === 1 && PUNCTUATION.includes(text);
+  const isNumeral = firstLetter >= '0' && firstLetter <= '9';
+  const hasSuffix = isEnglish && word.length >= MIN_SUFFIXED_LENGTH;
   const isPastTense =
-    isEnglish &&
-    (classes.irregularPast ??
-      (word.length > 4 && word.endsWith('ed') && !word.endsWith('eed')));
+    classes.irregularPast ?? (hasSuffix && word.endsWith('ed') && !word.endsWith('eed'));
+  const isKeyword = !isPunctuation && !isNumeral && !entry.isStopword;
+  const getStem = isEnglish ? getEnglishStem : getForeignStem;
   return {
     text,
     word,
-    stem: isPunctuation || isNumeral ? null : getStem(word, isEnglish),
+    stem: isKeyword ? getStem(word) : null,
     classes,
-    cueNode: isEnglish ? cueRoot.children.get(word) : undefined,
-    isCapitalized: text[0] !== lowercaseText[0],
+    cueNode: isEnglish ? CUE_ROOTS.get(word) : undefined,
+    isCapitalized: firstLetter !== word[0],
     isPunctuation,
     isNumber: isNumeral || classes.numberWord === true,
-    isAnaphor:
-      classes.thingPronoun ??
-      classes.personPronoun ??
-      classes.demonstrative ??
-      word.startsWith('that'),
+    isAnaphor: entry.isAnaphor || word.startsWith('that'),
     isPastTense,
-    isModifier: isEnglish && word.length > 4 && MODIFIER_ENDING_PATTERN.test(word),
+    isModifier: hasSuffix && MODIFIER_ENDING_PATTERN.test(word),
     isVerb:
       isPastTense ||
-      (classes.auxiliary ?? classes.verb ?? classes.nounOrVerb ?? false) ||
-      (word.endsWith('s') && isBaseVerb(word.slice(0, -1))),
+      (classes.auxiliary ?? entry.isBaseVerb) ||
+      (word.endsWith('s') && WORD_ENTRIES.get(word.slice(0, -1))?.isBaseVerb === true),
     isName: false,
   };
 }
 
 export function createVocabulary(isEnglish: boolean): Vocabulary {
   const tokensByText = new Map<string, Token>();
-  const addToken = (text: string): Token => {
-    const token = createToken(text, isEnglish);
-    tokensByText.set(text, token);
+  const getToken = (text: string): Token => {
+    let token = tokensByText.get(text);
+    if (!token) {
+      token = createToken(text, isEnglish);
+      tokensByText.set(text, token);
+    }
     return token;
   };
   return {
-    tokenize: (text) =>
-      (text.match(TOKEN_PATTERN) ?? []).map(
-        (match) => tokensByText.get(match) ?? addToken(match)
-      ),
+    tokenize: (text) => text.match(TOKEN_PATTERN)?.map(getToken) ?? [],
     isCommonWord: (text) => {
-      const word = text.toLowerCase().replace('’', "'");
+      const word = normalizeWord(text);
       const hasOwnCasing = text.slice(1) !== text.slice(1).toLowerCase();
       if (hasOwnCasing || word === 'i' || word.startsWith("i'")) return false;
+      const entry = WORD_ENTRIES.get(word);
+      if (entry?.isStopword && !entry.classes.verb) return true;
       const isName = tokensByText.get(text)?.isName ?? false;
-      if (stopwords.has(word) && !classesByWord.get(word)?.verb) return true;
       return (
         !isName &&
         (tokensByText.has(word) ||
-          classesByWord.has(word) ||
+          entry !== undefined ||
           COMMON_ENDING_PATTERN.test(word))
       );
     },

@@ -31,14 +31,14 @@ function parseDraft(text: string): Draft {
   return parseDocument(text);
 }
 
-function splitBlock({ text, boldPrefix, ...block }: DraftBlock): Block {
+function splitBlock({ text, boldPrefix, ...fields }: DraftBlock): Block {
   const cleanText = collapseWhitespace(text);
-  const sentences = block.kind === 'heading' ? [cleanText] : splitSentences(cleanText);
-  return {
-    ...block,
-    ...(boldPrefix && cleanText.startsWith(boldPrefix) && { boldPrefix }),
+  const sentences = fields.kind === 'heading' ? [cleanText] : splitSentences(cleanText);
+  const block: Block = Object.assign(fields, {
     sentences: sentences.filter((sentence) => WORD_CHARACTER_PATTERN.test(sentence)),
-  };
+  });
+  if (boldPrefix && cleanText.startsWith(boldPrefix)) block.boldPrefix = boldPrefix;
+  return block;
 }
 
 /** A source that fills the limit was cut there, usually inside its last sentence. */

@@ -9,11 +9,21 @@ export interface TextSize {
   characterCount: number;
 }
 
-/** Anything but single-spaced Latin text with no URL, which is measured directly. */
-const IRREGULAR_PATTERN = /[^ -~’“”–—]|\.[a-zA-Z]| (?: |$)|^(?: |$)/;
+const LATIN_TEXT_PATTERN = /^[!-~’“”–—][ -~’“”–—]*$/;
+const POSSIBLE_URL_PATTERN = /\.[a-zA-Z]/;
+
+/** Single-spaced Latin text with no URL has one word per space and no heavy character. */
+function isPlainText(text: string): boolean {
+  return (
+    LATIN_TEXT_PATTERN.test(text) &&
+    !text.includes('  ') &&
+    !text.endsWith(' ') &&
+    !POSSIBLE_URL_PATTERN.test(text)
+  );
+}
 
 export function measureText(text: string): TextSize {
-  if (!IRREGULAR_PATTERN.test(text))
+  if (isPlainText(text))
     return { wordCount: text.split(' ').length, characterCount: text.length };
   return { wordCount: countWords(text), characterCount: estimatePostLength(text) };
 }
