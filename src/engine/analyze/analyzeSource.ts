@@ -1,6 +1,6 @@
 import { parseSource } from '../parse/parseSource';
 import { capitalize, toHeadline } from '../text/sentenceCase';
-import { assessSpeech, isSpeechSource } from './assessSpeech';
+import { assessSpeech } from './assessSpeech';
 import { assessUnits, hasWords } from './assessUnits';
 import { extractFeatures } from './extractFeatures';
 import { findTopic } from './findTopic';
@@ -8,6 +8,9 @@ import { WORKING_TITLE_PATTERN } from './lexicon/patterns';
 import { linkContext } from './linkContext';
 import { findOutlines } from './outline/findOutlines';
 import { scoreUnits } from './scoreUnits';
+import { isSpeechSource } from './speech/detectSpeech';
+import { editSpeech } from './speech/editSpeech';
+import { findSpeechOutlines } from './speech/findSpeechOutlines';
 import { splitUnits } from './splitUnits';
 import type { AnalyzedSentence, SourceAnalysis, Unit, UnitSource } from './types';
 import { createVocabulary } from './vocabulary';
@@ -30,8 +33,11 @@ function createTitleSource(title: string): UnitSource {
 }
 
 export function analyzeSource(sourceText: string): SourceAnalysis {
-  const { title, sourceKind, blocks, hasInferredBreaks, isEnglish } =
-    parseSource(sourceText);
+  const parsedSource = parseSource(sourceText);
+  const { title, sourceKind, hasInferredBreaks, isEnglish } = parsedSource;
+  const isSpeech = isSpeechSource(parsedSource);
+  const isEnglishSpeech = isSpeech && isEnglish;
+  const blocks = isEnglishSpeech ? editSpeech(parsedSource.blocks) : parsedSource.blocks;
   const vocabulary = createVocabulary(isEnglish);
   const createUnit = (source: UnitSource): Unit =>
     Object.assign(
@@ -61,12 +67,12 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
     titleUnit.size.wordCount <= 6
   )
     titleUnit.quality = WORKING_TITLE_QUALITY;
-  const isSpeech = isSpeechSource(sourceKind, units);
   assessUnits(units, blocks, isSpeech);
   if (isSpeech) assessSpeech(units);
   const subjectStems = scoreUnits(units, titleUnit);
   linkContext(units, subjectStems);
 
+  const outlineSource = { units, blocks, titleUnit, isSpeech };
   const sentences: AnalyzedSentence[] = [];
   for (const { sentenceIndex, score, role } of units) {
     if (sentenceIndex === null) continue;
@@ -82,7 +88,9 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
     isSpeech,
     titleUnit,
     units,
-    outlines: findOutlines({ units, blocks, titleUnit, isSpeech }),
+    outlines: isEnglishSpeech
+      ? findSpeechOutlines(outlineSource)
+      : findOutlines(outlineSource),
     topic: isEnglish ? findTopic(titleUnit, units, subjectStems, vocabulary) : null,
     isCommonWord: vocabulary.isCommonWord,
   };

@@ -8,7 +8,7 @@ const STAMP = String.raw`[[(]?(${TIME})(?: ?(?:-->|[-–]) ?${TIME})?[\])]?`;
 const DURATION = String.raw`(?:\d+ hours?,? ?)?(?:\d+ minutes?,? ?)?(?:\d+ seconds?)?`;
 const DURATION_LINE_PATTERN = new RegExp(`^${DURATION}$`);
 const LEADING_STAMP_PATTERN = new RegExp(
-  String.raw`^${STAMP}(?:(?: [-–|]|:)?(?:\s+|$)(?![ap]\.?m\b)|(?=\d+ [hms])${DURATION}|(?=[A-Z][a-z ]))`
+  String.raw`^\*{0,2}${STAMP}\*{0,2}(?:(?: [-–|·]|:)?(?:\s+|$)(?![ap]\.?m\b)|(?=\d+ [hms])${DURATION}|(?=[A-Z][a-z ]))`
 );
 const SPEAKER_STAMP_PATTERN = new RegExp(
   String.raw`^\*{0,2}(${SPEAKER_NAME_SOURCE}):?\*{0,2}(?: [-–|])?\s+${STAMP}(?::?\*{0,2}$|(?<=[\])]):? +|: +)`

@@ -1,0 +1,31 @@
+import type { ParsedSource, SourceKind } from '../../parse/types';
+
+const SPEECH_KINDS: SourceKind[] = [
+  'captions',
+  'timed_transcript',
+  'speaker_transcript',
+  'unpunctuated_speech',
+];
+const MIN_SENTENCE_COUNT = 20;
+const SPOKEN_OPENING_PATTERN =
+  /^(?:And|So|Yeah|Okay|OK|All right|Alright|Oh|Like|I mean)\b/;
+/** Written prose seldom opens a tenth of its sentences in this way. */
+const MIN_OPENING_RATIOS = { alone: 0.2, withFillers: 0.1 };
+const FILLER_PATTERN = /, right\?|[Yy]ou know,|I mean,|gonna|(?:kind|sort) of/g;
+const MIN_FILLER_RATIO = 0.025;
+
+/** A transcript with no timestamps or speaker labels still shows how its sentences open. */
+export function isSpeechSource({ sourceKind, blocks }: ParsedSource): boolean {
+  if (SPEECH_KINDS.includes(sourceKind)) return true;
+  const sentences = blocks.flatMap((block) => block.sentences);
+  if (sentences.length < MIN_SENTENCE_COUNT) return false;
+  const openingRatio =
+    sentences.filter((sentence) => SPOKEN_OPENING_PATTERN.test(sentence)).length /
+    sentences.length;
+  if (openingRatio < MIN_OPENING_RATIOS.withFillers) return false;
+  const fillerCount = sentences.join(' ').match(FILLER_PATTERN)?.length ?? 0;
+  return (
+    openingRatio >= MIN_OPENING_RATIOS.alone ||
+    fillerCount >= sentences.length * MIN_FILLER_RATIO
+  );
+}

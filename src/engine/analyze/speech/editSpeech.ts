@@ -1,0 +1,31 @@
+import type { Block } from '../../parse/types';
+import { splitRunOn } from './splitRunOn';
+import { tightenSentence } from './tightenSentence';
+
+/** A sentence that only acknowledges the other speaker or holds the floor. */
+const BACKCHANNEL_PATTERN =
+  /^(?:(?:yeah|yep|yup|okay|ok|all right|alright|right|sure|exactly|totally|cool|nice|great|awesome|wow|oh|so|and|well|anyway|interesting|gotcha|got it|for sure|i see|you know|i mean|(?:that|it)['’]s (?:a |so |really |very |pretty )*(?:right|true|good|great|cool|awesome|amazing|interesting|funny)(?: question| point)?|(?:good|great) (?:question|point))[,.!?]* ?)+$/i;
+const MAX_BACKCHANNEL_LENGTH = 40;
+
+function isBackchannel(sentence: string): boolean {
+  return sentence.length <= MAX_BACKCHANNEL_LENGTH && BACKCHANNEL_PATTERN.test(sentence);
+}
+
+function editBlock(block: Block): Block {
+  if (block.kind !== 'paragraph' && block.kind !== 'speaker_turn') return block;
+  return {
+    ...block,
+    sentences: block.sentences
+      .filter((sentence) => !isBackchannel(sentence))
+      .flatMap(splitRunOn)
+      .map(tightenSentence),
+  };
+}
+
+/** Edits English speech into written sentences, by deletion and by splitting run-ons. */
+export function editSpeech(blocks: Block[]): Block[] {
+  const editedBlocks = blocks
+    .map(editBlock)
+    .filter(({ sentences }) => sentences.length > 0);
+  return editedBlocks.length > 0 ? editedBlocks : blocks;
+}

@@ -1,0 +1,73 @@
+import { createWordSet } from '../../sentences/wordLists';
+import type { Unit } from '../types';
+import {
+  isAddressed,
+  isFiller,
+  isIncomplete,
+  isRestart,
+  isSplice,
+} from './sentenceDefects';
+
+/** Words that tie a sentence to the recording: its room, its screen or its running order. */
+const SITUATION_WORDS = createWordSet(`
+  here tonight episode episodes podcast listeners slide slides session lecture video channel
+  screen earlier discuss discussed mentioned mention question talk talked covered guys thank
+  thanks sorry excited curious gosh let's visit
+`);
+const VAGUE_WORDS = createWordSet(`
+  thing things stuff whatever something just really yeah okay oh cool awesome etc cetera today
+  interesting
+`);
+const BREAK_MARK_PATTERN = / - |\.\.\.|…|-$|[a-z], [A-Z][a-z]+[.?]$/;
+const COMFORTABLE_WORD_COUNT = 20;
+/** The fluency of a sentence by its number of keywords, for the fewest. */
+const FLUENCY_BY_STEM_COUNT = [0.3, 0.52, 0.85];
+/** Each defect multiplies the fluency by its factor. */
+const FACTORS = {
+  restart: 0.35,
+  breakMark: 0.6,
+  filler: 0.6,
+  splice: 0.72,
+  situation: 0.55,
+  vagueWord: 0.92,
+  extraSubject: 0.87,
+  extraComma: 0.92,
+  extraWord: 0.985,
+  incomplete: 0.4,
+  addressed: 0.35,
+  question: 0.8,
+};
+
+/** From 0 to 1: how much a spoken sentence reads like a written one. */
+export function getFluency(unit: Unit): number {
+  const { tokens, stems, size, text } = unit;
+  let fluency = BREAK_MARK_PATTERN.test(text) ? FACTORS.breakMark : 1;
+  let [subjectCount, commaCount] = [0, 0];
+  for (let index = 0; index < tokens.length; index += 1) {
+    const { word, classes, stem } = tokens[index];
+    if (isRestart(tokens, index)) fluency *= FACTORS.restart;
+    if (classes.subjectPronoun) {
+      subjectCount += 1;
+      if (isSplice(tokens, index)) fluency *= FACTORS.splice;
+    } else if (word === ',') commaCount += 1;
+    else if (SITUATION_WORDS.has(word)) fluency *= FACTORS.situation;
+    else if (VAGUE_WORDS.has(word)) fluency *= FACTORS.vagueWord;
+    else if (stem === null && isFiller(tokens, index)) fluency *= FACTORS.filler;
+  }
+  if (unit.isEnumerated) return fluency;
+  // Sentences of mostly function words say little outside the conversation.
+  const density = Math.min(
+    FLUENCY_BY_STEM_COUNT[stems.length] ?? 1,
+    0.45 + (2 * stems.length) / Math.max(size.wordCount, 1)
+  );
+  return (
+    fluency *
+    density *
+    FACTORS.extraWord ** Math.max(0, size.wordCount - COMFORTABLE_WORD_COUNT) *
+    FACTORS.extraComma ** Math.max(0, commaCount - 2) *
+    FACTORS.extraSubject ** Math.max(0, subjectCount - 2) *
+    (isIncomplete(unit) ? FACTORS.incomplete : 1) *
+    (isAddressed(unit) ? FACTORS.addressed : 1) *
+    (unit.isQuestion ? FACTORS.question : 1)
+  );
+}

@@ -1,0 +1,99 @@
+import { QUOTATION_PATTERN } from '../../parse/speech/disfluencies';
+import { capitalize } from '../../text/sentenceCase';
+
+const OPENING_FILLER_PATTERN = new RegExp(
+  '^(?:(?:' +
+    [
+      'and(?! (?:yet|or)\\b)',
+      'so(?! (?:far|much|many|long|few|little|often|do|does|did|is|was|that (?:i|we|you|they|it))\\b)',
+      'yeah|yep|okay|ok|alright|all right|anyways?|oh(?: my (?:gosh|god))?|i mean|you know(?=,)',
+      'basically|actually|obviously|honestly|essentially',
+      '(?:well|now|right|again|look|like|see|guys|also|i guess|by the way|to be honest)(?=,)',
+      "like(?= (?:if|when|a lot|even|there|(?:i|you|we|it|they|that|there)['’]\\w+|it|they|(?:i|you|we)(?! (?:said|mentioned|were|was))|how|what|why)\\b)",
+    ].join('|') +
+    '),? )+(?=\\S+ \\S)',
+  'i'
+);
+/** The same after "But", which stays because it carries the contrast. */
+const CONTRAST_FILLER_PATTERN =
+  /^But,? (?:(?:yeah|anyways?|I mean|like(?! I (?:said|mentioned))|basically|honestly|again(?=,)),? )+/;
+/** "or something" after a number marks it as approximate, so it stays. */
+const CLOSING_FILLER_PATTERN =
+  /(?:,? (?:or whatever|and whatnot|and stuff|(?:and|or) (?:stuff|things) like that|and (?:all )?that (?:kind|sort) of (?:stuff|thing)|so yeah)|, (?:so|right|okay|yeah|I guess|you know|actually|basically|honestly|obviously|really))\.$/;
+
+const BE = "am|is|are|was|were|be|been|['’](?:s|re|m)";
+const BEFORE_VERB =
+  "I|you|we|they|he|she|it|to|just|can|could|will|would|have|has|had|and|but|['’](?:ve|ll|d)";
+const PREPOSITION = 'of|in|on|for|with|about|from|into|at|through|by';
+/** A filler before a quantity marks it as approximate, so it stays. */
+const QUANTITY =
+  '[$\\d]|(?:an? (?:hour|year|month|week|day|minute|hundred|thousand|million|billion|third|quarter)|one|two|three|four|five|six|seven|eight|nine|ten|twenty|half|all|every\\w*|no|nothing|none|zero|never|always|the same|impossible|free)\\b';
+
+/** Each pattern runs only on text that contains its `trigger`. */
+const INNER_RULES = [
+  { trigger: 'gonna', pattern: /\bgonna\b/g, replacement: 'going to' },
+  { trigger: 'wanna', pattern: /\bwanna\b/g, replacement: 'want to' },
+  {
+    trigger: 'ally',
+    pattern:
+      /, (?:actually|basically|literally|essentially),(?= (?!and|but|so|which|because))/g,
+    replacement: '',
+  },
+  {
+    trigger: 'ally ',
+    pattern: new RegExp(
+      ` (?:actually|basically|literally)(?<!\\b(?:an?|not|than|or|taken?|it) \\w+)(?= (?!${QUANTITY})\\w)`,
+      'g'
+    ),
+    replacement: '',
+  },
+  {
+    trigger: ' of ',
+    pattern: new RegExp(
+      ` (?:kind|sort) of(?:(?<=(?:\\b(?:${BE}|${BEFORE_VERB}|${PREPOSITION}|really|also)|,) \\w+ of)|(?<!\\b(?:some|any|what|th\\w+|an?|same) \\w+ of)(?= (?:an?|the|like|just) ))(?= (?!${QUANTITY})\\w)`,
+      'g'
+    ),
+    replacement: '',
+  },
+  {
+    trigger: ' like ',
+    pattern: new RegExp(
+      ` like(?:(?<=\\b(?:${PREPOSITION}|because|if|where|when|really,|have|had|get|got) like)|(?<=\\b(?:${BE}) like)(?= (?:really|very|super|so|too|pretty|not|just|kind of|totally) ))(?= (?!${QUANTITY}|minded)\\w)`,
+      'g'
+    ),
+    replacement: '',
+  },
+  { trigger: 'really', pattern: /\b(?:really,? |just )(?=really )/g, replacement: '' },
+  { trigger: 'very', pattern: /\bvery,? (?=very )/g, replacement: '' },
+  { trigger: 'go ahead', pattern: /\bgo ahead and /g, replacement: '' },
+  // A restart at a comma: "it's the, it's a cheap fix".
+  {
+    trigger: ', ',
+    pattern:
+      /\b(I|I'm|we|we're|you|you're|they|it|it's|that's|there's|the|a|to|in|if|when) (?:(?!not\b)[a-z]+ ){0,2}(?:the|a|an|my|your|was|were|just|I|we), (?=\1 )/gi,
+    replacement: '',
+  },
+];
+
+function removeInnerFillers(text: string): string {
+  let result = text;
+  for (const { trigger, pattern, replacement } of INNER_RULES) {
+    if (result.includes(trigger)) result = result.replace(pattern, replacement);
+  }
+  return result;
+}
+
+/** Deletes the words of a spoken English sentence that add no meaning, outside quotations. */
+export function tightenSentence(sentence: string): string {
+  const parts = /["“]/.test(sentence) ? sentence.split(QUOTATION_PATTERN) : [sentence];
+  const text = parts
+    .map((part, index) => (index % 2 === 1 ? part : removeInnerFillers(part)))
+    .join('')
+    .replace(OPENING_FILLER_PATTERN, '')
+    .replace(CONTRAST_FILLER_PATTERN, 'But ');
+  const endingStart = Math.max(0, text.length - 40);
+  return capitalize(
+    text.slice(0, endingStart) +
+      text.slice(endingStart).replace(CLOSING_FILLER_PATTERN, '.')
+  );
+}
