@@ -7,13 +7,17 @@ import type { UnitKind, UnitSource } from './types';
 const MAX_LABEL_WORD_COUNT = 9;
 const MIN_LABELLED_WORD_COUNT = 4;
 const LIST_LABEL_PATTERN = /^([^:,.!?"“]{3,48})(?::| [–—-]) /;
+/** A cheap precondition of both label patterns, the first of which backtracks. */
+const SEPARATOR_PATTERN = /[:–—-] /;
 const FIELD_NAME_PATTERN = /^(What|Why|How|When|Where|Who): /;
 const LABEL_SEPARATOR_PATTERN = /^\s*[:：–—-]\s*/;
 
 /** Splits "Use tools: automate the dull work." into its label and the rest. */
 function splitLabel(sentence: string, block: Block): [string, string] | null {
   const pattern = block.kind === 'list_item' ? LIST_LABEL_PATTERN : FIELD_NAME_PATTERN;
-  const prefix = block.boldPrefix ?? pattern.exec(sentence)?.[1];
+  const prefix =
+    block.boldPrefix ??
+    (SEPARATOR_PATTERN.test(sentence) ? pattern.exec(sentence)?.[1] : undefined);
   if (!prefix) return null;
   const label = trimSeparator(prefix);
   const suffix = sentence.slice(label.length);

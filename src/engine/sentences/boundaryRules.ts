@@ -74,10 +74,6 @@ const joinAfterExclaimedName: BoundaryRule = (candidate) =>
     ? false
     : undefined;
 
-/** The remaining rules explain a single period; any other terminator ends a sentence. */
-const splitAtOtherTerminator: BoundaryRule = ({ terminator }) =>
-  terminator === '.' ? undefined : true;
-
 /** A list marker belongs to its item: "1. Weigh the flour". */
 const joinAfterListMarker: BoundaryRule = ({ isFirstWord, previousWord }) =>
   isFirstWord && /^(?:\d{1,2}|[a-z])$/.test(previousWord) ? false : undefined;
@@ -93,21 +89,27 @@ const resolveAbbreviation: BoundaryRule = ({ previousWord, nextText }) => {
   return isAbbreviation ? startsWithSentenceStarter(nextText) : undefined;
 };
 
-const BOUNDARY_RULES: BoundaryRule[] = [
+const PERIOD_RULES: BoundaryRule[] = [
+  joinBeforePunctuation,
+  resolveMissingSpace,
+  joinAfterQuotation,
+  joinAfterListMarker,
+  resolveAbbreviation,
+];
+
+const OTHER_TERMINATOR_RULES: BoundaryRule[] = [
   joinBeforePunctuation,
   splitAtScriptTerminator,
   resolveMissingSpace,
   resolveEllipsis,
   joinAfterQuotation,
   joinAfterExclaimedName,
-  splitAtOtherTerminator,
-  joinAfterListMarker,
-  resolveAbbreviation,
 ];
 
 /** The first rule that applies decides. With none, the candidate is a boundary. */
 export function isBoundary(candidate: BoundaryCandidate): boolean {
-  for (const applyRule of BOUNDARY_RULES) {
+  const rules = candidate.terminator === '.' ? PERIOD_RULES : OTHER_TERMINATOR_RULES;
+  for (const applyRule of rules) {
     const decision = applyRule(candidate);
     if (decision !== undefined) return decision;
   }
