@@ -10,6 +10,10 @@ const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
 /** Quoted markup, which a publishing tool would interpret, or the gap of a removed element. */
 const MARKUP_PATTERN =
   /<\/?[a-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=\{|^#+ | \.$/;
+const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,)]/;
+const FOOTNOTE_PATTERN = /^[(*†]/;
+/** A parenthesis of four or more words. */
+const ASIDE_PATTERN = /\((?:[^\s)]+ ){3}/;
 const FAQ_ENTRY_PATTERN = /^[QA]\d?: /;
 const TRAILING_OFF_PATTERN = /\.\.\.|…|--|[—–-]$/;
 /** A lead-in that ends with one of these words is not a sentence without its list. */
@@ -79,7 +83,7 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (MARKUP_PATTERN.test(text)) return 0;
   if (unit.kind !== 'sentence') return 1;
   let quality = Math.min(1, COMFORTABLE_WORD_COUNT / size.wordCount);
-  if (cues.has('pointer')) quality *= 0.2;
+  if (cues.has('pointer') || DIRECTION_PATTERN.test(text)) quality *= 0.2;
   if (cues.has('stageDirection')) quality *= isSpeech ? 0.3 : 0.7;
   if (cues.has('disfluency')) quality *= isSpeech ? 0.5 : 0.9;
   if (cues.has('announcement')) quality *= 0.7;
@@ -88,7 +92,8 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
   if (FAQ_ENTRY_PATTERN.test(text)) quality *= 0.2;
   if (isAttribution(unit)) quality *= 0.1;
-  if (text.startsWith('(')) quality *= 0.3;
+  if (FOOTNOTE_PATTERN.test(text)) quality *= 0.2;
+  else if (ASIDE_PATTERN.test(text)) quality *= 0.75;
   if (block.kind === 'quotation') quality *= 0.3;
   if (block.linkTexts && getLinkRatio(unit, block) > 0.7) quality *= 0.35;
   return isSpeech ? quality * getFluency(unit) : quality;

@@ -22,6 +22,8 @@ interface HeadedText {
 const MAX_LEAD_WORD_COUNT = 12;
 /** How often each word of a phrase must occur in a section for the phrase to head it. */
 const MIN_PHRASE_STEM_FREQUENCY = 2;
+const MAX_STATEMENT_DISTANCE = 4;
+const MIN_SHARED_STEM_COUNT = 2;
 const KEYWORD_LIMIT = { wordCount: 4, characterCount: 40 };
 
 /** Headings that describe a section in which at least `minRatio` of the sentences match. */
@@ -67,6 +69,27 @@ function findPhraseHeading(
   return phrase && capitalize(phrase.text);
 }
 
+/** A short sentence from the section's part of the source that the output does not otherwise show. */
+function findUnusedStatement(
+  { pool }: Point,
+  units: Unit[],
+  shownKeys: Set<string>
+): Unit | undefined {
+  const stems = new Set(units.flatMap((unit) => unit.stems));
+  const lastIndex = units[units.length - 1].index;
+  return pool.find(
+    (unit) =>
+      unit.kind === 'sentence' &&
+      unit.index <= lastIndex + MAX_STATEMENT_DISTANCE &&
+      unit.quality === 1 &&
+      !unit.isListItem &&
+      unit.promisedCount === null &&
+      canBeHeading(unit) &&
+      !shownKeys.has(unit.key) &&
+      unit.stems.filter((stem) => stems.has(stem)).length >= MIN_SHARED_STEM_COUNT
+  );
+}
+
 /** The section's most frequent keyword, for a language that has no generic headings. */
 function findKeywordHeading(units: Unit[], usedHeadings: Set<string>): string {
   const keywords = units.flatMap(({ tokens }) =>
@@ -82,11 +105,12 @@ function findKeywordHeading(units: Unit[], usedHeadings: Set<string>): string {
   return capitalize(truncateText(keyword?.text ?? units[0].text, KEYWORD_LIMIT));
 }
 
-/** Heads a section with its lead, its opening sentence, its key phrase or its kind of content. */
+/** Heads a section with its lead, a short sentence, its key phrase or its kind of content. */
 export function findHeading(
   voice: Voice,
   point: Point,
-  usedHeadings: Set<string>
+  usedHeadings: Set<string>,
+  shownKeys: Set<string>
 ): HeadedText {
   const excerpts = getPointExcerpts(point);
   const [first, ...rest] = excerpts;
@@ -105,6 +129,9 @@ export function findHeading(
       origin: 'source',
       excerpts,
     };
+  const statement = findUnusedStatement(point, units, shownKeys);
+  if (statement)
+    return { heading: toHeadline(statement.standaloneText), origin: 'source', excerpts };
   const phraseHeading = findPhraseHeading(units, usedHeadings, voice.analysis.topic);
   if (phraseHeading) return { heading: phraseHeading, origin: 'source', excerpts };
 

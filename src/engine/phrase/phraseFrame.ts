@@ -1,18 +1,21 @@
+import { subtractSize } from '../plan/excerpts';
 import { isAdviceList } from '../plan/planTakeaway';
+import { isMaxim, rankTakeaways } from '../plan/rankTakeaways';
 import type { Excerpt, Plan } from '../plan/types';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import type { TextSize } from '../text/textLimit';
 import type { Span } from '../types';
-import { isHeadline, phrasePassage, type Layout } from './phrasePassage';
-import { createGeneratedSpan, createSourceSpan, markLead } from './spans';
+import { phrasePassage, type Layout } from './phrasePassage';
+import { createGeneratedSpan, createSourceSpan, joinSpans, markLead } from './spans';
 import {
   addCallToAction,
-  addFollowUp,
   addLeadIn,
   findFitting,
   rotatePhrases,
   type Voice,
 } from './voice';
+
+const MIN_LESSON_SCORE = 1.05;
 
 /** A hook from the tone's tables, with the source's topic when it has one. */
 export function phraseTemplateHook(voice: Voice, limit: TextSize): Span[] {
@@ -31,32 +34,51 @@ export function phraseTemplateHook(voice: Voice, limit: TextSize): Span[] {
   return markLead(findFitting(topicHooks, limit) ?? [createGeneratedSpan(plainHook)]);
 }
 
-/** A plain account of events is introduced as context, and anything else as a hook. */
+/** A question, a plain account of events and a claim are each introduced as what they are. */
 export function getOpeningLeadIns({ phrases }: Voice, { unit }: Excerpt): string[] {
-  const isAccount =
-    (unit.isNarrative || unit.isFirstPerson) &&
-    !unit.cues.has('problem') &&
-    !unit.cues.has('contrast');
-  return isAccount ? phrases.contextLeadIns : phrases.hookLeadIns;
+  if (unit.isQuestion) return phrases.questionLeadIns;
+  const isClaim =
+    unit.cues.has('problem') ||
+    unit.cues.has('contrast') ||
+    (!unit.isNarrative && !unit.isFirstPerson && !unit.hasNumber);
+  return isClaim ? phrases.hookLeadIns : phrases.contextLeadIns;
 }
 
-/** The hook of a post, a thread or a carousel. */
-export function phraseHook(voice: Voice, { hook }: Plan, limit: TextSize): Span[] {
-  if (hook.length === 0) return phraseTemplateHook(voice, limit);
-  const { hookFollowUps } = voice.phrases;
-  if (hook.length === 1 && isHeadline(hook[0])) {
-    return addFollowUp(
-      voice,
-      hookFollowUps,
-      [createSourceSpan(hook[0].text, true)],
-      '\n',
-      limit
-    );
+/**
+ * A title opens well with no lead-in. It takes one where the tone would otherwise not show,
+ * and in later variants, which need a phrase in order to differ.
+ */
+function needsTitleLeadIn(voice: Voice, plan: Plan): boolean {
+  return (
+    voice.phrases.alwaysLeadsIn ||
+    voice.request.variantIndex > 0 ||
+    (plan.takeaway.length > 0 && !hasLesson(voice, plan))
+  );
+}
+
+/** The hook of a post, a thread or a carousel: a title, a passage, or one above the other. */
+export function phraseHook(voice: Voice, plan: Plan, limit: TextSize): Span[] {
+  if (plan.hook.length === 0) return phraseTemplateHook(voice, limit);
+  const [first, ...rest] = plan.hook;
+  if (first.unit.kind === 'sentence' || first.unit.kind === 'label') {
+    const spans = phrasePassage(voice, plan.hook, 'inline', plan.hook.length);
+    return addLeadIn(voice, getOpeningLeadIns(voice, first), spans, limit);
   }
-  const spans = phrasePassage(voice, hook, 'inline', hook.length);
-  return hook[0].unit.isQuestion || hook[0].text.includes(': ')
-    ? addFollowUp(voice, hookFollowUps, spans, '\n', limit)
-    : addLeadIn(voice, getOpeningLeadIns(voice, hook[0]), spans, limit);
+  const title = [createSourceSpan(first.text, true)];
+  const takesLeadIn = needsTitleLeadIn(voice, plan);
+  if (rest.length === 0) {
+    const leadIns = takesLeadIn ? voice.phrases.titleLeadIns : [];
+    return addLeadIn(voice, leadIns, title, limit, { keepsCase: true });
+  }
+  const passage = addLeadIn(
+    voice,
+    takesLeadIn || rest[0].unit.role === 'problem'
+      ? getOpeningLeadIns(voice, rest[0])
+      : [],
+    phrasePassage(voice, rest, 'inline'),
+    subtractSize(limit, [first])
+  );
+  return joinSpans([title, passage], '\n');
 }
 
 /** A subject or a title: the hook, the topic or the tone's template, with no final period. */
@@ -88,38 +110,50 @@ export function phraseBareTakeaway(
   layout: Layout
 ): Span[] {
   if (takeaway.length > 0) return phrasePassage(voice, takeaway, layout);
-  const { plainTakeaways, listTakeaways, stepTakeaways } = voice.phrases;
+  const { plainTakeaways, listQuestions, listTakeaways, stepTakeaways } = voice.phrases;
   // A script's value beat may end with the author's conclusion instead of the last item.
   const followsList =
     isAdviceList(outline) &&
     (voice.request.format !== 'video_script' || points[points.length - 1]?.isListed);
   const listTable = outline.isProcedure ? stepTakeaways : listTakeaways;
+  const otherTable =
+    points.filter(({ isListed }) => isListed).length > 1 ? listQuestions : plainTakeaways;
   return [
-    createGeneratedSpan(
-      rotatePhrases(voice, followsList ? listTable : plainTakeaways)[0]
-    ),
+    createGeneratedSpan(rotatePhrases(voice, followsList ? listTable : otherTable)[0]),
   ];
 }
 
-/** Only advice or a general statement is announced as the lesson. */
-export function getTakeawayLeadIns({ phrases }: Voice, { takeaway }: Plan): string[] {
-  const isLesson = takeaway.some(
-    ({ unit }) =>
-      unit.role === 'advice' ||
-      unit.role === 'conclusion' ||
-      (!unit.isNarrative && (unit.cues.has('generalization') || unit.isSecondPerson))
+/** True when the takeaway is certain enough to be announced as the source's lesson. */
+function hasLesson({ analysis }: Voice, { takeaway, outline }: Plan): boolean {
+  const units = takeaway.map(({ unit }) => unit);
+  return (
+    units[0]?.kind === 'title' ||
+    rankTakeaways(analysis, outline, (unit) => units.includes(unit)).some(
+      ({ unit, score }) => score >= MIN_LESSON_SCORE && isMaxim(unit)
+    )
   );
-  return isLesson ? phrases.takeawayLeadIns : phrases.closingLeadIns;
 }
 
-/** The takeaway with the tone's lead-in, and the user's call to action where it fits. */
-export function phraseTakeaway(voice: Voice, plan: Plan, limit: TextSize): Span[] {
+export function getTakeawayLeadIns(voice: Voice, plan: Plan): string[] {
+  return voice.phrases[hasLesson(voice, plan) ? 'takeawayLeadIns' : 'closingLeadIns'];
+}
+
+/**
+ * The takeaway with the tone's lead-in, and the user's call to action where it fits. In a
+ * section of its own, the first variant leaves a takeaway bare unless it is a lesson.
+ */
+export function phraseTakeaway(
+  voice: Voice,
+  plan: Plan,
+  limit: TextSize,
+  hasOwnSection = true
+): Span[] {
   const bare = phraseBareTakeaway(voice, plan, 'inline');
-  const [first] = plan.takeaway;
-  const spans = first
-    ? addLeadIn(voice, getTakeawayLeadIns(voice, plan), bare, limit, {
-        keepsCase: isHeadline(first),
-      })
+  const takesLeadIn =
+    plan.takeaway.length > 0 &&
+    (!hasOwnSection || voice.request.variantIndex > 0 || hasLesson(voice, plan));
+  const spans = takesLeadIn
+    ? addLeadIn(voice, getTakeawayLeadIns(voice, plan), bare, limit)
     : bare;
   return (
     addCallToAction(voice, spans, limit) ?? addCallToAction(voice, bare, limit) ?? spans

@@ -2,7 +2,7 @@ import type { Excerpt, Point } from '../plan/types';
 import { hasCjk } from '../text/countWords';
 import { isTerminated, terminate, trimSeparator } from '../text/sentenceCase';
 import { fitsLimit } from '../text/textLimit';
-import type { Span } from '../types';
+import type { Format, Span } from '../types';
 import { rewriteText } from './rewriteText';
 import { createSourceSpan, getSpanText, markLead } from './spans';
 import type { Voice } from './voice';
@@ -11,13 +11,22 @@ import type { Voice } from './voice';
 export type Layout = 'lines' | 'inline' | 'paragraphs';
 
 const MAX_LEAD_WORD_COUNT = 20;
+/** What each format's hard limit counts. */
+const LIMIT_UNITS: Record<Format, 'words' | 'characters' | null> = {
+  video_script: 'words',
+  pro_post: 'characters',
+  thread: 'characters',
+  carousel: 'words',
+  newsletter: null,
+  blog_outline: null,
+};
 
 export function isHeadline({ unit }: Excerpt): boolean {
   return unit.kind !== 'sentence';
 }
 
 export function phraseText(voice: Voice, excerpt: Excerpt, text: string): Span[] {
-  const { operation, tone } = voice.request;
+  const { format, operation, tone } = voice.request;
   const isRewritten =
     operation === 'rewrite' &&
     voice.analysis.isEnglish &&
@@ -25,10 +34,12 @@ export function phraseText(voice: Voice, excerpt: Excerpt, text: string): Span[]
     !isHeadline(excerpt);
   if (!isRewritten) return [createSourceSpan(text)];
   const spans = rewriteText(text, tone);
-  // The plan has filled the format's limits, so a substitution may not outgrow its sentence.
+  // The plan has filled the format's limit, so a substitution may not outgrow its sentence.
+  const limitUnit = LIMIT_UNITS[format];
   const limit = {
-    wordCount: excerpt.size.wordCount,
-    characterCount: excerpt.size.characterCount + 2,
+    wordCount: limitUnit === 'words' ? excerpt.size.wordCount : Infinity,
+    characterCount:
+      limitUnit === 'characters' ? excerpt.size.characterCount + 2 : Infinity,
   };
   return fitsLimit(getSpanText(spans), limit) ? spans : [createSourceSpan(text)];
 }

@@ -6,8 +6,10 @@ export interface TonePhrases {
   hookLeadIns: string[];
   /** One word, before a script's hook. */
   spokenLeadIns: string[];
-  /** After a hook that is a title or a question. */
-  hookFollowUps: string[];
+  /** Before a title that has no sentence under it. */
+  titleLeadIns: string[];
+  /** Before a hook that is a question. */
+  questionLeadIns: string[];
   /** A hook for a source with a certain topic. The last one adds a single word. */
   topicHooks: string[];
   /** A hook of at most seven words for a source that offers none. */
@@ -20,6 +22,8 @@ export interface TonePhrases {
   transitions: string[];
   /** Between a point's lead and its support. */
   elaborations: string[];
+  /** Whether the opening takes a lead-in even under a title or a heading. */
+  alwaysLeadsIn: boolean;
   /** Whether `elaborations` are used outside Expand. */
   alwaysElaborates: boolean;
   /** Before a takeaway that is advice or a conclusion. */
@@ -28,6 +32,8 @@ export interface TonePhrases {
   closingLeadIns: string[];
   /** The close of a list of advice whose author wrote none. */
   listTakeaways: string[];
+  /** The same for a list that is not advice. */
+  listQuestions: string[];
   /** The same for a list of steps. */
   stepTakeaways: string[];
   /** At most three words, before a call to action in later variants. */

@@ -57,6 +57,23 @@ export function findFitting(candidates: Span[][], limit: TextSize): Span[] | und
   return candidates.find((spans) => fitsLimit(getSpanText(spans), limit));
 }
 
+/** True for a capitalised `word` whose stem the author also writes in lowercase. */
+function hasLowercaseForm({ units }: SourceAnalysis, word: string): boolean {
+  const tokens = units.flatMap((unit) => unit.tokens);
+  const token = tokens.find(({ text }) => text === word);
+  return (
+    token !== undefined &&
+    token.stem !== null &&
+    !token.isName &&
+    /^[A-Z][a-z]+$/.test(word) &&
+    tokens.some(({ stem, isCapitalized }) => stem === token.stem && !isCapitalized)
+  );
+}
+
+/** A plural before a plural verb, as in "Coaches do", or a word that is never a name. */
+const COMMON_OPENING_PATTERN =
+  /^(?:[A-Z][a-z]+s (?:are|aren['’]t|were|do|don['’]t|have)|People|Suppose|Regardless|Imagine)\b/;
+
 function lowercaseOpening(voice: Voice, [first, ...rest]: Span[]): Span[] {
   const [, word = '', nextInitial = ''] =
     /^([A-Z][\w'’]*)(?![.\w-])[,]? ?(\w?)/.exec(first.text) ?? [];
@@ -67,7 +84,11 @@ function lowercaseOpening(voice: Voice, [first, ...rest]: Span[]): Span[] {
     );
   const isCommon =
     first.origin === 'generated' ||
-    (word !== '' && !continuesName && voice.analysis.isCommonWord(word));
+    (word !== '' &&
+      !continuesName &&
+      (voice.analysis.isCommonWord(word) ||
+        COMMON_OPENING_PATTERN.test(first.text) ||
+        hasLowercaseForm(voice.analysis, word)));
   return [isCommon ? { ...first, text: lowercaseFirst(first.text) } : first, ...rest];
 }
 

@@ -149,5 +149,8 @@ export function createPlan(
     outputWordCount * LENGTH_RATIOS[operation] - TYPICAL_PHRASE_WORD_COUNT,
     MIN_POINT_WORD_COUNT
   );
-  return buildPlan(preferences, scaleBudget(formatBudget, targetWordCount), operation);
+  const scaledBudget = scaleBudget(formatBudget, targetWordCount);
+  // A summary has no words to spare for a sentence under its title.
+  if (operation === 'summarise') scaledBudget.titledHookLimit = undefined;
+  return buildPlan(preferences, scaledBudget, operation);
 }

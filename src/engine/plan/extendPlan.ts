@@ -1,3 +1,4 @@
+import { STRUCTURAL_HEADING_PATTERN } from '../analyze/lexicon/patterns';
 import { splitBefore } from '../analyze/outline/segments';
 import type { Segment, Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
@@ -106,6 +107,7 @@ export function addPoints(
   minScore: number
 ): void {
   if (count <= 0) return;
+  const hasHeadings = plan.points.some(({ lead }) => lead?.unit.kind === 'heading');
   const findCandidate = (
     segment: Segment
   ): { segment: Segment; point: Point; score: number }[] => {
@@ -113,6 +115,8 @@ export function addPoints(
     const showsHeading =
       lead &&
       budget.hookKind !== 'spoken' &&
+      (hasHeadings || budget.hasHeadedSections) &&
+      !STRUCTURAL_HEADING_PATTERN.test(lead.text) &&
       isAvailable(selection, lead) &&
       lead.size.wordCount < budget.pointWordCount;
     const point: Point = {
@@ -226,7 +230,12 @@ export function extendPlan(
         ...extend(getPointExcerpts(point), pool, getRemainingLimit(plan, budget, point)),
       ];
     }
-    if ((isExpanding || plan.outline.kind !== 'list') && !isSufficient()) {
+    // Only Expand puts a point with no lead among points that have one.
+    const acceptsPoints =
+      isExpanding ||
+      (plan.outline.kind !== 'list' &&
+        (budget.hasHeadedSections || plan.points.every(({ lead }) => !lead)));
+    if (acceptsPoints && !isSufficient()) {
       const count = Math.min(
         budget.maxPointCount - plan.points.length,
         Math.ceil(getShortfall() / budget.pointWordCount - 0.2)

@@ -1,9 +1,11 @@
-import type { Outline } from '../analyze/types';
+import type { Outline, Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { createExcerpt, measureHook, sumSizes } from './excerpts';
+import { repeats } from './scorePassage';
+import type { Passage } from './selectPassage';
 import { findHooks } from './selectHook';
 import { markUsed, pickCandidate, type Selection } from './selection';
-import { findBridge, findSetup } from './selectSetup';
+import { findBridge, findFirstSentence, findSetup } from './selectSetup';
 import type { Excerpt, FormatBudget } from './types';
 
 interface Opening {
@@ -11,11 +13,18 @@ interface Opening {
   setup: Excerpt[];
 }
 
-const PAIRED_HOOK_COUNT = 4;
+const PAIRED_HOOK_COUNT = 5;
 const SETUP_WEIGHT = 0.35;
+const SUBTITLE_WEIGHT = 0.8;
+const MIN_SUBTITLE_SCORE = 0.15;
+/** The score of a missing setup, by whether the format can omit it. */
+const MISSING_SETUP_SCORES = { optional: 0.4, required: -1 };
+const MAX_MOVABLE_DEPENDENCY = 0.2;
 const HOOK_TOLERANCE = 0.45;
 const MIN_HOOK_SCORES = { withTopic: 0.75, spoken: 0.3 };
 const MAX_BRIDGE_RATIO = 0.7;
+
+const compareScores = (left: Passage, right: Passage): number => right.score - left.score;
 
 /** Below this score, the topic or the tone's own hook is better than the author's sentence. */
 function getMinHookScore(
@@ -30,6 +39,51 @@ function getMinHookScore(
     : -Infinity;
 }
 
+/** True for a timeless statement on the subject, which loses nothing when it is moved up. */
+function canPrecedeOpening(unit: Unit): boolean {
+  return (
+    unit.namesSubject &&
+    !unit.isNarrative &&
+    !unit.isReversal &&
+    unit.dependency < MAX_MOVABLE_DEPENDENCY &&
+    unit.referenceStems.length === 0 &&
+    (unit.cues.has('problem') || unit.cues.has('generalization') || unit.isQuestion)
+  );
+}
+
+/** Adds the title above each sentence that adds to it. A weak sentence lowers the title's score. */
+function addTitledHooks(
+  hooks: Passage[],
+  outline: Outline,
+  { titledHookLimit }: FormatBudget
+): Passage[] {
+  const title = hooks.find(({ excerpts }) => excerpts[0].unit.kind !== 'sentence');
+  if (!title || !titledHookLimit) return hooks;
+  const [{ unit: titleUnit }] = title.excerpts;
+  const firstSentence = findFirstSentence(outline);
+  const titledHooks = hooks
+    .filter(
+      ({ excerpts: [{ unit }] }) =>
+        unit.kind === 'sentence' &&
+        !unit.isListItem &&
+        !unit.text.includes(': ') &&
+        (unit === firstSentence || canPrecedeOpening(unit)) &&
+        !repeats(unit, titleUnit)
+    )
+    .map(({ excerpts, score }) => ({
+      excerpts: [...title.excerpts, ...excerpts],
+      score: title.score + SUBTITLE_WEIGHT * (Math.min(score, 1) - MIN_SUBTITLE_SCORE),
+    }))
+    .filter(({ excerpts }) => isWithinLimit(sumSizes(excerpts), titledHookLimit));
+  // A sentence that hooks as well as the title does needs no title.
+  return [
+    ...hooks.map((hook) =>
+      hook.score > title.score ? { ...hook, score: hook.score + SUBTITLE_WEIGHT } : hook
+    ),
+    ...titledHooks,
+  ];
+}
+
 function selectPair(
   selection: Selection,
   outline: Outline,
@@ -37,6 +91,8 @@ function selectPair(
   listedCount: number,
   rotation: number
 ): Opening {
+  const missingSetupScore =
+    MISSING_SETUP_SCORES[budget.isSetupOptional ? 'optional' : 'required'];
   const pairWithSetup = (
     hook: Excerpt[],
     hookScore: number
@@ -45,13 +101,15 @@ function selectPair(
     return {
       hook,
       setup: setup?.excerpts ?? [],
-      score: hookScore + SETUP_WEIGHT * (setup?.score ?? -1),
+      score: hookScore + SETUP_WEIGHT * (setup?.score ?? missingSetupScore),
     };
   };
   const minScore = getMinHookScore(selection, budget);
-  const pairs = findHooks(selection, outline, budget, listedCount)
+  const hooks = findHooks(selection, outline, budget, listedCount)
     .filter(({ score }) => score >= minScore)
-    .sort((left, right) => right.score - left.score)
+    .sort(compareScores);
+  const pairs = addTitledHooks(hooks, outline, budget)
+    .sort(compareScores)
     .slice(0, PAIRED_HOOK_COUNT)
     .map(({ excerpts, score }) => pairWithSetup(excerpts, score));
   // With no phrase to vary, only another hook makes a variant differ.

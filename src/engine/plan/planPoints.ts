@@ -1,7 +1,8 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
-import type { Segment, Unit } from '../analyze/types';
+import type { Segment, SentenceRole, Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { createExcerpt, getPointExcerpts, getRemainingLimit, sumSizes } from './excerpts';
+import { isMaxim } from './rankTakeaways';
 import { isAvailable, isIncluded, markUsed, type Selection } from './selection';
 import { findPassage, type Passage } from './selectPassage';
 import { isSelfSufficient, needsSupport } from './selectSegments';
@@ -13,6 +14,13 @@ const MIN_SUPPORT_WORD_COUNT = 7;
 const MIN_OPTIONAL_SCORE = 0.55;
 /** The minimum score of a point that has no lead. */
 const MIN_PASSAGE_SCORE = 0.25;
+/** Support that is shorter than this part of a point seldom reaches what the lead promises. */
+const MIN_SUPPORT_RATIO = 0.68;
+const AMPLE_SUPPORT_WORD_COUNT = 28;
+const ROLE_BONUSES: Partial<Record<SentenceRole, number>> = {
+  conclusion: 0.4,
+  advice: 0.2,
+};
 const RESERVED_WORD_COUNT = 12;
 const HEADING_WORD_COUNT = 11;
 const MAX_HEADING_RISK = 0.25;
@@ -72,17 +80,25 @@ function getOpeningBonus(
 }
 
 /** Favours the sentence that states the lead's idea over an anecdote that leads up to it. */
-function getSupportBonus(lead: Unit, unit: Unit, isContinuation: boolean): number {
+function getSupportBonus(
+  lead: Unit,
+  unit: Unit,
+  isContinuation: boolean,
+  isListed: boolean
+): number {
   const isRelevant = unit.stems.some((stem) => lead.stems.includes(stem));
   if (lead.isQuestion && isContinuation) return 0.5;
   if (lead.kind !== 'heading')
     return (isRelevant ? 0.1 : 0) + (isContinuation ? 0.15 : unit.isNarrative ? -0.2 : 0);
+  const pointBonus = ROLE_BONUSES[unit.role] ?? (isMaxim(unit) ? 0.1 : 0);
   const isAnecdote =
-    unit.isFirstPerson && (unit.isNarrative || !isRelevant) && unit.role !== 'advice';
-  const isGeneral =
-    unit.role === 'advice' || unit.role === 'conclusion' || unit.isSecondPerson;
-  const adviceBonus = (isGeneral ? 0.12 : 0) - (isAnecdote ? 0.3 : 0);
-  return 0.35 * unit.sectionCentrality + (isSelfSufficient(lead) ? adviceBonus : 0);
+    pointBonus === 0 &&
+    unit.isFirstPerson &&
+    (unit.isNarrative || unit.nameStems.length > 0 || !isRelevant);
+  const statesAdvice = isSelfSufficient(lead) || isListed;
+  return (
+    0.35 * unit.sectionCentrality + pointBonus - (isAnecdote && statesAdvice ? 0.45 : 0)
+  );
 }
 
 /** The best support for `point`. `previous` is the excerpt before the point. */
@@ -102,7 +118,7 @@ export function findSupport(
     wordCount: Math.max(
       budget.hookKind === 'spoken'
         ? MIN_SUPPORT_WORD_COUNT
-        : budget.pointWordCount * 0.45,
+        : Math.min(budget.pointWordCount * MIN_SUPPORT_RATIO, AMPLE_SUPPORT_WORD_COUNT),
       Math.min(wordCount, budget.pointLimit.wordCount - (lead?.size.wordCount ?? 0))
     ),
     limit: { ...limit, wordCount: limit.wordCount - reservedWordCount },
@@ -115,7 +131,7 @@ export function findSupport(
     previous: lead ?? previous,
     getStartBonus: (unit, isContinuation) =>
       lead
-        ? getSupportBonus(lead.unit, unit, isContinuation)
+        ? getSupportBonus(lead.unit, unit, isContinuation, point.isListed)
         : getOpeningBonus(selection, unit, budget),
   });
 }

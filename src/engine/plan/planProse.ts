@@ -111,6 +111,7 @@ function getBodyUnits({ outline, setup, takeaway }: Plan): Unit[] {
   const units = [
     ...outline.introduction,
     ...outline.segments.flatMap((segment) => segment.units),
+    ...outline.ending,
   ];
   const start = setup[setup.length - 1]?.unit.index ?? -1;
   const takeawayIndex = takeaway[0]?.unit.index ?? -1;

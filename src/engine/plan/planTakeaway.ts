@@ -21,7 +21,7 @@ type UnitPredicate = (unit: Unit) => boolean;
 
 const TAKEAWAY_TOLERANCE = 0.2;
 const SHORTLIST_LENGTH = 7;
-const MIN_LIST_SCORES = { advice: 0.7, other: 0.45 };
+const MIN_SCORES = { advice: 0.8, list: 0.55, sections: 0.3, passages: -Infinity };
 const MAX_ANTECEDENT_COUNT = 2;
 const MAX_SHORTENING_RATIO = 3;
 const TITLE_SCORE = 0.75;
@@ -110,6 +110,8 @@ function addContext(
   const canAdd = (unit: Unit | undefined): unit is Unit =>
     unit?.kind === 'sentence' &&
     unit.quality > MIN_CONTEXT_QUALITY &&
+    !unit.cues.has('announcement') &&
+    !unit.isQuestion &&
     !unit.isRepeated &&
     isFree(unit) &&
     !isIncluded(selection, unit);
@@ -168,8 +170,8 @@ export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean 
 
 /** Below this score, a detail of one item closes a list worse than the tone's own line does. */
 function getMinScore(outline: Outline): number {
-  if (isAdviceList(outline)) return MIN_LIST_SCORES.advice;
-  return outline.kind === 'list' ? MIN_LIST_SCORES.other : -Infinity;
+  if (isAdviceList(outline)) return MIN_SCORES.advice;
+  return MIN_SCORES[outline.kind];
 }
 
 /** Selects a closing statement. A point's lead and its first support are never used. */

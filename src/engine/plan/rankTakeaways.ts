@@ -14,7 +14,53 @@ const MIN_QUALITY = 0.4;
 /** In a source with more sentences, those with no sign of a takeaway are not scored. */
 const MAX_EXHAUSTIVE_COUNT = 40;
 const FINAL_SENTENCE_BONUS = 0.15;
+const MIN_ITEM_WORD_COUNT = 9;
+const SUBJECT_BONUS = 0.12;
 const DETAIL_PENALTY = 0.3;
+/** A thesis in the introduction ranks like a sentence this close to the end. */
+const THESIS_CLOSENESS = 0.6;
+/** The end of the last point is about that point, unless it returns to the subject. */
+const LAST_POINT_CLOSENESS = { onSubject: 0.8, other: 0.3 };
+const SPECIFIC_MARK_PATTERN = /[(\d/]| [-–] |\bfirst (?:thing|step)\b/;
+
+function countTitleStems({ titleUnit }: SourceAnalysis, { stems }: Unit): number {
+  return titleUnit?.stems.filter((stem) => stems.includes(stem)).length ?? 0;
+}
+
+/** True for a sentence that has the title's keywords or, with no title, the subject's. */
+function isOnSubject(analysis: SourceAnalysis, unit: Unit): boolean {
+  const titleStemCount = analysis.titleUnit?.stems.length ?? 0;
+  if (titleStemCount === 0) return unit.namesSubject;
+  const sharedCount = countTitleStems(analysis, unit);
+  return sharedCount >= 2 || (sharedCount === 1 && unit.namesSubject);
+}
+
+/** True for advice or a general claim in the present tense, with no name, figure or aside. */
+export function isMaxim(unit: Unit): boolean {
+  const { cues, role } = unit;
+  const isGeneral =
+    role === 'advice' ||
+    role === 'conclusion' ||
+    cues.has('generalization') ||
+    (unit.isSecondPerson && !unit.isFirstPerson);
+  return (
+    isGeneral &&
+    !unit.isNarrative &&
+    !unit.isFragment &&
+    !unit.isQuestion &&
+    !cues.has('announcement') &&
+    !cues.has('signpost') &&
+    unit.nameStems.length === 0 &&
+    !SPECIFIC_MARK_PATTERN.test(unit.text)
+  );
+}
+
+/** A command in the introduction is a first step, not a thesis. */
+function isThesis(analysis: SourceAnalysis, unit: Unit): boolean {
+  return (
+    isMaxim(unit) && isOnSubject(analysis, unit) && !unit.isImperative && !unit.isListItem
+  );
+}
 
 /** How general and instructive `unit` is. `closeness` is 1 for the source's last sentence. */
 function getSubstance(unit: Unit, closeness: number): number {
@@ -39,10 +85,13 @@ function getWeakness(unit: Unit): number {
     (unit.namesSubject || isImperative ? 0 : 0.1);
   return (
     (unit.role === 'conclusion' ? 0 : anecdote) +
-    (cues.has('announcement') ? 0.4 : 0) +
+    (cues.has('announcement') ? 0.7 : 0) +
+    (SPECIFIC_MARK_PATTERN.test(unit.text) ? 0.2 : 0) +
+    (unit.role === 'problem' ? 0.1 : 0) +
     (cues.has('signpost') || unit.promisedCount !== null ? 0.3 : 0) +
-    (unit.isListItem ? 0.15 : 0) +
-    (unit.isFragment ? 0.5 : 0) +
+    (unit.isListItem ? (unit.size.wordCount < MIN_ITEM_WORD_COUNT ? 0.8 : 0.2) : 0) +
+    (unit.isEnumerated && !unit.isBlockEnd ? 0.2 : 0) +
+    (unit.isFragment ? 0.7 : 0) +
     0.15 * Math.min(unit.nameStems.length, 3) +
     (stems.length < (unit.isFirstPerson ? 3 : 2) && !isImperative ? 0.3 : 0) +
     (unit.size.wordCount < 5 ? 0.3 : 0) +
@@ -73,14 +122,24 @@ export function rankTakeaways(
     (unit) => unit.kind === 'sentence' && unit.quality >= MIN_QUALITY && !unit.isQuestion
   );
   const isParallel = hasParallelLeads(outline);
+  const hasTopicalPoints =
+    isParallel || (outline.kind === 'sections' && !outline.isSequential);
+  const introduction = new Set(outline.introduction);
   const bodyStart = outline.segments[0]?.lead?.index ?? 0;
   const endingStart = outline.ending[0]?.index ?? Infinity;
   const getCloseness = (unit: Unit, distanceToEnd: number): number => {
     const ramp = Math.max(0, 1 - distanceToEnd / CLOSING_SENTENCE_COUNT) ** 1.5;
     if (unit.index >= endingStart) return 0.6 + 0.4 * ramp;
+    if (introduction.has(unit) && isThesis(analysis, unit))
+      return Math.max(ramp, THESIS_CLOSENESS);
     if (ramp === 0) return 0;
-    // The end of the last tip is about that tip, and a recording may be cut anywhere.
-    if (isParallel) return (isInClosingParagraph(outline, unit) ? 0.8 : 0.4) * ramp;
+    if (hasTopicalPoints) {
+      const concludes =
+        isInClosingParagraph(outline, unit) &&
+        (unit.role === 'conclusion' || isOnSubject(analysis, unit));
+      return LAST_POINT_CLOSENESS[concludes ? 'onSubject' : 'other'] * ramp;
+    }
+    // A recording may be cut anywhere.
     return isLongRecording(analysis, outline) ? 0.25 * ramp : ramp;
   };
 
@@ -95,7 +154,8 @@ export function rankTakeaways(
     const isDetail =
       (isBackground && !unit.cues.has('generalization')) ||
       (isParallel && closeness < 0.5 && unit.index > bodyStart);
-    const substance = getSubstance(unit, closeness);
+    const substance =
+      getSubstance(unit, closeness) + (isOnSubject(analysis, unit) ? SUBJECT_BONUS : 0);
     // A last sentence is the author's conclusion only if it says something general.
     const positionScore =
       closeness * Math.min(0.95, 0.6 + substance) +

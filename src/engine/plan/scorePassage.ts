@@ -8,7 +8,7 @@ const WEIGHTS = {
   /** "This" under a heading may mean the heading or the text before it. */
   refersToHeading: 0.6,
   endsBlock: 0.05,
-  endsBeforeReversal: 0.15,
+  endsBeforeReversal: 0.35,
   endsBeforeCompletion: 0.12,
   /** "That changed in May." opens a paragraph and promises the rest of it. */
   endsOnTransition: 0.3,
@@ -17,11 +17,13 @@ const WEIGHTS = {
   tooShort: 0.45,
   tooLong: 0.5,
 };
+/** Under a heading, these can only mean the heading's own tip. */
+const NAMES_HEADING_PATTERN = /\bthis (?:one|tip|rule|step|habit|lesson)\b/i;
 const REPETITION_PENALTY = 0.5;
 const REPETITION_RATIO = 0.7;
 const MAX_COUNTED_REFERENCES = 4;
 
-function repeats(unit: Unit, earlier: Unit): boolean {
+export function repeats(unit: Unit, earlier: Unit): boolean {
   if (earlier.stems.length < 2) return earlier.key.includes(unit.key);
   const sharedCount = earlier.stems.filter((stem) => unit.stems.includes(stem)).length;
   const opensAlike = unit.tokens[0]?.word === earlier.tokens[0]?.word;
@@ -63,7 +65,10 @@ export function getStartScore(
   if (!isContinuation)
     return (unit.isBlockStart ? WEIGHTS.startsBlock : 0) + getClarity(selection, unit);
   const refersToHeading =
-    previous?.kind === 'heading' && unit.dependency === 1 && unit.index > 1;
+    previous?.kind === 'heading' &&
+    unit.dependency === 1 &&
+    unit.index > 1 &&
+    !NAMES_HEADING_PATTERN.test(unit.text);
   return WEIGHTS.continuesPrevious - (refersToHeading ? WEIGHTS.refersToHeading : 0);
 }
 

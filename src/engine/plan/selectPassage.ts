@@ -38,6 +38,7 @@ const SHORTENING_PENALTY = 0.1;
 const MIN_VALUE_WEIGHT = 0.35;
 /** A run seldom scores this much more than its first unit, so weaker starts are not explored. */
 const MAX_RUN_GAIN = 0.08;
+const MAX_TERSE_WORD_COUNT = 4;
 const MAX_LENGTH_RATIO = 1.2;
 const MIN_SHORTENED_WORD_COUNT = 11;
 
@@ -49,7 +50,7 @@ function continues(previous: Excerpt | null | undefined, unit: Unit): boolean {
   );
 }
 
-/** A lead-in is followed by at least two of its items, and by all that it promises. */
+/** A lead-in is followed by at least two of its items, by all that it promises, and by every terse one. */
 function getEarliestEnd(unit: Unit, units: Unit[]): number {
   const next = units[unit.index + 1];
   const hasAnswer = unit.isQuestion && next?.kind === 'sentence' && !unit.isBlockEnd;
@@ -59,7 +60,10 @@ function getEarliestEnd(unit: Unit, units: Unit[]): number {
   let remainingCount =
     unit.kind === 'sentence' && isItem(next) ? (unit.promisedCount ?? 2) - 1 : 0;
   let end = unit.index + 1;
-  for (let index = end + 1; remainingCount > 0 && isItem(units[index]); index += 1) {
+  for (let index = end + 1; isItem(units[index]); index += 1) {
+    const isTerse =
+      units[index].size.wordCount <= MAX_TERSE_WORD_COUNT && units[index].isListItem;
+    if (remainingCount <= 0 && !(isTerse && unit.kind === 'sentence')) break;
     if (!units[index].isBlockStart) continue;
     end = index;
     remainingCount -= 1;

@@ -1,4 +1,5 @@
 import { endsWithColon } from '../analyze/assessUnits';
+import { STRUCTURAL_HEADING_PATTERN } from '../analyze/lexicon/patterns';
 import { getRatio, splitParagraphs, sumWords } from '../analyze/outline/segments';
 import type { Outline, Segment, Unit } from '../analyze/types';
 import { isAvailable, type Selection } from './selection';
@@ -12,6 +13,9 @@ const MAX_SECTION_RATIO = 1.35;
 const MIN_DIVISIBLE_RATIO = 1.5;
 /** A list may exceed its target length by this ratio to keep its items. */
 const MAX_LIST_LENGTH_RATIO = 1.4;
+const MIN_HEADED_COUNT = 3;
+/** The part of the text that must be under informative headings for them to be the points. */
+const MIN_HEADED_RATIO = 0.7;
 const SPOKEN_SECTION_COUNT = 3;
 /** A section states its topic within this many units. */
 const TOPIC_SENTENCE_COUNT = 4;
@@ -53,6 +57,10 @@ export function hasParallelLeads({ kind, segments, isSequential }: Outline): boo
     kind === 'list' ||
     (!isSequential && getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6)
   );
+}
+
+function sumSegmentWords(segments: Segment[]): number {
+  return sumWords(segments.flatMap(({ units }) => units));
 }
 
 function toSegment(units: Unit[]): Segment {
@@ -222,11 +230,16 @@ export function selectSegments(
       },
     ];
   if (outline.kind === 'passages') return [];
-  if (segments.length < count)
+  if (budget.hasHeadedSections && segments.length < count)
     return divideSections(segments, count, budget.pointWordCount);
-  return selectBest(
-    selection,
-    segments,
-    Math.min(Math.floor(count * MAX_SECTION_RATIO), budget.maxPointCount)
+  const maxCount = Math.min(Math.floor(count * MAX_SECTION_RATIO), budget.maxPointCount);
+  if (budget.hasHeadedSections) return selectBest(selection, segments, maxCount);
+  // Either every point has a heading or none has. With no segments, the source is read as prose.
+  const headed = segments.filter(
+    ({ lead }) => lead && !STRUCTURAL_HEADING_PATTERN.test(lead.text)
   );
+  const hasEnoughHeadings =
+    headed.length >= Math.max(budget.minPointCount, MIN_HEADED_COUNT) &&
+    sumSegmentWords(headed) >= MIN_HEADED_RATIO * sumSegmentWords(segments);
+  return hasEnoughHeadings ? selectBest(selection, headed, maxCount) : [];
 }

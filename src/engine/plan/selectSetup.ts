@@ -111,8 +111,8 @@ export function findSetup(
       previous: hook[hook.length - 1],
       getStartBonus: (unit, isContinuation) =>
         getSetupBonus(unit, analysis.isSpeech) +
-        (isContinuation ? 0.15 : 0) +
-        (unit === firstSentence ? 0.2 : 0),
+        (isContinuation ? 0.25 : 0) +
+        (unit === firstSentence ? 0.35 : 0),
     });
     return passage && passage.score > minScore ? passage : null;
   };

@@ -1,3 +1,4 @@
+import type { Unit } from '../analyze/types';
 import { countWords } from '../text/countWords';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import { isWithinLimit } from '../text/textLimit';
@@ -14,6 +15,11 @@ const TAIL_PATTERN = /, not | (?:to|for|with|in|at|from|while|by|without|using|a
 const OPEN_ENDING_PATTERN =
   /, |[:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|and|the|an?|\w+ing)$/i;
 const DEPENDENT_PART_PATTERN = /[()"“”]|^(?:it|this|that|they|but|and|or)\b/i;
+const COUNT_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(
+  ' '
+);
+const MEASURE_PATTERN =
+  /^(?:second|minute|hour|day|night|week|month|year|decade|mile|dollar)s$/;
 const MIN_PART_WORD_COUNT = 3;
 const MIN_PREFIX_WORD_COUNT = 4;
 const MAX_LABEL_WORD_COUNT = 4;
@@ -36,6 +42,15 @@ function getPrefixes(title: string): string[] {
     .reverse();
 }
 
+/** The count in "Eight surprises of fatherhood", whose noun need not be a known list noun. */
+function getLeadingCount({ tokens: [first, ...rest] }: Unit): number | null {
+  const noun = rest.slice(0, 2).find(({ word }) => word.endsWith('s'));
+  if (!first?.isNumber || !noun || MEASURE_PATTERN.test(noun.word)) return null;
+  return COUNT_WORDS.includes(first.word)
+    ? COUNT_WORDS.indexOf(first.word) + 2
+    : Number(first.word);
+}
+
 /** The title as a hook, or its parts when it is too long. A count that the output breaks is removed. */
 export function findTitleHooks(
   selection: Selection,
@@ -46,7 +61,11 @@ export function findTitleHooks(
   if (!titleUnit || !isAvailable(selection, titleUnit)) return [];
   const { hookKind, hookLimit } = budget;
   let title = titleUnit.text;
-  if (!keepsPromise(titleUnit, listedCount)) {
+  const leadingCount = getLeadingCount(titleUnit);
+  if (
+    !keepsPromise(titleUnit, listedCount) ||
+    (listedCount > 0 && leadingCount !== null && leadingCount !== listedCount)
+  ) {
     if (!LEADING_COUNT_PATTERN.test(title)) return [];
     title = capitalize(title.replace(LEADING_COUNT_PATTERN, ''));
   }

@@ -1,5 +1,5 @@
 import { countMissingPoints } from './completePlan';
-import { getPlanExcerpts, getPointExcerpts, sumSizes } from './excerpts';
+import { getPlanExcerpts, sumSizes } from './excerpts';
 import { isSelfSufficient } from './selectSegments';
 import { getShortForms } from './shorten';
 import type { Excerpt, FormatBudget, Plan } from './types';
@@ -23,8 +23,8 @@ function getSlots(plan: Plan, budget: FormatBudget): Slot[] {
       replace: (excerpts) => (plan.takeaway = excerpts),
     },
     ...plan.points.map((point): Slot => {
-      const isOptional = point.lead
-        ? point.isListed && isSelfSufficient(point.lead.unit)
+      const isOptional = point.isListed
+        ? isSelfSufficient(point.lead?.unit ?? null)
         : canRemovePoint;
       return {
         excerpts: point.support,
@@ -80,7 +80,10 @@ function trimOnce(plan: Plan, budget: FormatBudget, isEnglish: boolean): boolean
       const excerpts = shorten(slot, isEnglish);
       if (!excerpts) continue;
       slot.replace(excerpts);
-      plan.points = plan.points.filter((point) => getPointExcerpts(point).length > 0);
+      plan.points = plan.points.filter(
+        ({ lead, support, isListed }) =>
+          support.length > 0 || (lead !== null && (isListed || lead.isRequired))
+      );
       return true;
     }
   }

@@ -42,6 +42,8 @@ export interface FormatBudget {
   /** `headline`: a subject or a title. `spoken`: a script's first beat. */
   hookKind: 'sentence' | 'headline' | 'spoken';
   hookLimit: TextSize;
+  /** The limit of a title with a sentence under it. Defined where the hook may be both. */
+  titledHookLimit?: TextSize;
   /** The limit of a hook that the user selected, which needs no space for a lead-in. */
   requiredHookLimit: TextSize;
   setupLimit: TextSize;
@@ -52,10 +54,14 @@ export interface FormatBudget {
   setupWordCount: number;
   pointWordCount: number;
   takeawayWordCount: number;
+  /** True when the format gives every point a heading, the author's or its own. */
+  hasHeadedSections?: boolean;
   /** Favours points that open with a sentence short enough to be a heading. */
   shortLeadBonus: number;
   minPointCount: number;
-  /** True when the setup is optional, so that it counts towards `minPointCount`. */
+  /** True when the format omits a setup for which the source has no sentence. */
+  isSetupOptional?: boolean;
+  /** True when the setup counts towards `minPointCount`. */
   countsSetupAsPoint?: boolean;
   maxPointCount: number;
   /** The maximum when the points are items of the author's list. */

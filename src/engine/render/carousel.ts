@@ -37,7 +37,8 @@ export const CAROUSEL: FormatDefinition = {
   getBudget: () => ({
     wordCount: 190,
     hookKind: 'sentence',
-    hookLimit: limitWords(20),
+    hookLimit: limitWords(24),
+    titledHookLimit: limitWords(33),
     requiredHookLimit: SLIDE_LIMIT,
     setupLimit: SLIDE_LIMIT,
     pointLimit: SLIDE_LIMIT,

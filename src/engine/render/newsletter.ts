@@ -11,13 +11,7 @@ import {
 import { phrasePassage } from '../phrase/phrasePassage';
 import { canElaborate, phrasePoint } from '../phrase/phrasePoints';
 import { createGeneratedSpan, createSourceSpan, joinSpans } from '../phrase/spans';
-import {
-  addCallToAction,
-  addFollowUp,
-  addLeadIn,
-  rotatePhrases,
-  type Voice,
-} from '../phrase/voice';
+import { addCallToAction, addLeadIn, rotatePhrases, type Voice } from '../phrase/voice';
 import { createPoint, getPlanExcerpts } from '../plan/excerpts';
 import type { Excerpt, Plan, Point } from '../plan/types';
 import { toHeadline } from '../text/sentenceCase';
@@ -71,8 +65,17 @@ function isHeadingFree(
 function createPointSections(plan: Plan, voice: Voice): Section[] {
   const { headings } = voice.phrases;
   const usedHeadings = new Set<string>();
-  const sections = plan.points.map((point, position) => {
-    const { heading, origin, excerpts } = findHeading(voice, point, usedHeadings);
+  const shownKeys = new Set([
+    ...voice.excludedKeys,
+    ...getPlanExcerpts(plan).map(({ unit }) => unit.key),
+  ]);
+  const pointSections = plan.points.map((point, position) => {
+    const { heading, origin, excerpts } = findHeading(
+      voice,
+      point,
+      usedHeadings,
+      shownKeys
+    );
     usedHeadings.add(heading);
     const spans = phrasePassage(voice, excerpts, 'paragraphs');
     const isElaboration =
@@ -90,9 +93,16 @@ function createPointSections(plan: Plan, voice: Voice): Section[] {
         : spans
     );
   });
+  // A section that has only a general heading continues the one before it.
+  const sections: Section[] = [];
+  for (const section of pointSections) {
+    const previous = headings.points.includes(section.label) ? sections.pop() : undefined;
+    sections.push(previous ? appendParagraph(previous, section.spans) : section);
+  }
   const isBare = ({ isListed, support }: Point): boolean =>
     isListed && support.length === 0;
-  if (sections.length < MAX_SECTION_COUNT && !plan.points.some(isBare)) return sections;
+  if (plan.points.length < MAX_SECTION_COUNT && !plan.points.some(isBare))
+    return sections;
 
   // A long list is one section, so that none of its items is lost.
   const items = joinSpans(
@@ -121,7 +131,7 @@ function createFrameSection(
 ): Section {
   if (voice.analysis.isEnglish || excerpts.length === 0)
     return createHeadedSection(heading, 'generated', spans);
-  const headed = findHeading(voice, createPoint(excerpts), new Set());
+  const headed = findHeading(voice, createPoint(excerpts), new Set(), new Set());
   return createHeadedSection(
     headed.heading,
     headed.origin,
@@ -130,17 +140,12 @@ function createFrameSection(
 }
 
 function createOpeningSection(plan: Plan, voice: Voice): Section {
-  const { headings, bridges } = voice.phrases;
-  let spans = phraseSetup(voice, plan, 'paragraphs');
-  const last = plan.setup[plan.setup.length - 1];
-  // Prose reads on into its next section, and a list needs only one announcement.
-  const takesBridge =
-    last &&
-    ((plan.outline.kind !== 'passages' && !last.unit.cues.has('signpost')) ||
-      plan.setup[0].unit.isQuestion);
-  if (takesBridge) spans = addFollowUp(voice, bridges, spans, '\n', NO_LIMIT);
-  else if (last)
-    spans = addLeadIn(voice, getOpeningLeadIns(voice, plan.setup[0]), spans, NO_LIMIT);
+  const { headings, alwaysLeadsIn } = voice.phrases;
+  const setup = phraseSetup(voice, plan, 'paragraphs');
+  const spans =
+    alwaysLeadsIn && plan.setup.length > 0
+      ? addLeadIn(voice, getOpeningLeadIns(voice, plan.setup[0]), setup, NO_LIMIT)
+      : setup;
   const heading = plan.outline.introduction
     .filter(
       ({ kind, index }) => kind === 'heading' && index < (plan.setup[0]?.unit.index ?? 0)
@@ -167,7 +172,10 @@ function addClosing(plan: Plan, voice: Voice, body: Section[]): Section[] {
   if (body.length === MAX_SECTION_COUNT) {
     return [
       ...body.slice(0, -1),
-      appendParagraph(body[body.length - 1], phraseTakeaway(voice, plan, NO_LIMIT)),
+      appendParagraph(
+        body[body.length - 1],
+        phraseTakeaway(voice, plan, NO_LIMIT, false)
+      ),
     ];
   }
   const heading = toHeadline(rotatePhrases(voice, getTakeawayLeadIns(voice, plan))[0]);
@@ -209,6 +217,7 @@ export const NEWSLETTER: FormatDefinition = {
     setupWordCount: 58,
     pointWordCount: 75,
     takeawayWordCount: 40,
+    hasHeadedSections: true,
     shortLeadBonus: 0.25,
     minPointCount: 1,
     maxPointCount: MAX_SECTION_COUNT - 1,

@@ -8,7 +8,7 @@ import type { Section, SectionMeasure, Span } from '../types';
 import { createSection, joinTexts, type FormatDefinition } from './section';
 
 const MAX_LENGTH = 3000;
-const HOOK_LIMIT = { wordCount: 34, characterCount: 300 };
+const HOOK_LIMIT = { wordCount: 46, characterCount: 300 };
 const POINT_LIMIT = { wordCount: 85, characterCount: 600 };
 
 function phraseInsights(plan: Plan, voice: Voice): Span[][] {
@@ -56,6 +56,8 @@ export const PRO_POST: FormatDefinition = {
     wordCount: 205,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 200 },
+    titledHookLimit: { wordCount: 40, characterCount: 260 },
+    isSetupOptional: true,
     requiredHookLimit: { wordCount: Infinity, characterCount: 400 },
     setupLimit: { wordCount: 65, characterCount: 400 },
     pointLimit: POINT_LIMIT,

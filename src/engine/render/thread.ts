@@ -36,6 +36,8 @@ export const THREAD: FormatDefinition = {
     wordCount: 240,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 230 },
+    titledHookLimit: { wordCount: 44, characterCount: 240 },
+    isSetupOptional: true,
     requiredHookLimit: POST_LIMIT,
     setupLimit: POST_LIMIT,
     pointLimit: POST_LIMIT,

@@ -49,12 +49,16 @@ export const INTRODUCTION_HEADING_PATTERN =
 export const CONCLUSION_HEADING_PATTERN =
   /^(?:(?:in )?(?:conclusions?|summary|closing)|in short|(?:some |a few |a )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks)|lessons? learn(?:ed|t)$|what (?:i|we) learn(?:ed|t)$|wrap(?:ping)?[ -](?:it )?up|(?:the |key )?takeaways?|(?:the )?bottom line|what['’]?s next|what is next|next steps|(?:looking|moving|going) (?:ahead|forward)|to sum up|recap|conclusi[oó]n|conclusão)\b/i;
 export const BACK_MATTER_HEADING_PATTERN =
-  /^(?:(?:additional |more |other |further |related |useful )?(?:resources|reading|links|posts|articles)|references|footnotes|sources|acknowledge?ments?|credits|thanks|thank you|contributors|about (?:the authors?|me|us)|attendees|participants|(?:table of )?contents|see also|learn more|get involved|get in touch|contact(?: us)?|join us|comments|disclaimer|appendix|agenda|faqs?|frequently asked questions)\W*$/i;
+  /^(?:(?:additional |more |other |further |related |useful )?(?:resources|reading|links|posts|articles)|references?|footnotes|sources|acknowledge?ments?|credits|thanks|thank you|contributors|about (?:the authors?|me|us)|attendees|participants|(?:table of )?contents|see also|learn more|get involved|get in touch|contact(?: us)?|join us|comments|disclaimer|appendix|agenda|faqs?|frequently asked questions)\W*$/i;
 
 /** Code, paths, URLs and handles, which read poorly out of context. */
 export const TECHNICAL_TOKEN_PATTERN = /:\/\/|[_={}<>|\\@`]|\(\)|\[|--/;
 export const STEP_PATTERN =
   /\b(?:steps?|how to|stages?|phases?|recipe|directions|instructions|method|routine|day \d|week \d)\b/i;
+export const PROCEDURE_PATTERN = /\b(?:steps?|recipe|directions|instructions)\b/i;
+/** A heading that names a part of the document and says nothing about its content. */
+export const STRUCTURAL_HEADING_PATTERN =
+  /^(?:(?:an?|the|my|our|some) )?(?:(?:short|quick|little|brief|personal) )?(?:story|backstory|overview|background|context|intro(?:duction)?|summary|conclusion|examples?|notes?|details|discussion|update|aside|misc(?:ellaneous)?|other|bonus|thoughts|(?:part|chapter|section) \w+|\d+|[IVX]+)\W*$/i;
 /** A file or a diary entry is named for its author, not for a reader. */
 export const WORKING_TITLE_PATTERN =
   /\b(?:ideas|draft|notes|untitled|stuff|weekly|updates?)\b\W*\d*$|\bstuff for\b|#\d+\W*$|\d{4}-\d\d/i;

@@ -1,4 +1,4 @@
-import { STEP_PATTERN, TIP_PATTERN } from '../lexicon/patterns';
+import { PROCEDURE_PATTERN, STEP_PATTERN, TIP_PATTERN } from '../lexicon/patterns';
 import type { Outline, Segment, Unit } from '../types';
 import { findLeadGroups, type LeadGroup } from './leadGroups';
 import { getRatio, splitIntroduction, sumWords, type OutlineSource } from './segments';
@@ -105,7 +105,14 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
   const hasIntroduction = preambleSentences.some(
     (unit) => !unit.needsPrevious && !unit.needsNext && !unit.isFragment
   );
-  if (!hasIntroduction && !isList) segments = segments.slice(1);
+  // A statement above a list of commands is the list's introduction.
+  const opensWithStatement =
+    !hasHeadings &&
+    !isNumbered &&
+    !keepsPromise &&
+    !group.leads[0].isImperative &&
+    getRatio(group.leads, (lead) => lead.isImperative) > 0.5;
+  if (!hasIntroduction && (!isList || opensWithStatement)) segments = segments.slice(1);
   const leads = segments.flatMap(({ lead }) => lead ?? []);
   if (leads.length < (hasHeadings ? 2 : MIN_LEAD_COUNT)) return null;
   if (getRatio(leads, (lead) => lead.size.wordCount > MAX_LEAD_WORD_COUNT) > 0.4)
@@ -115,6 +122,9 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
   const heading = findParentHeading(preamble, leads, source);
   const hasSteps = [titleUnit, heading].some(
     (unit) => unit && STEP_PATTERN.test(unit.text)
+  );
+  const namesSteps = [titleUnit, heading, leads[0]].some(
+    (unit) => unit && PROCEDURE_PATTERN.test(unit.text)
   );
   const isStory =
     getRatio(
@@ -136,8 +146,11 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
       isSequential,
       isProcedure:
         isList &&
-        (hasSteps ||
-          (isSequential && getRatio(leads, (lead) => lead.isImperative) > 0.5)),
+        isSequential &&
+        (namesSteps ||
+          ((isNumbered || !hasHeadings) &&
+            getRatio(leads, (lead) => lead.isImperative) > 0.4 &&
+            getRatio(leads, (lead) => lead.isFirstPerson) < 0.25)),
       heading,
       introduction,
       segments:

@@ -2,11 +2,18 @@ import { collapseWhitespace } from '../normalizeText';
 
 const FRONT_MATTER_PATTERN =
   /^(---|\+\+\+)\n(?=\n*[\w"#-][^\n]*[:=])([^]*?)\n(?:\1|\.\.\.)(?:\n|$)/;
+/** Pelican and MultiMarkdown write the fields with no fence. The groups match FRONT_MATTER_PATTERN's. */
+const BARE_FRONT_MATTER_PATTERN =
+  /^()(title:.+(?:\n(?:date|authors?|slug|category|tags|status|summary|modified|lang):.*){2,})(?:\n|$)/i;
 /** A YAML or TOML title, including a folded value on the following indented lines. */
 const TITLE_PATTERN = /^title *[:=] *(?:[>|][+-]?)?(.*(?:\n +.+)*)/im;
 
+function matchFrontMatter(text: string): RegExpExecArray | null {
+  return FRONT_MATTER_PATTERN.exec(text) ?? BARE_FRONT_MATTER_PATTERN.exec(text);
+}
+
 export function hasFrontMatter(text: string): boolean {
-  return FRONT_MATTER_PATTERN.test(text);
+  return matchFrontMatter(text) !== null;
 }
 
 function unquoteValue(value: string): string {
@@ -21,7 +28,7 @@ function unquoteValue(value: string): string {
 }
 
 export function extractFrontMatter(text: string): { title: string; body: string } {
-  const match = FRONT_MATTER_PATTERN.exec(text);
+  const match = matchFrontMatter(text);
   if (!match) return { title: '', body: text };
   return {
     title: unquoteValue(collapseWhitespace(TITLE_PATTERN.exec(match[2])?.[1] ?? '')),

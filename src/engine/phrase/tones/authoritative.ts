@@ -9,11 +9,17 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'Take note:',
   ],
   spokenLeadIns: [],
-  hookFollowUps: [
-    'Here is what matters.',
-    'These are the essentials.',
-    'This is what you need to know.',
-    'Here is what counts.',
+  titleLeadIns: [
+    'The essentials:',
+    'What you need to know:',
+    'Read this closely:',
+    'What matters:',
+  ],
+  questionLeadIns: [
+    'The question that matters:',
+    'Answer this:',
+    'The real question:',
+    'Start with the right question:',
   ],
   topicHooks: [
     'What to know about {topic}.',
@@ -41,6 +47,7 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
   ],
   transitions: ['Note this too:', 'Do not overlook this:', 'Just as important:'],
   elaborations: ['To be precise:', 'Look closer:', 'The specifics:'],
+  alwaysLeadsIn: false,
   alwaysElaborates: false,
   takeawayLeadIns: [
     'The bottom line:',
@@ -88,12 +95,19 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
       'The remaining point',
     ],
   },
+  listQuestions: [
+    'Decide which of these matters most to you.',
+    'Know which of these applies to you.',
+    'Weigh each of these against your own case.',
+    'Keep this list in view.',
+    'Do not overlook any of these.',
+  ],
   plainTakeaways: [
-    'That is the point. Remember it.',
-    'That is what matters.',
-    'Do not lose sight of that.',
-    'That is the essential point.',
-    'Keep that in view.',
+    'Decide where you stand.',
+    'Weigh it against your own experience.',
+    'Keep it in view when you next decide.',
+    'Test it against your own case.',
+    'Give it serious thought.',
   ],
   plainBody: 'Give that the attention it deserves.',
 };

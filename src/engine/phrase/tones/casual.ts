@@ -4,12 +4,13 @@ export const CASUAL_PHRASES: TonePhrases = {
   sentenceWordCount: 14,
   hookLeadIns: ['Real talk:', 'Okay, so:', 'Here’s the thing:', 'Hear me out:'],
   spokenLeadIns: [],
-  hookFollowUps: [
-    'Let’s get into it.',
-    'Here’s the short version.',
-    'Okay, here goes.',
-    'Got a minute?',
+  titleLeadIns: [
+    'Quick read:',
+    'Quick rundown:',
+    'The short version:',
+    'Here’s one for you:',
   ],
+  questionLeadIns: ['Quick question:', 'Be honest:', 'Okay, question:', 'Real question:'],
   topicHooks: [
     'Let’s talk about {topic}.',
     'Quick chat about {topic}.',
@@ -36,6 +37,7 @@ export const CASUAL_PHRASES: TonePhrases = {
   ],
   transitions: ['Oh, and:', 'Next up:', 'Another thing:'],
   elaborations: ['A bit more on that:', 'Here’s the longer version:', 'To spell it out:'],
+  alwaysLeadsIn: false,
   alwaysElaborates: false,
   takeawayLeadIns: [
     'If you keep one thing:',
@@ -78,12 +80,19 @@ export const CASUAL_PHRASES: TonePhrases = {
     list: 'The short list',
     points: ['Digging in', 'The bigger picture', 'Another angle', 'One more bit'],
   },
-  plainTakeaways: [
-    'And that’s the bit worth remembering.',
-    'That’s the gist of it.',
-    'Something to chew on.',
-    'And that’s pretty much it.',
-    'Worth a think, right?',
+  listQuestions: [
+    'Which one rings true for you?',
+    'Which of these did you nod along to?',
+    'Got one to add to the list?',
+    'Any of these sound familiar?',
+    'Which one surprised you?',
   ],
-  plainBody: 'Yep, that’s the whole idea.',
+  plainTakeaways: [
+    'What’s your take?',
+    'Sound familiar?',
+    'Curious what you make of it.',
+    'Would you see it differently?',
+    'How does that land with you?',
+  ],
+  plainBody: 'Have a think about that one.',
 };

@@ -9,11 +9,17 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'Let’s unpack this:',
   ],
   spokenLeadIns: [],
-  hookFollowUps: [
-    'Let’s break it down.',
-    'Here’s a short walk-through.',
-    'Here’s how it fits together.',
-    'Let’s work through it.',
+  titleLeadIns: [
+    'Explained:',
+    'Today’s lesson:',
+    'A short walk-through:',
+    'Let’s break it down:',
+  ],
+  questionLeadIns: [
+    'Start with a question:',
+    'Ask yourself:',
+    'Today’s question:',
+    'Think this one through:',
   ],
   topicHooks: [
     'Let’s break down {topic}.',
@@ -41,6 +47,7 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
   ],
   transitions: ['The next idea:', 'Now for the next part:', 'Here’s another piece:'],
   elaborations: ['To unpack that:', 'Let’s look closer:', 'To explain:'],
+  alwaysLeadsIn: false,
   alwaysElaborates: true,
   takeawayLeadIns: [
     'The lesson:',
@@ -88,12 +95,19 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     list: 'What to learn',
     points: ['Breaking it down', 'Going deeper', 'The next piece', 'One more idea'],
   },
-  plainTakeaways: [
-    'That’s the idea to remember.',
-    'That’s the core of the lesson.',
-    'Try putting that in your own words.',
-    'Take a moment to think that through.',
-    'That’s the part to write down.',
+  listQuestions: [
+    'Which of these was new to you?',
+    'Which of these could you explain to someone else?',
+    'Which of these would you like to learn more about?',
+    'How many of these can you recall without looking?',
+    'Which of these will you write down?',
   ],
-  plainBody: 'Go over that once more.',
+  plainTakeaways: [
+    'How would you put this in your own words?',
+    'Where could you apply this?',
+    'What question does this raise for you?',
+    'How would you explain this to a beginner?',
+    'What example of this have you seen?',
+  ],
+  plainBody: 'Read it once more, and think of an example.',
 };

@@ -9,11 +9,17 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'It starts here:',
   ],
   spokenLeadIns: [],
-  hookFollowUps: [
-    'See where it takes you.',
-    'Take what you need from it.',
-    'Let it spark something.',
-    'Your next step might start here.',
+  titleLeadIns: [
+    'Something for today:',
+    'A moment for this:',
+    'One to carry with you:',
+    'For the road ahead:',
+  ],
+  questionLeadIns: [
+    'Pause and ask yourself:',
+    'A question to carry today:',
+    'Let yourself wonder:',
+    'Sit with this question:',
   ],
   topicHooks: [
     'A fresh look at {topic}.',
@@ -41,6 +47,7 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
   ],
   transitions: ['Keep going:', 'And there’s more:', 'Take this with you too:'],
   elaborations: ['Stay with that thought:', 'Go a little deeper:', 'Take that further:'],
+  alwaysLeadsIn: false,
   alwaysElaborates: false,
   takeawayLeadIns: [
     'Carry this with you:',
@@ -83,12 +90,19 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     list: 'Ideas to take with you',
     points: ['Where it leads', 'Going further', 'The bigger picture', 'One step more'],
   },
+  listQuestions: [
+    'Which of these speaks to you?',
+    'Which of these will you carry with you?',
+    'Which of these did you need today?',
+    'Where could one of these take you?',
+    'Which of these will you pass on?',
+  ],
   plainTakeaways: [
-    'Carry that with you today.',
-    'Let that stay with you.',
-    'See where that takes you.',
-    'Make that your starting point.',
-    'Hold on to that.',
+    'Where could this take you?',
+    'What might this open up for you?',
+    'Who needs to hear this today?',
+    'What will you carry from this?',
+    'What could you begin today?',
   ],
   plainBody: 'Stay with that thought for a moment.',
 };

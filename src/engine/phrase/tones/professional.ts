@@ -9,11 +9,12 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'One observation to begin:',
   ],
   spokenLeadIns: ['Today:'],
-  hookFollowUps: [
-    'The key points, in brief.',
-    'A short overview.',
-    'The main points, summarised.',
-    'A brief look at what matters.',
+  titleLeadIns: ['In brief:', 'A short briefing:', 'An overview:', 'In summary:'],
+  questionLeadIns: [
+    'A question worth asking:',
+    'A question to consider:',
+    'One question to begin:',
+    'Consider this question:',
   ],
   topicHooks: [
     'A closer look at {topic}.',
@@ -41,6 +42,7 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
   ],
   transitions: ['In addition:', 'A further point:', 'Also worth noting:'],
   elaborations: ['In more detail:', 'To expand on that:', 'More specifically:'],
+  alwaysLeadsIn: true,
   alwaysElaborates: false,
   takeawayLeadIns: [
     'The takeaway:',
@@ -79,7 +81,7 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'Keep this for your next discussion.',
   ],
   headings: {
-    opening: ['Overview', 'Where things start', 'Introduction', 'In this issue'],
+    opening: ['Introduction', 'Where things start', 'Overview', 'In this issue'],
     list: 'Point by point',
     points: [
       'A closer look',
@@ -88,12 +90,19 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
       'One more point',
     ],
   },
-  plainTakeaways: [
-    'That is the point to keep in mind.',
-    'That is worth taking into your own work.',
-    'Consider how that applies to you.',
-    'That is the essence of it.',
-    'It is a point worth returning to.',
+  listQuestions: [
+    'Which of these matches your experience?',
+    'Which of these is most relevant to your work?',
+    'What would you add to this list?',
+    'Which of these would you put first?',
+    'Which of these deserves more attention?',
   ],
-  plainBody: 'It is a simple point, and worth considering.',
+  plainTakeaways: [
+    'How does this compare with your experience?',
+    'I would welcome your perspective.',
+    'How would you approach it?',
+    'What would you add?',
+    'How does this apply to your work?',
+  ],
+  plainBody: 'It deserves a moment’s consideration.',
 };
