@@ -3,6 +3,7 @@ import type { SourceAnalysis } from './analyze/types';
 import { TONE_PHRASES } from './phrase/tones';
 import { createVoice } from './phrase/voice';
 import { createPlan } from './plan/createPlan';
+import { planScript } from './plan/script/planScript';
 import { createPreferences } from './plan/selection';
 import { renderBody } from './render';
 import { FORMAT_DEFINITIONS } from './render/formats';
@@ -28,7 +29,8 @@ export function generateOutput(
   }
 
   const definition = FORMAT_DEFINITIONS[format];
-  const plan = createPlan(
+  const planOutput = format === 'video_script' ? planScript : createPlan;
+  const plan = planOutput(
     preferences,
     definition.getBudget(TONE_PHRASES[tone]),
     operation

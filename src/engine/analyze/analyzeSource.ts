@@ -37,7 +37,7 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
   const { title, sourceKind, hasInferredBreaks, isEnglish } = parsedSource;
   const isSpeech = isSpeechSource(parsedSource);
   const isEnglishSpeech = isSpeech && isEnglish;
-  const blocks = isEnglishSpeech ? editSpeech(parsedSource.blocks) : parsedSource.blocks;
+  const blocks = isEnglishSpeech ? editSpeech(parsedSource) : parsedSource.blocks;
   const vocabulary = createVocabulary(isEnglish);
   const createUnit = (source: UnitSource): Unit =>
     Object.assign(
@@ -91,7 +91,7 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
     outlines: isEnglishSpeech
       ? findSpeechOutlines(outlineSource)
       : findOutlines(outlineSource),
-    topic: isEnglish ? findTopic(titleUnit, units, subjectStems, vocabulary) : null,
+    topic: isEnglish ? findTopic(titleUnit, units, subjectStems) : null,
     isCommonWord: vocabulary.isCommonWord,
   };
 }

@@ -1,7 +1,8 @@
 import { countWords } from '../text/countWords';
 import { findKeyNoun, findKeyPhrase } from './findKeyPhrase';
+import { restoreSentenceCase } from './titleCase';
 import type { Unit } from './types';
-import type { Vocabulary } from './vocabulary';
+import type { Token } from './vocabulary';
 
 const MAX_TOPIC_WORD_COUNT = 5;
 const MIN_PHRASE_FREQUENCY = 3;
@@ -23,16 +24,9 @@ const TITLE_PATTERNS = [
 const SPOKEN_TOPIC_PATTERN =
   /\b(?:today|this (?:video|episode|talk))\b.{0,40}?\b(?:talk(?:ing)? about|show you|look(?:ing)? at) ([^,.?!]+)[.!]?$/i;
 
-/** Lowercases the words of a title that are capitalised only by convention. */
-function toSentenceCase(text: string, isCommonWord: Vocabulary['isCommonWord']): string {
-  return text.replace(/[A-Z][\w'’]*/g, (word) =>
-    isCommonWord(word) ? word.toLowerCase() : word
-  );
-}
-
 function findTitleTopic(
   { text, isFragment, tokens, stems }: Unit,
-  vocabulary: Vocabulary
+  units: Unit[]
 ): string | null {
   const phrases = text
     .split(TITLE_PART_PATTERN)
@@ -50,17 +44,45 @@ function findTitleTopic(
       PLAIN_PHRASE_PATTERN.test(candidate) &&
       countWords(candidate) <= MAX_TOPIC_WORD_COUNT
   );
-  return phrase ? toSentenceCase(phrase, vocabulary.isCommonWord) : null;
+  return phrase ? restoreSentenceCase(phrase, units, false) : null;
+}
+
+/** The title's longest run of two or more nouns and adjectives that the source also uses. */
+function findTitleNounPhrase(
+  { tokens, text: title }: Unit,
+  units: Unit[]
+): string | null {
+  const isNominal = ({ stem, classes, isPastTense }: Token): boolean =>
+    stem !== null &&
+    !classes.verb &&
+    !isPastTense &&
+    units.some(({ stems }) => stems.includes(stem));
+  let longest: Token[] = [];
+  let start = 0;
+  tokens.forEach((token, index) => {
+    if (!isNominal(token)) start = index + 1;
+    const opener = tokens[start - 1];
+    const next = tokens[index + 1];
+    const isBounded =
+      (opener?.classes.preposition ?? opener?.classes.determiner) &&
+      opener.word !== 'to' &&
+      (!next || next.isPunctuation || next.classes.preposition);
+    if (!isBounded || index - start < 1) return;
+    const phrase = tokens.slice(opener.classes.determiner ? start - 1 : start, index + 1);
+    if (phrase.length > longest.length && phrase.length <= MAX_TOPIC_WORD_COUNT + 1)
+      longest = phrase;
+  });
+  const text = longest.map((token) => token.text).join(' ');
+  return text && title.includes(text) ? restoreSentenceCase(text, units, false) : null;
 }
 
 /** A topic is certain when the title or the speaker names it, or the source repeats it. */
 export function findTopic(
   titleUnit: Unit | null,
   units: Unit[],
-  subjectStems: Set<string>,
-  vocabulary: Vocabulary
+  subjectStems: Set<string>
 ): string | null {
-  const titleTopic = titleUnit?.quality === 1 && findTitleTopic(titleUnit, vocabulary);
+  const titleTopic = titleUnit?.quality === 1 && findTitleTopic(titleUnit, units);
   if (titleTopic) return titleTopic;
   for (const { text } of units.slice(0, INTRODUCTION_UNIT_COUNT)) {
     const phrase = SPOKEN_TOPIC_PATTERN.exec(text)?.[1];
@@ -81,7 +103,11 @@ export function findTopic(
   const phrase = findKeyPhrase(tokenLists, MIN_PHRASE_FREQUENCY, ({ stems }) =>
     stems.every(namesSubject)
   );
-  if (phrase) return phrase.text;
+  const titlePhrase =
+    titleUnit?.quality === 1 ? findTitleNounPhrase(titleUnit, units) : null;
+  const isInTitle = phrase?.stems.every((stem) => titleUnit?.stems.includes(stem));
+  if (phrase && (isInTitle || !titlePhrase)) return phrase.text;
+
   // A frequent noun that the title omits is not what the source is about.
   const stems = [...subjectStems]
     .slice(0, 2)
@@ -90,6 +116,6 @@ export function findTopic(
   return (
     stems
       .map((stem) => findKeyNoun(tokenLists, stem, minFrequency))
-      .find((noun) => noun !== null) ?? null
+      .find((noun) => noun !== null) ?? titlePhrase
   );
 }

@@ -12,7 +12,7 @@ const QUALIFIER_PATTERN =
   /\b(?:but|not|unless|except|only|until|yet|though|although|if)\b|n['’]t/i;
 /** The start of a trailing clause that the main clause does not need. */
 const TRAILING_CLAUSE_PATTERN =
-  /; | ?— ?| [–-] |, (?=which |where |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then|for|in|if|when|now|so|my|our|your|most|as)\b|because |especially |such as |including |even |whether |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can |in order to |to help (?:you|us) |and (?:I|we) \w+ \w)/g;
+  /; | ?— ?| [–-] |, (?=which |where |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then|for|in|if|when|now|so|my|our|your|most|as)\b|because |especially |such as |including |even |whether |whatever |no matter |regardless |and (?:how|what|why) |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can |in order to |to help (?:you|us) |and (?:how|why) (?:it|you|we|they) |and (?:I|we) \w+ \w)/g;
 const FOREIGN_TRAILING_CLAUSE_PATTERN = /; | [—–] |[；，]/g;
 const COORDINATION_PATTERN =
   /; |, (?=(?:and|but|so) (?:I|we|you|it|they|he|she|the|my|our)\b)|[；，]/;
@@ -20,7 +20,7 @@ const CIRCUMSTANCE_PATTERN =
   /^(?:As (?!long|soon)|With |After |Since |Because |Over |During |Throughout )[^,]+, (.+)$/;
 const MAIN_TAIL_PATTERN = /^(.+?)(?:[:;]|, but) (.+)$/;
 const OPEN_ENDING_PATTERN =
-  /\b(?:a|an|the|and|or|but|to|of|in|on|for|with|at|by|from|is|are|was|were|be|that|just|simply|mostly|partly|only|not|it['’]s|that['’]s)$/i;
+  /\b(?:a|an|the|and|or|but|to|of|in|on|for|with|at|by|from|is|are|was|were|be|that|just|simply|mostly|partly|probably|perhaps|likely|largely|mainly|only|not|it['’]s|that['’]s)$/i;
 const INTRODUCTORY_PATTERN =
   /^(?:if|when|whenever|while|although|though|because|since|after|before|once|as|unless|whether|with|for|to|in|by|despite|instead|rather|even|\w+ing)\b/i;
 /** "For six years I worked": a short prepositional phrase needs no comma before the subject. */
@@ -34,7 +34,7 @@ function hasOpenEnclosure(text: string): boolean {
 }
 
 /** Reports whether `head`, a prefix of the text of `unit`, contains a main clause. */
-function hasMainClause(head: string, unit: Unit): boolean {
+export function hasMainClause(head: string, unit: Unit): boolean {
   const mainClause =
     INTRODUCTORY_PATTERN.test(head) && !ADVERBIAL_OPENING_PATTERN.test(head)
       ? /, (.+)/.exec(head)?.[1]
@@ -83,11 +83,16 @@ function dropIntroduction(text: string, { tokens }: Unit): string[] {
   const mainClause = CIRCUMSTANCE_PATTERN.exec(text)?.[1];
   if (!mainClause || countWords(mainClause) < MIN_CLAUSE_WORD_COUNT) return [];
   const mainTokens = tokens.slice(tokens.findIndex(({ word }) => word === ',') + 1);
+  // In "As a designer, a marketer or a teacher, you…" the first comma is within a series.
+  const nextCommaIndex = mainTokens.findIndex(({ word }) => word === ',');
+  if (nextCommaIndex > 0 && isFragment(mainTokens.slice(0, nextCommaIndex))) return [];
   const opensClause =
-    mainTokens[0]?.classes.subjectPronoun ?? mainTokens[0]?.classes.determiner;
+    mainTokens[0]?.classes.subjectPronoun ??
+    mainTokens[0]?.classes.determiner ??
+    isImperative(mainTokens);
   return opensClause &&
     getPronounDependency(mainTokens, mainClause) === 0 &&
-    !isFragment(mainTokens)
+    (isImperative(mainTokens) || !isFragment(mainTokens))
     ? [capitalize(mainClause)]
     : [];
 }

@@ -1,22 +1,13 @@
 import {
-  phraseBareTakeaway,
-  phraseSetup,
-  phraseTemplateHook,
-} from '../phrase/phraseFrame';
-import { isHeadline, phrasePassage } from '../phrase/phrasePassage';
-import { phrasePoint } from '../phrase/phrasePoints';
-import { createGeneratedSpan, getSpanText, joinSpans } from '../phrase/spans';
-import {
-  addCallToAction,
-  addLeadIn,
-  getCyclePhrases,
-  rotatePhrases,
-  type Voice,
-} from '../phrase/voice';
-import { getPointExcerpts, subtractSize } from '../plan/excerpts';
+  phraseCallToAction,
+  phrasePayoff,
+  phraseSpokenHook,
+  phraseSpokenSetup,
+  phraseValue,
+} from '../phrase/script/phraseBeats';
+import type { Voice } from '../phrase/voice';
 import type { Plan } from '../plan/types';
-import { countWords } from '../text/countWords';
-import type { Section, Span } from '../types';
+import type { Section } from '../types';
 import {
   createSection,
   joinTexts,
@@ -54,56 +45,13 @@ function formatTime(seconds: number): string {
   return `0:${String(seconds).padStart(2, '0')}`;
 }
 
-function phraseSpokenHook(voice: Voice, { hook }: Plan): Span[] {
-  if (hook.length === 0) return phraseTemplateHook(voice, HOOK_LIMIT);
-  const spans = phrasePassage(voice, hook, 'inline', hook.length);
-  return addLeadIn(voice, voice.phrases.spokenLeadIns, spans, HOOK_LIMIT, {
-    keepsCase: isHeadline(hook[0]),
-  });
-}
-
-/** Each point may spend the words that the others leave on its connector. */
-function phraseValue(voice: Voice, { points }: Plan): Span[] {
-  if (points.length === 0) return [createGeneratedSpan(voice.phrases.plainBody)];
-  let spareWordCount = subtractSize(
-    VALUE_LIMIT,
-    points.flatMap(getPointExcerpts)
-  ).wordCount;
-  const parts = points.map((point, position) => {
-    const wordCount =
-      VALUE_LIMIT.wordCount -
-      subtractSize(VALUE_LIMIT, getPointExcerpts(point)).wordCount;
-    const spans = phrasePoint(
-      voice,
-      point,
-      position,
-      'inline',
-      limitWords(wordCount + spareWordCount)
-    );
-    spareWordCount -= countWords(getSpanText(spans)) - wordCount;
-    return spans;
-  });
-  return joinSpans(parts, '\n');
-}
-
-function phraseCallToAction(voice: Voice, { closing }: Plan): Span[] {
-  const ownCallToAction = addCallToAction(voice, [], CTA_LIMIT);
-  if (ownCallToAction) return ownCallToAction;
-  if (closing.length > 0) return phrasePassage(voice, closing, 'inline');
-  const { callOpeners, callsToAction } = voice.phrases;
-  const openers = getCyclePhrases(voice, callOpeners, callsToAction.length);
-  return [
-    createGeneratedSpan([...openers, rotatePhrases(voice, callsToAction)[0]].join(' ')),
-  ];
-}
-
 function createSections(plan: Plan, voice: Voice): Section[] {
   const beatSpans = [
-    phraseSpokenHook(voice, plan),
-    phraseSetup(voice, plan, 'inline'),
-    phraseValue(voice, plan),
-    phraseBareTakeaway(voice, plan, 'inline'),
-    phraseCallToAction(voice, plan),
+    phraseSpokenHook(voice, plan, HOOK_LIMIT),
+    phraseSpokenSetup(voice, plan),
+    phraseValue(voice, plan, VALUE_LIMIT),
+    phrasePayoff(voice, plan, PAYOFF_LIMIT),
+    phraseCallToAction(voice, plan, CTA_LIMIT),
   ];
   return BEATS.map(({ name, startSec, endSec }, index) => ({
     ...createSection(

@@ -1,0 +1,126 @@
+import { restoreSentenceCase } from '../../analyze/titleCase';
+import { isAdviceList } from '../../plan/planTakeaway';
+import { getPointExcerpts, subtractSize, sumSizes } from '../../plan/excerpts';
+import type { Plan } from '../../plan/types';
+import { countWords } from '../../text/countWords';
+import type { TextSize } from '../../text/textLimit';
+import type { Span } from '../../types';
+import { phraseBareTakeaway, phraseTemplateHook } from '../phraseFrame';
+import { phrasePassage } from '../phrasePassage';
+import { phrasePoint } from '../phrasePoints';
+import { createGeneratedSpan, createSourceSpan, getSpanText, joinSpans } from '../spans';
+import {
+  addCallToAction,
+  addLeadIn,
+  findFitting,
+  getCyclePhrases,
+  rotatePhrases,
+  type Voice,
+} from '../voice';
+import { SPOKEN_PHRASES } from './spokenPhrases';
+
+/** A title that can follow "That's", which a question cannot. */
+const CLAUSE_TITLE_PATTERN =
+  /^(?:how|why|what) (?!is |are |do |does |did |can |should |will |exactly |if |about |m(?:uch|any) )[\w'’$%, -]+$/;
+const ACCOUNT_LEAD_INS = ['Context:'];
+
+export function phraseSpokenHook(voice: Voice, { hook }: Plan, limit: TextSize): Span[] {
+  if (hook.length === 0) return phraseTemplateHook(voice, limit);
+  const spans = phrasePassage(voice, hook, 'inline', hook.length);
+  const [{ unit, text }] = hook;
+  // "Today: I lost my biggest client" would date the event.
+  const isAccount = unit.kind === 'sentence' && (unit.isNarrative || unit.isFirstPerson);
+  const { spokenLeadIns } = voice.phrases;
+  const leadIns =
+    isAccount && spokenLeadIns.length > 0 ? ACCOUNT_LEAD_INS : spokenLeadIns;
+  return addLeadIn(voice, leadIns, spans, limit, { keepsCase: text.includes(': ') });
+}
+
+export function phraseSpokenSetup(voice: Voice, { setup }: Plan): Span[] {
+  if (setup.length > 0) return phrasePassage(voice, setup, 'inline');
+  return [createGeneratedSpan(SPOKEN_PHRASES[voice.request.tone].bridge)];
+}
+
+/** Each point may spend the words that the others leave on its connector. */
+export function phraseValue(voice: Voice, { points }: Plan, limit: TextSize): Span[] {
+  if (points.length === 0) return [createGeneratedSpan(voice.phrases.plainBody)];
+  let spareWordCount = subtractSize(limit, points.flatMap(getPointExcerpts)).wordCount;
+  const parts = points.map((point, position) => {
+    const { wordCount } = sumSizes(getPointExcerpts(point));
+    const spans = phrasePoint(voice, point, position, 'inline', {
+      ...limit,
+      wordCount: wordCount + spareWordCount,
+    });
+    spareWordCount -= countWords(getSpanText(spans)) - wordCount;
+    return spans;
+  });
+  return joinSpans(parts, '\n');
+}
+
+/** What the script was about, as a closing line. Undefined when the title does not say. */
+function phraseRecap(
+  { request, analysis, excludedKeys }: Voice,
+  limit: TextSize
+): Span[] | undefined {
+  const { titleUnit, topic, units } = analysis;
+  if (titleUnit?.quality !== 1 || excludedKeys.has(titleUnit.key)) return undefined;
+  const { titleRecap, topicRecap } = SPOKEN_PHRASES[request.tone];
+  const fillTemplate = (template: string, subject: string): Span[] => {
+    const [before, after] = template.split('{subject}');
+    return [
+      createGeneratedSpan(before),
+      createSourceSpan(subject),
+      createGeneratedSpan(after),
+    ];
+  };
+  const title = restoreSentenceCase(titleUnit.text, units, false);
+  const isTitleTopic = topic?.includes(' ') && title.includes(topic);
+  return findFitting(
+    [
+      ...(CLAUSE_TITLE_PATTERN.test(title) ? [fillTemplate(titleRecap, title)] : []),
+      ...(topic && isTitleTopic ? [fillTemplate(topicRecap, topic)] : []),
+    ],
+    limit
+  );
+}
+
+/** The payoff of a source that has no sentence for it. */
+function phraseStockPayoff(voice: Voice, plan: Plan, limit: TextSize): Span[] {
+  const { outline, points } = plan;
+  if (outline.isProcedure && points.length < outline.segments.length)
+    return [createGeneratedSpan(SPOKEN_PHRASES[voice.request.tone].partialSteps)];
+  const listsAdvice =
+    isAdviceList(outline) && !outline.isProcedure && points[0]?.isListed;
+  const recap = listsAdvice ? undefined : phraseRecap(voice, limit);
+  return recap ?? phraseBareTakeaway(voice, plan, 'inline');
+}
+
+/** A lesson that does not read on from the value beat gets the tone's lead-in, where it fits. */
+export function phrasePayoff(voice: Voice, plan: Plan, limit: TextSize): Span[] {
+  const { takeaway, points, outline } = plan;
+  if (takeaway.length === 0) return phraseStockPayoff(voice, plan, limit);
+  const spans = phrasePassage(voice, takeaway, 'inline');
+  const [{ unit, text }] = takeaway;
+  const previousIndex = points.flatMap(getPointExcerpts).pop()?.unit.index ?? -Infinity;
+  const readsOn = unit.index === previousIndex || unit.index === previousIndex + 1;
+  const isLesson =
+    unit.kind === 'title' || unit.role === 'conclusion' || unit.isImperative;
+  return isLesson && !readsOn && !outline.isProcedure && !/^Remember\b/.test(text)
+    ? addLeadIn(voice, voice.phrases.takeawayLeadIns, spans, limit)
+    : spans;
+}
+
+export function phraseCallToAction(
+  voice: Voice,
+  { closing }: Plan,
+  limit: TextSize
+): Span[] {
+  const ownCallToAction = addCallToAction(voice, [], limit);
+  if (ownCallToAction) return ownCallToAction;
+  if (closing.length > 0) return phrasePassage(voice, closing, 'inline');
+  const { callOpeners, callsToAction } = voice.phrases;
+  const openers = getCyclePhrases(voice, callOpeners, callsToAction.length);
+  return [
+    createGeneratedSpan([...openers, rotatePhrases(voice, callsToAction)[0]].join(' ')),
+  ];
+}

@@ -1,0 +1,150 @@
+import { endsWithColon } from '../../analyze/assessUnits';
+import type { Unit } from '../../analyze/types';
+import { isWithinLimit, type TextSize } from '../../text/textLimit';
+import { keepsPromise } from '../selection';
+import {
+  createPassage,
+  findPassages,
+  getFirstUnit,
+  getForms,
+  getLastUnit,
+  hasOverlap,
+  joinPassages,
+  type Passage,
+} from './passages';
+import { collectStems, isContinuation, scoreEntry, scoreExit } from './scoreLink';
+import {
+  getFluency,
+  getSpeechPenalty,
+  hasTitleStem,
+  type ScriptSource,
+} from './scriptSource';
+
+/** A setup comes from this many sentences at the start of a complete source. */
+const MAX_POSITION = 24;
+const POSITION_HALF_LIFE = 4;
+const MIN_FULL_WORD_COUNT = 10;
+/** A diagnosis joins a setup from at most this many units later. */
+const MAX_DIAGNOSIS_DISTANCE = 4;
+const DIAGNOSIS_BONUS = 0.15;
+
+/** How much `unit` makes a viewer want the rest: a problem, a contrast, a number, a question. */
+export function getAppeal({ cues, hasNumber, isQuestion, isSecondPerson }: Unit): number {
+  const tension = Number(cues.has('contrast')) + Number(cues.has('problem'));
+  return (
+    0.12 * tension * (tension + 0.5) +
+    (hasNumber ? 0.05 : 0) +
+    (isQuestion ? 0.1 : 0) +
+    (isSecondPerson ? 0.05 : 0) +
+    (cues.has('generalization') ? 0.08 : 0)
+  );
+}
+
+function scoreSetup(source: ScriptSource, hook: Passage | null, setup: Passage): number {
+  const { selection, merits } = source;
+  const units = setup.excerpts.map(({ unit }) => unit);
+  const hookStems = collectStems(hook ? [hook] : []);
+  const newStemCount = [...collectStems([setup])].filter(
+    (stem) => !hookStems.has(stem)
+  ).length;
+  const namesSubject = units.some(
+    (unit) => unit.namesSubject || hasTitleStem(selection, unit)
+  );
+  const followsHook = hook && hook.start >= 0 && isContinuation(hook, setup);
+  // A sentence of the first paragraph has little earlier text on which to depend.
+  const isInFirstParagraph = units[0].blockIndex === source.sentences[0].blockIndex;
+  const entry = followsHook
+    ? 0.3
+    : (isInFirstParagraph ? 0.45 : 0.9) * scoreEntry(setup, hookStems);
+  return (
+    entry +
+    Math.max(...units.map(getAppeal)) +
+    0.5 * merits[units[0].index] +
+    (namesSubject ? 0.25 : 0) -
+    (newStemCount < 2 ? 0.5 : 0) -
+    (units[0].isImperative ? 0.2 : 0) -
+    (units[0].isFragment ? 0.3 : 0) -
+    (units[0].isListItem ? 0.1 : 0) -
+    (hook?.needsNext && !followsHook ? Infinity : 0) -
+    0.04 * Math.max(0, MIN_FULL_WORD_COUNT - setup.size.wordCount) -
+    1.5 * Math.max(...setup.excerpts.map(getSpeechPenalty)) -
+    (units.some((unit) => unit.isFragment) ? 0.1 : 0) -
+    0.6 * (1 - Math.min(...units.map(getFluency)))
+  );
+}
+
+/** An event from the middle of a story is no opening, but a general claim may be. */
+function getPositionScore(
+  { isComplete }: ScriptSource,
+  unit: Unit,
+  position: number
+): number {
+  if (!isComplete) return 0.3;
+  const earliness = 1 / (1 + position / POSITION_HALF_LIFE);
+  const isAccount = unit.isNarrative || unit.isFirstPerson;
+  return 0.55 * earliness - (isAccount ? 0.35 * (1 - earliness) ** 2 : 0);
+}
+
+/** The passages that can follow `hook` and state the situation, each with its score. */
+export function findSetups(
+  source: ScriptSource,
+  hook: Passage | null,
+  limit: TextSize,
+  listedCount: number
+): Passage[] {
+  const { selection, sentences, isComplete } = source;
+  const candidates = isComplete ? sentences.slice(0, MAX_POSITION) : sentences;
+  const setups = candidates.flatMap((unit, position) =>
+    findPassages(selection, unit, limit)
+      .filter(
+        (setup) =>
+          !(hook && hasOverlap(hook, setup)) &&
+          !endsWithColon(getLastUnit(setup)) &&
+          setup.excerpts.every((excerpt) => keepsPromise(excerpt.unit, listedCount))
+      )
+      .map((setup) => ({
+        ...setup,
+        score: scoreSetup(source, hook, setup) + getPositionScore(source, unit, position),
+      }))
+  );
+  const { titleUnit } = selection.analysis;
+  if (!titleUnit || (hook && getFirstUnit(hook) === titleUnit)) return setups;
+  // A title that is too long for the hook may state the subject where no sentence does.
+  const titles = getForms(selection, titleUnit)
+    .slice(0, 1)
+    .filter(({ size }) => size.wordCount > 7 && isWithinLimit(size, limit))
+    .filter(() => keepsPromise(titleUnit, listedCount))
+    .map(({ excerpts }) => createPassage(excerpts[0], { score: 0.3 }));
+  return [...setups, ...titles];
+}
+
+/** `setup` with a short later sentence that names the problem, where `limit` has space. */
+export function addDiagnosis(
+  { selection, outline }: ScriptSource,
+  setup: Passage,
+  limit: TextSize
+): Passage {
+  const { index } = getLastUnit(setup);
+  const stems = collectStems([setup]);
+  const extended = outline.introduction
+    .filter(
+      (unit) =>
+        unit.index > index &&
+        unit.index <= index + MAX_DIAGNOSIS_DISTANCE &&
+        unit.kind === 'sentence' &&
+        unit.isBlockEnd &&
+        unit.role === 'problem' &&
+        unit.dependency === 0 &&
+        unit.quality === 1 &&
+        !unit.isFragment &&
+        unit.referenceStems.every((stem) => stems.has(stem))
+    )
+    .flatMap((unit) => getForms(selection, unit).slice(0, 1))
+    .filter(
+      (diagnosis) =>
+        !diagnosis.needsPrevious && scoreExit(diagnosis, selection.analysis.units) >= 0
+    )
+    .map((diagnosis) => joinPassages(setup, { ...diagnosis, score: DIAGNOSIS_BONUS }))
+    .find(({ size }) => isWithinLimit(size, limit));
+  return extended && !setup.needsNext ? extended : setup;
+}
