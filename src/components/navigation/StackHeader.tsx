@@ -25,8 +25,8 @@ export function StackHeader({
 }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
-  // Equal side widths centre the title. A compact layout gives that width to the title.
-  const sideStyle = !isCompact && tw`min-w-18`;
+  // Equal side widths centre the title between text buttons, unless the layout is compact.
+  const sideStyle = !isCompact && leading !== undefined && tw`min-w-18`;
   return (
     <View style={tw`min-h-12 flex-row items-center gap-2 px-4`}>
       <View style={[tw`items-start`, sideStyle]}>

@@ -50,14 +50,15 @@ const MIN_UNBROKEN_FONT_SIZE = 20;
 /** In em: about 100 Latin characters. */
 const MAX_SHORT_TEXT_WIDTH = 50;
 
-function splitSlideText(section: Section, isHook: boolean): SlideText {
+/** Without a lead, a hook or a close (`isStatement`) is all heading, as is any short text. */
+function splitSlideText(section: Section, isStatement: boolean): SlideText {
   const spans = trimSpans(section.spans);
   const { leadSpans, remainingSpans } = splitLeadSpans(spans);
   if (leadSpans.length > 0) {
     return { headingSpans: trimSpans(leadSpans), bodySpans: trimSpans(remainingSpans) };
   }
   const isShort = estimateTextWidth(section.text, 'bold') <= MAX_SHORT_TEXT_WIDTH;
-  return isHook || isShort
+  return isStatement || isShort
     ? { headingSpans: spans, bodySpans: [] }
     : { headingSpans: [], bodySpans: spans };
 }
@@ -112,7 +113,7 @@ export function getSlideLayouts(sections: Section[]): SlideLayout[] {
   return sections.map((section, index) => {
     const pointNumber = pointSections.indexOf(section) + 1;
     const isHook = section.label.endsWith('Hook');
-    const text = splitSlideText(section, isHook);
+    const text = splitSlideText(section, isHook || section.label.endsWith('Close'));
     return {
       numberText: pointNumber > 0 ? String(pointNumber).padStart(2, '0') : null,
       ...text,

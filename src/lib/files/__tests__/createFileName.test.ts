@@ -18,3 +18,9 @@ test('a title of four-byte letters fits 255 bytes without a split code point', (
   expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
   expect(fileName).toMatch(/^a𠮷+\.json$/u);
 });
+
+test('a long title ends at a whole word', () => {
+  expect(createFileName('sourdough '.repeat(4) + 'extraordinarily good', 'txt')).toBe(
+    'sourdough-sourdough-sourdough-sourdough.txt'
+  );
+});
