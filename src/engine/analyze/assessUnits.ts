@@ -23,6 +23,7 @@ const COMFORTABLE_WORD_COUNT = 26;
 const POINTING_PATTERN =
   /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|looks? like):$/;
 const BACK_MATTER_START_RATIO = 0.7;
+const CLOSING_START_RATIO = 0.92;
 const MODAL_ENDING_PATTERN = /\b(?:will|would|could|to):$/;
 const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
 const MAX_FRAGMENT_WORD_COUNT = 8;
@@ -172,6 +173,9 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     unit.role = backMatterDepth < Infinity ? 'boilerplate' : getRole(unit);
     unit.quality = getQuality(unit, block, isSpeech);
     if (unit.kind === 'heading') return;
+    // A link in the last lines is mostly a promotion.
+    if (index >= units.length * CLOSING_START_RATIO && getLinkRatio(unit, block) > 0)
+      unit.quality *= 0.5;
 
     if (!unit.isListItem) leadIn = null;
     else if (previous && !previous.isListItem)

@@ -1,7 +1,7 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
 import { findKeyPhrase } from '../analyze/findKeyPhrase';
 import { getRatio } from '../analyze/outline/segments';
-import type { Unit } from '../analyze/types';
+import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { Token } from '../analyze/vocabulary';
 import { getPointExcerpts } from '../plan/excerpts';
 import { canBeHeading } from '../plan/planPoints';
@@ -52,7 +52,7 @@ const CONTENT_HEADINGS: {
 function findPhraseHeading(
   units: Unit[],
   usedHeadings: Set<string>,
-  topic: string | null
+  { topic, titleUnit }: SourceAnalysis
 ): string | undefined {
   const stems = units.flatMap((unit) => unit.stems);
   const phrase = findKeyPhrase(
@@ -64,6 +64,7 @@ function findPhraseHeading(
           stems.filter((other) => other === stem).length >= MIN_PHRASE_STEM_FREQUENCY
       ) &&
       candidate.text !== topic &&
+      !candidate.stems.every((stem) => titleUnit?.stems.includes(stem)) &&
       !usedHeadings.has(capitalize(candidate.text))
   );
   return phrase && capitalize(phrase.text);
@@ -132,7 +133,7 @@ export function findHeading(
   const statement = findUnusedStatement(point, units, shownKeys);
   if (statement)
     return { heading: toHeadline(statement.standaloneText), origin: 'source', excerpts };
-  const phraseHeading = findPhraseHeading(units, usedHeadings, voice.analysis.topic);
+  const phraseHeading = findPhraseHeading(units, usedHeadings, voice.analysis);
   if (phraseHeading) return { heading: phraseHeading, origin: 'source', excerpts };
 
   const toneHeadings = voice.phrases.headings.points;

@@ -64,19 +64,17 @@ function phraseWithLead(
     isHeadline(lead) &&
     !isTerminated(lead.text) &&
     (lead.unit.kind === 'label' || !point.isListed) &&
-    !isSelfSufficient(lead.unit) &&
-    !support[0].text.includes(': ') &&
-    !lead.text.includes(':')
+    !isSelfSufficient(lead.unit)
   ) {
-    leadSpans = markLead(
-      phraseText(voice, lead, lead.text + (hasCjk(lead.text) ? '：' : ':'))
-    );
+    const hasColon = support[0].text.includes(': ') || lead.text.includes(':');
+    const mark = hasCjk(lead.text) ? '：' : hasColon ? ' —' : ':';
+    leadSpans = markLead(phraseText(voice, lead, lead.text + mark));
   }
   const separator = hasOwnLine ? '\n' : hasCjk(lead.text.slice(-2)) ? '' : ' ';
   const plain = joinSpans([leadSpans, supportSpans], separator);
 
   const isElaborated =
-    point.lead && !getSpanText(leadSpans).endsWith(':') && canElaborate(lead, support[0]);
+    point.lead && !/[:—]$/.test(getSpanText(leadSpans)) && canElaborate(lead, support[0]);
   if (elaborationOffset === null || !isElaborated) return plain;
   const elaborated = joinSpans(
     [

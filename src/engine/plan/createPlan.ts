@@ -3,17 +3,17 @@ import type { Outline } from '../analyze/types';
 import type { Operation } from '../types';
 import { applyInclusions } from './applyInclusions';
 import { completePlan, countMissingPoints } from './completePlan';
-import { createPoint, getPlanExcerpts, subtractSize, sumSizes } from './excerpts';
+import { getPlanExcerpts, sumSizes } from './excerpts';
 import { extendPlan } from './extendPlan';
-import { planEnding } from './planEnding';
 import { planOpening } from './planOpening';
 import { planPoints } from './planPoints';
 import { planProse } from './planProse';
+import { planTakeaway } from './planTakeaway';
 import { reorderPoints } from './reorderPoints';
 import { createSelection, type Preferences } from './selection';
 import { selectSegments } from './selectSegments';
 import { trimPlan } from './trimPlan';
-import type { Excerpt, FormatBudget, Plan } from './types';
+import type { FormatBudget, Plan } from './types';
 
 const LENGTH_RATIOS = { summarise: 0.385, expand: 1.55 };
 /** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
@@ -54,42 +54,33 @@ function selectOutline({
   return outlines[rotation % outlines.length];
 }
 
-function reserveSpace(budget: FormatBudget, excerpts: Excerpt[]): FormatBudget {
-  return {
-    ...budget,
-    wordCount: budget.wordCount - sumSizes(excerpts).wordCount,
-    bodyLimit: subtractSize(budget.bodyLimit, excerpts),
-  };
-}
-
 function buildPlan(
   preferences: Preferences,
-  formatBudget: FormatBudget,
+  budget: FormatBudget,
   operation: Operation
 ): Plan {
   const selection = createSelection(preferences);
   const outline = selectOutline(preferences);
   const frameWordCount =
     TYPICAL_HOOK_WORD_COUNT +
-    formatBudget.setupWordCount +
-    Math.max(formatBudget.takeawayWordCount, TYPICAL_HOOK_WORD_COUNT);
+    budget.setupWordCount +
+    Math.max(budget.takeawayWordCount, TYPICAL_HOOK_WORD_COUNT);
   const segments = selectSegments(
     selection,
     outline,
-    formatBudget,
-    formatBudget.wordCount - frameWordCount
+    budget,
+    budget.wordCount - frameWordCount
   );
   const listedCount = segments.filter(({ lead }) => lead).length;
   const hookRotation = preferences.variantIndex + (operation === 'rewrite' ? 1 : 0);
   const { hook, setup } = planOpening(
     selection,
     outline,
-    formatBudget,
+    budget,
     listedCount,
     hookRotation
   );
-  const { conclusion, takeaway, closing } = planEnding(selection, outline, formatBudget);
-  const budget = reserveSpace(formatBudget, conclusion);
+  const takeaway = planTakeaway(selection, outline, budget);
   const bodyWordCount = Math.min(
     budget.bodyLimit.wordCount,
     budget.wordCount - sumSizes([...hook, ...setup, ...takeaway]).wordCount
@@ -100,7 +91,7 @@ function buildPlan(
     setup: segments.length > budget.maxListedCount ? [] : setup,
     points: [],
     takeaway,
-    closing,
+    closing: [],
     isSourceShort: false,
     unmetOverrideIndexes: [],
   };
@@ -110,13 +101,12 @@ function buildPlan(
   extendPlan(selection, plan, budget, operation === 'expand');
   if (operation === 'summarise' || operation === 'expand')
     trimPlan(plan, budget, preferences.analysis.isEnglish);
-  if (conclusion.length > 0) plan.points.push(createPoint(conclusion));
-  applyInclusions(selection, plan, formatBudget);
+  applyInclusions(selection, plan, budget);
   plan.isSourceShort = countMissingPoints(plan, budget) > 0;
   return plan;
 }
 
-/** Selects a hook, a setup, points and a takeaway for one format and operation. */
+/** Selects a hook, a setup, points and a takeaway for one written format and operation. */
 export function createPlan(
   preferences: Preferences,
   formatBudget: FormatBudget,

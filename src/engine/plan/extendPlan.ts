@@ -27,15 +27,11 @@ interface Effort {
 
 const FIRST_ROUND_MIN_SCORE = 0.6;
 const NORMAL_EFFORT: Effort = { sufficientRatio: 0.85, minScore: 0.45, roundCount: 2 };
-/** A script must fill its time, so it also takes lower-ranked sentences, as Expand does. */
-const SCRIPT_EFFORT: Effort = { sufficientRatio: 0.8, minScore: 0.35, roundCount: 3 };
 const EXPAND_EFFORT: Effort = { sufficientRatio: 0.87, minScore: 0.15, roundCount: 3 };
 /** A new point must be better than a sentence that extends a point. */
 const NEW_POINT_MARGIN = 0.2;
 const LATE_ROUND_STEP = 0.3;
 const MIN_EXTENSION_WORD_COUNT = 5;
-/** In a spoken list, a longer remark on one item breaks the rhythm. */
-const MAX_SPOKEN_ASIDE_WORD_COUNT = 14;
 const MAX_OVERSHOOT_RATIO = 0.08;
 
 /** The best passage of `pool` that can follow `excerpts`. */
@@ -114,7 +110,6 @@ export function addPoints(
     const { lead, units } = segment;
     const showsHeading =
       lead &&
-      budget.hookKind !== 'spoken' &&
       (hasHeadings || budget.hasHeadedSections) &&
       !STRUCTURAL_HEADING_PATTERN.test(lead.text) &&
       isAvailable(selection, lead) &&
@@ -172,11 +167,9 @@ export function extendPlan(
   budget: FormatBudget,
   isExpanding: boolean
 ): void {
-  const baseEffort = budget.hookKind === 'spoken' ? SCRIPT_EFFORT : NORMAL_EFFORT;
   const { sufficientRatio, minScore, roundCount } = isExpanding
     ? EXPAND_EFFORT
-    : baseEffort;
-  const isSpokenList = budget.hookKind === 'spoken' && plan.points.length > 3;
+    : NORMAL_EFFORT;
   let wordCount = sumSizes(getPlanExcerpts(plan)).wordCount;
   const getShortfall = (): number => budget.wordCount - wordCount;
   const isSufficient = (): boolean => wordCount >= budget.wordCount * sufficientRatio;
@@ -190,8 +183,7 @@ export function extendPlan(
       if (isSufficient()) return [];
       const maxWordCount = Math.min(
         limit.wordCount,
-        getShortfall() + budget.wordCount * MAX_OVERSHOOT_RATIO,
-        isSpokenList && round === 0 ? MAX_SPOKEN_ASIDE_WORD_COUNT : Infinity
+        getShortfall() + budget.wordCount * MAX_OVERSHOOT_RATIO
       );
       const extension = findExtension(
         selection,
@@ -204,10 +196,7 @@ export function extendPlan(
       wordCount += sumSizes(extension).wordCount;
       return extension;
     };
-    if (
-      sumSizes(plan.setup).wordCount < budget.setupWordCount &&
-      plan.setup[0]?.unit.kind !== 'title'
-    ) {
+    if (sumSizes(plan.setup).wordCount < budget.setupWordCount) {
       const firstPointIndex =
         plan.points.length > 0 ? getPointIndex(plan.points[0]) : Infinity;
       const pool = plan.outline.introduction.filter(

@@ -20,8 +20,9 @@ const MIN_SUBTITLE_SCORE = 0.15;
 /** The score of a missing setup, by whether the format can omit it. */
 const MISSING_SETUP_SCORES = { optional: 0.4, required: -1 };
 const MAX_MOVABLE_DEPENDENCY = 0.2;
+const MIN_SUBTITLE_STEM_COUNT = 3;
 const HOOK_TOLERANCE = 0.45;
-const MIN_HOOK_SCORES = { withTopic: 0.75, spoken: 0.3 };
+const MIN_SCORE_WITH_TOPIC = 0.75;
 const MAX_BRIDGE_RATIO = 0.7;
 
 const compareScores = (left: Passage, right: Passage): number => right.score - left.score;
@@ -32,11 +33,7 @@ function getMinHookScore(
   { hookKind }: FormatBudget
 ): number {
   if (hookKind === 'sentence' || !isEnglish) return -Infinity;
-  if (hookKind === 'spoken')
-    return topic ? MIN_HOOK_SCORES.withTopic : MIN_HOOK_SCORES.spoken;
-  return topic && (!titleUnit || topic.includes(' '))
-    ? MIN_HOOK_SCORES.withTopic
-    : -Infinity;
+  return topic && (!titleUnit || topic.includes(' ')) ? MIN_SCORE_WITH_TOPIC : -Infinity;
 }
 
 /** True for a timeless statement on the subject, which loses nothing when it is moved up. */
@@ -63,7 +60,8 @@ function addTitledHooks(
   const firstSentence = findFirstSentence(outline);
   const titledHooks = hooks
     .filter(
-      ({ excerpts: [{ unit }] }) =>
+      ({ excerpts: [{ unit }, ...sequels] }) =>
+        (unit.stems.length >= MIN_SUBTITLE_STEM_COUNT || sequels.length > 0) &&
         unit.kind === 'sentence' &&
         !unit.isListItem &&
         !unit.text.includes(': ') &&

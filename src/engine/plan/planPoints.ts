@@ -12,7 +12,7 @@ import type { Excerpt, FormatBudget, Plan, Point } from './types';
 const MIN_SUPPORT_WORD_COUNT = 7;
 /** The minimum score of support for a lead that is complete without it. */
 const MIN_OPTIONAL_SCORE = 0.55;
-/** The minimum score of a point that has no lead. */
+/** The minimum score of a point that is not an item of the author's list. */
 const MIN_PASSAGE_SCORE = 0.25;
 /** Support that is shorter than this part of a point seldom reaches what the lead promises. */
 const MIN_SUPPORT_RATIO = 0.68;
@@ -21,7 +21,6 @@ const ROLE_BONUSES: Partial<Record<SentenceRole, number>> = {
   conclusion: 0.4,
   advice: 0.2,
 };
-const RESERVED_WORD_COUNT = 12;
 const HEADING_WORD_COUNT = 11;
 const MAX_HEADING_RISK = 0.25;
 
@@ -61,16 +60,8 @@ export function canBeHeading({
 }
 
 /** Favours a general statement on the source's subject, which can head the point. */
-function getOpeningBonus(
-  { analysis }: Selection,
-  unit: Unit,
-  budget: FormatBudget
-): number {
+function getOpeningBonus(unit: Unit, budget: FormatBudget): number {
   return (
-    // A script has one passage, and the source's opening states its subject best.
-    (budget.hookKind === 'spoken' && !analysis.isSpeech
-      ? 0.3 * (1 - unit.index / analysis.units.length)
-      : 0) +
     0.3 * unit.sectionCentrality +
     (canBeHeading(unit) ? budget.shortLeadBonus : 0) +
     (unit.role === 'advice' || unit.role === 'conclusion' ? 0.1 : 0) +
@@ -88,6 +79,7 @@ function getSupportBonus(
 ): number {
   const isRelevant = unit.stems.some((stem) => lead.stems.includes(stem));
   if (lead.isQuestion && isContinuation) return 0.5;
+  if (!isListed && unit.cues.has('turningPoint')) return 0.45;
   if (lead.kind !== 'heading')
     return (isRelevant ? 0.1 : 0) + (isContinuation ? 0.15 : unit.isNarrative ? -0.2 : 0);
   const pointBonus = ROLE_BONUSES[unit.role] ?? (isMaxim(unit) ? 0.1 : 0);
@@ -108,31 +100,22 @@ export function findSupport(
   point: Point,
   budget: FormatBudget,
   wordCount: number,
-  previous?: Excerpt,
-  reservedWordCount = 0
+  previous?: Excerpt
 ): Passage | null {
   const { lead, pool } = point;
-  const limit = getRemainingLimit(plan, budget, point);
   return findPassage(selection, {
     pool,
     wordCount: Math.max(
-      budget.hookKind === 'spoken'
-        ? MIN_SUPPORT_WORD_COUNT
-        : Math.min(budget.pointWordCount * MIN_SUPPORT_RATIO, AMPLE_SUPPORT_WORD_COUNT),
+      Math.min(budget.pointWordCount * MIN_SUPPORT_RATIO, AMPLE_SUPPORT_WORD_COUNT),
       Math.min(wordCount, budget.pointLimit.wordCount - (lead?.size.wordCount ?? 0))
     ),
-    limit: { ...limit, wordCount: limit.wordCount - reservedWordCount },
-    // A script's one passage has to fill the beat, since a second would not follow from it.
-    shortfallPenalty: lead
-      ? 0
-      : budget.hookKind === 'spoken' && plan.points.length === 1
-        ? 3
-        : 0.4,
+    limit: getRemainingLimit(plan, budget, point),
+    shortfallPenalty: lead ? 0 : 0.4,
     previous: lead ?? previous,
     getStartBonus: (unit, isContinuation) =>
       lead
         ? getSupportBonus(lead.unit, unit, isContinuation, point.isListed)
-        : getOpeningBonus(selection, unit, budget),
+        : getOpeningBonus(unit, budget),
   });
 }
 
@@ -158,8 +141,7 @@ export function planPoints(
   }
 
   const isComplete = ({ lead }: Point): boolean =>
-    (isListed || budget.hookKind === 'spoken') &&
-    !needsSupport(lead?.unit ?? null, segments);
+    isListed && !needsSupport(lead?.unit ?? null, segments);
   let remainingWordCount =
     wordCount - sumSizes(plan.points.flatMap(getPointExcerpts)).wordCount;
   const isTight = remainingWordCount / plan.points.length < MIN_SUPPORT_WORD_COUNT;
@@ -174,16 +156,11 @@ export function planPoints(
       point,
       budget,
       remainingWordCount / (unsupported.length - position),
-      previous,
-      // A script's points share one limit, so each leaves words for those that follow.
-      budget.hookKind === 'spoken'
-        ? RESERVED_WORD_COUNT *
-            unsupported.slice(position + 1).filter((later) => !isComplete(later)).length
-        : 0
+      previous
     );
     const minScore = isComplete(point)
       ? MIN_OPTIONAL_SCORE
-      : point.lead
+      : point.lead && isListed
         ? -Infinity
         : MIN_PASSAGE_SCORE;
     if (passage && passage.score >= minScore)
@@ -196,9 +173,7 @@ export function planPoints(
     lead !== null &&
     (lead.isRequired ||
       isSelfSufficient(lead.unit) ||
-      (isListed &&
-        !lead.unit.needsNext &&
-        (budget.hookKind !== 'spoken' || !needsSupport(lead.unit, segments))));
+      (isListed && !lead.unit.needsNext));
   plan.points = plan.points.filter(
     (point) => point.support.length > 0 || standsAlone(point)
   );

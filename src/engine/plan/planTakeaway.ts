@@ -178,8 +178,7 @@ function getMinScore(outline: Outline): number {
 export function planTakeaway(
   selection: Selection,
   outline: Outline,
-  budget: FormatBudget,
-  minScore = -Infinity
+  budget: FormatBudget
 ): Excerpt[] {
   const { analysis, variantIndex } = selection;
   const maxWordCount = budget.takeawayLimit.wordCount;
@@ -209,10 +208,7 @@ export function planTakeaway(
     }))
   );
 
-  const threshold = Math.max(
-    minScore,
-    analysis.isEnglish ? getMinScore(outline) : -Infinity
-  );
+  const threshold = analysis.isEnglish ? getMinScore(outline) : -Infinity;
   const candidates = [...passages, ...findTitleTakeaways(selection)].filter(
     ({ excerpts, score }) =>
       score >= threshold && isWithinLimit(sumSizes(excerpts), budget.takeawayLimit)

@@ -28,7 +28,7 @@ function countTitleStems({ titleUnit }: SourceAnalysis, { stems }: Unit): number
 }
 
 /** True for a sentence that has the title's keywords or, with no title, the subject's. */
-function isOnSubject(analysis: SourceAnalysis, unit: Unit): boolean {
+export function isOnSubject(analysis: SourceAnalysis, unit: Unit): boolean {
   const titleStemCount = analysis.titleUnit?.stems.length ?? 0;
   if (titleStemCount === 0) return unit.namesSubject;
   const sharedCount = countTitleStems(analysis, unit);
@@ -87,7 +87,7 @@ function getWeakness(unit: Unit): number {
     (unit.role === 'conclusion' ? 0 : anecdote) +
     (cues.has('announcement') ? 0.7 : 0) +
     (SPECIFIC_MARK_PATTERN.test(unit.text) ? 0.2 : 0) +
-    (unit.role === 'problem' ? 0.1 : 0) +
+    (unit.role === 'problem' ? 0.15 : 0) +
     (cues.has('signpost') || unit.promisedCount !== null ? 0.3 : 0) +
     (unit.isListItem ? (unit.size.wordCount < MIN_ITEM_WORD_COUNT ? 0.8 : 0.2) : 0) +
     (unit.isEnumerated && !unit.isBlockEnd ? 0.2 : 0) +
@@ -122,8 +122,7 @@ export function rankTakeaways(
     (unit) => unit.kind === 'sentence' && unit.quality >= MIN_QUALITY && !unit.isQuestion
   );
   const isParallel = hasParallelLeads(outline);
-  const hasTopicalPoints =
-    isParallel || (outline.kind === 'sections' && !outline.isSequential);
+  const hasTopicalPoints = outline.kind !== 'passages';
   const introduction = new Set(outline.introduction);
   const bodyStart = outline.segments[0]?.lead?.index ?? 0;
   const endingStart = outline.ending[0]?.index ?? Infinity;
@@ -136,7 +135,8 @@ export function rankTakeaways(
     if (hasTopicalPoints) {
       const concludes =
         isInClosingParagraph(outline, unit) &&
-        (unit.role === 'conclusion' || isOnSubject(analysis, unit));
+        (unit.role === 'conclusion' ||
+          (isOnSubject(analysis, unit) && !unit.hasNumber && !outline.isProcedure));
       return LAST_POINT_CLOSENESS[concludes ? 'onSubject' : 'other'] * ramp;
     }
     // A recording may be cut anywhere.

@@ -13,19 +13,27 @@ const WEIGHTS = {
   /** "That changed in May." opens a paragraph and promises the rest of it. */
   endsOnTransition: 0.3,
   endsWithQuestion: 0.6,
-  endsInsideList: 0.15,
+  endsInsideList: 0.3,
   tooShort: 0.45,
   tooLong: 0.5,
 };
 /** Under a heading, these can only mean the heading's own tip. */
 const NAMES_HEADING_PATTERN = /\bthis (?:one|tip|rule|step|habit|lesson)\b/i;
 const REPETITION_PENALTY = 0.5;
+const OPENING_TOKEN_COUNT = 4;
 const REPETITION_RATIO = 0.7;
 const MAX_COUNTED_REFERENCES = 4;
 
 export function repeats(unit: Unit, earlier: Unit): boolean {
   if (earlier.stems.length < 2) return earlier.key.includes(unit.key);
   const sharedCount = earlier.stems.filter((stem) => unit.stems.includes(stem)).length;
+  const opensIdentically =
+    earlier.kind === 'heading' &&
+    earlier.tokens.length >= OPENING_TOKEN_COUNT &&
+    earlier.tokens
+      .slice(0, OPENING_TOKEN_COUNT)
+      .every(({ word }, index) => unit.tokens[index]?.word === word);
+  if (opensIdentically) return true;
   const opensAlike = unit.tokens[0]?.word === earlier.tokens[0]?.word;
   const stemCount = opensAlike
     ? earlier.stems.length
@@ -78,7 +86,10 @@ export function getEndScore(
   next: Unit | undefined,
   lengthRatio: number
 ): number {
-  const isInsideList = unit.isListItem && unit.needsPrevious && next?.isListItem;
+  const isInsideList =
+    unit.isListItem &&
+    next?.isListItem &&
+    (unit.needsPrevious || (unit.isBlockStart && unit.size.wordCount < 8));
   const isIncomplete =
     !unit.isBlockEnd && next?.needsPrevious && next.size.wordCount < 12;
   return (

@@ -1,7 +1,8 @@
-import type { Unit } from '../analyze/types';
+import type { SourceAnalysis, Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt, sumSizes } from './excerpts';
 import { canBeHeading } from './planPoints';
+import { isMaxim, isOnSubject } from './rankTakeaways';
 import { getClarity, getEndScore } from './scorePassage';
 import { isAvailable, isIncluded, MIN_QUALITY, type Selection } from './selection';
 import { getShortForms } from './shorten';
@@ -26,8 +27,18 @@ const UNCLEAR_START_COST = 14;
 const ABRUPT_END_COST = 12;
 const MID_PARAGRAPH_COST = 1.5;
 /** The range of the price per word. No sentence worth less than the minimum is selected alone. */
-const PRICE_RANGE = { min: 0.35, max: 1.6 };
+const PRICE_RANGE = { min: 0.35, max: 1.9 };
+const SALIENCE_WEIGHTS = { subject: 0.15, maxim: 0.1, turningPoint: 0.35 };
 const BISECTION_COUNT = 7;
+
+/** Favours what a summary cannot omit: the title's subject, a rule, and a story's turning point. */
+function getSalience(analysis: SourceAnalysis, unit: Unit): number {
+  return (
+    (isOnSubject(analysis, unit) ? SALIENCE_WEIGHTS.subject : 0) +
+    (isMaxim(unit) ? SALIENCE_WEIGHTS.maxim : 0) +
+    (unit.cues.has('turningPoint') ? SALIENCE_WEIGHTS.turningPoint : 0)
+  );
+}
 
 function createSteps(
   selection: Selection,
@@ -68,7 +79,7 @@ function createSteps(
     steps.push({
       unit,
       form,
-      value: selection.values[unit.index],
+      value: selection.values[unit.index] * (1 + getSalience(selection.analysis, unit)),
       startCost: continuesOutput ? 0 : startCost,
       endCost: unit.needsNext
         ? Infinity

@@ -16,11 +16,6 @@ const MAX_LIST_LENGTH_RATIO = 1.4;
 const MIN_HEADED_COUNT = 3;
 /** The part of the text that must be under informative headings for them to be the points. */
 const MIN_HEADED_RATIO = 0.7;
-const SPOKEN_SECTION_COUNT = 3;
-/** A section states its topic within this many units. */
-const TOPIC_SENTENCE_COUNT = 4;
-const MAX_SHORT_LIST_COUNT = 5;
-const MIN_SPOKEN_LIST_WORD_COUNT = 30;
 
 /** True for a lead that makes its point with no support: a command or a claim. */
 export function isSelfSufficient(lead: Unit | null): boolean {
@@ -146,18 +141,11 @@ function selectBest(selection: Selection, segments: Segment[], count: number): S
 function getListedCount(
   segments: Segment[],
   budget: FormatBudget,
-  wordCount: number,
-  isSequential: boolean
+  wordCount: number
 ): number {
   const leadWordCount = sumWords(segments.flatMap(({ lead }) => lead ?? []));
-  // Many two-word leads with no support make a table of contents, not a script.
-  const areLeadsTerse =
-    budget.hookKind === 'spoken' &&
-    !isSequential &&
-    segments.length > MAX_SHORT_LIST_COUNT &&
-    leadWordCount < MIN_SPOKEN_LIST_WORD_COUNT;
-  const supportedCount = segments.filter(
-    ({ lead }) => areLeadsTerse || needsSupport(lead, segments)
+  const supportedCount = segments.filter(({ lead }) =>
+    needsSupport(lead, segments)
   ).length;
   const availableWordCount = Math.min(
     wordCount * MAX_LIST_LENGTH_RATIO,
@@ -187,48 +175,21 @@ export function selectSegments(
       isAvailable(selection, unit)
     )
   );
-  const isSpoken = budget.hookKind === 'spoken';
-  if (outline.kind === 'list' || (isSpoken && hasParallelLeads(outline))) {
+  if (outline.kind === 'list') {
     // An optional setup gives way to the last item of a list.
     const isOneOver =
       budget.countsSetupAsPoint && segments.length === budget.maxListedCount + 1;
-    const maxListedCount = isOneOver ? segments.length : budget.maxListedCount;
-    const maxCount = outline.kind === 'list' ? maxListedCount : budget.maxPointCount;
-    const listedCount = clamp(
-      getListedCount(segments, budget, wordCount, outline.isSequential),
-      maxCount
-    );
+    const maxCount = isOneOver ? segments.length : budget.maxListedCount;
+    const listedCount = clamp(getListedCount(segments, budget, wordCount), maxCount);
     const hasSentenceSteps =
       outline.isProcedure &&
       getRatio(segments, ({ lead }) => lead?.kind === 'sentence') > 0.5;
     const mergesSteps =
-      hasSentenceSteps &&
-      !isSpoken &&
-      listedCount === maxCount &&
-      segments.length > maxCount;
+      hasSentenceSteps && listedCount === maxCount && segments.length > maxCount;
     return mergesSteps
       ? mergeSteps(segments, maxCount)
       : selectBest(selection, segments, listedCount);
   }
-  // A heading that is only a label cannot be spoken, so a script states each section instead.
-  if (
-    isSpoken &&
-    outline.kind === 'sections' &&
-    !outline.isSequential &&
-    segments.length >= SPOKEN_SECTION_COUNT
-  ) {
-    return selectBest(selection, segments, Math.min(count + 1, SPOKEN_SECTION_COUNT)).map(
-      ({ units }) => ({ lead: null, units: units.slice(0, TOPIC_SENTENCE_COUNT) })
-    );
-  }
-  // In a story or an argument, one passage is easier to follow than several.
-  if (isSpoken)
-    return [
-      {
-        lead: null,
-        units: [...outline.introduction, ...segments.flatMap(({ units }) => units)],
-      },
-    ];
   if (outline.kind === 'passages') return [];
   if (budget.hasHeadedSections && segments.length < count)
     return divideSections(segments, count, budget.pointWordCount);

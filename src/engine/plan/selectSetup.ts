@@ -1,8 +1,5 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
 import type { Outline, Unit } from '../analyze/types';
-import { countWords } from '../text/countWords';
-import { isWithinLimit } from '../text/textLimit';
-import { createExcerpt, sumSizes } from './excerpts';
 import {
   isAvailable,
   isLongRecording,
@@ -11,40 +8,13 @@ import {
   type Selection,
 } from './selection';
 import { findPassage, type Passage } from './selectPassage';
-import { isSelfSufficient } from './selectSegments';
 import type { Excerpt, FormatBudget } from './types';
 
-const TITLE_SCORES = { statement: 1.9, label: 1 };
-const MIN_TITLE_SURPLUS_WORD_COUNT = 4;
 /** The part of a long recording from which its setup may come. */
 const RECORDING_OPENING_RATIO = 0.25;
 const FIRST_POINT_UNIT_COUNT = 4;
-const MIN_SPOKEN_SCORE = 1;
 const MIN_FIRST_POINT_SCORE = 0.6;
 const MIN_BRIDGE_QUALITY = 0.7;
-
-/** A title that is too long for a script's hook often makes its best setup. */
-function findTitleSetup(
-  selection: Selection,
-  budget: FormatBudget,
-  hook: Excerpt[],
-  listedCount: number
-): Passage | null {
-  const { titleUnit, topic } = selection.analysis;
-  if (titleUnit?.quality !== 1 || hook[0]?.unit === titleUnit) return null;
-  const excerpts = [createExcerpt(titleUnit, titleUnit.text)];
-  const isUsable =
-    isAvailable(selection, titleUnit) &&
-    keepsPromise(titleUnit, listedCount) &&
-    titleUnit.size.wordCount >= countWords(topic ?? '') + MIN_TITLE_SURPLUS_WORD_COUNT &&
-    isWithinLimit(sumSizes(excerpts), budget.setupLimit);
-  const isStatement =
-    hook.length === 0 &&
-    (topic === null || isSelfSufficient(titleUnit) || titleUnit.promisedCount !== null);
-  return isUsable
-    ? { excerpts, score: isStatement ? TITLE_SCORES.statement : TITLE_SCORES.label }
-    : null;
-}
 
 /** A recording opens with housekeeping, so its setup may come from further in. */
 function getOpeningUnits(selection: Selection, outline: Outline): Unit[] {
@@ -54,21 +24,6 @@ function getOpeningUnits(selection: Selection, outline: Outline): Unit[] {
     ? segments.slice(0, Math.floor(segments.length * RECORDING_OPENING_RATIO))
     : [];
   return [...introduction, ...earlySegments.flatMap(({ units }) => units)];
-}
-
-/** General statements on the subject from the first half of the points. */
-function getEarlyStatements({ segments, kind }: Outline): Unit[] {
-  const statements = segments
-    .flatMap(({ units }) => units.slice(kind === 'passages' ? 0 : 1))
-    .filter(
-      (unit) =>
-        unit.namesSubject &&
-        unit.role !== 'advice' &&
-        !unit.isNarrative &&
-        unit.dependency === 0 &&
-        unit.nameStems.length === 0
-    );
-  return statements.slice(0, Math.ceil(statements.length / 2));
 }
 
 /** Favours a sentence that names the subject or the problem. */
@@ -118,16 +73,6 @@ export function findSetup(
   };
 
   const setup = searchUnits(getOpeningUnits(selection, outline));
-  const score = setup?.score ?? 0;
-  if (budget.hookKind === 'spoken') {
-    const titleSetup = findTitleSetup(selection, budget, hook, listedCount);
-    if (titleSetup && titleSetup.score > score) return titleSetup;
-    // A beat is too short for many opening sentences, so a later statement may stand in.
-    const statement =
-      score < MIN_SPOKEN_SCORE &&
-      searchUnits(getEarlyStatements(outline), MIN_SPOKEN_SCORE);
-    if (statement) return { ...statement, score: statement.score / 2 };
-  }
   if (setup || outline.kind === 'list') return setup;
   const firstPoint = searchUnits(
     outline.segments[0]?.units.slice(0, FIRST_POINT_UNIT_COUNT) ?? [],

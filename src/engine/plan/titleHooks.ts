@@ -11,7 +11,8 @@ import type { FormatBudget } from './types';
 const PART_SEPARATOR_PATTERN = /[:：] ?| [–—|-] |—| \(|(?<=\w{3}[.?!]) (?=[A-Z])/;
 const LEADING_COUNT_PATTERN =
   /^(?:(?:the|my|our|top) )*(?:\d+|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve) /i;
-const TAIL_PATTERN = /, not | (?:to|for|with|in|at|from|while|by|without|using|as) /gi;
+const TAIL_PATTERN =
+  /, not |, (?=[^,]+,? and )| (?:to|for|with|in|at|from|while|by|without|using|as) /gi;
 const OPEN_ENDING_PATTERN =
   /, |[:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|and|the|an?|\w+ing)$/i;
 const DEPENDENT_PART_PATTERN = /[()"“”]|^(?:it|this|that|they|but|and|or)\b/i;

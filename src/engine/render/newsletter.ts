@@ -13,6 +13,7 @@ import { canElaborate, phrasePoint } from '../phrase/phrasePoints';
 import { createGeneratedSpan, createSourceSpan, joinSpans } from '../phrase/spans';
 import { addCallToAction, addLeadIn, rotatePhrases, type Voice } from '../phrase/voice';
 import { createPoint, getPlanExcerpts } from '../plan/excerpts';
+import { canBeHeading } from '../plan/planPoints';
 import type { Excerpt, Plan, Point } from '../plan/types';
 import { toHeadline } from '../text/sentenceCase';
 import type { Section, Span, SpanOrigin } from '../types';
@@ -51,24 +52,23 @@ function hasRole(section: Section, label: string): boolean {
   return section.label === label && section.labelOrigin === undefined;
 }
 
-function isHeadingFree(
-  plan: Plan,
-  voice: Voice,
-  { quality, key, promisedCount }: Unit
-): boolean {
-  const isShown = getPlanExcerpts(plan).some(({ unit }) => unit.key === key);
+/** The keys of the units that no heading may repeat. */
+function getShownKeys(plan: Plan, { excludedKeys }: Voice): Set<string> {
+  return new Set([...excludedKeys, ...getPlanExcerpts(plan).map(({ unit }) => unit.key)]);
+}
+
+function isHeadingFree(plan: Plan, voice: Voice, unit: Unit): boolean {
   return (
-    quality > 0 && promisedCount === null && !isShown && !voice.excludedKeys.has(key)
+    unit.quality > 0 &&
+    unit.promisedCount === null &&
+    !getShownKeys(plan, voice).has(unit.key)
   );
 }
 
 function createPointSections(plan: Plan, voice: Voice): Section[] {
   const { headings } = voice.phrases;
   const usedHeadings = new Set<string>();
-  const shownKeys = new Set([
-    ...voice.excludedKeys,
-    ...getPlanExcerpts(plan).map(({ unit }) => unit.key),
-  ]);
+  const shownKeys = getShownKeys(plan, voice);
   const pointSections = plan.points.map((point, position) => {
     const { heading, origin, excerpts } = findHeading(
       voice,
@@ -159,6 +159,20 @@ function createOpeningSection(plan: Plan, voice: Voice): Section {
     isHeadingFree(plan, voice, heading)
   )
     return createHeadedSection(heading.text, 'source', spans);
+  // A short first sentence is the best heading, unless a lead-in has to precede it.
+  const [first, ...rest] = plan.setup;
+  if (
+    voice.request.variantIndex === 0 &&
+    !alwaysLeadsIn &&
+    rest.length > 0 &&
+    !first.isRequired &&
+    canBeHeading(first.unit)
+  )
+    return createHeadedSection(
+      toHeadline(first.text),
+      'source',
+      phrasePassage(voice, rest, 'paragraphs')
+    );
   return createFrameSection(
     voice,
     plan.setup,

@@ -33,7 +33,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 
 export const THREAD: FormatDefinition = {
   getBudget: () => ({
-    wordCount: 240,
+    wordCount: 260,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 230 },
     titledHookLimit: { wordCount: 44, characterCount: 240 },

@@ -23,6 +23,7 @@ const PRIOR_SCORES = {
   ordinals: 0.2,
   anaphora: 0.35,
 };
+const ANAPHORA_PATTERN = /^(?:They|Not|No|Never|Always|Stop|Because|You can|I learned) /;
 const SUBSTANTIAL_ITEM_WORD_COUNT = 20;
 
 function findHeadingGroups({ units, blocks }: OutlineSource): LeadGroup[] {
@@ -97,7 +98,21 @@ function getLongestRun(leads: Unit[], maxBlockGap: number): Unit[] {
   ).reduce((longest, run) => (run.length > longest.length ? run : longest), []);
 }
 
-/** Paragraphs that open with a command, an ordinal or the same pronoun. */
+/** The longest run of adjacent paragraphs that open with one distinctive word. */
+function findAnaphora(starts: Unit[]): Unit[] {
+  const getOpening = ({ text }: Unit): string => ANAPHORA_PATTERN.exec(text)?.[0] ?? '';
+  const openings = new Set(starts.map(getOpening).filter(Boolean));
+  return [...openings]
+    .map((opening) =>
+      getLongestRun(
+        starts.filter((unit) => getOpening(unit) === opening),
+        1
+      )
+    )
+    .reduce((longest, run) => (run.length > longest.length ? run : longest), []);
+}
+
+/** Paragraphs that open with a command, an ordinal or the same word. */
 function findParagraphGroups({ units, isSpeech }: OutlineSource): LeadGroup[] {
   const sentences = units.filter(
     (unit) => unit.kind === 'sentence' && unit.quality > 0.25 && !unit.isListItem
@@ -110,13 +125,7 @@ function findParagraphGroups({ units, isSpeech }: OutlineSource): LeadGroup[] {
   return [
     { leads: getLongestRun(commands, 3), priorScore: PRIOR_SCORES.commands },
     { leads: getLongestRun(ordinals, 4), priorScore: PRIOR_SCORES.ordinals },
-    {
-      leads: getLongestRun(
-        starts.filter(({ text }) => text.startsWith('They ')),
-        1
-      ),
-      priorScore: PRIOR_SCORES.anaphora,
-    },
+    { leads: findAnaphora(starts), priorScore: PRIOR_SCORES.anaphora },
   ];
 }
 

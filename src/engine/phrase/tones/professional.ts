@@ -11,9 +11,9 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
   spokenLeadIns: ['Today:'],
   titleLeadIns: ['In brief:', 'A short briefing:', 'An overview:', 'In summary:'],
   questionLeadIns: [
-    'A question worth asking:',
+    'A question to start:',
     'A question to consider:',
-    'One question to begin:',
+    'A question worth asking:',
     'Consider this question:',
   ],
   topicHooks: [
