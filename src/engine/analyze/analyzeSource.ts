@@ -91,7 +91,7 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
     outlines: isEnglishSpeech
       ? findSpeechOutlines(outlineSource)
       : findOutlines(outlineSource),
-    topic: isEnglish ? findTopic(titleUnit, units, subjectStems) : null,
+    topic: isEnglish ? findTopic(titleUnit, units, subjectStems, vocabulary) : null,
     isCommonWord: vocabulary.isCommonWord,
   };
 }

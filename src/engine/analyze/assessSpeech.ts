@@ -50,7 +50,7 @@ function favorMainSpeaker(units: Unit[]): void {
     ([, wordCount]) => wordCount > totalWordCount * MAIN_SPEAKER_RATIO
   );
   if (!mainSpeaker) return;
-  for (const unit of units) if (unit.speaker !== mainSpeaker[0]) unit.quality *= 0.8;
+  for (const unit of units) if (unit.speaker !== mainSpeaker[0]) unit.quality *= 0.7;
 }
 
 /** Lifts the qualities of a rambling recording, so that its better sentences are still usable. */

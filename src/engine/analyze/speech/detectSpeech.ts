@@ -1,6 +1,6 @@
 import type { ParsedSource, SourceKind } from '../../parse/types';
 
-const SPEECH_KINDS: SourceKind[] = [
+export const SPEECH_KINDS: SourceKind[] = [
   'captions',
   'timed_transcript',
   'speaker_transcript',

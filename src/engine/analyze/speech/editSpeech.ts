@@ -1,21 +1,24 @@
-import type { Block } from '../../parse/types';
+import { removeDisfluencies } from '../../parse/speech/disfluencies';
+import type { Block, ParsedSource } from '../../parse/types';
+import { SPEECH_KINDS } from './detectSpeech';
 import { splitRunOn } from './splitRunOn';
 import { tightenSentence } from './tightenSentence';
 
 /** A sentence that only acknowledges the other speaker or holds the floor. */
 const BACKCHANNEL_PATTERN =
-  /^(?:(?:yeah|yep|yup|okay|ok|all right|alright|right|sure|exactly|totally|cool|nice|great|awesome|wow|oh|so|and|well|anyway|interesting|gotcha|got it|for sure|i see|you know|i mean|(?:that|it)['’]s (?:a |so |really |very |pretty )*(?:right|true|good|great|cool|awesome|amazing|interesting|funny)(?: question| point)?|(?:good|great) (?:question|point))[,.!?]* ?)+$/i;
+  /^(?:(?:yeah|yep|yup|okay|ok|all right|alright|right|sure|exactly|totally|cool|nice|great|awesome|wow|oh|so|and|well|anyway|interesting|gotcha|got it|for sure|i see|you know|i mean|(?:that|it)['’]s (?:a |so |really |very |pretty )*(?:right|true|good|great|cool|awesome|amazing|interesting|funny)(?: question| point)?|(?:good|great) (?:question|point))[,.!?]* ?)*$/i;
 const MAX_BACKCHANNEL_LENGTH = 40;
 
 function isBackchannel(sentence: string): boolean {
   return sentence.length <= MAX_BACKCHANNEL_LENGTH && BACKCHANNEL_PATTERN.test(sentence);
 }
 
-function editBlock(block: Block): Block {
+function editBlock(block: Block, hasDisfluencies: boolean): Block {
   if (block.kind !== 'paragraph' && block.kind !== 'speaker_turn') return block;
   return {
     ...block,
     sentences: block.sentences
+      .map((sentence) => (hasDisfluencies ? removeDisfluencies(sentence) : sentence))
       .filter((sentence) => !isBackchannel(sentence))
       .flatMap(splitRunOn)
       .map(tightenSentence),
@@ -23,9 +26,11 @@ function editBlock(block: Block): Block {
 }
 
 /** Edits English speech into written sentences, by deletion and by splitting run-ons. */
-export function editSpeech(blocks: Block[]): Block[] {
+export function editSpeech({ blocks, sourceKind }: ParsedSource): Block[] {
+  // The parser cleans only the kinds that it recognises as speech.
+  const hasDisfluencies = !SPEECH_KINDS.includes(sourceKind);
   const editedBlocks = blocks
-    .map(editBlock)
+    .map((block) => editBlock(block, hasDisfluencies))
     .filter(({ sentences }) => sentences.length > 0);
   return editedBlocks.length > 0 ? editedBlocks : blocks;
 }

@@ -11,8 +11,22 @@ const INTRODUCTION_WORD_COUNT = 40;
 const STRETCH_QUALITY = 0.9;
 /** The planners select a sentence of this quality only to expand. */
 const RESERVE_QUALITY = 0.38;
+const ORDINAL_PATTERNS = ['first|one|1', 'second|two|2', 'third|three|3'].map(
+  (ordinal) => new RegExp(`^(?:\\w+ ){0,2}#?(?:${ordinal})(?:ly)?\\b`, 'i')
+);
 const RESERVE_WORD_COUNT = 260;
-const MIN_RESERVE_QUALITY = 0.3;
+const MIN_RESERVE_QUALITY = 0.45;
+
+/** True when the speaker numbers points that each stand alone: "The first thing is…". */
+function hasEnumeration(units: Unit[]): boolean {
+  const leads = units.filter(
+    ({ isEnumerated, needsPrevious, quality }) =>
+      isEnumerated && !needsPrevious && quality >= MIN_RESERVE_QUALITY
+  );
+  return ORDINAL_PATTERNS.every((pattern) =>
+    leads.some(({ text }) => pattern.test(text))
+  );
+}
 
 /** The usable sentences of the same speaker that are nearest to `stretch`, in source order. */
 function findReserve(stretch: Unit[], spareUnits: Unit[]): Unit[] {
@@ -41,8 +55,8 @@ function createOutline(stretch: Unit[], reserve: Unit[]): Outline {
     isProcedure: false,
     heading: null,
     introduction: stretch.slice(0, bodyStart),
-    segments: [{ lead: null, units: stretch.slice(bodyStart, -1) }],
-    ending: [...stretch.slice(-1), ...reserve],
+    segments: [{ lead: null, units: stretch.slice(bodyStart) }],
+    ending: reserve,
   };
 }
 
@@ -50,9 +64,9 @@ function createOutline(stretch: Unit[], reserve: Unit[]): Outline {
 export function findSpeechOutlines(source: OutlineSource): Outline[] {
   const { units } = source;
   const stretches =
-    sumWords(units) < MIN_RECORDING_WORD_COUNT
+    sumWords(units) < MIN_RECORDING_WORD_COUNT || hasEnumeration(units)
       ? []
-      : findStretches(units).map((stretch) => stretch.units);
+      : findStretches(units);
   if (stretches.length === 0) {
     normalizeQualities(units);
     return findOutlines(source);

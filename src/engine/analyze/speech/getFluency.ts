@@ -11,17 +11,20 @@ import {
 /** Words that tie a sentence to the recording: its room, its screen or its running order. */
 const SITUATION_WORDS = createWordSet(`
   here tonight episode episodes podcast listeners slide slides session lecture video channel
-  screen earlier discuss discussed mentioned mention question talk talked covered guys thank
-  thanks sorry excited curious gosh let's visit
+  screen earlier discuss discussed mentioned mention talk talked covered guys thank
+  thanks sorry excited curious gosh let's visit we'll today's listening welcome kidding dot slash please donate donation
 `);
 const VAGUE_WORDS = createWordSet(`
-  thing things stuff whatever something just really yeah okay oh cool awesome etc cetera today
-  interesting
+  stuff whatever just yeah okay oh cool awesome etc cetera today
+  interesting maybe super amazing guess gotta
 `);
 const BREAK_MARK_PATTERN = / - |\.\.\.|…|-$|[a-z], [A-Z][a-z]+[.?]$/;
+/** A reply, or the naming of something that only the audience sees. */
+const DEICTIC_OPENING_PATTERN =
+  /^(?:(?:No|Yes|Absolutely|Definitely),|(?:This is|These are) (?:an? |the |my |our |[A-Z])|Look at |The following is |["“]|[A-Z]\w+ [A-Z]\w+: )/;
 const COMFORTABLE_WORD_COUNT = 20;
 /** The fluency of a sentence by its number of keywords, for the fewest. */
-const FLUENCY_BY_STEM_COUNT = [0.3, 0.52, 0.85];
+const FLUENCY_BY_STEM_COUNT = [0.3, 0.5, 0.78, 0.92];
 /** Each defect multiplies the fluency by its factor. */
 const FACTORS = {
   restart: 0.35,
@@ -29,11 +32,11 @@ const FACTORS = {
   filler: 0.6,
   splice: 0.72,
   situation: 0.55,
-  vagueWord: 0.92,
+  vagueWord: 0.9,
   extraSubject: 0.87,
   extraComma: 0.92,
-  extraWord: 0.985,
-  incomplete: 0.4,
+  extraWord: 0.99,
+  incomplete: 0.3,
   addressed: 0.35,
   question: 0.8,
 };
@@ -58,15 +61,16 @@ export function getFluency(unit: Unit): number {
   // Sentences of mostly function words say little outside the conversation.
   const density = Math.min(
     FLUENCY_BY_STEM_COUNT[stems.length] ?? 1,
-    0.45 + (2 * stems.length) / Math.max(size.wordCount, 1)
+    0.58 + (1.8 * stems.length) / Math.max(size.wordCount, 1)
   );
   return (
     fluency *
     density *
     FACTORS.extraWord ** Math.max(0, size.wordCount - COMFORTABLE_WORD_COUNT) *
     FACTORS.extraComma ** Math.max(0, commaCount - 2) *
-    FACTORS.extraSubject ** Math.max(0, subjectCount - 2) *
+    FACTORS.extraSubject ** Math.max(0, subjectCount - 3) *
     (isIncomplete(unit) ? FACTORS.incomplete : 1) *
+    (DEICTIC_OPENING_PATTERN.test(text) ? FACTORS.situation : 1) *
     (isAddressed(unit) ? FACTORS.addressed : 1) *
     (unit.isQuestion ? FACTORS.question : 1)
   );

@@ -43,7 +43,7 @@ export function isRestart(tokens: Token[], index: number): boolean {
   const { word } = token;
   if (token.isPunctuation) return word === '—' || word === '–';
   if (!next) return false;
-  if (word === next.word) return true;
+  if (word === next.word || (word === 'what' && next.word === "what's")) return true;
   if (token.stem !== null) return false;
   if (next.isPunctuation && word === tokens[index + 2]?.word) return true;
   if (ARTICLES.has(word)) return isFunctionWord(next);
@@ -76,7 +76,11 @@ export function isSplice(tokens: Token[], index: number): boolean {
   if (!previous) return false;
   if (previous.word !== ',')
     return (
-      CLAUSE_CONTRACTIONS.has(tokens[index].word) &&
+      (CLAUSE_CONTRACTIONS.has(tokens[index].word) ||
+        (isSubject(tokens[index]) &&
+          index > MAX_ADDRESS_INDEX &&
+          !tokens[index - 2].classes.determiner &&
+          !tokens[index - 3].classes.determiner)) &&
       previous.stem !== null &&
       !CLAUSE_GOVERNORS.has(previous.word)
     );
@@ -103,10 +107,11 @@ export function isAddressed({
       tokens.some(({ word }) => word === 'think' || word === 'your')
     );
   return (
-    !tokens[0].classes.subordinator &&
-    tokens
-      .slice(0, MAX_ADDRESS_INDEX)
-      .some(({ word }, index) => word === 'you' && tokens[index + 1]?.isPastTense)
+    tokens[0].word === "you've" ||
+    (!tokens[0].classes.subordinator &&
+      tokens
+        .slice(0, MAX_ADDRESS_INDEX)
+        .some(({ word }, index) => word === 'you' && tokens[index + 1]?.isPastTense))
   );
 }
 
@@ -118,22 +123,47 @@ function isCutOff(last: Token): boolean {
   );
 }
 
-/** Matches "The things we have" and "The people there, they know": a subject with no verb. */
-function hasStrandedSubject(tokens: Token[]): boolean {
+function canOpenClause({ classes, stem }: Token): boolean {
+  return (
+    classes.subjectPronoun ?? classes.determiner ?? classes.auxiliary ?? stem !== null
+  );
+}
+
+/** Matches a subject pronoun, or a verb in a position where it must be finite. */
+function marksClause(tokens: Token[], index: number): boolean {
+  const { classes, isPastTense, isVerb, word } = tokens[index];
+  if (classes.auxiliary ?? classes.subjectPronoun) return true;
+  const previous = tokens[index - 1];
+  if (
+    !previous ||
+    isFunctionWord(previous) ||
+    previous.classes.determiner ||
+    word === 'like'
+  )
+    return false;
+  // An unlisted verb shows by its object: "your photo equals your first impression".
+  return (
+    isPastTense ||
+    isVerb ||
+    (word.endsWith('s') && tokens[index + 1]?.classes.determiner === true)
+  );
+}
+
+/** Matches "Bad news for me", "The things we have" and "The people there, they know". */
+function lacksMainVerb(tokens: Token[]): boolean {
   const [first] = tokens;
+  const index = tokens.findIndex((_, position) => marksClause(tokens, position));
+  if (index < 0) return true;
+  const previous = tokens[index - 1];
+  if (
+    index > 1 &&
+    (previous.word === 'that' || previous.word === 'who' || previous.word === 'which')
+  )
+    return !tokens.some(
+      (_, position) => position > index + 1 && marksClause(tokens, position)
+    );
   if (!first.classes.determiner && (first.stem === null || first.isModifier))
     return false;
-  const index = tokens.findIndex(
-    ({ classes, isPastTense, isVerb, word }, position) =>
-      classes.auxiliary ??
-      classes.subjectPronoun ??
-      (isPastTense ||
-        (isVerb &&
-          position > 0 &&
-          !ARTICLES.has(tokens[position - 1].word) &&
-          word !== 'like'))
-  );
-  if (index < 0) return true;
   return (
     index > 1 &&
     tokens[index].classes.subjectPronoun === true &&
@@ -155,19 +185,17 @@ export function isIncomplete({
   if (isCutOff(tokens[tokens.length - 1])) return true;
   if (isImperative) return false;
   if (first.classes.subordinator)
-    return !tokens.some(({ word }) => word === ',' || word === 'then');
-  const lacksSubject = first.classes.auxiliary === true && !first.word.includes("'");
-  const lacksVerb =
-    (first.word.endsWith('ing') || first.classes.preposition === true) &&
-    !tokens.some(
-      ({ classes, isPastTense }) =>
-        classes.auxiliary ?? classes.subjectPronoun ?? isPastTense
+    return !tokens.some(
+      (token, index) =>
+        token.word === 'then' || (tokens[index - 1]?.word === ',' && canOpenClause(token))
     );
+  if (first.word === 'to')
+    return !tokens.some(({ word }) => word === ',' || word === 'me');
+  const lacksSubject = first.classes.auxiliary === true && !first.word.includes("'");
   return (
     isFragment ||
     lacksSubject ||
-    lacksVerb ||
     DEPENDENT_OPENINGS.has(first.word) ||
-    hasStrandedSubject(tokens)
+    lacksMainVerb(tokens)
   );
 }

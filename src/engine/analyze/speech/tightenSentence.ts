@@ -19,7 +19,11 @@ const CONTRAST_FILLER_PATTERN =
   /^But,? (?:(?:yeah|anyways?|I mean|like(?! I (?:said|mentioned))|basically|honestly|again(?=,)),? )+/;
 /** "or something" after a number marks it as approximate, so it stays. */
 const CLOSING_FILLER_PATTERN =
-  /(?:,? (?:or whatever|and whatnot|and stuff|(?:and|or) (?:stuff|things) like that|and (?:all )?that (?:kind|sort) of (?:stuff|thing)|so yeah)|, (?:so|right|okay|yeah|I guess|you know|actually|basically|honestly|obviously|really))\.$/;
+  /(?:,? (?:or whatever|and whatnot|and stuff|(?:and|or) (?:stuff|things) like that|and (?:all )?that (?:kind|sort) of (?:stuff|thing)|so yeah)|,? (?:I would say|I guess|actually)|, (?:so|right|okay|yeah|you know|basically|honestly|obviously|really))\.$/;
+
+/** Transcribers mark a pause after a complete sentence with an ellipsis. */
+const PAUSE_PATTERN =
+  /(?<=\b(?!(?:about|because|where|which|there|their|would|could|should|really|maybe|think)\b)\w{5,})(?:\.\.\.|…)$/;
 
 const BE = "am|is|are|was|were|be|been|['’](?:s|re|m)";
 const BEFORE_VERB =
@@ -32,6 +36,7 @@ const QUANTITY =
 /** Each pattern runs only on text that contains its `trigger`. */
 const INNER_RULES = [
   { trigger: 'gonna', pattern: /\bgonna\b/g, replacement: 'going to' },
+  { trigger: 'cuz', pattern: /\bcuz\b/g, replacement: 'because' },
   { trigger: 'wanna', pattern: /\bwanna\b/g, replacement: 'want to' },
   {
     trigger: 'ally',
@@ -40,9 +45,9 @@ const INNER_RULES = [
     replacement: '',
   },
   {
-    trigger: 'ally ',
+    trigger: 'ly ',
     pattern: new RegExp(
-      ` (?:actually|basically|literally)(?<!\\b(?:an?|not|than|or|taken?|it) \\w+)(?= (?!${QUANTITY})\\w)`,
+      ` (?:actually|basically|literally|obviously|really(?<!\\b(?:what|who|that|you|I|we|they) really))(?<!(?:n['’]t|\\b(?:an?|not|never|than|or|taken?|it|so|more|less)) \\w+)(?= (?!${QUANTITY})\\w)`,
       'g'
     ),
     replacement: '',
@@ -94,6 +99,9 @@ export function tightenSentence(sentence: string): string {
   const endingStart = Math.max(0, text.length - 40);
   return capitalize(
     text.slice(0, endingStart) +
-      text.slice(endingStart).replace(CLOSING_FILLER_PATTERN, '.')
+      text
+        .slice(endingStart)
+        .replace(PAUSE_PATTERN, '.')
+        .replace(CLOSING_FILLER_PATTERN, '.')
   );
 }

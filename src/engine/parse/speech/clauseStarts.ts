@@ -62,7 +62,8 @@ export function startsPronounClause(words: string[], index: number): boolean {
     case 'it':
       return PREDICATE_WORDS.has(nextWord) || /^[a-z]{3,}[^sud]s$/.test(nextWord);
     case 'this':
-      return PREDICATE_WORDS.has(nextWord);
+      // "this really long ride" has no verb.
+      return PREDICATE_WORDS.has(nextWord?.endsWith('ly') ? words[index + 2] : nextWord);
     case 'there':
     case 'these':
     case 'those':

@@ -15,16 +15,7 @@ const SPEAKER_CHANGE_PATTERN = /^(?:>>+ ?|- ?(?=[A-Z[]))/;
 /** After ">>", any short text before a colon is a name: ">> ana.lee: Hello". */
 const MARKED_LABEL_PATTERN = /^>> ([^:,!?]{1,30}):(?: |$)/;
 
-const BOLD_LABEL_PATTERN = /^\*\*([^*:]{1,30})(?::\*\*|\*\*:)/;
-const VOICE_TAG_PATTERN = /^<v ([^>]{1,30})>/;
-const LINK_PATTERN = /\[([^[\]]{1,200})\]\([^()\s]{1,300}\)/g;
 const UNNAMED_SPEAKERS = ['Speaker 1', 'Speaker 2'];
-
-/** A transcript with timestamps may still have bold labels, voice tags and Markdown links. */
-function removeLineMarkup(line: string): string {
-  const text = line.includes('](') ? line.replace(LINK_PATTERN, '$1') : line;
-  return text.replace(BOLD_LABEL_PATTERN, '>> $1:').replace(VOICE_TAG_PATTERN, '>> $1: ');
-}
 
 function matchLabel(line: string): SpeakerLabel | null {
   if (!line.includes(':') && !line.startsWith('[')) return null;
@@ -54,8 +45,7 @@ function readLabels(lines: string[]): (SpeakerLabel | null)[] {
 }
 
 /** Joins lines of speech into one block per speaker turn, paragraph or chapter. */
-export function readTurns(rawLines: string[]): DraftBlock[] {
-  const lines = rawLines.map(removeLineMarkup);
+export function readTurns(lines: string[]): DraftBlock[] {
   const labels = readLabels(lines);
   const blocks: DraftBlock[] = [];
   let turn: DraftBlock | undefined;
