@@ -1,8 +1,8 @@
 import { countWords } from '../text/countWords';
 import { findKeyNoun, findKeyPhrase } from './findKeyPhrase';
-import { restoreSentenceCase } from './titleCase';
+import { lowercaseTitle } from './titleCase';
 import type { Unit } from './types';
-import type { Token } from './vocabulary';
+import type { Token, Vocabulary } from './vocabulary';
 
 const MAX_TOPIC_WORD_COUNT = 5;
 const MIN_PHRASE_FREQUENCY = 3;
@@ -24,10 +24,7 @@ const TITLE_PATTERNS = [
 const SPOKEN_TOPIC_PATTERN =
   /\b(?:today|this (?:video|episode|talk))\b.{0,40}?\b(?:talk(?:ing)? about|show you|look(?:ing)? at) ([^,.?!]+)[.!]?$/i;
 
-function findTitleTopic(
-  { text, isFragment, tokens, stems }: Unit,
-  units: Unit[]
-): string | null {
+function findTitleTopic({ text, isFragment, tokens, stems }: Unit): string | null {
   const phrases = text
     .split(TITLE_PART_PATTERN)
     .flatMap((part) =>
@@ -44,7 +41,7 @@ function findTitleTopic(
       PLAIN_PHRASE_PATTERN.test(candidate) &&
       countWords(candidate) <= MAX_TOPIC_WORD_COUNT
   );
-  return phrase ? restoreSentenceCase(phrase, units, false) : null;
+  return phrase ?? null;
 }
 
 /** The title's longest run of two or more nouns and adjectives that the source also uses. */
@@ -73,17 +70,18 @@ function findTitleNounPhrase(
       longest = phrase;
   });
   const text = longest.map((token) => token.text).join(' ');
-  return text && title.includes(text) ? restoreSentenceCase(text, units, false) : null;
+  return text && title.includes(text) ? text : null;
 }
 
 /** A topic is certain when the title or the speaker names it, or the source repeats it. */
 export function findTopic(
   titleUnit: Unit | null,
   units: Unit[],
-  subjectStems: Set<string>
+  subjectStems: Set<string>,
+  { isCommonWord }: Vocabulary
 ): string | null {
-  const titleTopic = titleUnit?.quality === 1 && findTitleTopic(titleUnit, units);
-  if (titleTopic) return titleTopic;
+  const titleTopic = titleUnit?.quality === 1 && findTitleTopic(titleUnit);
+  if (titleTopic) return lowercaseTitle(titleTopic, { units, isCommonWord });
   for (const { text } of units.slice(0, INTRODUCTION_UNIT_COUNT)) {
     const phrase = SPOKEN_TOPIC_PATTERN.exec(text)?.[1];
     const wordCount = countWords(phrase ?? '');
@@ -101,7 +99,7 @@ export function findTopic(
     .filter((unit) => unit.namesSubject)
     .map(({ tokens }) => tokens);
   const phrase = findKeyPhrase(tokenLists, MIN_PHRASE_FREQUENCY, ({ stems }) =>
-    stems.every(namesSubject)
+    titleUnit ? stems.every(namesSubject) : stems.some(namesSubject)
   );
   const titlePhrase =
     titleUnit?.quality === 1 ? findTitleNounPhrase(titleUnit, units) : null;
@@ -116,6 +114,7 @@ export function findTopic(
   return (
     stems
       .map((stem) => findKeyNoun(tokenLists, stem, minFrequency))
-      .find((noun) => noun !== null) ?? titlePhrase
+      .find((noun) => noun !== null) ??
+    (titlePhrase && lowercaseTitle(titlePhrase, { units, isCommonWord }))
   );
 }

@@ -1,41 +1,43 @@
-import type { Unit } from './types';
+import type { SourceAnalysis } from './types';
 
-const CAPITALIZED_WORD_PATTERN = /\b[A-Z][a-z]*(?:['’][a-z]+)?(?![\w.]\w|\w)/g;
-const LOWERCASE_LONG_WORD_PATTERN = /(?:^| )(?!with|from|into|about|than|that)[a-z]{4}/;
-const ALWAYS_CAPITALIZED_PATTERN =
-  /^(?:I(?:['’]|$)|(?:January|February|April|June|July|August|September|October|November|December|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)days?|English|Christmas)$)/;
-const SENTENCE_END_PATTERN = /(?:^|[.?!] )["“]?$/;
+type CaseEvidence = Pick<SourceAnalysis, 'units' | 'isCommonWord'>;
+type WordKind = 'common' | 'name' | 'unknown';
 
-/** How many more times `units` capitalise `text` within a sentence than they lowercase it. */
-function getCapitalizationBalance(text: string, units: Unit[]): number {
+const CAPITALIZED_WORD_PATTERN = /\b[A-Z][a-z]*(?:['’][a-z]+)?(?!\.?\w)/g;
+const SENTENCE_START_PATTERN = /(?:^|[.?!] )["“]?$/;
+const FIRST_PERSON_PATTERN = /^I(?:['’]|$)/;
+
+/** Classifies `text` by how the source's sentences spell it after their first word. */
+function classifyWord(text: string, { units, isCommonWord }: CaseEvidence): WordKind {
+  if (FIRST_PERSON_PATTERN.test(text)) return 'name';
   const word = text.toLowerCase().replace(/['’]s$/, '');
-  let balance = 0;
+  let capitalizedSurplus = 0;
   for (const { kind, tokens } of units) {
     if (kind !== 'sentence') continue;
     for (let index = 1; index < tokens.length; index += 1) {
       const token = tokens[index];
-      if (token.word === word) balance += token.isCapitalized ? 1 : -1;
+      if (token.word === word) capitalizedSurplus += token.isCapitalized ? 1 : -1;
     }
   }
-  return balance;
+  if (capitalizedSurplus > 0) return 'name';
+  return capitalizedSurplus < 0 || isCommonWord(text) ? 'common' : 'unknown';
 }
 
-/**
- * Lowercases the words of `title` that are capitalised only by convention. In a title that
- * is not in title case, a later word is taken for a name unless `units` lowercase it.
- * `keepsInitial` keeps the first word of each sentence.
- */
-export function restoreSentenceCase(
-  title: string,
-  units: Unit[],
-  keepsInitial: boolean
-): string {
-  const isTitleCase = !LOWERCASE_LONG_WORD_PATTERN.test(title);
-  return title.replace(CAPITALIZED_WORD_PATTERN, (word: string, offset: number) => {
-    const isInitial = SENTENCE_END_PATTERN.test(title.slice(0, offset));
-    if ((isInitial && keepsInitial) || ALWAYS_CAPITALIZED_PATTERN.test(word)) return word;
-    const balance = getCapitalizationBalance(word, units);
-    const isCommon = balance < 0 || (balance === 0 && (isInitial || isTitleCase));
-    return isCommon ? word.toLowerCase() : word;
+/** `title` for use within a sentence. A word that may be a name keeps its capital. */
+export function lowercaseTitle(title: string, evidence: CaseEvidence): string {
+  return title.replace(CAPITALIZED_WORD_PATTERN, (word) =>
+    classifyWord(word, evidence) === 'common' ? word.toLowerCase() : word
+  );
+}
+
+/** `title` in sentence case, or unchanged when one of its words may or may not be a name. */
+export function toSentenceCase(title: string, evidence: CaseEvidence): string {
+  let isCertain = true;
+  const text = title.replace(CAPITALIZED_WORD_PATTERN, (word: string, offset: number) => {
+    if (SENTENCE_START_PATTERN.test(title.slice(0, offset))) return word;
+    const kind = classifyWord(word, evidence);
+    isCertain &&= kind !== 'unknown';
+    return kind === 'common' ? word.toLowerCase() : word;
   });
+  return isCertain ? text : title;
 }

@@ -10,6 +10,8 @@ const MAX_SHORTENED_LENGTH = 600;
 const PARENTHESIS_PATTERN = / \([^()]*\)/g;
 const QUALIFIER_PATTERN =
   /\b(?:but|not|unless|except|only|until|yet|though|although|if)\b|n['’]t/i;
+/** "It is not just X" is half of a statement. */
+const DENIAL_PATTERN = /(?:\bnot|n['’]t) (?:only|just|about|merely|simply)\b/i;
 /** The start of a trailing clause that the main clause does not need. */
 const TRAILING_CLAUSE_PATTERN =
   /; | ?— ?| [–-] |, (?=which |where |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then|for|in|if|when|now|so|my|our|your|most|as)\b|because |especially |such as |including |even |whether |whatever |no matter |regardless |and (?:how|what|why) |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can |in order to |to help (?:you|us) |and (?:how|why) (?:it|you|we|they) |and (?:I|we) \w+ \w)/g;
@@ -116,6 +118,7 @@ function createShortForms(unit: Unit, isEnglish: boolean): string[] {
     // "It fails not because X" and "X, so long as not Y" change meaning without their tail.
     const isQualified =
       QUALIFIER_PATTERN.test(tail) ||
+      DENIAL_PATTERN.test(head) ||
       (tail.includes('because') && QUALIFIER_PATTERN.test(head));
     // With no comma, a purpose or a reason may belong to a definition or to a list's last item.
     const isRestrictive =

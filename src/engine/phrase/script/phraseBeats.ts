@@ -1,4 +1,4 @@
-import { restoreSentenceCase } from '../../analyze/titleCase';
+import { lowercaseTitle } from '../../analyze/titleCase';
 import { isAdviceList } from '../../plan/planTakeaway';
 import { getPointExcerpts, subtractSize, sumSizes } from '../../plan/excerpts';
 import type { Plan } from '../../plan/types';
@@ -22,6 +22,8 @@ import { SPOKEN_PHRASES } from './spokenPhrases';
 /** A title that can follow "That's", which a question cannot. */
 const CLAUSE_TITLE_PATTERN =
   /^(?:how|why|what) (?!is |are |do |does |did |can |should |will |exactly |if |about |m(?:uch|any) )[\w'’$%, -]+$/;
+/** A command among this many last units is the author's lesson. */
+const CLOSING_UNIT_COUNT = 3;
 const ACCOUNT_LEAD_INS = ['Context:'];
 
 export function phraseSpokenHook(voice: Voice, { hook }: Plan, limit: TextSize): Span[] {
@@ -62,7 +64,7 @@ function phraseRecap(
   { request, analysis, excludedKeys }: Voice,
   limit: TextSize
 ): Span[] | undefined {
-  const { titleUnit, topic, units } = analysis;
+  const { titleUnit, topic } = analysis;
   if (titleUnit?.quality !== 1 || excludedKeys.has(titleUnit.key)) return undefined;
   const { titleRecap, topicRecap } = SPOKEN_PHRASES[request.tone];
   const fillTemplate = (template: string, subject: string): Span[] => {
@@ -73,8 +75,9 @@ function phraseRecap(
       createGeneratedSpan(after),
     ];
   };
-  const title = restoreSentenceCase(titleUnit.text, units, false);
-  const isTitleTopic = topic?.includes(' ') && title.includes(topic);
+  const title = lowercaseTitle(titleUnit.text, analysis);
+  const isTitleTopic =
+    topic && /^(?:[a-z]+ing|how) /.test(topic) && title.includes(topic);
   return findFitting(
     [
       ...(CLAUSE_TITLE_PATTERN.test(title) ? [fillTemplate(titleRecap, title)] : []),
@@ -100,12 +103,13 @@ export function phrasePayoff(voice: Voice, plan: Plan, limit: TextSize): Span[] 
   const { takeaway, points, outline } = plan;
   if (takeaway.length === 0) return phraseStockPayoff(voice, plan, limit);
   const spans = phrasePassage(voice, takeaway, 'inline');
-  const [{ unit, text }] = takeaway;
+  const [{ unit }] = takeaway;
   const previousIndex = points.flatMap(getPointExcerpts).pop()?.unit.index ?? -Infinity;
   const readsOn = unit.index === previousIndex || unit.index === previousIndex + 1;
   const isLesson =
-    unit.kind === 'title' || unit.role === 'conclusion' || unit.isImperative;
-  return isLesson && !readsOn && !outline.isProcedure && !/^Remember\b/.test(text)
+    unit.kind === 'title' ||
+    (unit.isImperative && unit.index >= voice.analysis.units.length - CLOSING_UNIT_COUNT);
+  return isLesson && !readsOn && !outline.isProcedure && unit.role !== 'conclusion'
     ? addLeadIn(voice, voice.phrases.takeawayLeadIns, spans, limit)
     : spans;
 }

@@ -5,12 +5,15 @@ import { isAvailable, isIncluded } from '../selection';
 import { isSelfSufficient } from '../selectSegments';
 import { findClosingStatement } from './clauses';
 import { createPassage, findPassages, getLastUnit, type Passage } from './passages';
+import { isDenial } from './scoreLink';
 import {
-  getFluency,
+  getClauseQuality,
   getSpeechPenalty,
   getSubstance,
   type ScriptSource,
 } from './scriptSource';
+
+import { createTitlePassage } from './titles';
 
 const MIN_SUBSTANCE = 0.3;
 const MIN_FULL_WORD_COUNT = 6;
@@ -20,6 +23,7 @@ function scorePayoff(source: ScriptSource, payoff: Passage): number {
   const units = payoff.excerpts.map(({ unit }) => unit);
   const lastUnit = getLastUnit(payoff);
   if (payoff.needsNext) return -Infinity;
+  const isHalfStatement = isDenial(payoff, source.selection.analysis.units);
   const stemCount = units.reduce((count, { stems }) => count + stems.length, 0);
   const substance = Math.max(
     ...units.map((unit) => getSubstance(source.selection, unit))
@@ -36,10 +40,13 @@ function scorePayoff(source: ScriptSource, payoff: Passage): number {
     (lastUnit.isListItem ? (payoff.needsPrevious ? 0.5 : 0.15) : 0) -
     (lastUnit.isFragment ? 0.3 : 0) -
     (stemCount < 2 ? 0.25 : 0) -
+    (units[0].isEnumerated ? 0.4 : 0) -
+    (isHalfStatement ? 0.6 : 0) -
+    (payoff.isClipped && substance < 0.4 ? 0.2 : 0) -
     (source.selection.analysis.units[lastUnit.index + 1]?.isReversal ? 0.3 : 0) -
     0.08 * Math.max(0, MIN_FULL_WORD_COUNT - payoff.size.wordCount) -
     1.8 * Math.max(...payoff.excerpts.map(getSpeechPenalty)) -
-    (1 - Math.min(...units.map(getFluency)))
+    (1 - Math.min(...units.map(getClauseQuality)))
   );
 }
 
@@ -72,7 +79,7 @@ function findTitlePayoffs({ selection }: ScriptSource, limit: TextSize): Passage
     !titleUnit.tokens[0].classes.auxiliary &&
     !/[:|(]/.test(titleUnit.text) &&
     (titleUnit.isImperative || titleUnit.tokens.some(({ classes }) => classes.auxiliary));
-  const passage = createPassage(createExcerpt(titleUnit, titleUnit.text), {
+  const passage = createTitlePassage(selection.analysis, titleUnit, titleUnit.text, {
     score: TITLE_SCORE,
   });
   return isClaim && isWithinLimit(passage.size, limit) ? [passage] : [];

@@ -1,9 +1,9 @@
 import { endsWithColon } from '../../analyze/assessUnits';
 import type { Unit } from '../../analyze/types';
 import { isWithinLimit, type TextSize } from '../../text/textLimit';
-import { keepsPromise } from '../selection';
+import { isAvailable, keepsPromise } from '../selection';
+import type { Excerpt } from '../types';
 import {
-  createPassage,
   findPassages,
   getFirstUnit,
   getForms,
@@ -14,12 +14,16 @@ import {
 } from './passages';
 import { collectStems, isContinuation, scoreEntry, scoreExit } from './scoreLink';
 import {
-  getFluency,
+  getClauseQuality,
   getSpeechPenalty,
   hasTitleStem,
   type ScriptSource,
 } from './scriptSource';
 
+import { createTitlePassage, splitTitle } from './titles';
+
+const TITLE_SCORES = { remainder: 0.6, whole: 0.3 };
+const MIN_TITLE_WORD_COUNT = 8;
 /** A setup comes from this many sentences at the start of a complete source. */
 const MAX_POSITION = 24;
 const POSITION_HALF_LIFE = 4;
@@ -28,16 +32,21 @@ const MIN_FULL_WORD_COUNT = 10;
 const MAX_DIAGNOSIS_DISTANCE = 4;
 const DIAGNOSIS_BONUS = 0.15;
 
-/** How much `unit` makes a viewer want the rest: a problem, a contrast, a number, a question. */
-export function getAppeal({ cues, hasNumber, isQuestion, isSecondPerson }: Unit): number {
-  const tension = Number(cues.has('contrast')) + Number(cues.has('problem'));
-  return (
-    0.12 * tension * (tension + 0.5) +
-    (hasNumber ? 0.05 : 0) +
-    (isQuestion ? 0.1 : 0) +
-    (isSecondPerson ? 0.05 : 0) +
-    (cues.has('generalization') ? 0.08 : 0)
-  );
+/** How much `excerpt` makes a viewer want the rest: a problem, a contrast, a number, a question. */
+export function getAppeal({ unit, isClipped }: Excerpt): number {
+  const { cues } = unit;
+  const hasContrast = cues.has('contrast');
+  const hasProblem = cues.has('problem');
+  const appeal =
+    (hasProblem ? 0.25 : 0) +
+    (hasContrast ? 0.1 : 0) +
+    (hasProblem && hasContrast ? 0.35 : 0) +
+    (unit.hasNumber ? 0.05 : 0) +
+    (unit.isQuestion ? 0.1 : 0) +
+    (unit.isSecondPerson ? 0.05 : 0) +
+    (cues.has('generalization') && !unit.isFirstPerson ? 0.08 : 0);
+  // The cues of a shortened sentence may be in the clause that it lacks.
+  return isClipped ? 0.4 * appeal : appeal;
 }
 
 function scoreSetup(source: ScriptSource, hook: Passage | null, setup: Passage): number {
@@ -54,39 +63,40 @@ function scoreSetup(source: ScriptSource, hook: Passage | null, setup: Passage):
   // A sentence of the first paragraph has little earlier text on which to depend.
   const isInFirstParagraph = units[0].blockIndex === source.sentences[0].blockIndex;
   const entry = followsHook
-    ? 0.3
+    ? 0.6
     : (isInFirstParagraph ? 0.45 : 0.9) * scoreEntry(setup, hookStems);
   return (
     entry +
-    Math.max(...units.map(getAppeal)) +
+    Math.max(...setup.excerpts.map(getAppeal)) +
     0.5 * merits[units[0].index] +
     (namesSubject ? 0.25 : 0) -
     (newStemCount < 2 ? 0.5 : 0) -
     (units[0].isImperative ? 0.2 : 0) -
-    (units[0].isFragment ? 0.3 : 0) -
+    (units[0].isFragment && !followsHook ? 0.3 : 0) -
     (units[0].isListItem ? 0.1 : 0) -
-    (hook?.needsNext && !followsHook ? Infinity : 0) -
     0.04 * Math.max(0, MIN_FULL_WORD_COUNT - setup.size.wordCount) -
     1.5 * Math.max(...setup.excerpts.map(getSpeechPenalty)) -
     (units.some((unit) => unit.isFragment) ? 0.1 : 0) -
-    0.6 * (1 - Math.min(...units.map(getFluency)))
+    0.6 * (1 - Math.min(...units.map(getClauseQuality)))
   );
 }
 
 /** An event from the middle of a story is no opening, but a general claim may be. */
 function getPositionScore(
-  { isComplete }: ScriptSource,
+  { isComplete, sentences }: ScriptSource,
   unit: Unit,
   position: number
 ): number {
   if (!isComplete) return 0.3;
   const earliness = 1 / (1 + position / POSITION_HALF_LIFE);
   const isAccount = unit.isNarrative || unit.isFirstPerson;
-  return 0.55 * earliness - (isAccount ? 0.35 * (1 - earliness) ** 2 : 0);
+  const isLate = position > sentences.length / 2;
+  return (
+    0.55 * earliness - (isLate ? 0.5 : 0) - (isAccount ? 0.35 * (1 - earliness) ** 2 : 0)
+  );
 }
 
-/** The passages that can follow `hook` and state the situation, each with its score. */
-export function findSetups(
+function findSentenceSetups(
   source: ScriptSource,
   hook: Passage | null,
   limit: TextSize,
@@ -94,7 +104,7 @@ export function findSetups(
 ): Passage[] {
   const { selection, sentences, isComplete } = source;
   const candidates = isComplete ? sentences.slice(0, MAX_POSITION) : sentences;
-  const setups = candidates.flatMap((unit, position) =>
+  return candidates.flatMap((unit, position) =>
     findPassages(selection, unit, limit)
       .filter(
         (setup) =>
@@ -107,15 +117,37 @@ export function findSetups(
         score: scoreSetup(source, hook, setup) + getPositionScore(source, unit, position),
       }))
   );
+}
+
+/** The passages that can follow `hook` and state the situation, each with its score. */
+export function findSetups(
+  source: ScriptSource,
+  hook: Passage | null,
+  limit: TextSize,
+  listedCount: number
+): Passage[] {
+  const { selection } = source;
   const { titleUnit } = selection.analysis;
-  if (!titleUnit || (hook && getFirstUnit(hook) === titleUnit)) return setups;
+  const setups = findSentenceSetups(source, hook, limit, listedCount);
+  if (!titleUnit) return setups;
+  const createTitleSetup = (text: string, score: number): Passage =>
+    createTitlePassage(selection.analysis, titleUnit, text, { score });
+  const halves = splitTitle(titleUnit);
+  if (halves && hook?.needsNext && getFirstUnit(hook) === titleUnit) {
+    const remainder = createTitleSetup(halves[1], TITLE_SCORES.remainder);
+    const extended = setups.map((setup) =>
+      joinPassages(remainder, { ...setup, score: setup.score - TITLE_SCORES.remainder })
+    );
+    return [remainder, ...extended.filter(({ size }) => isWithinLimit(size, limit))];
+  }
   // A title that is too long for the hook may state the subject where no sentence does.
-  const titles = getForms(selection, titleUnit)
-    .slice(0, 1)
-    .filter(({ size }) => size.wordCount > 7 && isWithinLimit(size, limit))
-    .filter(() => keepsPromise(titleUnit, listedCount))
-    .map(({ excerpts }) => createPassage(excerpts[0], { score: 0.3 }));
-  return [...setups, ...titles];
+  const title = createTitleSetup(titleUnit.text, TITLE_SCORES.whole);
+  const isUsable =
+    isAvailable(selection, titleUnit) &&
+    keepsPromise(titleUnit, listedCount) &&
+    titleUnit.size.wordCount >= MIN_TITLE_WORD_COUNT &&
+    isWithinLimit(title.size, limit);
+  return isUsable ? [...setups, title] : setups;
 }
 
 /** `setup` with a short later sentence that names the problem, where `limit` has space. */

@@ -1,6 +1,6 @@
 import { getRatio } from '../../analyze/outline/segments';
-import type { Segment, Unit } from '../../analyze/types';
-import { restoreSentenceCase } from '../../analyze/titleCase';
+import type { Outline, Segment, Unit } from '../../analyze/types';
+import { toSentenceCase } from '../../analyze/titleCase';
 import { isWithinLimit, type TextSize } from '../../text/textLimit';
 import { createExcerpt, getPointExcerpts, subtractSize, sumSizes } from '../excerpts';
 import { isAvailable, toExcerpt } from '../selection';
@@ -26,12 +26,21 @@ const MAX_LEAD_WORD_COUNT = 12;
 const MAX_SUPPORT_POSITION = 10;
 const MIN_SUPPORT_SCORE = 0.45;
 
+/** True for a lead that names its point without making it: "Latency", "Where to start". */
+function isLabel(lead: Unit, { segments }: Outline): boolean {
+  const classes = lead.tokens[0]?.classes;
+  const namesTopic =
+    !lead.isImperative &&
+    (classes?.interrogative ?? (lead.isFragment && classes?.determiner));
+  return namesTopic === true || needsSupport(lead, segments);
+}
+
 function createLead({ selection }: ScriptSource, unit: Unit): Excerpt {
-  const { isEnglish, units } = selection.analysis;
+  const { isEnglish } = selection.analysis;
   const whole = toExcerpt(selection, unit, unit.standaloneText);
   if (whole.isRequired || !isEnglish) return whole;
   if (unit.kind !== 'sentence')
-    return createExcerpt(unit, restoreSentenceCase(whole.text, units, true));
+    return createExcerpt(unit, toSentenceCase(whole.text, selection.analysis));
   const forms = [whole, ...getShortForms(unit, isEnglish)];
   return (
     forms.find(({ size }) => size.wordCount <= MAX_LEAD_WORD_COUNT) ??
@@ -52,21 +61,23 @@ function findSupports(
     ...(selection.analysis.titleUnit?.stems ?? []),
   ]);
   const poolEnd = (pool[pool.length - 1]?.index ?? 0) + 1;
-  const isLabel = needsSupport(lead.unit, outline.segments);
+
   const scoreSupport = (support: Passage): number => {
     const unit = getFirstUnit(support);
     const followsLead = support.start === lead.unit.index + 1;
     // "This" under a heading may mean the text before the heading.
     const isAmbiguous = lead.unit.kind === 'heading' && support.needsPrevious;
     const isLeadWhole = !lead.isClipped || lead.unit.kind !== 'sentence';
-    const continuationScore = isAmbiguous ? -0.15 : isLabel ? 0.4 : 0.25;
+    const continuationScore = isLabel(lead.unit, outline) ? 0.4 : 0.25;
     const sharedCount = unit.stems.filter((stem) => knownStems.has(stem)).length;
     const restatesLead =
       unit.stems.length - sharedCount < 2 ||
       (lead.unit.stems.length > 2 &&
         getRatio(lead.unit.stems, (stem) => unit.stems.includes(stem)) > 0.6);
     return (
-      (followsLead && isLeadWhole ? continuationScore : scoreEntry(support, knownStems)) +
+      (followsLead && isLeadWhole && !isAmbiguous
+        ? continuationScore
+        : scoreEntry(support, knownStems)) +
       scoreExit(support, selection.analysis.units) +
       Math.min(
         ...support.excerpts.map(
@@ -102,7 +113,7 @@ function createItem(
   const point: Point = { lead: excerpt, support: [], pool: units, isListed: true };
   const score = 0.5 * merits[lead.index] - getSpeechPenalty(excerpt);
   if (outline.isProcedure && lead.kind === 'sentence') return [{ point, score }];
-  if (!needsSupport(lead, outline.segments)) return [{ point, score: score + 0.4 }];
+  if (!isLabel(lead, outline)) return [{ point, score: score + 0.4 }];
   const [support] = selectBest(findSupports(source, point, supportLimit), 1);
   if (!support) return outline.isProcedure ? [{ point, score }] : [];
   return [

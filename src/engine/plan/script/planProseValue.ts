@@ -21,7 +21,7 @@ export interface ScoredValue {
 }
 
 const SCORE_PER_WORD = 0.04;
-const SHORTFALL_PER_WORD = 0.06;
+const SHORTFALL_PER_WORD = 0.09;
 const GAP_PENALTY = 0.2;
 const MIN_PASSAGE_WORD_COUNT = 13;
 const PARAGRAPH_BREAK_PENALTY = 0.1;
@@ -128,7 +128,7 @@ export function planProseValue(
     });
     score +=
       scoreClosing(value[value.length - 1], stems) -
-      SHORTFALL_PER_WORD * Math.max(0, minWordCount - size.wordCount);
+      SHORTFALL_PER_WORD * Math.max(0, minWordCount - size.wordCount) ** 1.2;
     return { passages: value, score: isWithinLimit(size, limit) ? score : -Infinity };
   };
   const countWords = (value: Passage[]): number =>

@@ -11,13 +11,16 @@ const WEIGHTS = {
   movesBack: 0.3,
   paragraphEnd: 0.08,
   unansweredQuestion: 0.5,
-  endsBeforeReversal: 0.25,
+  endsBeforeReversal: 0.35,
   endsOnTransition: 0.3,
   repetition: 0.6,
 };
 const FULL_CONTINUATION_WORD_COUNT = 18;
 const MAX_COUNTED_STEMS = 3;
 const REPETITION_RATIO = 0.7;
+export const NEGATION_PATTERN = /\b(?:not|never)\b|n['’]t/i;
+const CORRECTION_PATTERN =
+  /^(?:It|They|That|You|We|I)(?:['’](?:s|re|m)| is| are| was| will)\b/;
 
 export function collectStems(passages: Passage[]): Set<string> {
   const stems = new Set<string>();
@@ -46,6 +49,14 @@ export function scoreEntry(passage: Passage, knownStems: Set<string>): number {
   );
 }
 
+/** True for "It isn't X." before "It's Y.", which alone says only half. */
+export function isDenial(passage: Passage, units: Unit[]): boolean {
+  return (
+    CORRECTION_PATTERN.test(units[passage.end]?.text ?? '') &&
+    passage.excerpts.slice(-2).some(({ text }) => NEGATION_PATTERN.test(text))
+  );
+}
+
 /** How complete `passage` is without the text that follows it in `units`. */
 export function scoreExit(passage: Passage, units: Unit[]): number {
   if (passage.needsNext) return -Infinity;
@@ -55,7 +66,9 @@ export function scoreExit(passage: Passage, units: Unit[]): number {
   return (
     (unit.isBlockEnd ? WEIGHTS.paragraphEnd : 0) -
     (unit.isQuestion ? WEIGHTS.unansweredQuestion : 0) -
-    (units[unit.index + 1]?.isReversal ? WEIGHTS.endsBeforeReversal : 0) -
+    (units[unit.index + 1]?.isReversal || isDenial(passage, units)
+      ? WEIGHTS.endsBeforeReversal
+      : 0) -
     (isTransition || unit.isEnumerated ? WEIGHTS.endsOnTransition : 0)
   );
 }

@@ -1,5 +1,6 @@
-import { getRatio } from '../../analyze/outline/segments';
+import { getRatio, sumWords } from '../../analyze/outline/segments';
 import type { Outline, Unit } from '../../analyze/types';
+import { hasCjk } from '../../text/countWords';
 import { isIncluded, isLongRecording, type Selection } from '../selection';
 import type { Excerpt } from '../types';
 
@@ -22,6 +23,8 @@ const MIN_SENTENCE_QUALITY = 0.5;
 /** The number of sentences at each end in which an author usually states the point. */
 const FRAME_SENTENCE_COUNT = 9;
 const COMFORTABLE_WORD_COUNT = 22;
+const MIN_STRETCH_WORD_COUNT = 180;
+const MIN_STRETCH_UNIT_COUNT = 20;
 const INCLUDED_MERIT = 2;
 /** Brackets, symbols and addresses, which a speaker cannot read aloud. */
 const UNSPOKEN_PATTERN =
@@ -42,7 +45,7 @@ export function getSpeechPenalty({ unit, text, size, isClipped }: Excerpt): numb
   return (
     (UNSPOKEN_PATTERN.test(text) ? 0.3 : 0) +
     (ASIDE_PATTERN.test(text) ? 0.35 : 0) +
-    (isClipped ? 0.06 : 0) +
+    (isClipped ? (hasCjk(text) ? 0.3 : 0.06) : 0) +
     (unit.isFragment ? 0.15 : 0) +
     (unit.cues.has('announcement') ? 0.2 : 0) +
     (unit.cues.has('signpost') || unit.promisedCount !== null ? 0.2 : 0) +
@@ -52,7 +55,7 @@ export function getSpeechPenalty({ unit, text, size, isClipped }: Excerpt): numb
 }
 
 /** `unit.quality` without its length factor, which does not apply to a part of the unit. */
-export function getFluency({ quality, size }: Unit): number {
+export function getClauseQuality({ quality, size }: Unit): number {
   return Math.min(1, quality * Math.max(1, size.wordCount / 26));
 }
 
@@ -75,9 +78,11 @@ export function getSubstance(selection: Selection, unit: Unit): number {
 
 function getMerit(selection: Selection, unit: Unit): number {
   if (isIncluded(selection, unit)) return INCLUDED_MERIT;
+  // `values` carries the random factor that makes later variants select other text.
+  const valueWeight = selection.variantIndex === 0 ? 0.25 : 0.9;
   const { cues } = unit;
   return (
-    0.25 * (selection.values[unit.index] / Math.max(unit.quality, 0.1) - 0.8) +
+    valueWeight * (selection.values[unit.index] / Math.max(unit.quality, 0.1) - 0.8) +
     0.35 * unit.centrality +
     0.25 *
       Math.sqrt(
@@ -92,7 +97,7 @@ function getMerit(selection: Selection, unit: Unit): number {
     (cues.has('contrast') ? 0.05 : 0) +
     (unit.isSecondPerson ? 0.04 : 0) -
     (unit.isListItem ? 0.05 : 0) -
-    0.9 * (1 - getFluency(unit))
+    0.9 * (1 - getClauseQuality(unit))
   );
 }
 
@@ -100,19 +105,27 @@ function getRamp(distance: number): number {
   return Math.max(0, 1 - distance / FRAME_SENTENCE_COUNT);
 }
 
+/** The units of `outline`. A stretch too short to fill a script runs on past its end. */
+function getStretch(units: Unit[], { introduction, segments, ending }: Outline): Unit[] {
+  const outlined = [
+    ...introduction,
+    ...segments.flatMap((segment) => segment.units),
+    ...ending,
+  ];
+  const start = Math.min(outlined[0]?.index ?? 0, segments[0]?.lead?.index ?? Infinity);
+  const end = (outlined[outlined.length - 1]?.index ?? units.length) + 1;
+  if (sumWords(outlined) >= MIN_STRETCH_WORD_COUNT) return units.slice(start, end);
+  return units.slice(
+    Math.min(start, Math.max(0, units.length - MIN_STRETCH_UNIT_COUNT)),
+    Math.max(end, start + MIN_STRETCH_UNIT_COUNT)
+  );
+}
+
 export function createScriptSource(selection: Selection, outline: Outline): ScriptSource {
   const { analysis } = selection;
-  const units = analysis.isSpeech
-    ? [
-        ...outline.introduction,
-        ...outline.segments.flatMap(({ lead, units }) =>
-          lead ? [lead, ...units] : units
-        ),
-        ...outline.ending,
-      ]
-    : analysis.units;
+  const units = analysis.isSpeech ? getStretch(analysis.units, outline) : analysis.units;
   const sentences = units.filter(
-    (unit) => unit.kind === 'sentence' && getFluency(unit) >= MIN_SENTENCE_QUALITY
+    (unit) => unit.kind === 'sentence' && getClauseQuality(unit) >= MIN_SENTENCE_QUALITY
   );
   const isComplete = !isLongRecording(analysis, outline);
   const merits = analysis.units.map((unit) => getMerit(selection, unit));

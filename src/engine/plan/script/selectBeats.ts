@@ -31,13 +31,12 @@ export interface Beats {
   payoff: Passage | null;
 }
 
-/** The least length of the first four beats. The shortest call to action brings 80 to 85. */
-const MIN_WORD_COUNTS = { repurpose: 80, rewrite: 80, expand: 92, summarise: 30 };
-const MAX_SUMMARY_WORD_COUNT = 40;
-const MIN_SUMMARY_VALUE_WORD_COUNT = 16;
-const SUMMARY_PENALTY_PER_WORD = 0.04;
-/** The words that Expand leaves for a connector. */
-const CONNECTOR_WORD_COUNT = 3;
+/** The least length of the first four beats. The call to action brings Repurpose to 85 or more. */
+const MIN_WORD_COUNTS = { repurpose: 83, rewrite: 83, expand: 96, summarise: 28 };
+const MAX_SUMMARY_WORD_COUNT = 38;
+const MIN_SUMMARY_VALUE_WORD_COUNT = 15;
+const SUMMARY_PENALTY_PER_WORD = 0.09;
+
 const SHORTEST_PHRASE_WORD_COUNT = 3;
 const SETUP_COUNT = 4;
 const PAYOFF_COUNT = 4;
@@ -53,7 +52,7 @@ export function getListLimit(
   operation: Operation
 ): TextSize {
   return operation === 'summarise'
-    ? { ...bodyLimit, wordCount: MIN_SUMMARY_VALUE_WORD_COUNT + 2 }
+    ? { ...bodyLimit, wordCount: MIN_SUMMARY_VALUE_WORD_COUNT }
     : bodyLimit;
 }
 
@@ -68,7 +67,7 @@ function getValueTarget(
   const wordCount =
     operation === 'summarise'
       ? Math.max(MIN_SUMMARY_VALUE_WORD_COUNT, MAX_SUMMARY_WORD_COUNT - frameWordCount)
-      : bodyLimit.wordCount - (operation === 'expand' ? CONNECTOR_WORD_COUNT : 0);
+      : bodyLimit.wordCount;
   return {
     limit: { ...bodyLimit, wordCount },
     minWordCount: MIN_WORD_COUNTS[operation] - frameWordCount,
@@ -85,7 +84,7 @@ function shortlist(
   const ranked = selectBest(
     passages.map((passage) => ({
       ...passage,
-      score: passage.score - penalty * (passage.size.wordCount - 8),
+      score: passage.score - penalty * Math.max(0, passage.size.wordCount - 8),
     })),
     3 * count
   );
@@ -169,15 +168,17 @@ export function selectListBeats(request: BeatRequest, items: Point[]): Beats {
     pickCandidate(shortlist(request, passages, SETUP_COUNT), rotation, TOLERANCE) ?? null;
 
   const setup = pick(
-    findSetups(source, hook, budget.setupLimit, items.length).map((passage) => {
-      const introducesList = passage.end === listStart;
-      const exitScore = introducesList ? 0.1 : 0.5 * scoreExit(passage, units);
-      const extended = addDiagnosis(source, passage, budget.setupLimit);
-      return {
-        ...extended,
-        score: extended.score + exitScore - getDetailPenalty(passage),
-      };
-    })
+    findSetups(source, hook, budget.setupLimit, items.length)
+      .map((passage) => {
+        const introducesList = passage.end === listStart;
+        const exitScore = introducesList ? 0.1 : 0.5 * scoreExit(passage, units);
+        const extended = addDiagnosis(source, passage, budget.setupLimit);
+        return {
+          ...extended,
+          score: extended.score + exitScore - getDetailPenalty(passage),
+        };
+      })
+      .filter(({ score }) => !isEnglish || score > PHRASE_SCORES.listSetup)
   );
   const opening = [hook, setup].filter((beat) => beat !== null);
   const knownStems = new Set([...collectStems(opening), ...selection.usedStems]);

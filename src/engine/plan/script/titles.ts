@@ -1,0 +1,102 @@
+import { toSentenceCase } from '../../analyze/titleCase';
+import type { SourceAnalysis, Unit } from '../../analyze/types';
+import { capitalize } from '../../text/sentenceCase';
+import { fitsLimit, type TextSize } from '../../text/textLimit';
+import { createExcerpt } from '../excerpts';
+import { isAvailable, keepsPromise } from '../selection';
+import { findTitleHooks } from '../titleHooks';
+import type { FormatBudget } from '../types';
+import { createPassage, type Passage } from './passages';
+import { NEGATION_PATTERN } from './scoreLink';
+import { hasTitleStem, type ScriptSource } from './scriptSource';
+
+const SCORES = {
+  whole: 1.2,
+  firstSentence: 1.15,
+  part: 1.05,
+  lacksTopic: -0.25,
+  vague: 0.5,
+};
+const MAX_VAGUE_WORD_COUNT = 3;
+const PICTOGRAPH_PATTERN = new RegExp('[\\p{Extended_Pictographic}\\uFE0F\\u200D]', 'gu');
+/** A question that its author left unpunctuated. */
+const QUESTION_PATTERN =
+  /^(?:(?:what|why|how|when|where|who) )?(?:is|are|do(?= (?:I|we|you) )|does|did|can|should|will) [\w'’ -]+$/i;
+
+const INTENSIFIER_PATTERN = /\b(?:exactly|even|really|actually|truly|absolutely) /gi;
+const DISPENSABLE_OPENING_PATTERN = /^(?:on(?= \w+ing)|some|the(?= \w+s of)) /i;
+const TWO_SENTENCE_PATTERN = /^([^.?!]+ [^.?!]*\w{2}[.?!]) ([A-Z].+)$/;
+const SIGNPOST_PATTERN = /^Here(?:['’]s| is) (?:\w+ ?){1,3}[.!]?$/i;
+
+/** `text`, from the title, as a speaker would say it: no emoji, and in sentence case. */
+export function createTitlePassage(
+  analysis: SourceAnalysis,
+  titleUnit: Unit,
+  text: string,
+  fields: Partial<Passage>
+): Passage {
+  const plain = text.replace(PICTOGRAPH_PATTERN, '').trim() || text;
+  const spoken = analysis.isEnglish
+    ? toSentenceCase(plain, analysis) + (QUESTION_PATTERN.test(plain) ? '?' : '')
+    : plain;
+  return createPassage(createExcerpt(titleUnit, spoken), { isClipped: false, ...fields });
+}
+
+/** The sentences of a title such as "Writing is easy. Editing is not.", which need each other. */
+export function splitTitle({ text }: Unit): [string, string] | null {
+  const match = TWO_SENTENCE_PATTERN.exec(text);
+  return match && !SIGNPOST_PATTERN.test(match[2]) ? [match[1], match[2]] : null;
+}
+
+/** `title` without the words that add nothing to it. */
+function condenseTitle(title: string): string {
+  if (NEGATION_PATTERN.test(title)) return title;
+  return capitalize(
+    title.replace(INTENSIFIER_PATTERN, '').replace(DISPENSABLE_OPENING_PATTERN, '')
+  );
+}
+
+/** The title and its parts as hooks. One that `needsNext` continues in the setup. */
+export function findSpokenTitles(
+  { selection, sentences }: ScriptSource,
+  budget: FormatBudget,
+  listedCount: number
+): Passage[] {
+  const { analysis } = selection;
+  const { titleUnit, topic } = analysis;
+  if (!titleUnit || !isAvailable(selection, titleUnit)) return [];
+  const findTitles = (hookLimit: TextSize): string[] =>
+    findTitleHooks(selection, { ...budget, hookLimit }, listedCount).map(
+      ({ excerpts }) => excerpts[0].text
+    );
+  const namesSubject =
+    titleUnit.quality === 1 &&
+    (titleUnit.stems.length > 1 || titleUnit.size.wordCount > MAX_VAGUE_WORD_COUNT) &&
+    sentences.some((sentence) => hasTitleStem(selection, sentence));
+  const createHook = (text: string, score: number, needsNext = false): Passage =>
+    createTitlePassage(analysis, titleUnit, text, {
+      score: namesSubject ? score : SCORES.vague,
+      needsNext,
+    });
+
+  const [whole] = findTitles(budget.bodyLimit);
+  if (!whole) return [];
+  if (fitsLimit(whole, budget.hookLimit)) return [createHook(whole, SCORES.whole)];
+  const halves = splitTitle(titleUnit);
+  if (halves) {
+    const fits =
+      fitsLimit(halves[1], budget.setupLimit) && keepsPromise(titleUnit, listedCount);
+    return fits ? [createHook(halves[0], SCORES.firstSentence, true)] : [];
+  }
+  const topicWord = topic?.split(' ').pop()?.toLowerCase() ?? '';
+  const condensed = analysis.isEnglish ? [condenseTitle(whole)] : [];
+  return [...new Set([...condensed, ...findTitles(budget.hookLimit)])].map(
+    (text, position) =>
+      createHook(
+        text,
+        SCORES.part -
+          0.04 * position +
+          (text.toLowerCase().includes(topicWord) ? 0 : SCORES.lacksTopic)
+      )
+  );
+}
