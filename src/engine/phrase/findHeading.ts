@@ -3,9 +3,9 @@ import { findKeyPhrase } from '../analyze/findKeyPhrase';
 import { getRatio } from '../analyze/outline/segments';
 import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { Token } from '../analyze/vocabulary';
-import { getPointExcerpts } from '../plan/excerpts';
+import { getPlanExcerpts, getPointExcerpts } from '../plan/excerpts';
 import { canBeHeading } from '../plan/planPoints';
-import type { Excerpt, Point } from '../plan/types';
+import type { Excerpt, Plan, Point } from '../plan/types';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import { truncateText } from '../text/textLimit';
 import type { SpanOrigin } from '../types';
@@ -48,6 +48,19 @@ const CONTENT_HEADINGS: {
     headings: ['The hard part'],
   },
 ];
+
+/** The keys of the units that no heading may repeat. */
+export function getShownKeys(plan: Plan, { excludedKeys }: Voice): Set<string> {
+  return new Set([...excludedKeys, ...getPlanExcerpts(plan).map(({ unit }) => unit.key)]);
+}
+
+export function isHeadingFree(plan: Plan, voice: Voice, unit: Unit): boolean {
+  return (
+    unit.quality > 0 &&
+    unit.promisedCount === null &&
+    !getShownKeys(plan, voice).has(unit.key)
+  );
+}
 
 function findPhraseHeading(
   units: Unit[],

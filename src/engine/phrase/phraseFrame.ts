@@ -37,7 +37,11 @@ export function phraseTemplateHook(voice: Voice, limit: TextSize): Span[] {
 /** A question, a plain account of events and a claim are each introduced as what they are. */
 export function getOpeningLeadIns({ phrases }: Voice, { unit }: Excerpt): string[] {
   if (unit.isQuestion) return phrases.questionLeadIns;
-  const isClaim = unit.cues.has('problem') || unit.cues.has('contrast') || isMaxim(unit);
+  const isClaim =
+    unit.cues.has('problem') ||
+    unit.cues.has('contrast') ||
+    isMaxim(unit) ||
+    (unit.cues.has('generalization') && !unit.isFirstPerson);
   return isClaim ? phrases.hookLeadIns : phrases.contextLeadIns;
 }
 
@@ -94,10 +98,19 @@ export function phraseHeadline(voice: Voice, { hook }: Plan, limit: TextSize): S
   return [...spans.slice(0, -1), { ...last, text: last.text.replace(/\.$/, '') }];
 }
 
-/** The setup, or the tone's bridge when the source has no sentence for it. */
-export function phraseSetup(voice: Voice, { setup }: Plan, layout: Layout): Span[] {
+/** The setup or, when the source has no sentence for it, the tone's bridge to the points. */
+export function phraseSetup(
+  voice: Voice,
+  { setup, points }: Plan,
+  layout: Layout
+): Span[] {
   if (setup.length > 0) return phrasePassage(voice, setup, layout);
-  return [createGeneratedSpan(rotatePhrases(voice, voice.phrases.bridges, 1)[0])];
+  const { bridges, plainBody } = voice.phrases;
+  return [
+    createGeneratedSpan(
+      points.length > 0 ? rotatePhrases(voice, bridges, 1)[0] : plainBody
+    ),
+  ];
 }
 
 /** The takeaway with no lead-in, for a format whose label already announces it. */

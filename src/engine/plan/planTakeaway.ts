@@ -19,9 +19,15 @@ import type { Excerpt, FormatBudget } from './types';
 
 type UnitPredicate = (unit: Unit) => boolean;
 
-const TAKEAWAY_TOLERANCE = 0.2;
+const TAKEAWAY_TOLERANCE = 0.25;
 const SHORTLIST_LENGTH = 7;
-const MIN_SCORES = { advice: 0.8, list: 0.55, sections: 0.3, passages: -Infinity };
+const MIN_SCORES = {
+  advice: 0.8,
+  list: 0.65,
+  sections: 0.55,
+  story: 0.3,
+  passages: -Infinity,
+};
 const MAX_ANTECEDENT_COUNT = 2;
 const MAX_SHORTENING_RATIO = 3;
 const TITLE_SCORE = 0.75;
@@ -164,14 +170,16 @@ export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean 
   return (
     isProcedure ||
     (kind === 'list' &&
-      getRatio(segments, ({ lead }) => lead?.isImperative === true) > 0.45)
+      getRatio(segments, ({ lead }) => lead?.isImperative === true) > 0.45 &&
+      getRatio(segments, ({ lead }) => lead?.isFirstPerson === true) < 0.25)
   );
 }
 
 /** Below this score, a detail of one item closes a list worse than the tone's own line does. */
 function getMinScore(outline: Outline): number {
   if (isAdviceList(outline)) return MIN_SCORES.advice;
-  return MIN_SCORES[outline.kind];
+  const isStory = outline.kind === 'sections' && outline.isSequential;
+  return MIN_SCORES[isStory ? 'story' : outline.kind];
 }
 
 /** Selects a closing statement. A point's lead and its first support are never used. */
@@ -213,11 +221,7 @@ export function planTakeaway(
     ({ excerpts, score }) =>
       score >= threshold && isWithinLimit(sumSizes(excerpts), budget.takeawayLimit)
   );
-  const takeaway = pickCandidate(
-    candidates,
-    Math.floor(variantIndex / 2),
-    TAKEAWAY_TOLERANCE
-  );
+  const takeaway = pickCandidate(candidates, variantIndex, TAKEAWAY_TOLERANCE);
   return takeaway
     ? markUsed(selection, addContext(selection, takeaway.excerpts, budget, isFree))
     : [];

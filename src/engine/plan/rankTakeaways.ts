@@ -1,6 +1,5 @@
 import type { Outline, SourceAnalysis, Unit } from '../analyze/types';
 import { isLongRecording } from './selection';
-import { hasParallelLeads } from './selectSegments';
 
 export interface RankedUnit {
   unit: Unit;
@@ -14,13 +13,13 @@ const MIN_QUALITY = 0.4;
 /** In a source with more sentences, those with no sign of a takeaway are not scored. */
 const MAX_EXHAUSTIVE_COUNT = 40;
 const FINAL_SENTENCE_BONUS = 0.15;
-const MIN_ITEM_WORD_COUNT = 9;
+const MAX_TERSE_WORD_COUNT = 6;
 const SUBJECT_BONUS = 0.12;
 const DETAIL_PENALTY = 0.3;
 /** A thesis in the introduction ranks like a sentence this close to the end. */
 const THESIS_CLOSENESS = 0.6;
-/** The end of the last point is about that point, unless it returns to the subject. */
-const LAST_POINT_CLOSENESS = { onSubject: 0.8, other: 0.3 };
+/** The end of the last point is about that point, unless it turns general. */
+const LAST_POINT_CLOSENESS = { general: 0.8, other: 0.3 };
 const SPECIFIC_MARK_PATTERN = /[(\d/]| [-–] |\bfirst (?:thing|step)\b/;
 
 function countTitleStems({ titleUnit }: SourceAnalysis, { stems }: Unit): number {
@@ -55,10 +54,15 @@ export function isMaxim(unit: Unit): boolean {
   );
 }
 
-/** A command in the introduction is a first step, not a thesis. */
-function isThesis(analysis: SourceAnalysis, unit: Unit): boolean {
+/** True for a maxim on the subject that needs no context. A command is a step, not a thesis. */
+export function isThesis(analysis: SourceAnalysis, unit: Unit): boolean {
   return (
-    isMaxim(unit) && isOnSubject(analysis, unit) && !unit.isImperative && !unit.isListItem
+    isMaxim(unit) &&
+    isOnSubject(analysis, unit) &&
+    !unit.isImperative &&
+    !unit.isListItem &&
+    !unit.hasNumber &&
+    !unit.cues.has('continuation')
   );
 }
 
@@ -89,13 +93,32 @@ function getWeakness(unit: Unit): number {
     (SPECIFIC_MARK_PATTERN.test(unit.text) ? 0.2 : 0) +
     (unit.role === 'problem' ? 0.15 : 0) +
     (cues.has('signpost') || unit.promisedCount !== null ? 0.3 : 0) +
-    (unit.isListItem ? (unit.size.wordCount < MIN_ITEM_WORD_COUNT ? 0.8 : 0.2) : 0) +
+    (unit.isListItem ? 0.2 : 0) +
     (unit.isEnumerated && !unit.isBlockEnd ? 0.2 : 0) +
     (unit.isFragment ? 0.7 : 0) +
     0.15 * Math.min(unit.nameStems.length, 3) +
     (stems.length < (unit.isFirstPerson ? 3 : 2) && !isImperative ? 0.3 : 0) +
     (unit.size.wordCount < 5 ? 0.3 : 0) +
     0.9 * (1 - unit.quality)
+  );
+}
+
+/** True for an item of a checklist, which is terse itself or has a terse neighbour. */
+function isChecklistItem(
+  { units }: SourceAnalysis,
+  { index, isListItem }: Unit
+): boolean {
+  return (
+    isListItem &&
+    units
+      .slice(Math.max(0, index - 1), index + 2)
+      .some(
+        (item) =>
+          item.isListItem &&
+          item.isBlockStart &&
+          item.isBlockEnd &&
+          item.size.wordCount <= MAX_TERSE_WORD_COUNT
+      )
   );
 }
 
@@ -121,7 +144,6 @@ export function rankTakeaways(
   ].filter(
     (unit) => unit.kind === 'sentence' && unit.quality >= MIN_QUALITY && !unit.isQuestion
   );
-  const isParallel = hasParallelLeads(outline);
   const hasTopicalPoints = outline.kind !== 'passages';
   const introduction = new Set(outline.introduction);
   const bodyStart = outline.segments[0]?.lead?.index ?? 0;
@@ -133,11 +155,16 @@ export function rankTakeaways(
       return Math.max(ramp, THESIS_CLOSENESS);
     if (ramp === 0) return 0;
     if (hasTopicalPoints) {
+      const isGeneral =
+        isOnSubject(analysis, unit) || (isMaxim(unit) && !unit.isImperative);
       const concludes =
         isInClosingParagraph(outline, unit) &&
         (unit.role === 'conclusion' ||
-          (isOnSubject(analysis, unit) && !unit.hasNumber && !outline.isProcedure));
-      return LAST_POINT_CLOSENESS[concludes ? 'onSubject' : 'other'] * ramp;
+          (isGeneral &&
+            unit.role !== 'problem' &&
+            !unit.hasNumber &&
+            !outline.isProcedure));
+      return LAST_POINT_CLOSENESS[concludes ? 'general' : 'other'] * ramp;
     }
     // A recording may be cut anywhere.
     return isLongRecording(analysis, outline) ? 0.25 * ramp : ramp;
@@ -151,9 +178,15 @@ export function rankTakeaways(
     const isSkipped =
       isBackground && !unit.namesSubject && sentences.length > MAX_EXHAUSTIVE_COUNT;
     if (isSkipped || !isEligible(unit)) return;
+    if (outline.kind !== 'passages' && isChecklistItem(analysis, unit)) return;
     const isDetail =
       (isBackground && !unit.cues.has('generalization')) ||
-      (isParallel && closeness < 0.5 && unit.index > bodyStart);
+      (hasTopicalPoints &&
+        closeness <= LAST_POINT_CLOSENESS.other &&
+        unit.index > bodyStart &&
+        (outline.kind === 'list' ||
+          unit.role === 'problem' ||
+          !isThesis(analysis, unit)));
     const substance =
       getSubstance(unit, closeness) + (isOnSubject(analysis, unit) ? SUBJECT_BONUS : 0);
     // A last sentence is the author's conclusion only if it says something general.

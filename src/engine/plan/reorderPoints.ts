@@ -1,4 +1,5 @@
 import { getPointExcerpts } from './excerpts';
+import { isMaxim, isOnSubject } from './rankTakeaways';
 import type { Preferences } from './selection';
 import type { Plan, Point } from './types';
 
@@ -16,7 +17,7 @@ function isContinuation(point: Point | undefined): boolean {
 /** Rewrite's order: the strongest point first. Steps and stories keep their order. */
 export function reorderPoints(
   { points, outline }: Plan,
-  { values }: Preferences
+  { values, analysis }: Preferences
 ): Point[] {
   if (outline.isSequential || points.length < 2 || isContinuation(points[0]))
     return points;
@@ -34,7 +35,13 @@ export function reorderPoints(
   const isMovable = (point: Point, position: number): boolean => {
     const next = points[position + 1];
     // Under headings, a point with no lead belongs to the heading before it.
-    const isWholeSection = !hasHeadings || (point.lead !== null && next?.lead !== null);
+    // In prose, only a paragraph that opens with a general statement can come first.
+    const [{ unit }] = getPointExcerpts(point);
+    const isWholeSection = hasHeadings
+      ? point.lead !== null && next?.lead !== null
+      : unit.isBlockStart &&
+        unit.dependency === 0 &&
+        (isMaxim(unit) || isOnSubject(analysis, unit));
     return (
       position > 0 && isWholeSection && !isContinuation(point) && !isContinuation(next)
     );

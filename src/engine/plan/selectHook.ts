@@ -1,6 +1,7 @@
 import type { Outline, Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt, measureHook } from './excerpts';
+import { isThesis } from './rankTakeaways';
 import {
   isAvailable,
   keepsPromise,
@@ -139,6 +140,33 @@ function findSentenceHooks(
   ];
 }
 
+/** The short sentences after the introduction that may be moved up as the hook. */
+function getBodyCandidates(
+  { analysis, variantIndex }: Selection,
+  { kind, segments }: Outline,
+  { hookKind, hookLimit }: FormatBudget
+): Unit[] {
+  const { isEnglish, isSpeech, titleUnit } = analysis;
+  const maxWordCount = Math.min(hookLimit.wordCount, MAX_BODY_HOOK_WORD_COUNT);
+  const isCandidate = ({ size, namesSubject }: Unit): boolean =>
+    size.wordCount <= maxWordCount && (namesSubject || !isEnglish);
+  const isLongProse = kind === 'passages' && segments.length > MAX_SHORT_SEGMENT_COUNT;
+  if (
+    !isEnglish ||
+    (hookKind === 'headline' && titleUnit === null) ||
+    (isLongProse && (isSpeech || variantIndex > 0))
+  )
+    return segments.flatMap(({ units }) => units.filter(isCandidate));
+  if (hookKind !== 'sentence' || titleUnit?.quality !== 1) return [];
+  // Under a title. A point keeps its first sentence, and the last point may hold the takeaway.
+  return segments
+    .slice(0, -1)
+    .flatMap(({ lead, units }) => units.slice(lead ? 1 : 0))
+    .filter(
+      (unit) => isCandidate(unit) && (variantIndex > 0 || isThesis(analysis, unit))
+    );
+}
+
 /** Candidate hooks: the title, an opening heading, and standalone sentences. */
 export function findHooks(
   selection: Selection,
@@ -146,7 +174,7 @@ export function findHooks(
   budget: FormatBudget,
   listedCount: number
 ): Passage[] {
-  const { isEnglish, isSpeech, titleUnit } = selection.analysis;
+  const { isEnglish } = selection.analysis;
   const { hookLimit, hookKind } = budget;
   const introduction = new Set(outline.introduction);
   const firstSentence = findFirstSentence(outline);
@@ -156,23 +184,7 @@ export function findHooks(
     if (unit === firstSentence) return SCORES.firstSentence;
     return introduction.has(unit) ? 0 : SCORES.outsideIntroduction;
   };
-  // An authored point keeps its sentences, and the first variant of prose starts at its start.
-  const isLongProse =
-    outline.kind === 'passages' && outline.segments.length > MAX_SHORT_SEGMENT_COUNT;
-  const lacksHeadline = hookKind === 'headline' && titleUnit === null;
-  const searchesBody =
-    !isEnglish ||
-    lacksHeadline ||
-    (isLongProse && (isSpeech || selection.variantIndex > 0));
-  const maxBodyWordCount = Math.min(hookLimit.wordCount, MAX_BODY_HOOK_WORD_COUNT);
-  const bodyUnits = searchesBody
-    ? outline.segments.flatMap(({ units }) =>
-        units.filter(
-          ({ size, namesSubject }) =>
-            size.wordCount <= maxBodyWordCount && (namesSubject || !isEnglish)
-        )
-      )
-    : [];
+  const bodyUnits = getBodyCandidates(selection, outline, budget);
 
   const hooks = [...outline.introduction, ...bodyUnits].flatMap((unit): Passage[] => {
     if (

@@ -33,6 +33,7 @@ interface Run {
 }
 
 const BLOCK_CROSSING_PENALTY = 0.04;
+const OPEN_PARAGRAPH_PENALTY = 0.2;
 const SHORTENING_PENALTY = 0.1;
 /** One weak sentence spoils a passage, so the minimum value counts beside the mean. */
 const MIN_VALUE_WEIGHT = 0.35;
@@ -41,6 +42,11 @@ const MAX_RUN_GAIN = 0.08;
 const MAX_TERSE_WORD_COUNT = 4;
 const MAX_LENGTH_RATIO = 1.2;
 const MIN_SHORTENED_WORD_COUNT = 11;
+
+/** The first sentence of a longer paragraph only leads up to the rest. */
+function opensParagraph({ isBlockStart, isBlockEnd, isListItem }: Unit): boolean {
+  return isBlockStart && !isBlockEnd && !isListItem;
+}
 
 function continues(previous: Excerpt | null | undefined, unit: Unit): boolean {
   return (
@@ -77,12 +83,14 @@ function findRun(
   request: PassageRequest,
   start: number
 ): Run | undefined {
-  const { pool, limit, shortfallPenalty = 0 } = request;
+  const { pool, previous, limit, shortfallPenalty = 0 } = request;
   const { units, isEnglish } = selection.analysis;
   const first = pool[start];
   const targetWordCount = Math.max(request.wordCount, 1);
   const longSentenceWordCount =
     Math.min(targetWordCount, selection.sentenceWordCount * 1.5) * MAX_LENGTH_RATIO;
+  const followsSentence =
+    previous?.unit.kind === 'sentence' && previous.unit.index < first.index;
   let best: Run | undefined;
   let wordCount = 0;
   let characterCount = EXCERPT_OVERHEAD;
@@ -139,6 +147,9 @@ function findRun(
         value +
         getEndScore(unit, units[unit.index + 1], lengthRatio) -
         (shortForm ? SHORTENING_PENALTY : 0) -
+        ((end > start || followsSentence) && opensParagraph(unit)
+          ? OPEN_PARAGRAPH_PENALTY
+          : 0) -
         shortfallPenalty * Math.max(0, 0.85 - lengthRatio);
       if (!best || score > best.score) best = { start, end, score, shortForm };
     }

@@ -1,5 +1,4 @@
-import type { Unit } from '../analyze/types';
-import { findHeading } from '../phrase/findHeading';
+import { findHeading, getShownKeys, isHeadingFree } from '../phrase/findHeading';
 import {
   getOpeningLeadIns,
   getTakeawayLeadIns,
@@ -12,7 +11,7 @@ import { phrasePassage } from '../phrase/phrasePassage';
 import { canElaborate, phrasePoint } from '../phrase/phrasePoints';
 import { createGeneratedSpan, createSourceSpan, joinSpans } from '../phrase/spans';
 import { addCallToAction, addLeadIn, rotatePhrases, type Voice } from '../phrase/voice';
-import { createPoint, getPlanExcerpts } from '../plan/excerpts';
+import { createPoint } from '../plan/excerpts';
 import { canBeHeading } from '../plan/planPoints';
 import type { Excerpt, Plan, Point } from '../plan/types';
 import { toHeadline } from '../text/sentenceCase';
@@ -50,19 +49,6 @@ function appendParagraph(section: Section, spans: Span[]): Section {
 /** A heading that reads "Subject" or "Sign-off" is still content. */
 function hasRole(section: Section, label: string): boolean {
   return section.label === label && section.labelOrigin === undefined;
-}
-
-/** The keys of the units that no heading may repeat. */
-function getShownKeys(plan: Plan, { excludedKeys }: Voice): Set<string> {
-  return new Set([...excludedKeys, ...getPlanExcerpts(plan).map(({ unit }) => unit.key)]);
-}
-
-function isHeadingFree(plan: Plan, voice: Voice, unit: Unit): boolean {
-  return (
-    unit.quality > 0 &&
-    unit.promisedCount === null &&
-    !getShownKeys(plan, voice).has(unit.key)
-  );
 }
 
 function createPointSections(plan: Plan, voice: Voice): Section[] {

@@ -17,7 +17,7 @@ export const CUE_PHRASES = {
     stay tuned, our newsletter, my newsletter, our mailing list, sponsored by,
     our sponsor, our sponsors, brought to you by, promo code, get in touch, contact us,
     email us, email me, reach out to us, reach out to me, drop us a, let us know,
-    let me know, love to hear, we're hiring, we are hiring, originally published,
+    let me know, love to hear, we're hiring, we are hiring, they're hiring, is hiring, originally published,
     originally posted, originally appeared, cross posted, guest post, guest authored,
     this post was, this article was, ^posted by, ^written by, photo by, photo credit,
     image credit, cover photo, cover image, header image, featured image, on unsplash,
@@ -67,7 +67,7 @@ export const CUE_PHRASES = {
     previously published, previously wrote, ^pictured, ^source, screenshot, screenshots,
     the diagram, previous point, we posted, i posted, this report, yesterday's post,
     today's post, we shared, we detailed, last week's, included here, listed here,
-    ^updated, ^last updated, ^notice that, if you remember, techniques above, tips above, steps above, of a series, in a series, we're sharing, i'm sharing, let's unpack,
+    ^updated, ^last updated, ^notice that, ^today we'll, ^today i'll, if you remember, techniques above, tips above, steps above, of a series, in a series, we're sharing, i'm sharing, let's unpack,
     let's dive, let's explore, let's take a look, i'll explain, i'll show, we'll look,
     we'll explore, i'll walk, i'll get into, watch the entire, watch the full, you can see the, my post, our post, this list, this newsletter,
     i was talking about, i talked about, diagram, the figure, the chart, the table,
@@ -133,7 +133,7 @@ export const CUE_PHRASES = {
     several things, a number of, some tips, some of the tips, some ways, some things,
     some of the things, let me explain, read on, is simple, was simple, is this,
     these are some, there are steps, a couple of things, consider this, picture this,
-    there are different, there are several, there are a few, there are many ways,
+    there are other, there are different, there are several, there are a few, there are many ways,
     a couple of reasons, below are, some other things, i want to say, i want to tell,
     i want to share, let us be, let's be honest, let's be real, let me be`,
   /** Introduces a view that the next sentence rejects. */
@@ -183,13 +183,13 @@ export const CUE_PHRASES = {
     we will be, can't wait, coming soon, coming weeks, coming months, next week,
     feel free, sign up, good luck, i intend to, i plan to, in the near future,
     going forward, stay safe, ^tomorrow, next time, we'll detail, we'll cover,
-    we'll share, i'll cover, i'll share, i'll be sharing, i'll write, ^hopefully, ^may,
+    we'll share, i'll cover, i'll share, i'll be sharing, i'll write, ^hopefully, ^next up, ^up next, ^may,
     ^long live, ^here's to, ^happy, ^enjoy, ^have fun, best of luck, i wish you, all set,
     another time, another day, more to tell, more to come, to be continued, next part,
     in part, excited to, excited about, excited for, will keep you, keep an eye out,
     we'll continue, we will continue, i'll continue, i will continue, we'd love,
     we welcome, we invite, we encourage you, if you're interested, if you are interested,
-    if you'd like, if you would like, reach out, there you have it, ^congratulations`,
+    if you'd like, if you would like, reach out, there you have it, congratulations`,
 } as const;
 
 export type Cue = keyof typeof CUE_PHRASES;
