@@ -11,7 +11,7 @@ const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
 const MARKUP_PATTERN =
   /<\/?[a-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=\{|^#+ | \.$/;
 const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,)]/;
-const FOOTNOTE_PATTERN = /^[(*†]/;
+const FOOTNOTE_PATTERN = /^(?:[(*†]|\d: )/;
 /** A parenthesis of four or more words. */
 const ASIDE_PATTERN = /\((?:[^\s)]+ ){3}/;
 const FAQ_ENTRY_PATTERN = /^[QA]\d?: /;
@@ -166,7 +166,7 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     if (unit.kind === 'heading' && (block.depth <= backMatterDepth || !isInTail)) {
       backMatterDepth =
         BACK_MATTER_HEADING_PATTERN.test(unit.text) ||
-        (isInTail && unit.cues.has('boilerplate'))
+        (isInTail && (unit.cues.has('boilerplate') || unit.key === 'notes'))
           ? block.depth
           : Infinity;
     }

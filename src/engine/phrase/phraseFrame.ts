@@ -135,9 +135,12 @@ export function phraseBareTakeaway(
 
 /** True when the takeaway is certain enough to be announced as the source's lesson. */
 function hasLesson({ analysis }: Voice, { takeaway, outline }: Plan): boolean {
+  const first = takeaway[0]?.unit;
+  if (!first || first.kind === 'title') return first !== undefined;
   const units = takeaway.map(({ unit }) => unit);
   return (
-    units[0]?.kind === 'title' ||
+    !first.isNarrative &&
+    !first.isFragment &&
     rankTakeaways(analysis, outline, (unit) => units.includes(unit)).some(
       ({ unit, score }) => score >= MIN_LESSON_SCORE && isMaxim(unit)
     )

@@ -5,7 +5,7 @@ import { repeats } from './scorePassage';
 import type { Passage } from './selectPassage';
 import { findHooks } from './selectHook';
 import { markUsed, pickCandidate, type Selection } from './selection';
-import { findBridge, findFirstSentence, findSetup } from './selectSetup';
+import { findBridge, findSetup } from './selectSetup';
 import type { Excerpt, FormatBudget } from './types';
 
 interface Opening {
@@ -57,7 +57,9 @@ function addTitledHooks(
   const title = hooks.find(({ excerpts }) => excerpts[0].unit.kind !== 'sentence');
   if (!title || !titledHookLimit) return hooks;
   const [{ unit: titleUnit }] = title.excerpts;
-  const firstSentence = findFirstSentence(outline);
+  const firstSentence = outline.introduction.find(
+    ({ kind, role }) => kind === 'sentence' && role !== 'boilerplate'
+  );
   const titledHooks = hooks
     .filter(
       ({ excerpts: [{ unit }, ...sequels] }) =>

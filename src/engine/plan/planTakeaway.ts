@@ -2,7 +2,7 @@ import { getRatio } from '../analyze/outline/segments';
 import type { Outline, Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt, sumSizes } from './excerpts';
-import { rankTakeaways, type RankedUnit } from './rankTakeaways';
+import { hasTopicalPoints, rankTakeaways, type RankedUnit } from './rankTakeaways';
 import { getClarity, getRepetitionPenalty } from './scorePassage';
 import {
   isAvailable,
@@ -26,7 +26,6 @@ const MIN_SCORES = {
   list: 0.65,
   sections: 0.55,
   story: 0.3,
-  passages: -Infinity,
 };
 const MAX_ANTECEDENT_COUNT = 2;
 const MAX_SHORTENING_RATIO = 3;
@@ -178,8 +177,9 @@ export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean 
 /** Below this score, a detail of one item closes a list worse than the tone's own line does. */
 function getMinScore(outline: Outline): number {
   if (isAdviceList(outline)) return MIN_SCORES.advice;
-  const isStory = outline.kind === 'sections' && outline.isSequential;
-  return MIN_SCORES[isStory ? 'story' : outline.kind];
+  if (!hasTopicalPoints(outline)) return -Infinity;
+  if (outline.kind === 'list') return MIN_SCORES.list;
+  return outline.isSequential ? MIN_SCORES.story : MIN_SCORES.sections;
 }
 
 /** Selects a closing statement. A point's lead and its first support are never used. */

@@ -20,6 +20,8 @@ const DETAIL_PENALTY = 0.3;
 const THESIS_CLOSENESS = 0.6;
 /** The end of the last point is about that point, unless it turns general. */
 const LAST_POINT_CLOSENESS = { general: 0.8, other: 0.3 };
+const MIN_TOPICAL_COUNT = 3;
+const PERSONAL_PRONOUN_PATTERN = /\b(?:I|[Mm]y|me|[Ss]?[Hh]e|[Hh]is|[Hh]er)\b/;
 const SPECIFIC_MARK_PATTERN = /[(\d/]| [-–] |\bfirst (?:thing|step)\b/;
 
 function countTitleStems({ titleUnit }: SourceAnalysis, { stems }: Unit): number {
@@ -34,14 +36,18 @@ export function isOnSubject(analysis: SourceAnalysis, unit: Unit): boolean {
   return sharedCount >= 2 || (sharedCount === 1 && unit.namesSubject);
 }
 
+/** True for a sentence about the author or another individual. */
+function isPersonal({ text }: Unit): boolean {
+  return PERSONAL_PRONOUN_PATTERN.test(text);
+}
+
 /** True for advice or a general claim in the present tense, with no name, figure or aside. */
 export function isMaxim(unit: Unit): boolean {
   const { cues, role } = unit;
   const isGeneral =
     role === 'advice' ||
     role === 'conclusion' ||
-    cues.has('generalization') ||
-    (unit.isSecondPerson && !unit.isFirstPerson);
+    ((cues.has('generalization') || unit.isSecondPerson) && !isPersonal(unit));
   return (
     isGeneral &&
     !unit.isNarrative &&
@@ -49,6 +55,7 @@ export function isMaxim(unit: Unit): boolean {
     !unit.isQuestion &&
     !cues.has('announcement') &&
     !cues.has('signpost') &&
+    !(cues.has('concession') && !cues.has('contrast')) &&
     unit.nameStems.length === 0 &&
     !SPECIFIC_MARK_PATTERN.test(unit.text)
   );
@@ -66,13 +73,22 @@ export function isThesis(analysis: SourceAnalysis, unit: Unit): boolean {
   );
 }
 
+function statesProblem({ role, cues }: Unit): boolean {
+  return role === 'problem' || cues.has('concession');
+}
+
+/** True when each point has its own topic, so that the last one need not conclude the source. */
+export function hasTopicalPoints({ kind, segments }: Outline): boolean {
+  return kind === 'list' || (kind === 'sections' && segments.length >= MIN_TOPICAL_COUNT);
+}
+
 /** How general and instructive `unit` is. `closeness` is 1 for the source's last sentence. */
 function getSubstance(unit: Unit, closeness: number): number {
   const { cues } = unit;
   return (
     (unit.role === 'conclusion' ? 0.35 * (unit.isNarrative ? closeness : 1) : 0) +
     (unit.isImperative || cues.has('advice') ? 0.25 : 0) +
-    (cues.has('generalization') ? 0.12 : 0) +
+    (cues.has('generalization') && !isPersonal(unit) ? 0.12 : 0) +
     (cues.has('contrast') ? 0.04 : 0) +
     (unit.isSecondPerson ? 0.1 : 0) +
     (unit.namesSubject ? 0.12 : 0) +
@@ -94,6 +110,7 @@ function getWeakness(unit: Unit): number {
     (unit.role === 'problem' ? 0.15 : 0) +
     (cues.has('signpost') || unit.promisedCount !== null ? 0.3 : 0) +
     (unit.isListItem ? 0.2 : 0) +
+    (cues.has('continuation') && unit.role !== 'conclusion' ? 0.12 : 0) +
     (unit.isEnumerated && !unit.isBlockEnd ? 0.2 : 0) +
     (unit.isFragment ? 0.7 : 0) +
     0.15 * Math.min(unit.nameStems.length, 3) +
@@ -131,6 +148,18 @@ function isInClosingParagraph({ segments, ending, kind }: Outline, unit: Unit): 
   return ending.length === 0 && !unit.isListItem && isLate;
 }
 
+/** True for a sentence of the last point that is about the whole source, or that ends its story. */
+function canConclude(analysis: SourceAnalysis, outline: Outline, unit: Unit): boolean {
+  if (unit.role === 'conclusion') return true;
+  if (outline.isProcedure || unit.hasNumber || unit.role === 'problem') return false;
+  if (isOnSubject(analysis, unit)) return true;
+  return (
+    outline.kind === 'sections' &&
+    ((isMaxim(unit) && !unit.isImperative) ||
+      (outline.isSequential && unit.isFirstPerson))
+  );
+}
+
 /** Scores the sentences that satisfy `isEligible` by how well they sum up the source, best first. */
 export function rankTakeaways(
   analysis: SourceAnalysis,
@@ -144,26 +173,19 @@ export function rankTakeaways(
   ].filter(
     (unit) => unit.kind === 'sentence' && unit.quality >= MIN_QUALITY && !unit.isQuestion
   );
-  const hasTopicalPoints = outline.kind !== 'passages';
+  const isTopical = hasTopicalPoints(outline);
   const introduction = new Set(outline.introduction);
   const bodyStart = outline.segments[0]?.lead?.index ?? 0;
   const endingStart = outline.ending[0]?.index ?? Infinity;
   const getCloseness = (unit: Unit, distanceToEnd: number): number => {
     const ramp = Math.max(0, 1 - distanceToEnd / CLOSING_SENTENCE_COUNT) ** 1.5;
     if (unit.index >= endingStart) return 0.6 + 0.4 * ramp;
-    if (introduction.has(unit) && isThesis(analysis, unit))
+    if (introduction.has(unit) && isThesis(analysis, unit) && !statesProblem(unit))
       return Math.max(ramp, THESIS_CLOSENESS);
     if (ramp === 0) return 0;
-    if (hasTopicalPoints) {
-      const isGeneral =
-        isOnSubject(analysis, unit) || (isMaxim(unit) && !unit.isImperative);
+    if (isTopical) {
       const concludes =
-        isInClosingParagraph(outline, unit) &&
-        (unit.role === 'conclusion' ||
-          (isGeneral &&
-            unit.role !== 'problem' &&
-            !unit.hasNumber &&
-            !outline.isProcedure));
+        isInClosingParagraph(outline, unit) && canConclude(analysis, outline, unit);
       return LAST_POINT_CLOSENESS[concludes ? 'general' : 'other'] * ramp;
     }
     // A recording may be cut anywhere.
@@ -181,12 +203,10 @@ export function rankTakeaways(
     if (outline.kind !== 'passages' && isChecklistItem(analysis, unit)) return;
     const isDetail =
       (isBackground && !unit.cues.has('generalization')) ||
-      (hasTopicalPoints &&
+      (isTopical &&
         closeness <= LAST_POINT_CLOSENESS.other &&
         unit.index > bodyStart &&
-        (outline.kind === 'list' ||
-          unit.role === 'problem' ||
-          !isThesis(analysis, unit)));
+        (outline.kind === 'list' || statesProblem(unit) || !isThesis(analysis, unit)));
     const substance =
       getSubstance(unit, closeness) + (isOnSubject(analysis, unit) ? SUBJECT_BONUS : 0);
     // A last sentence is the author's conclusion only if it says something general.

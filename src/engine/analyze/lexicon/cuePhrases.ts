@@ -67,7 +67,7 @@ export const CUE_PHRASES = {
     previously published, previously wrote, ^pictured, ^source, screenshot, screenshots,
     the diagram, previous point, we posted, i posted, this report, yesterday's post,
     today's post, we shared, we detailed, last week's, included here, listed here,
-    ^updated, ^last updated, ^notice that, ^today we'll, ^today i'll, if you remember, techniques above, tips above, steps above, of a series, in a series, we're sharing, i'm sharing, let's unpack,
+    ^updated, ^last updated, ^notice that, before i get into, explore another time, ^today we'll, ^today i'll, if you remember, techniques above, tips above, steps above, of a series, in a series, we're sharing, i'm sharing, let's unpack,
     let's dive, let's explore, let's take a look, i'll explain, i'll show, we'll look,
     we'll explore, i'll walk, i'll get into, watch the entire, watch the full, you can see the, my post, our post, this list, this newsletter,
     i was talking about, i talked about, diagram, the figure, the chart, the table,
@@ -169,7 +169,8 @@ export const CUE_PHRASES = {
     to summarize, to summarise, ultimately, all in all, above all, ^remember, ^overall,
     at the end of the day, the point is, most important thing, most importantly,
     what matters, i learned, i've learned, we learned, we've learned, taught me,
-    taught us, i realized, i realised, the crux, tl dr`,
+    taught us, i realized, i realised, the crux, tl dr, comes down to, boils down to,
+    more than anything, make no mistake, at its core, in retrospect, looking back`,
   /** A decision, a discovery or an outcome, without which a story skips a step. */
   turningPoint: `i decided, we decided, i chose, we chose, i quit, i was quitting,
     i resigned, i realized, i realised, we realized, we realised, i discovered,
@@ -179,7 +180,8 @@ export const CUE_PHRASES = {
     suddenly, one day, we launched, i launched`,
   /** Plans, wishes and announcements, which end many posts and make poor takeaways. */
   announcement: `look forward, looking forward, we're excited, we are excited,
-    i'm excited, we're thrilled, we're proud, we hope, i hope, we plan, we'll be,
+    i'm excited, we're thrilled, we're proud, we hope, i hope you, i hope this, i hope that,
+    ^let us begin, ^let's begin, about that later, we plan, we'll be,
     we will be, can't wait, coming soon, coming weeks, coming months, next week,
     feel free, sign up, good luck, i intend to, i plan to, in the near future,
     going forward, stay safe, ^tomorrow, next time, we'll detail, we'll cover,
