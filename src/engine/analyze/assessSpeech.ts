@@ -6,6 +6,9 @@ export { getFluency } from './speech/getFluency';
 const MAX_SPONSOR_GAP = 6;
 const HOUSEKEEPING_DISTANCE = 3;
 const MIN_RECORDING_UNIT_COUNT = 40;
+const MIN_CLAIM_STEM_COUNT = 5;
+const LATE_PRONOUN_INDEX = 6;
+const WEAK_DEPENDENCY = 0.4;
 const MIN_MEDIAN_QUALITY = 0.62;
 const MAIN_SPEAKER_RATIO = 0.55;
 
@@ -38,6 +41,29 @@ function demoteHousekeeping(units: Unit[]): void {
   }
 }
 
+/** A speaker uses pronouns loosely, so one that follows the sentence's own subject is only a risk. */
+function relaxDependencies(units: Unit[]): void {
+  for (const unit of units) {
+    const { needsPrevious, dependency, cues, tokens, stems, index } = unit;
+    if (
+      !needsPrevious ||
+      dependency < 1 ||
+      cues.has('backReference') ||
+      stems.length < MIN_CLAIM_STEM_COUNT
+    )
+      continue;
+    const pronounIndex = tokens.findIndex(
+      ({ isAnaphor, word }) => isAnaphor && word !== 'that'
+    );
+    if (
+      pronounIndex >= LATE_PRONOUN_INDEX &&
+      !units[index - 1].needsNext &&
+      !tokens.some(({ classes }) => classes.personPronoun)
+    )
+      Object.assign(unit, { needsPrevious: false, dependency: WEAK_DEPENDENCY });
+  }
+}
+
 /** An output has one voice, so the main speaker's sentences are preferred. */
 function favorMainSpeaker(units: Unit[]): void {
   const wordCounts = new Map<string | undefined, number>();
@@ -65,9 +91,10 @@ export function normalizeQualities(units: Unit[]): void {
   for (const unit of units) unit.quality **= exponent;
 }
 
-/** Lowers, in place, the quality of the parts of a recording that are not its content. */
+/** Adjusts, in place, the qualities and dependencies of a recording's units. */
 export function assessSpeech(units: Unit[]): void {
   removeSponsorMessages(units);
   favorMainSpeaker(units);
   demoteHousekeeping(units);
+  relaxDependencies(units);
 }

@@ -1,4 +1,4 @@
-import { removeDisfluencies } from '../../parse/speech/disfluencies';
+import { removeDisfluencies, removeSoundCues } from '../../parse/speech/disfluencies';
 import type { Block, ParsedSource } from '../../parse/types';
 import { SPEECH_KINDS } from './detectSpeech';
 import { splitRunOn } from './splitRunOn';
@@ -18,7 +18,9 @@ function editBlock(block: Block, hasDisfluencies: boolean): Block {
   return {
     ...block,
     sentences: block.sentences
-      .map((sentence) => (hasDisfluencies ? removeDisfluencies(sentence) : sentence))
+      .map((sentence) =>
+        hasDisfluencies ? removeDisfluencies(removeSoundCues(sentence).trim()) : sentence
+      )
       .filter((sentence) => !isBackchannel(sentence))
       .flatMap(splitRunOn)
       .map(tightenSentence),

@@ -18,13 +18,12 @@ const VAGUE_WORDS = createWordSet(`
   stuff whatever just yeah okay oh cool awesome etc cetera today
   interesting maybe super amazing guess gotta
 `);
-const BREAK_MARK_PATTERN = / - |\.\.\.|…|-$|[a-z], [A-Z][a-z]+[.?]$/;
+const BREAK_MARK_PATTERN = / - |[A-Z]\w+ [A-Z]\w+: |\.\.\.|…|-$|[a-z], [A-Z][a-z]+[.?]$/;
 /** A reply, or the naming of something that only the audience sees. */
 const DEICTIC_OPENING_PATTERN =
-  /^(?:(?:No|Yes|Absolutely|Definitely),|(?:This is|These are) (?:an? |the |my |our |[A-Z])|Look at |The following is |["“]|[A-Z]\w+ [A-Z]\w+: )/;
-const COMFORTABLE_WORD_COUNT = 20;
+  /^(?:(?:No|Yes|Absolutely|Definitely),|(?:This is|These are) (?:an? |the |my |our |[A-Z])|Look at |The following is |["“])/;
 /** The fluency of a sentence by its number of keywords, for the fewest. */
-const FLUENCY_BY_STEM_COUNT = [0.3, 0.5, 0.78, 0.92];
+const FLUENCY_BY_STEM_COUNT = [0.3, 0.45, 0.72, 0.9];
 /** Each defect multiplies the fluency by its factor. */
 const FACTORS = {
   restart: 0.35,
@@ -33,9 +32,8 @@ const FACTORS = {
   splice: 0.72,
   situation: 0.55,
   vagueWord: 0.9,
-  extraSubject: 0.87,
+  extraSubject: 0.92,
   extraComma: 0.92,
-  extraWord: 0.99,
   incomplete: 0.3,
   addressed: 0.35,
   question: 0.8,
@@ -66,7 +64,6 @@ export function getFluency(unit: Unit): number {
   return (
     fluency *
     density *
-    FACTORS.extraWord ** Math.max(0, size.wordCount - COMFORTABLE_WORD_COUNT) *
     FACTORS.extraComma ** Math.max(0, commaCount - 2) *
     FACTORS.extraSubject ** Math.max(0, subjectCount - 3) *
     (isIncomplete(unit) ? FACTORS.incomplete : 1) *

@@ -17,10 +17,10 @@ export interface ScoredSentence {
   closingScore: number;
 }
 
-const MIN_QUALITY = 0.4;
+const MIN_QUALITY = 0.36;
 const MAX_JOIN_COUNT = 5;
 /** A further stretch must open on a main keyword, so that the excerpt keeps one subject. */
-const MIN_RESTART_PROMINENCE = 0.7;
+const MIN_RESTART_PROMINENCE = 0.6;
 const GAP_COSTS = {
   base: 0.08,
   perWord: 0.005,
@@ -31,11 +31,10 @@ const GAP_COSTS = {
 const BOUNDARY_COSTS = { adjacent: 0.5, gap: 1.2 };
 const COHESIVE_CROSSING_COUNT = 5;
 /** A sentence below this quality lowers the score of its stretch. */
-const NEUTRAL_QUALITY = 0.85;
+const NEUTRAL_QUALITY = 0.88;
 const MAX_HOOK_WORD_COUNT = 20;
-/** The opening is the hook of every format, so it outweighs any other sentence. */
-const OPENING_WEIGHT = 1.5;
-const CLOSING_WEIGHT = 1.3;
+const OPENING_SCALE = 1.5;
+const CLOSING_SCALE = 1.3;
 /** Words that presuppose an earlier statement. */
 const PRESUPPOSING_WORDS = createWordSet(`
   also still even another other again same too then either instead though those these more now well
@@ -47,7 +46,7 @@ const SUPERLATIVES = createWordSet(
 
 /** A reason, a definition, a contrast or a lesson: what makes a remark worth quoting. */
 const INSIGHT_PATTERN =
-  /\b(?:because|reasons?|means|misconception|mistakes?|turns out|the (?:real|basic|main|whole|big|key|interesting) \w+|(?:is|are) that|one of the (?:big|most|best|main)\w*|most people|a lot of people|people (?:think|tend|often|underestimate)|instead of|rather than|(?:is|are)(?: not|n['’]t) (?:just|about|an?|the)|should)\b/i;
+  /\b(?:because|reasons?|means|misconception|mistakes?|turns out|the (?:real|basic|main|whole|big|key|interesting) \w+|is that|one of the (?:big|most|best|main)\w*|most people|a lot of people|people (?:think|tend|often|underestimate)|instead of|rather than|(?:is|are)(?: not|n['’]t) (?:just|about|an?|the)|you should)\b/i;
 
 function isGeneral({ role, cues }: Unit): boolean {
   return role === 'advice' || role === 'conclusion' || cues.has('generalization');
@@ -106,7 +105,7 @@ function getMerit(unit: Unit, units: Unit[], cohesion: Cohesion): number {
   return (
     1.6 * (quality - NEUTRAL_QUALITY) +
     0.4 * (getNeighborQuality(units, index) - 0.6) +
-    0.008 * Math.min(size.wordCount, 26) +
+    0.01 * Math.min(size.wordCount, 30) +
     0.25 * (cohesion.prominences[index] - 0.6) +
     0.05 * (Math.min(linkCount, 5) - (unit.needsPrevious ? 1 : 2.5)) +
     (isGeneral(unit) ? 0.08 : 0) +
@@ -122,6 +121,7 @@ function getEntryCost(unit: Unit): number {
   if (unit.needsPrevious) return Infinity;
   return (
     0.6 * unit.contextRisk +
+    (unit.tokens[0]?.word === 'because' ? 0.4 : 0) +
     0.5 * countOutsideReferences(unit) +
     0.12 * (unit.referenceStems.length + Math.min(unit.nameStems.length, 2)) +
     (unit.isNarrative ? 0.25 : 0) +
@@ -167,10 +167,11 @@ function getOpeningScore(unit: Unit, entryCost: number, cohesion: Cohesion): num
     2 * (1 - unit.quality) +
     1.6 * entryCost +
     (unit.isNarrative || tokens[0]?.classes.secondPerson ? 0.2 : 0) +
-    (isPersonal(unit) ? 0.25 : 0) +
-    (unit.isImperative || tokens[0]?.classes.subordinator ? 0.25 : 0) +
+    (isPersonal(unit) ? 0.4 : 0) +
+    (unit.isImperative ? 0.45 : 0) +
+    (tokens[0]?.classes.subordinator ? 0.2 : 0) +
     getShapeCost(unit);
-  return OPENING_WEIGHT * (appeal - obscurity);
+  return OPENING_SCALE * (appeal - obscurity);
 }
 
 function getClosingScore(unit: Unit, exitCost: number, cohesion: Cohesion): number {
@@ -187,7 +188,7 @@ function getClosingScore(unit: Unit, exitCost: number, cohesion: Cohesion): numb
     (unit.isNarrative ? 0.3 : 0) +
     (isPersonal(unit) ? 0.3 : 0) +
     getShapeCost(unit);
-  return CLOSING_WEIGHT * (appeal - weakness);
+  return CLOSING_SCALE * (appeal - weakness);
 }
 
 /** The cost of passing over `unit`, which is higher for what prompts a new topic. */

@@ -7,7 +7,9 @@ const OPENING_FILLER_PATTERN = new RegExp(
       'and(?! (?:yet|or)\\b)',
       'so(?! (?:far|much|many|long|few|little|often|do|does|did|is|was|that (?:i|we|you|they|it))\\b)',
       'yeah|yep|okay|ok|alright|all right|anyways?|oh(?: my (?:gosh|god))?|i mean|you know(?=,)',
-      'basically|actually|obviously|honestly|essentially',
+      'basically|actually|obviously|honestly|essentially|literally',
+      // "Because" with no main clause only continues the previous sentence.
+      'because(?= (?:if|when|to me|at the end|otherwise)\\b| (?!of )[^,]+$)',
       '(?:well|now|right|again|look|like|see|guys|also|i guess|by the way|to be honest)(?=,)',
       "like(?= (?:if|when|a lot|even|there|(?:i|you|we|it|they|that|there)['’]\\w+|it|they|(?:i|you|we)(?! (?:said|mentioned|were|was))|how|what|why)\\b)",
     ].join('|') +
@@ -17,9 +19,11 @@ const OPENING_FILLER_PATTERN = new RegExp(
 /** The same after "But", which stays because it carries the contrast. */
 const CONTRAST_FILLER_PATTERN =
   /^But,? (?:(?:yeah|anyways?|I mean|like(?! I (?:said|mentioned))|basically|honestly|again(?=,)),? )+/;
-/** "or something" after a number marks it as approximate, so it stays. */
+/** Before a general claim. Before a name, a number or an event, "I think" marks doubt and stays. */
+const OPINION_PATTERN =
+  /^I (?:do )?think (?:that (?=\w+ \w)(?!is |was |would |will |can |has ))?(?=(?:the|there|you|we|people|most|a lot|if|when|one|what|it['’]s|it is|that['’]s|this is)\b)(?!.*(?:[\dA-HJ-Z]|\b(?:was|were|had)\b))/;
 const CLOSING_FILLER_PATTERN =
-  /(?:,? (?:or whatever|and whatnot|and stuff|(?:and|or) (?:stuff|things) like that|and (?:all )?that (?:kind|sort) of (?:stuff|thing)|so yeah)|,? (?:I would say|I guess|actually)|, (?:so|right|okay|yeah|you know|basically|honestly|obviously|really))\.$/;
+  /(?:,? (?:or whatever|and whatnot|and stuff|(?:and|or) (?:stuff|things) like that|and (?:all )?that (?:kind|sort) of (?:stuff|thing)|(?:so|and) yeah)|,? (?:I would say|I guess|actually|or what have you)|, (?:so|right|okay|yeah|you know|basically|honestly|obviously|really))\.$/;
 
 /** Transcribers mark a pause after a complete sentence with an ellipsis. */
 const PAUSE_PATTERN =
@@ -35,6 +39,7 @@ const QUANTITY =
 
 /** Each pattern runs only on text that contains its `trigger`. */
 const INNER_RULES = [
+  { trigger: 'really', pattern: /\b(?:really,? |just )(?=really )/g, replacement: '' },
   { trigger: 'gonna', pattern: /\bgonna\b/g, replacement: 'going to' },
   { trigger: 'cuz', pattern: /\bcuz\b/g, replacement: 'because' },
   { trigger: 'wanna', pattern: /\bwanna\b/g, replacement: 'want to' },
@@ -68,7 +73,6 @@ const INNER_RULES = [
     ),
     replacement: '',
   },
-  { trigger: 'really', pattern: /\b(?:really,? |just )(?=really )/g, replacement: '' },
   { trigger: 'very', pattern: /\bvery,? (?=very )/g, replacement: '' },
   { trigger: 'go ahead', pattern: /\bgo ahead and /g, replacement: '' },
   // A restart at a comma: "it's the, it's a cheap fix".
@@ -95,6 +99,7 @@ export function tightenSentence(sentence: string): string {
     .map((part, index) => (index % 2 === 1 ? part : removeInnerFillers(part)))
     .join('')
     .replace(OPENING_FILLER_PATTERN, '')
+    .replace(OPINION_PATTERN, '')
     .replace(CONTRAST_FILLER_PATTERN, 'But ');
   const endingStart = Math.max(0, text.length - 40);
   return capitalize(

@@ -9,14 +9,16 @@ interface Path {
   score: number;
 }
 
-/** Eight sentences fill the fixed parts and the fewest points of every format. */
-const UNIT_COUNTS = { min: 8, max: 14 };
-const SUFFICIENT_WORD_COUNT = 150;
+/** A summary needs about six sentences, and is at most half of the full output. */
+const UNIT_COUNTS = { min: 11, max: 16 };
+const SUFFICIENT_WORD_COUNT = 180;
 /** The cost of each word by which a path is short of the sufficient length. */
-const SHORTFALL_COST = 0.012;
-const MAX_EXCERPT_COUNT = 3;
+const SHORTFALL_COST = 0.025;
+/** The first sentence is the hook of every format, so it outweighs any other. */
+const OPENING_WEIGHT = 1.6;
+const MAX_EXCERPT_COUNT = 2;
 /** A later take uses another excerpt only if it scores within this margin of the best. */
-const MAX_SCORE_GAP = 2.5;
+const MAX_SCORE_GAP = 6;
 /** The cost of a sentence that an earlier excerpt has. */
 const REUSE_COST = 1;
 
@@ -60,7 +62,7 @@ function findBestPath(sentences: ScoredSentence[]): Path | null {
     unit,
     previous: null,
     wordCount: unit.size.wordCount,
-    score: openingScore,
+    score: OPENING_WEIGHT * openingScore,
   }));
   let bestPath: Path | null = null;
   for (let count = 2; count <= UNIT_COUNTS.max; count += 1) {
@@ -86,7 +88,7 @@ function listUnits({ previous, unit }: Path): Unit[] {
  * The best excerpts of a recording, best first. An excerpt has one speaker, and consists of
  * one or more stretches: nearly consecutive sentences, of which the first stands alone.
  */
-export function findStretches(units: Unit[]): Unit[][] {
+export function findExcerpts(units: Unit[]): Unit[][] {
   const sentences = scoreSentences(units);
   const excerpts: Unit[][] = [];
   let minScore = -Infinity;
