@@ -24,7 +24,14 @@ const TITLE_PATTERNS = [
 const SPOKEN_TOPIC_PATTERN =
   /\b(?:today|this (?:video|episode|talk))\b.{0,40}?\b(?:talk(?:ing)? about|show you|look(?:ing)? at) ([^,.?!]+)[.!]?$/i;
 
-function findTitleTopic({ text, isFragment, tokens, stems }: Unit): string | null {
+function isUsed({ stem }: Token, units: Unit[]): boolean {
+  return stem !== null && units.some(({ stems }) => stems.includes(stem));
+}
+
+function findTitleTopic(
+  { text, isFragment, tokens, stems }: Unit,
+  units: Unit[]
+): string | null {
   const phrases = text
     .split(TITLE_PART_PATTERN)
     .flatMap((part) =>
@@ -39,6 +46,7 @@ function findTitleTopic({ text, isFragment, tokens, stems }: Unit): string | nul
   const phrase = [...phrases, ...(isNounPhrase ? [text] : [])].find(
     (candidate) =>
       PLAIN_PHRASE_PATTERN.test(candidate) &&
+      tokens.some((token) => candidate.includes(token.text) && isUsed(token, units)) &&
       countWords(candidate) <= MAX_TOPIC_WORD_COUNT
   );
   return phrase ?? null;
@@ -49,11 +57,8 @@ function findTitleNounPhrase(
   { tokens, text: title }: Unit,
   units: Unit[]
 ): string | null {
-  const isNominal = ({ stem, classes, isPastTense }: Token): boolean =>
-    stem !== null &&
-    !classes.verb &&
-    !isPastTense &&
-    units.some(({ stems }) => stems.includes(stem));
+  const isNominal = (token: Token): boolean =>
+    !token.classes.verb && !token.isPastTense && isUsed(token, units);
   let longest: Token[] = [];
   let start = 0;
   tokens.forEach((token, index) => {
@@ -80,7 +85,7 @@ export function findTopic(
   subjectStems: Set<string>,
   { isCommonWord }: Vocabulary
 ): string | null {
-  const titleTopic = titleUnit?.quality === 1 && findTitleTopic(titleUnit);
+  const titleTopic = titleUnit?.quality === 1 && findTitleTopic(titleUnit, units);
   if (titleTopic) return lowercaseTitle(titleTopic, { units, isCommonWord });
   for (const { text } of units.slice(0, INTRODUCTION_UNIT_COUNT)) {
     const phrase = SPOKEN_TOPIC_PATTERN.exec(text)?.[1];
@@ -111,10 +116,12 @@ export function findTopic(
     .slice(0, 2)
     .filter((stem) => titleUnit?.stems.includes(stem) ?? true);
   const minFrequency = Math.min(MIN_NOUN_FREQUENCY, units.length / UNITS_PER_MENTION);
-  return (
-    stems
-      .map((stem) => findKeyNoun(tokenLists, stem, minFrequency))
-      .find((noun) => noun !== null) ??
-    (titlePhrase && lowercaseTitle(titlePhrase, { units, isCommonWord }))
-  );
+  const noun = stems
+    .map((stem) => findKeyNoun(tokenLists, stem, minFrequency))
+    .find((text) => text !== null);
+  const refinesNoun =
+    !noun || titlePhrase?.toLowerCase().includes(noun.toLowerCase().replace(/s$/, ''));
+  return titlePhrase && refinesNoun
+    ? lowercaseTitle(titlePhrase, { units, isCommonWord })
+    : (noun ?? null);
 }

@@ -5,6 +5,7 @@ type WordKind = 'common' | 'name' | 'unknown';
 
 const CAPITALIZED_WORD_PATTERN = /\b[A-Z][a-z]*(?:['’][a-z]+)?(?!\.?\w)/g;
 const SENTENCE_START_PATTERN = /(?:^|[.?!] )["“]?$/;
+const FIRST_WORD_PATTERN = /^[A-Z][a-z]+(?=[ -][a-z])/;
 const FIRST_PERSON_PATTERN = /^I(?:['’]|$)/;
 
 /** Classifies `text` by how the source's sentences spell it after their first word. */
@@ -25,8 +26,12 @@ function classifyWord(text: string, { units, isCommonWord }: CaseEvidence): Word
 
 /** `title` for use within a sentence. A word that may be a name keeps its capital. */
 export function lowercaseTitle(title: string, evidence: CaseEvidence): string {
-  return title.replace(CAPITALIZED_WORD_PATTERN, (word) =>
+  const text = title.replace(CAPITALIZED_WORD_PATTERN, (word) =>
     classifyWord(word, evidence) === 'common' ? word.toLowerCase() : word
+  );
+  // An unknown first word before a common one owes its capital to its position.
+  return text.replace(FIRST_WORD_PATTERN, (word) =>
+    classifyWord(word, evidence) === 'unknown' ? word.toLowerCase() : word
   );
 }
 

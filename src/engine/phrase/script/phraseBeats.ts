@@ -21,8 +21,8 @@ import { SPOKEN_PHRASES } from './spokenPhrases';
 
 /** A title that can follow "That's", which a question cannot. */
 const CLAUSE_TITLE_PATTERN =
-  /^(?:how|why|what) (?!is |are |do |does |did |can |should |will |exactly |if |about |m(?:uch|any) )[\w'’$%, -]+$/;
-/** A command among this many last units is the author's lesson. */
+  /^(?:how (?:to|I|we|my|our|people) |(?:why|what) (?!is |are |do |does |did |can |should |will |exactly |if |about ))[\w'’$%, -]+$/;
+/** A command among this many last units of the ending is the author's lesson. */
 const CLOSING_UNIT_COUNT = 3;
 const ACCOUNT_LEAD_INS = ['Context:'];
 
@@ -108,7 +108,9 @@ export function phrasePayoff(voice: Voice, plan: Plan, limit: TextSize): Span[] 
   const readsOn = unit.index === previousIndex || unit.index === previousIndex + 1;
   const isLesson =
     unit.kind === 'title' ||
-    (unit.isImperative && unit.index >= voice.analysis.units.length - CLOSING_UNIT_COUNT);
+    (unit.isImperative &&
+      !unit.isListItem &&
+      outline.ending.slice(-CLOSING_UNIT_COUNT).includes(unit));
   return isLesson && !readsOn && !outline.isProcedure && unit.role !== 'conclusion'
     ? addLeadIn(voice, voice.phrases.takeawayLeadIns, spans, limit)
     : spans;

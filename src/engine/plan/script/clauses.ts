@@ -12,7 +12,8 @@ const ENCLOSURE_PATTERN = /["“”()]/;
 /** After one of these words, the last clause may be conditional, reported or denied. */
 const SCOPE_PATTERN =
   /\b(?:if|when|unless|imagine|suppose|say|says|said|thought|think|told|myth|assumed?|believed|mistake|wrong|lie)\b/i;
-const ANAPHORIC_PATTERN = /\b(?:also|too|instead|then|there|either|else|same|one|ones)\b/;
+const ANAPHORIC_PATTERN =
+  /\b(?:also|too|instead|then|there|either|else|same|ones)\b|\bone[.!]?$/;
 /** The author's frame around a lesson: "I've learned that", "The truth is,". */
 const LESSON_FRAME_PATTERN =
   /^(?:(?:[\w ]+, )?(?:I|we)(?:['’]ve| have)? (?:\w+ly |also |now )?(?:learn(?:ed|t)|reali[sz]ed?|come to (?:reali[sz]e|believe)|know|believe) that|(?:just |always )?remember(?: that|[,:])|keep in mind that|it turns out(?: that|,)|(?:the|my) (?:\w+ ){0,2}(?:truth|point|lesson|takeaway|reality|key|moral|advice)(?: here| of the story)? is(?: that|[,:])|at the end of the day,) (.+)$/i;

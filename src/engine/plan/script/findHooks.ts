@@ -53,14 +53,15 @@ function scoreSentenceHook(
   const { selection, isComplete } = source;
   const [excerpt] = hook.excerpts;
   const { unit, size } = excerpt;
-  const namesSubject = unit.namesSubject || hasTitleStem(selection, unit);
+  // The subject of a shortened sentence may be in the clause that it lacks.
+  const namesSubject =
+    !hook.isClipped && (unit.namesSubject || hasTitleStem(selection, unit));
   return (
     scoreEntry(hook, new Set()) +
     (unit.isQuestion && !hook.needsNext ? 0 : scoreExit(hook, selection.analysis.units)) +
     getAppeal(excerpt) +
     (namesSubject ? 0.35 : -0.1) -
-    (unit.isFragment ? 0.2 : 0) -
-    (hook.isClipped ? 0.15 : 0) +
+    (unit.isFragment ? 0.2 : 0) +
     (isComplete && !selection.analysis.isSpeech ? 0.6 / (1 + position) : 0.15) -
     (unit.cues.has('stageDirection') ? 0.4 : 0) -
     (size.wordCount < MIN_WORD_COUNT ? 0.7 : 0) -

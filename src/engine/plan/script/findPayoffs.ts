@@ -1,4 +1,5 @@
 import type { Unit } from '../../analyze/types';
+import { terminate } from '../../text/sentenceCase';
 import { isWithinLimit, type TextSize } from '../../text/textLimit';
 import { createExcerpt } from '../excerpts';
 import { isAvailable, isIncluded } from '../selection';
@@ -17,6 +18,8 @@ import { createTitlePassage } from './titles';
 
 const MIN_SUBSTANCE = 0.3;
 const MIN_FULL_WORD_COUNT = 6;
+/** A remark about another person, or a clause such as "How we eat." that lacks its main clause. */
+const REMARK_PATTERN = /^(?:He|She|His|Her)\b|^How (?!.* (?:is|are|matters)\b).*\.$/;
 const TITLE_SCORE = 0.75;
 
 function scorePayoff(source: ScriptSource, payoff: Passage): number {
@@ -24,6 +27,7 @@ function scorePayoff(source: ScriptSource, payoff: Passage): number {
   const lastUnit = getLastUnit(payoff);
   if (payoff.needsNext) return -Infinity;
   const isHalfStatement = isDenial(payoff, source.selection.analysis.units);
+
   const stemCount = units.reduce((count, { stems }) => count + stems.length, 0);
   const substance = Math.max(
     ...units.map((unit) => getSubstance(source.selection, unit))
@@ -37,9 +41,11 @@ function scorePayoff(source: ScriptSource, payoff: Passage): number {
     (/["“]/.test(lastUnit.text) ? 0.15 : 0) +
     (lastUnit.isBlockEnd && !payoff.isClipped ? 0.12 : 0) -
     (lastUnit.isQuestion ? 0.35 : 0) -
-    (lastUnit.isListItem ? (payoff.needsPrevious ? 0.5 : 0.15) : 0) -
-    (lastUnit.isFragment ? 0.3 : 0) -
-    (stemCount < 2 ? 0.25 : 0) -
+    (lastUnit.isListItem ? (payoff.needsPrevious || units.length > 1 ? 0.5 : 0.15) : 0) -
+    (units[0].dependency === 1 && payoff.needsPrevious ? 0.1 : 0) -
+    (lastUnit.isFragment ? 0.55 : 0) -
+    (stemCount < 2 ? 0.35 : 0) -
+    (REMARK_PATTERN.test(payoff.excerpts[0].text) ? 0.35 : 0) -
     (units[0].isEnumerated ? 0.4 : 0) -
     (isHalfStatement ? 0.6 : 0) -
     (payoff.isClipped && substance < 0.4 ? 0.2 : 0) -
@@ -61,7 +67,7 @@ function findStatements(
     !isIncluded(selection, unit);
   const statement = isDivisible ? findClosingStatement(unit) : null;
   if (!statement) return [];
-  const passage = createPassage(createExcerpt(unit, statement), {
+  const passage = createPassage(createExcerpt(unit, terminate(statement)), {
     needsPrevious: false,
     isClipped: false,
   });
@@ -77,6 +83,7 @@ function findTitlePayoffs({ selection }: ScriptSource, limit: TextSize): Passage
     !titleUnit.isNarrative &&
     !titleUnit.hasNumber &&
     !titleUnit.tokens[0].classes.auxiliary &&
+    !titleUnit.tokens[0].classes.listNoun &&
     !/[:|(]/.test(titleUnit.text) &&
     (titleUnit.isImperative || titleUnit.tokens.some(({ classes }) => classes.auxiliary));
   const passage = createTitlePassage(selection.analysis, titleUnit, titleUnit.text, {

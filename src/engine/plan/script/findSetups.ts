@@ -81,18 +81,23 @@ function scoreSetup(source: ScriptSource, hook: Passage | null, setup: Passage):
   );
 }
 
-/** An event from the middle of a story is no opening, but a general claim may be. */
+/** A later sentence can open a script only as a general claim about the subject. */
 function getPositionScore(
-  { isComplete, sentences }: ScriptSource,
+  { isComplete, sentences, selection }: ScriptSource,
   unit: Unit,
   position: number
 ): number {
   if (!isComplete) return 0.3;
   const earliness = 1 / (1 + position / POSITION_HALF_LIFE);
   const isAccount = unit.isNarrative || unit.isFirstPerson;
+  const isAside = selection.analysis.titleUnit
+    ? !hasTitleStem(selection, unit)
+    : !unit.namesSubject;
   const isLate = position > sentences.length / 2;
   return (
-    0.55 * earliness - (isLate ? 0.5 : 0) - (isAccount ? 0.35 * (1 - earliness) ** 2 : 0)
+    0.55 * earliness -
+    (isLate ? 0.5 : 0) -
+    (0.35 * Number(isAccount) + 0.45 * Number(isAside)) * (1 - earliness) ** 2
   );
 }
 

@@ -106,8 +106,12 @@ function createForms(unit: Unit, isEnglish: boolean): Passage[] {
 /** The ways to say `unit`: whole, without its connective, shortened, or one of its clauses. */
 export function getForms(selection: Selection, unit: Unit): Passage[] {
   if (!isAvailable(selection, unit)) return [];
-  if (isIncluded(selection, unit))
-    return [createPassage(createExcerpt(unit, unit.text, true))];
+  if (isIncluded(selection, unit)) {
+    // `applyInclusions` adds a sentence with a label, so that its two units stay together.
+    const hasLabel =
+      unit.kind === 'label' || selection.analysis.units[unit.index - 1]?.kind === 'label';
+    return hasLabel ? [] : [createPassage(createExcerpt(unit, unit.text, true))];
+  }
   if (unit.quality < MIN_QUALITY || unit.isRepeated) return [];
   let forms = formsByUnit.get(unit);
   if (!forms) {

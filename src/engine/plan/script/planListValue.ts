@@ -148,10 +148,19 @@ function fitItems(
   return items.filter((item) => selected.includes(item)).map(({ point }) => point);
 }
 
+/** True for sections such as "Unit tests" and "Integration tests", whose headings end alike. */
+function hasSiblingHeadings({ segments }: Outline): boolean {
+  const lastStems = segments.flatMap(({ lead }) => lead?.stems.slice(-1) ?? []);
+  return lastStems.some((stem) => {
+    const count = lastStems.filter((other) => other === stem).length;
+    return count >= MIN_ITEM_COUNT && count >= segments.length / 2;
+  });
+}
+
 /** The author's tips or steps that fit `limit`, in source order. Empty for prose. */
 export function selectListItems(source: ScriptSource, limit: TextSize): Point[] {
   const { outline } = source;
-  if (!hasParallelLeads(outline)) return [];
+  if (!hasParallelLeads(outline) && !hasSiblingHeadings(outline)) return [];
   const items = fitItems(source, limit, SUPPORT_WORD_COUNTS.full);
   if (items.length === outline.segments.length) return items;
   const briefItems = fitItems(source, limit, SUPPORT_WORD_COUNTS.brief);

@@ -24,6 +24,7 @@ const SCORE_PER_WORD = 0.04;
 const SHORTFALL_PER_WORD = 0.09;
 const GAP_PENALTY = 0.2;
 const MIN_PASSAGE_WORD_COUNT = 13;
+
 const PARAGRAPH_BREAK_PENALTY = 0.1;
 /** Candidates are kept for each range of this many words, so that two can share the beat. */
 const LENGTH_RANGE = 11;
@@ -124,7 +125,7 @@ export function planProseValue(
       size.characterCount += passage.size.characterCount;
       score +=
         passage.score -
-        (passage.size.wordCount < MIN_PASSAGE_WORD_COUNT ? GAP_PENALTY : 0);
+        SHORTFALL_PER_WORD * Math.max(0, MIN_PASSAGE_WORD_COUNT - passage.size.wordCount);
     });
     score +=
       scoreClosing(value[value.length - 1], stems) -

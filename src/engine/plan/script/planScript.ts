@@ -92,8 +92,8 @@ export function planScript(
     unmetOverrideIndexes: [],
   };
   markUsed(selection, getPlanExcerpts(plan));
-  if (points.length === 0) completePlan(selection, plan, budget);
   applyInclusions(selection, plan, budget);
+  if (plan.points.length === 0) completePlan(selection, plan, budget);
   plan.isSourceShort = plan.points.length === 0;
   const isReordered =
     operation === 'rewrite' && plan.points.every(({ isListed }) => isListed);

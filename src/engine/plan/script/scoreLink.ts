@@ -13,6 +13,7 @@ const WEIGHTS = {
   unansweredQuestion: 0.5,
   endsBeforeReversal: 0.35,
   endsOnTransition: 0.3,
+  cutsList: 0.8,
   repetition: 0.6,
 };
 const FULL_CONTINUATION_WORD_COUNT = 18;
@@ -62,9 +63,16 @@ export function scoreExit(passage: Passage, units: Unit[]): number {
   if (passage.needsNext) return -Infinity;
   const unit = getLastUnit(passage);
   if (unit.kind !== 'sentence') return 0;
+  const cutsList =
+    unit.isListItem &&
+    units[unit.index + 1]?.isListItem &&
+    passage.excerpts.some(
+      (excerpt) => !excerpt.unit.isListItem && excerpt.unit.needsNext
+    );
   const isTransition = unit.isBlockStart && !unit.isBlockEnd && unit.needsPrevious;
   return (
     (unit.isBlockEnd ? WEIGHTS.paragraphEnd : 0) -
+    (cutsList || unit.promisedCount !== null ? WEIGHTS.cutsList : 0) -
     (unit.isQuestion ? WEIGHTS.unansweredQuestion : 0) -
     (units[unit.index + 1]?.isReversal || isDenial(passage, units)
       ? WEIGHTS.endsBeforeReversal

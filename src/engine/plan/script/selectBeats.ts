@@ -43,7 +43,7 @@ const PAYOFF_COUNT = 4;
 const TOLERANCE = 0.3;
 const PAYOFF_WEIGHT = 1.3;
 /** The scores of the tone's own phrases. After a list, a prompt to act is a fair payoff. */
-const PHRASE_SCORES = { setup: -0.8, payoff: 0.1, listSetup: -0.1, listPayoff: 0.5 };
+const PHRASE_SCORES = { setup: 0, payoff: 0.3, listSetup: -0.1, listPayoff: 0.5 };
 /** The cost of using a sentence from under one item for the whole list. */
 const ITEM_DETAIL_PENALTY = 0.5;
 
@@ -159,7 +159,7 @@ export function selectListBeats(request: BeatRequest, items: Point[]): Beats {
   const getDetailPenalty = (passage: Passage): number => {
     const unit = getLastUnit(passage);
     if (!itemUnits.has(unit)) return 0;
-    return outline.isProcedure || !unit.namesSubject
+    return outline.isProcedure || unit.isListItem || !unit.namesSubject
       ? 2 * ITEM_DETAIL_PENALTY
       : ITEM_DETAIL_PENALTY;
   };

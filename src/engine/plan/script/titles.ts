@@ -25,6 +25,9 @@ const QUESTION_PATTERN =
 
 const INTENSIFIER_PATTERN = /\b(?:exactly|even|really|actually|truly|absolutely) /gi;
 const DISPENSABLE_OPENING_PATTERN = /^(?:on(?= \w+ing)|some|the(?= \w+s of)) /i;
+const PART_NUMBER_PATTERN = /,? \(?part \w+\)?(?::.*)?$/i;
+const OWN_SUBJECT_PATTERN = / (?:during|from|about|on) ((?:my|our) .+)$/i;
+const HOW_TO_PATTERN = /^(?:how|why) /i;
 const TWO_SENTENCE_PATTERN = /^([^.?!]+ [^.?!]*\w{2}[.?!]) ([A-Z].+)$/;
 const SIGNPOST_PATTERN = /^Here(?:['’]s| is) (?:\w+ ?){1,3}[.!]?$/i;
 
@@ -35,7 +38,11 @@ export function createTitlePassage(
   text: string,
   fields: Partial<Passage>
 ): Passage {
-  const plain = text.replace(PICTOGRAPH_PATTERN, '').trim() || text;
+  const plain =
+    text
+      .replace(PICTOGRAPH_PATTERN, '')
+      .replace(/^(how to):/i, '$1')
+      .trim() || text;
   const spoken = analysis.isEnglish
     ? toSentenceCase(plain, analysis) + (QUESTION_PATTERN.test(plain) ? '?' : '')
     : plain;
@@ -48,12 +55,15 @@ export function splitTitle({ text }: Unit): [string, string] | null {
   return match && !SIGNPOST_PATTERN.test(match[2]) ? [match[1], match[2]] : null;
 }
 
-/** `title` without the words that add nothing to it. */
-function condenseTitle(title: string): string {
-  if (NEGATION_PATTERN.test(title)) return title;
-  return capitalize(
-    title.replace(INTENSIFIER_PATTERN, '').replace(DISPENSABLE_OPENING_PATTERN, '')
-  );
+/** `title` without the words that add nothing to it, and its subject alone, such as "My first year". */
+function condenseTitle(title: string): string[] {
+  if (NEGATION_PATTERN.test(title)) return [];
+  const condensed = title
+    .replace(PART_NUMBER_PATTERN, '')
+    .replace(INTENSIFIER_PATTERN, '')
+    .replace(DISPENSABLE_OPENING_PATTERN, '');
+  const subject = OWN_SUBJECT_PATTERN.exec(title)?.[1];
+  return [condensed, ...(subject ? [subject] : [])].map(capitalize);
 }
 
 /** The title and its parts as hooks. One that `needsNext` continues in the setup. */
@@ -89,14 +99,17 @@ export function findSpokenTitles(
     return fits ? [createHook(halves[0], SCORES.firstSentence, true)] : [];
   }
   const topicWord = topic?.split(' ').pop()?.toLowerCase() ?? '';
-  const condensed = analysis.isEnglish ? [condenseTitle(whole)] : [];
-  return [...new Set([...condensed, ...findTitles(budget.hookLimit)])].map(
-    (text, position) =>
-      createHook(
-        text,
-        SCORES.part -
-          0.04 * position +
-          (text.toLowerCase().includes(topicWord) ? 0 : SCORES.lacksTopic)
-      )
+  const condensed = analysis.isEnglish ? condenseTitle(whole) : [];
+  // "My first year" is not what "My first year as a father" is about.
+  const parts = findTitles(budget.hookLimit).filter(
+    (part) => !whole.toLowerCase().startsWith(`${part.toLowerCase()} as `)
+  );
+  const lacksTopic = (text: string): boolean =>
+    !text.toLowerCase().includes(topicWord) && !HOW_TO_PATTERN.test(text);
+  return [...new Set([...condensed, ...parts])].map((text, position) =>
+    createHook(
+      text,
+      SCORES.part - 0.04 * position + (lacksTopic(text) ? SCORES.lacksTopic : 0)
+    )
   );
 }
