@@ -146,8 +146,11 @@ function needsNext(unit: Unit, next: Unit | undefined): boolean {
     unit.cues.has('signpost') &&
     !unit.text.includes(': ') &&
     unit.size.wordCount <= MAX_SIGNPOST_WORD_COUNT;
+  const trailsIntoList =
+    next.isListItem && !unit.isListItem && /(?:\.\.\.|…)$/.test(unit.text);
   return (
     isSignpost ||
+    trailsIntoList ||
     (unit.cues.has('concession') && (next.isReversal || next.dependency === 1))
   );
 }

@@ -1,7 +1,13 @@
 import { splitParagraphs, sumWords } from '../analyze/outline/segments';
 import type { Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
-import { createExcerpt, EXCERPT_OVERHEAD, getRemainingLimit, sumSizes } from './excerpts';
+import {
+  createExcerpt,
+  EXCERPT_OVERHEAD,
+  getRemainingLimit,
+  getSmallerLimit,
+  sumSizes,
+} from './excerpts';
 import { canBeHeading } from './planPoints';
 import { markUsed, type Selection } from './selection';
 import { selectRuns } from './selectRuns';
@@ -15,6 +21,8 @@ const MIN_ZONE_RATIO = 2;
 const MIN_SUMMARY_RATIO = 6;
 /** A takeaway within this many units of the end closes the source, so no point follows it. */
 const MAX_CLOSING_DISTANCE = 6;
+const MIN_SENTENCE_LIMIT = 16;
+const MAX_SHARE_RATIO = 1.4;
 const BREAK_COSTS = {
   midParagraph: 0.15,
   beforeDependent: 0.45,
@@ -141,6 +149,18 @@ export function planProse(
     splitParagraphs(units),
     Math.max(minZoneCount, Math.round(zoneCount))
   );
+  // A few long sentences would use up a small budget before it has its required points.
+  const maxSentenceWordCount = Math.max(
+    MIN_SENTENCE_LIMIT,
+    (MAX_SHARE_RATIO * wordCount) / budget.minPointCount
+  );
+  const runBudget = {
+    ...budget,
+    pointLimit: getSmallerLimit(budget.pointLimit, {
+      wordCount: maxSentenceWordCount,
+      characterCount: Infinity,
+    }),
+  };
   const opening = [...plan.hook, ...plan.setup].pop();
   const excerpts: Excerpt[] = [];
   zones.forEach((zone, position) => {
@@ -151,7 +171,7 @@ export function planProse(
         selectRuns(
           selection,
           zone,
-          budget,
+          runBudget,
           share,
           excerpts[excerpts.length - 1] ?? opening
         )

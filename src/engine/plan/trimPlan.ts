@@ -11,6 +11,7 @@ interface Slot {
   replace: (excerpts: Excerpt[]) => void;
 }
 
+const MIN_LENGTH_RATIO = 0.82;
 const MAX_LENGTH_RATIO = 1.08;
 
 function getSlots(plan: Plan, budget: FormatBudget): Slot[] {
@@ -75,10 +76,14 @@ function shortenLastSentence({ excerpts }: Slot, isEnglish: boolean): Excerpt[] 
 /** Shortens the longest passage that allows it. Returns false when none does. */
 function trimOnce(plan: Plan, budget: FormatBudget, isEnglish: boolean): boolean {
   const slots = getSlots(plan, budget);
+  const maxRemovedWordCount =
+    sumSizes(getPlanExcerpts(plan)).wordCount - budget.wordCount * MIN_LENGTH_RATIO;
   for (const shorten of [dropLastSentence, shortenLastSentence]) {
     for (const slot of slots) {
       const excerpts = shorten(slot, isEnglish);
-      if (!excerpts) continue;
+      const removedWordCount =
+        sumSizes(slot.excerpts).wordCount - sumSizes(excerpts ?? []).wordCount;
+      if (!excerpts || removedWordCount > maxRemovedWordCount) continue;
       slot.replace(excerpts);
       plan.points = plan.points.filter(
         ({ lead, support, isListed }) =>

@@ -35,7 +35,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 
 export const CAROUSEL: FormatDefinition = {
   getBudget: () => ({
-    wordCount: 205,
+    wordCount: 190,
     hookKind: 'sentence',
     hookLimit: limitWords(24),
     titledHookLimit: limitWords(33),
