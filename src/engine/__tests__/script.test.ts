@@ -87,6 +87,17 @@ Cake flour is too soft to trap gas from yeast.`;
     expect(generateBeats(source).value.split('\n')).toHaveLength(3);
   });
 
+  test('does not repeat a refrain that opens every section', () => {
+    const refrain = 'It is never too late to start';
+    const sections = [
+      'I opened my bakery at fifty.',
+      'My neighbour learned to swim at sixty.',
+      'Our teacher wrote a novel at seventy.',
+    ].map((sentence) => `## ${refrain}\n\n${sentence}`);
+    const { body } = generateResult(sections.join('\n\n'), { format: 'video_script' });
+    expect(body.split(refrain).length).toBeLessThanOrEqual(2);
+  });
+
   test('differs between variants of a story', () => {
     const values = [0, 1, 2, 3, 4].map(
       (variantIndex) => generateBeats(STORY, { variantIndex }).value

@@ -108,7 +108,7 @@ function createItem(
   supportLimit: TextSize
 ): { point: Point; score: number }[] {
   const { selection, outline, merits } = source;
-  if (!lead || !isAvailable(selection, lead)) return [];
+  if (!lead || lead.isRepeated || !isAvailable(selection, lead)) return [];
   const excerpt = createLead(source, lead);
   const point: Point = { lead: excerpt, support: [], pool: units, isListed: true };
   const score = 0.5 * merits[lead.index] - getSpeechPenalty(excerpt);
@@ -161,6 +161,9 @@ function hasSiblingHeadings({ segments }: Outline): boolean {
 export function selectListItems(source: ScriptSource, limit: TextSize): Point[] {
   const { outline } = source;
   if (!hasParallelLeads(outline) && !hasSiblingHeadings(outline)) return [];
+  // A refrain that opens every section is not a list of points.
+  if (getRatio(outline.segments, ({ lead }) => lead?.isRepeated === true) >= 0.5)
+    return [];
   const items = fitItems(source, limit, SUPPORT_WORD_COUNTS.full);
   if (items.length === outline.segments.length) return items;
   const briefItems = fitItems(source, limit, SUPPORT_WORD_COUNTS.brief);

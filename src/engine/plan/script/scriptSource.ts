@@ -34,7 +34,7 @@ const THESIS_PATTERN =
   /\b(?:the|one|a|my|our) (?:\w+ ){0,2}(?:rule|lesson|test|secret|answer|solution|principle|trick|point|problem|reason|truth|insight|key)(?::| is | was )/i;
 /** The author's remarks on the writing itself, or on what the reader has read. */
 const ASIDE_PATTERN =
-  /\b(?:(?:I|we)(?:['’]ll| will| won['’]t| could| want to| wanted to) (?:\w+ )?(?:talk|write|discuss|explain|detail|cover|go (?:on|into))|if you re(?:member|call)|get me (?:wrong|started)|as (?:I|we)(?:['’]ve)? (?:said|noted|saw)|later this week|(?:gif|image|photo|picture|chart|video|list)s? (?:below|above)|(?:my|this|that) (?:\w+ ){0,3}(?:article|blog post)|more about that|twitter (?:account|either)|follow (?:her|him)|love to know|leaves me to say|I['’]m sure|you (?:may|might) (?:be )?(?:ask|conclude|wonder|shrug|think|say)\w*)\b/i;
+  /\b(?:(?:I|we)(?:['’]ll| will| won['’]t| could| want to| wanted to) (?:\w+ )?(?:talk|write|discuss|explain|detail|cover|go (?:on|into))|if you re(?:member|call)|get me (?:wrong|started)|as (?:I|we)(?:['’]ve)? (?:said|noted|saw)|later this week|let(?: us|['’]s) (?:start|begin|look|dive)|(?:gif|image|photo|picture|chart|video|list)s? (?:below|above)|(?:my|this|that) (?:\w+ ){0,3}(?:article|blog post)|more about that|twitter (?:account|either)|follow (?:her|him)|love to know|leaves me to say|I['’]m sure|you (?:may|might) (?:be )?(?:ask|conclude|wonder|shrug|think|say)\w*)\b/i;
 
 export function hasTitleStem({ analysis }: Selection, { stems }: Unit): boolean {
   return stems.some((stem) => analysis.titleUnit?.stems.includes(stem));

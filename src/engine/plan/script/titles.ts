@@ -19,6 +19,7 @@ const SCORES = {
 };
 const MAX_VAGUE_WORD_COUNT = 3;
 const PICTOGRAPH_PATTERN = new RegExp('[\\p{Extended_Pictographic}\\uFE0F\\u200D]', 'gu');
+const EDITORIAL_TAG_PATTERN = / \[[^\]]*\]$/;
 /** A question that its author left unpunctuated. */
 const QUESTION_PATTERN =
   /^(?:(?:what|why|how|when|where|who) )?(?:is|are|do(?= (?:I|we|you) )|does|did|can|should|will) [\w'’ -]+$/i;
@@ -41,6 +42,7 @@ export function createTitlePassage(
   const plain =
     text
       .replace(PICTOGRAPH_PATTERN, '')
+      .replace(EDITORIAL_TAG_PATTERN, '')
       .replace(/^(how to):/i, '$1')
       .trim() || text;
   const spoken = analysis.isEnglish
