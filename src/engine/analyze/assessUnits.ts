@@ -2,7 +2,11 @@ import type { Block } from '../parse/types';
 import { terminate, trimSeparator } from '../text/sentenceCase';
 import { demoteSignOff, linkEnclosures } from './assessParagraphs';
 import { getFluency } from './assessSpeech';
-import { BACK_MATTER_HEADING_PATTERN, TECHNICAL_TOKEN_PATTERN } from './lexicon/patterns';
+import {
+  BACK_MATTER_HEADING_PATTERN,
+  EXPLETIVE_IT_PATTERN,
+  TECHNICAL_TOKEN_PATTERN,
+} from './lexicon/patterns';
 import type { SentenceRole, Unit } from './types';
 
 const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
@@ -128,8 +132,17 @@ function needsPrevious(
 ): boolean {
   if (unit.dependency === 1 || previous.kind === 'label' || block.kind === 'quotation')
     return true;
+  // A later "it is easy to" does not make an opening "It" impersonal.
+  if (
+    /^It\b/.test(unit.standaloneText) &&
+    EXPLETIVE_IT_PATTERN.exec(unit.standaloneText)?.index !== 0 &&
+    previous.kind === 'sentence'
+  )
+    return true;
   // After "Participants will:", an item that looks like a command completes the lead-in.
   if (leadIn && unit.isBlockStart && MODAL_ENDING_PATTERN.test(leadIn.text)) return true;
+  // In "Selling food? Keep it fresh." the question is the answer's condition.
+  if (previous.isQuestion && previous.isFragment && !unit.isBlockStart) return true;
   if (unit.isImperative || unit.isEnumerated) return false;
   if (!unit.isListItem || !unit.isBlockStart)
     return unit.isFragment && unit.size.wordCount <= MAX_FRAGMENT_WORD_COUNT;
@@ -145,12 +158,15 @@ function needsNext(unit: Unit, next: Unit | undefined): boolean {
   const isSignpost =
     unit.cues.has('signpost') &&
     !unit.text.includes(': ') &&
-    unit.size.wordCount <= MAX_SIGNPOST_WORD_COUNT;
-  const trailsIntoList =
-    next.isListItem && !unit.isListItem && /(?:\.\.\.|…)$/.test(unit.text);
+    (unit.size.wordCount <= MAX_SIGNPOST_WORD_COUNT ||
+      unit.text.includes('the following'));
+  const trailsIntoNext =
+    unit.isBlockEnd &&
+    /(?:\.\.\.|…)$/.test(unit.text) &&
+    (next.isListItem || unit.size.wordCount <= MAX_FRAGMENT_WORD_COUNT);
   return (
     isSignpost ||
-    trailsIntoList ||
+    trailsIntoNext ||
     (unit.cues.has('concession') && (next.isReversal || next.dependency === 1))
   );
 }

@@ -36,7 +36,7 @@ export function phraseTemplateHook(voice: Voice, limit: TextSize): Span[] {
 
 /** A question, a plain account of events and a claim are each introduced as what they are. */
 export function getOpeningLeadIns({ phrases }: Voice, { unit }: Excerpt): string[] {
-  if (unit.isQuestion) return phrases.questionLeadIns;
+  if (unit.text.endsWith('?')) return phrases.questionLeadIns;
   const isClaim =
     unit.cues.has('problem') ||
     unit.cues.has('contrast') ||

@@ -17,6 +17,7 @@ const MIN_PASSAGE_SCORE = 0.25;
 /** Support that is shorter than this part of a point seldom reaches what the lead promises. */
 const MIN_SUPPORT_RATIO = 0.68;
 const AMPLE_SUPPORT_WORD_COUNT = 28;
+const CONDITION_PATTERN = /^(?:If|Depending|Unless|In case) /;
 const ROLE_BONUSES: Partial<Record<SentenceRole, number>> = {
   conclusion: 0.4,
   advice: 0.2,
@@ -82,7 +83,11 @@ function getSupportBonus(
   if (!isListed && unit.cues.has('turningPoint')) return 0.45;
   if (lead.kind !== 'heading')
     return (isRelevant ? 0.1 : 0) + (isContinuation ? 0.15 : unit.isNarrative ? -0.2 : 0);
-  const pointBonus = ROLE_BONUSES[unit.role] ?? (isMaxim(unit) ? 0.1 : 0);
+  // Advice that opens with a condition is about a special case.
+  const isConditional =
+    unit.role === 'advice' && CONDITION_PATTERN.test(unit.standaloneText);
+  const pointBonus =
+    (isConditional ? undefined : ROLE_BONUSES[unit.role]) ?? (isMaxim(unit) ? 0.1 : 0);
   const isAnecdote =
     pointBonus === 0 &&
     unit.isFirstPerson &&

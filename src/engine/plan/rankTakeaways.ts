@@ -12,7 +12,7 @@ const MIN_CLOSING_BLOCK_DISTANCE = 3;
 const MIN_QUALITY = 0.4;
 /** In a source with more sentences, those with no sign of a takeaway are not scored. */
 const MAX_EXHAUSTIVE_COUNT = 40;
-const FINAL_SENTENCE_BONUS = 0.15;
+const FINAL_SENTENCE_BONUS = 0.22;
 const MAX_TERSE_WORD_COUNT = 6;
 const SUBJECT_BONUS = 0.12;
 const DETAIL_PENALTY = 0.3;

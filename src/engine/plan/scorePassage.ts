@@ -4,7 +4,7 @@ import { countMissingReferences, type Selection } from './selection';
 const WEIGHTS = {
   continuesPrevious: 0.28,
   startsBlock: 0.1,
-  missingReference: 0.1,
+  missingReference: 0.13,
   /** "This" under a heading may mean the heading or the text before it. */
   refersToHeading: 0.6,
   endsBlock: 0.05,

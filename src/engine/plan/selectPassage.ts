@@ -39,6 +39,11 @@ const SHORTENING_PENALTY = 0.1;
 const MIN_VALUE_WEIGHT = 0.35;
 /** A run seldom scores this much more than its first unit, so weaker starts are not explored. */
 const MAX_RUN_GAIN = 0.08;
+const MAX_ENUMERATION_LENGTH = 12;
+const ORDINAL_OPENING_PATTERNS: Partial<Record<number, RegExp>> = {
+  2: /^(?:and |the )?second/i,
+  3: /^(?:and |the )?third/i,
+};
 const MAX_TERSE_WORD_COUNT = 4;
 const MAX_LENGTH_RATIO = 1.2;
 const MIN_SHORTENED_WORD_COUNT = 11;
@@ -56,11 +61,26 @@ function continues(previous: Excerpt | null | undefined, unit: Unit): boolean {
   );
 }
 
+/** After "There are two ways.", the sentence that opens with "Second" or "The second". */
+function findLastEnumerated(
+  { index, promisedCount }: Unit,
+  units: Unit[]
+): Unit | undefined {
+  const pattern = ORDINAL_OPENING_PATTERNS[promisedCount ?? 0];
+  return (
+    pattern &&
+    units
+      .slice(index + 1, index + MAX_ENUMERATION_LENGTH)
+      .find(({ text }) => pattern.test(text))
+  );
+}
+
 /** A lead-in is followed by at least two of its items, by all that it promises, and by every terse one. */
 function getEarliestEnd(unit: Unit, units: Unit[]): number {
   const next = units[unit.index + 1];
   const hasAnswer = unit.isQuestion && next?.kind === 'sentence' && !unit.isBlockEnd;
-  if (!unit.needsNext) return unit.index + (hasAnswer ? 1 : 0);
+  if (!unit.needsNext)
+    return findLastEnumerated(unit, units)?.index ?? unit.index + (hasAnswer ? 1 : 0);
   const isItem = (item: Unit | undefined): boolean =>
     item !== undefined && item.kind !== 'heading' && (item.isListItem || item.isFragment);
   let remainingCount =

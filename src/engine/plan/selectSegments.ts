@@ -151,10 +151,12 @@ function getListedCount(
     wordCount * MAX_LIST_LENGTH_RATIO,
     budget.bodyLimit.wordCount
   );
-  return Math.floor(
+  const count = Math.floor(
     (availableWordCount * segments.length) /
       (leadWordCount + supportedCount * MIN_SUPPORT_WORD_COUNT)
   );
+  // One missing item is not worth the words that it saves.
+  return count === segments.length - 1 ? segments.length : count;
 }
 
 /** Selects the segments that become points, in source order. `wordCount` is their target length. */

@@ -67,7 +67,7 @@ export function findSetup(
       getStartBonus: (unit, isContinuation) =>
         getSetupBonus(unit, analysis.isSpeech) +
         (isContinuation ? 0.25 : 0) +
-        (unit === firstSentence ? 0.35 : 0),
+        (unit === firstSentence ? 0.55 : 0),
     });
     return passage && passage.score > minScore ? passage : null;
   };

@@ -37,8 +37,8 @@ export const CAROUSEL: FormatDefinition = {
   getBudget: () => ({
     wordCount: 190,
     hookKind: 'sentence',
-    hookLimit: limitWords(24),
-    titledHookLimit: limitWords(33),
+    hookLimit: limitWords(28),
+    titledHookLimit: limitWords(36),
     requiredHookLimit: SLIDE_LIMIT,
     setupLimit: SLIDE_LIMIT,
     pointLimit: SLIDE_LIMIT,
