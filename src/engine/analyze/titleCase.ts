@@ -8,18 +8,29 @@ const SENTENCE_START_PATTERN = /(?:^|[.?!] )["“]?$/;
 const FIRST_WORD_PATTERN = /^[A-Z][a-z]+(?=[ -][a-z])/;
 const FIRST_PERSON_PATTERN = /^I(?:['’]|$)/;
 
+const surplusesByUnits = new WeakMap<CaseEvidence['units'], Map<string, number>>();
+
+/** By word: its capitalised less its lower-case uses after the first word of a sentence. */
+function getCapitalizedSurpluses(units: CaseEvidence['units']): Map<string, number> {
+  let surpluses = surplusesByUnits.get(units);
+  if (surpluses) return surpluses;
+  surpluses = new Map();
+  for (const { kind, tokens } of units) {
+    if (kind !== 'sentence') continue;
+    for (let index = 1; index < tokens.length; index += 1) {
+      const { word, isCapitalized } = tokens[index];
+      surpluses.set(word, (surpluses.get(word) ?? 0) + (isCapitalized ? 1 : -1));
+    }
+  }
+  surplusesByUnits.set(units, surpluses);
+  return surpluses;
+}
+
 /** Classifies `text` by how the source's sentences spell it after their first word. */
 function classifyWord(text: string, { units, isCommonWord }: CaseEvidence): WordKind {
   if (FIRST_PERSON_PATTERN.test(text)) return 'name';
   const word = text.toLowerCase().replace(/['’]s$/, '');
-  let capitalizedSurplus = 0;
-  for (const { kind, tokens } of units) {
-    if (kind !== 'sentence') continue;
-    for (let index = 1; index < tokens.length; index += 1) {
-      const token = tokens[index];
-      if (token.word === word) capitalizedSurplus += token.isCapitalized ? 1 : -1;
-    }
-  }
+  const capitalizedSurplus = getCapitalizedSurpluses(units).get(word) ?? 0;
   if (capitalizedSurplus > 0) return 'name';
   return capitalizedSurplus < 0 || isCommonWord(text) ? 'common' : 'unknown';
 }

@@ -1,7 +1,8 @@
 import { isWithinLimit, type TextSize } from '../../text/textLimit';
-import { findPassages, hasOverlap, selectBest, type Passage } from './passages';
+import { selectByLength } from './findValuePassages';
+import { hasOverlap, selectBest, type Passage } from './passages';
 import { collectStems, scoreEntry, scoreExit, scoreLink } from './scoreLink';
-import { getSpeechPenalty, type ScriptSource } from './scriptSource';
+import type { ScriptSource } from './scriptSource';
 
 /** The beats around the value beat. Null where the tone's phrase fills one. */
 export interface Frame {
@@ -20,153 +21,163 @@ export interface ScoredValue {
   score: number;
 }
 
-const SCORE_PER_WORD = 0.04;
+/** A passage with its own score and that of its link to the beat before or after it. */
+interface LinkedPassage {
+  passage: Passage;
+  score: number;
+}
+
+type ValuePlanner = (frame: Frame, target: ValueTarget) => ScoredValue | undefined;
+
 const SHORTFALL_PER_WORD = 0.09;
 const GAP_PENALTY = 0.2;
 const MIN_PASSAGE_WORD_COUNT = 13;
-
-const PARAGRAPH_BREAK_PENALTY = 0.1;
-/** Candidates are kept for each range of this many words, so that two can share the beat. */
-const LENGTH_RANGE = 11;
-const SHORTLIST_COUNT = 10;
+/** The openers, and the closers, of each range of length that are tried together. */
 const PAIRED_COUNT = 2;
+/** The number of values with the best estimate that are scored in full. */
+const FINALIST_COUNT = 5;
 
-/** The worth of the words of `passage`, whatever surrounds it. */
-export function scoreContent({ merits }: ScriptSource, { excerpts }: Passage): number {
-  let score = 0;
-  excerpts.forEach((excerpt, position) => {
-    const { unit, size } = excerpt;
-    score +=
-      SCORE_PER_WORD * size.wordCount * (merits[unit.index] - getSpeechPenalty(excerpt));
-    if (position > 0 && unit.isBlockStart && !unit.needsPrevious && !unit.isReversal)
-      score -= PARAGRAPH_BREAK_PENALTY;
-  });
-  return score;
+function scoreShortfall(wordCount: number, { minWordCount }: ValueTarget): number {
+  return -SHORTFALL_PER_WORD * Math.max(0, minWordCount - wordCount) ** 1.2;
 }
 
-/** The best `count` of `passages` in each range of length. */
-function selectByLength(
+function scorePassage({ score, size }: Passage): number {
+  return (
+    score - SHORTFALL_PER_WORD * Math.max(0, MIN_PASSAGE_WORD_COUNT - size.wordCount)
+  );
+}
+
+function countWords(value: Passage[]): number {
+  return value.reduce((count, { size }) => count + size.wordCount, 0);
+}
+
+function scoreValue(
+  { selection }: ScriptSource,
   passages: Passage[],
-  count: number,
-  getScore: (passage: Passage) => number
-): Passage[] {
-  const ranges: { passage: Passage; score: number }[][] = [];
+  { hook, setup, payoff }: Frame,
+  target: ValueTarget
+): ScoredValue {
+  const { units } = selection.analysis;
+  const stems = collectStems([hook, setup].filter((beat) => beat !== null));
+  const size = { wordCount: countWords(passages), characterCount: 0 };
+  let score =
+    scoreShortfall(size.wordCount, target) - GAP_PENALTY * (passages.length - 1);
+  let previous = setup;
   for (const passage of passages) {
-    const range = Math.floor(passage.size.wordCount / LENGTH_RANGE);
-    (ranges[range] ??= []).push({ passage, score: getScore(passage) });
+    score += previous
+      ? scoreLink(previous, passage, stems, units)
+      : scoreEntry(passage, stems);
+    score += scorePassage(passage);
+    size.characterCount += passage.size.characterCount;
+    for (const { unit } of passage.excerpts)
+      for (const stem of unit.stems) stems.add(stem);
+    previous = passage;
   }
-  return ranges.flatMap((range) =>
-    selectBest(range, count).map(({ passage }) => passage)
-  );
+  const last = passages[passages.length - 1];
+  score += payoff ? scoreLink(last, payoff, stems, units) : scoreExit(last, units);
+  return { passages, score: isWithinLimit(size, target.limit) ? score : -Infinity };
 }
 
-/** The passages that stand alone best, and all that continue a setup or lead to a payoff. */
-export function findValuePassages(
-  source: ScriptSource,
-  limit: TextSize,
-  setups: Passage[],
-  payoffs: Passage[]
-): Passage[] {
-  const { selection, units } = source;
-  const starts = new Set(setups.map(({ end }) => end));
-  const ends = new Set(payoffs.map(({ start }) => start));
-  const passages = units
-    .filter((unit) => !unit.needsPrevious || starts.has(unit.index))
-    .flatMap((unit) => findPassages(selection, unit, limit))
-    .map((passage) => ({ ...passage, score: scoreContent(source, passage) }));
-  const setupStems = collectStems(setups);
-  const shortlist = selectByLength(
-    passages,
-    SHORTLIST_COUNT,
-    (passage) =>
-      passage.score +
-      scoreEntry(passage, setupStems) +
-      scoreExit(passage, selection.analysis.units)
-  );
-  const adjacent = passages.filter(
-    ({ start, end }) => starts.has(start) || ends.has(end)
-  );
-  return [...new Set([...adjacent, ...shortlist])];
-}
-
-/** The one to three passages that lead best from the setup of `frame` to its payoff. */
-export function planProseValue(
+/**
+ * Returns a function that finds the one to three `candidates` that lead best from a frame's
+ * setup to its payoff. Each link is scored once, and shared by the frames that have its beat.
+ */
+export function createValuePlanner(
   source: ScriptSource,
   candidates: Passage[],
-  { hook, setup, payoff }: Frame,
-  { limit, minWordCount }: ValueTarget
-): ScoredValue | undefined {
+  hook: Passage | null
+): ValuePlanner {
   const { units } = source.selection.analysis;
-  const opening = [hook, setup].filter((beat) => beat !== null);
-  const beats = payoff ? [...opening, payoff] : opening;
-  const openingStems = collectStems(opening);
-  const passages = candidates.filter(
-    (passage) =>
-      isWithinLimit(passage.size, limit) &&
-      !beats.some((beat) => hasOverlap(beat, passage))
-  );
-  const scoreOpening = (passage: Passage): number =>
-    setup
-      ? scoreLink(setup, passage, openingStems, units)
-      : scoreEntry(passage, openingStems);
-  const scoreClosing = (passage: Passage, stems: Set<string>): number =>
-    payoff ? scoreLink(passage, payoff, stems, units) : scoreExit(passage, units);
+  const hookStems = collectStems(hook ? [hook] : []);
+  const passages = candidates.filter((passage) => !hook || !hasOverlap(hook, passage));
+  const openingsBySetup = new Map<Passage | null, number[]>();
+  const closingsByPayoff = new Map<Passage | null, number[]>();
 
-  const scoreValue = (value: Passage[]): ScoredValue => {
-    const stems = new Set(openingStems);
-    const size = { wordCount: 0, characterCount: 0 };
-    let score = scoreOpening(value[0]);
-    value.forEach((passage, position) => {
-      if (position > 0)
-        score += scoreLink(value[position - 1], passage, stems, units) - GAP_PENALTY;
-      for (const { unit } of passage.excerpts)
-        for (const stem of unit.stems) stems.add(stem);
-      size.wordCount += passage.size.wordCount;
-      size.characterCount += passage.size.characterCount;
-      score +=
-        passage.score -
-        SHORTFALL_PER_WORD * Math.max(0, MIN_PASSAGE_WORD_COUNT - passage.size.wordCount);
+  function getOpeningScores(setup: Passage | null): number[] {
+    let scores = openingsBySetup.get(setup);
+    if (!scores) {
+      const stems = collectStems([hook, setup].filter((beat) => beat !== null));
+      scores = passages.map((passage) =>
+        setup ? scoreLink(setup, passage, stems, units) : scoreEntry(passage, stems)
+      );
+      openingsBySetup.set(setup, scores);
+    }
+    return scores;
+  }
+
+  function getClosingScores(payoff: Passage | null): number[] {
+    let scores = closingsByPayoff.get(payoff);
+    if (!scores) {
+      scores = passages.map((passage) =>
+        payoff ? scoreLink(passage, payoff, hookStems, units) : scoreExit(passage, units)
+      );
+      closingsByPayoff.set(payoff, scores);
+    }
+    return scores;
+  }
+
+  return (frame, target) => {
+    const { setup, payoff } = frame;
+    const maxWordCount = target.limit.wordCount;
+    const [openingScores, entryScores] = [setup, null].map(getOpeningScores);
+    const [closingScores, exitScores] = [payoff, null].map(getClosingScores);
+    const estimates: ScoredValue[] = [];
+    const openers: LinkedPassage[] = [];
+    const closers: LinkedPassage[] = [];
+
+    passages.forEach((passage, index) => {
+      const { wordCount } = passage.size;
+      const isTaken =
+        (setup && hasOverlap(setup, passage)) || (payoff && hasOverlap(payoff, passage));
+      if (wordCount > maxWordCount || isTaken) return;
+      const score = scorePassage(passage);
+      estimates.push({
+        passages: [passage],
+        score:
+          score +
+          openingScores[index] +
+          closingScores[index] +
+          scoreShortfall(wordCount, target),
+      });
+      openers.push({ passage, score: score + openingScores[index] + exitScores[index] });
+      closers.push({ passage, score: score + entryScores[index] + closingScores[index] });
     });
-    score +=
-      scoreClosing(value[value.length - 1], stems) -
-      SHORTFALL_PER_WORD * Math.max(0, minWordCount - size.wordCount) ** 1.2;
-    return { passages: value, score: isWithinLimit(size, limit) ? score : -Infinity };
-  };
-  const countWords = (value: Passage[]): number =>
-    value.reduce((count, { size }) => count + size.wordCount, 0);
-  const canAdd = (value: Passage[], added: Passage): boolean =>
-    countWords(value) + added.size.wordCount <= limit.wordCount &&
-    value.every(({ start, end }) => added.start > end || added.end < start);
-  const add = (value: Passage[], added: Passage): ScoredValue =>
-    scoreValue([...value, added].sort((left, right) => left.start - right.start));
 
-  const openers = selectByLength(
-    passages,
-    PAIRED_COUNT,
-    (passage) => passage.score + scoreOpening(passage)
-  );
-  const closers = selectByLength(
-    passages,
-    PAIRED_COUNT,
-    (passage) =>
-      passage.score +
-      scoreEntry(passage, openingStems) +
-      scoreClosing(passage, openingStems)
-  );
-  const [best] = selectBest(
-    [
-      ...passages.map((passage) => scoreValue([passage])),
-      ...openers.flatMap((opener) =>
-        closers
-          .filter((closer) => canAdd([opener], closer))
-          .map((closer) => add([opener], closer))
-      ),
-    ],
-    1
-  );
-  if (!best || countWords(best.passages) >= minWordCount) return best;
-  const extended = passages
-    .filter((passage) => canAdd(best.passages, passage))
-    .map((passage) => add(best.passages, passage));
-  return selectBest([best, ...extended], 1)[0];
+    const bestClosers = selectByLength(closers, PAIRED_COUNT);
+    for (const opener of selectByLength(openers, PAIRED_COUNT)) {
+      for (const closer of bestClosers) {
+        const wordCount = opener.passage.size.wordCount + closer.passage.size.wordCount;
+        if (wordCount > maxWordCount || closer.passage.start <= opener.passage.end)
+          continue;
+        estimates.push({
+          passages: [opener.passage, closer.passage],
+          score:
+            opener.score + closer.score - GAP_PENALTY + scoreShortfall(wordCount, target),
+        });
+      }
+    }
+
+    const selectValue = (values: Passage[][]): ScoredValue | undefined =>
+      selectBest(
+        values.map((value) => scoreValue(source, value, frame, target)),
+        1
+      )[0];
+    const best = selectValue(
+      selectBest(estimates, FINALIST_COUNT).map((estimate) => estimate.passages)
+    );
+    if (!best || countWords(best.passages) >= target.minWordCount) return best;
+
+    const spareWordCount = maxWordCount - countWords(best.passages);
+    const additions = [...openers, ...closers].filter(
+      ({ passage }) =>
+        passage.size.wordCount <= spareWordCount &&
+        best.passages.every(
+          ({ start, end }) => passage.start > end || passage.end < start
+        )
+    );
+    const extendedValues = selectByLength(additions, PAIRED_COUNT).map(({ passage }) =>
+      [...best.passages, passage].sort((left, right) => left.start - right.start)
+    );
+    return selectValue([best.passages, ...extendedValues]);
+  };
 }

@@ -40,8 +40,7 @@ export function hasTitleStem({ analysis }: Selection, { stems }: Unit): boolean 
   return stems.some((stem) => analysis.titleUnit?.stems.includes(stem));
 }
 
-/** How badly `excerpt` reads aloud and away from its page. */
-export function getSpeechPenalty({ unit, text, size, isClipped }: Excerpt): number {
+function computeSpeechPenalty({ unit, text, size, isClipped }: Excerpt): number {
   return (
     (UNSPOKEN_PATTERN.test(text) ? 0.3 : 0) +
     (ASIDE_PATTERN.test(text) ? 0.35 : 0) +
@@ -52,6 +51,18 @@ export function getSpeechPenalty({ unit, text, size, isClipped }: Excerpt): numb
     0.05 * Math.min(3, unit.nameStems.length) +
     0.012 * Math.max(0, size.wordCount - COMFORTABLE_WORD_COUNT)
   );
+}
+
+const speechPenalties = new WeakMap<Excerpt, number>();
+
+/** How badly `excerpt` reads aloud and away from its page. */
+export function getSpeechPenalty(excerpt: Excerpt): number {
+  let penalty = speechPenalties.get(excerpt);
+  if (penalty === undefined) {
+    penalty = computeSpeechPenalty(excerpt);
+    speechPenalties.set(excerpt, penalty);
+  }
+  return penalty;
 }
 
 /** `unit.quality` without its length factor, which does not apply to a part of the unit. */

@@ -5,14 +5,10 @@ import { pickCandidate } from '../selection';
 import type { FormatBudget, Point } from '../types';
 import { findPayoffs } from './findPayoffs';
 import { addDiagnosis, findSetups } from './findSetups';
+import { findValuePassages } from './findValuePassages';
 import { getLastUnit, hasOverlap, selectBest, type Passage } from './passages';
 import { addSupport } from './planListValue';
-import {
-  findValuePassages,
-  planProseValue,
-  type Frame,
-  type ValueTarget,
-} from './planProseValue';
+import { createValuePlanner, type Frame, type ValueTarget } from './planProseValue';
 import { collectStems, scoreEntry, scoreExit } from './scoreLink';
 import type { ScriptSource } from './scriptSource';
 
@@ -115,13 +111,14 @@ export function selectProseBeats(request: BeatRequest): Beats {
     PAYOFF_COUNT
   );
   const passages = findValuePassages(source, budget.bodyLimit, setups, payoffs);
+  const planValue = createValuePlanner(source, passages, hook);
   const combine = (
     setup: Passage | null,
     payoff: Passage | null
   ): (Beats & { score: number })[] => {
     if (setup && payoff && hasOverlap(setup, payoff)) return [];
     const frame = { hook, setup, payoff };
-    const value = planProseValue(source, passages, frame, getValueTarget(request, frame));
+    const value = planValue(frame, getValueTarget(request, frame));
     if (!value) return [];
     const score =
       value.score +
@@ -130,6 +127,7 @@ export function selectProseBeats(request: BeatRequest): Beats {
     const points = value.passages.map(({ excerpts }) => createPoint(excerpts));
     return [{ setup, points, payoff, score }];
   };
+
   const complete = setups.flatMap((setup) =>
     payoffs.flatMap((payoff) => combine(setup, payoff))
   );
