@@ -1,9 +1,8 @@
-import { SPONSOR_PATTERN } from './lexicon/patterns';
+import { removeAdvertisements } from './speech/removeAdvertisements';
 import type { Unit } from './types';
 
 export { getFluency } from './speech/getFluency';
 
-const MAX_SPONSOR_GAP = 6;
 const HOUSEKEEPING_DISTANCE = 3;
 const MIN_RECORDING_UNIT_COUNT = 40;
 const MIN_CLAIM_STEM_COUNT = 5;
@@ -11,25 +10,6 @@ const LATE_PRONOUN_INDEX = 6;
 const WEAK_DEPENDENCY = 0.4;
 const MIN_MEDIAN_QUALITY = 0.62;
 const MAIN_SPEAKER_RATIO = 0.55;
-
-/** An advertisement runs from its announcement to the last nearby mention of the sponsor. */
-function removeSponsorMessages(units: Unit[]): void {
-  for (const { text, role, index } of units) {
-    const sponsor =
-      role === 'boilerplate' ? SPONSOR_PATTERN.exec(text)?.[1].toLowerCase() : undefined;
-    if (!sponsor) continue;
-    let end = index;
-    for (
-      let next = index + 1;
-      next < units.length && next - end <= MAX_SPONSOR_GAP;
-      next += 1
-    ) {
-      if (units[next].text.toLowerCase().includes(sponsor)) end = next;
-    }
-    for (const unit of units.slice(index, end + 1))
-      Object.assign(unit, { role: 'boilerplate', quality: 0 });
-  }
-}
 
 /** The sentences around a greeting or a promotion are usually part of it. */
 function demoteHousekeeping(units: Unit[]): void {
@@ -93,7 +73,7 @@ export function normalizeQualities(units: Unit[]): void {
 
 /** Adjusts, in place, the qualities and dependencies of a recording's units. */
 export function assessSpeech(units: Unit[]): void {
-  removeSponsorMessages(units);
+  removeAdvertisements(units);
   favorMainSpeaker(units);
   demoteHousekeeping(units);
   relaxDependencies(units);

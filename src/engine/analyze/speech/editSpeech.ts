@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../../parse/normalizeText';
 import { removeDisfluencies, removeSoundCues } from '../../parse/speech/disfluencies';
 import type { Block, ParsedSource } from '../../parse/types';
 import { SPEECH_KINDS } from './detectSpeech';
@@ -7,24 +8,33 @@ import { tightenSentence } from './tightenSentence';
 /** A sentence that only acknowledges the other speaker or holds the floor. */
 const BACKCHANNEL_PATTERN =
   /^(?:(?:yeah|yep|yup|okay|ok|all right|alright|right|sure|exactly|totally|cool|nice|great|awesome|wow|oh|so|and|well|anyway|interesting|gotcha|got it|for sure|i see|you know|i mean|(?:that|it)['’]s (?:a |so |really |very |pretty )*(?:right|true|good|great|cool|awesome|amazing|interesting|funny)(?: question| point)?|(?:good|great) (?:question|point))[,.!?]* ?)*$/i;
+const QUOTATION_MARK_PATTERN = /["“”]/g;
 const MAX_BACKCHANNEL_LENGTH = 40;
 
 function isBackchannel(sentence: string): boolean {
   return sentence.length <= MAX_BACKCHANNEL_LENGTH && BACKCHANNEL_PATTERN.test(sentence);
 }
 
+function editSentence(sentence: string, hasDisfluencies: boolean): string[] {
+  const text = hasDisfluencies
+    ? removeDisfluencies(collapseWhitespace(removeSoundCues(sentence)))
+    : sentence;
+  return isBackchannel(text) ? [] : splitRunOn(text).map(tightenSentence);
+}
+
 function editBlock(block: Block, hasDisfluencies: boolean): Block {
   if (block.kind !== 'paragraph' && block.kind !== 'speaker_turn') return block;
-  return {
-    ...block,
-    sentences: block.sentences
-      .map((sentence) =>
-        hasDisfluencies ? removeDisfluencies(removeSoundCues(sentence).trim()) : sentence
-      )
-      .filter((sentence) => !isBackchannel(sentence))
-      .flatMap(splitRunOn)
-      .map(tightenSentence),
-  };
+  let isInQuotation = false;
+  const sentences = block.sentences.flatMap((sentence) => {
+    // A quotation that spans sentences stays verbatim.
+    const startsInQuotation = isInQuotation;
+    if ((sentence.match(QUOTATION_MARK_PATTERN)?.length ?? 0) % 2 === 1)
+      isInQuotation = !isInQuotation;
+    return startsInQuotation || isInQuotation
+      ? sentence
+      : editSentence(sentence, hasDisfluencies);
+  });
+  return { ...block, sentences };
 }
 
 /** Edits English speech into written sentences, by deletion and by splitting run-ons. */

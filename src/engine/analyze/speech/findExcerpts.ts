@@ -5,22 +5,28 @@ import { scoreSentences, type ScoredSentence } from './scoreSentences';
 interface Path {
   unit: Unit;
   previous: Path | null;
+  opening: Unit;
   wordCount: number;
   score: number;
 }
 
 /** A summary needs about six sentences, and is at most half of the full output. */
-const UNIT_COUNTS = { min: 11, max: 16 };
-const SUFFICIENT_WORD_COUNT = 180;
-/** The cost of each word by which a path is short of the sufficient length. */
-const SHORTFALL_COST = 0.025;
+const UNIT_COUNTS = { min: 8, sufficient: 11, max: 16 };
+const SUFFICIENT_WORD_COUNT = 200;
+/** The cost of each word and sentence by which a path is short of the sufficient length. */
+const SHORTFALL_COSTS = { word: 0.025, unit: 0.5 };
 /** The first sentence is the hook of every format, so it outweighs any other. */
 const OPENING_WEIGHT = 1.6;
-const MAX_EXCERPT_COUNT = 2;
 /** A later take uses another excerpt only if it scores within this margin of the best. */
 const MAX_SCORE_GAP = 6;
 /** The cost of a sentence that an earlier excerpt has. */
 const REUSE_COST = 1;
+const TOPIC_CHANGE_COST = 0.9;
+
+/** A further stretch should open on a keyword of the first. */
+function getTopicChangeCost({ opening }: Path, { stems }: Unit): number {
+  return stems.some((stem) => opening.stems.includes(stem)) ? 0 : TOPIC_CHANGE_COST;
+}
 
 /** For each sentence, the best of `paths` that it can follow, extended by it. */
 function extendPaths(
@@ -30,10 +36,13 @@ function extendPaths(
   // Each speaker's best path so far, with the cost of ending its stretch there.
   const exits = new Map<string | undefined, { path: Path; score: number }>();
   return sentences.map(
-    ({ unit, merit, joinCosts, restartCost, stretchEndCost }, position) => {
+    ({ unit, merit, joinCosts, stretchStartCost, stretchEndCost }, position) => {
       const exit = exits.get(unit.speaker);
-      let previous = exit && restartCost < Infinity ? exit.path : null;
-      let score = exit ? exit.score - restartCost : -Infinity;
+      let previous = exit && stretchStartCost < Infinity ? exit.path : null;
+      let score =
+        previous && exit
+          ? exit.score - stretchStartCost - getTopicChangeCost(previous, unit)
+          : -Infinity;
       for (let offset = 0; offset < joinCosts.length; offset += 1) {
         const path = paths[position - 1 - offset];
         if (path && path.score - joinCosts[offset] > score) {
@@ -48,6 +57,7 @@ function extendPaths(
         previous && {
           unit,
           previous,
+          opening: previous.opening,
           wordCount: previous.wordCount + unit.size.wordCount,
           score: score + merit,
         }
@@ -61,6 +71,7 @@ function findBestPath(sentences: ScoredSentence[]): Path | null {
   let paths = sentences.map(({ unit, openingScore }): Path | null => ({
     unit,
     previous: null,
+    opening: unit,
     wordCount: unit.size.wordCount,
     score: OPENING_WEIGHT * openingScore,
   }));
@@ -73,7 +84,10 @@ function findBestPath(sentences: ScoredSentence[]): Path | null {
       if (!path) continue;
       const shortfall = Math.max(0, SUFFICIENT_WORD_COUNT - path.wordCount);
       const score: number =
-        path.score + sentences[position].closingScore - SHORTFALL_COST * shortfall;
+        path.score +
+        sentences[position].closingScore -
+        SHORTFALL_COSTS.word * shortfall -
+        SHORTFALL_COSTS.unit * Math.max(0, UNIT_COUNTS.sufficient - count);
       if (score > (bestPath?.score ?? -Infinity)) bestPath = { ...path, score };
     }
   }
@@ -85,14 +99,14 @@ function listUnits({ previous, unit }: Path): Unit[] {
 }
 
 /**
- * The best excerpts of a recording, best first. An excerpt has one speaker, and consists of
+ * Up to `maxCount` excerpts of a recording, best first. An excerpt has one speaker, and consists of
  * one or more stretches: nearly consecutive sentences, of which the first stands alone.
  */
-export function findExcerpts(units: Unit[]): Unit[][] {
+export function findExcerpts(units: Unit[], maxCount: number): Unit[][] {
   const sentences = scoreSentences(units);
   const excerpts: Unit[][] = [];
   let minScore = -Infinity;
-  while (excerpts.length < MAX_EXCERPT_COUNT) {
+  while (excerpts.length < maxCount) {
     const path = findBestPath(sentences);
     if (!path || path.score < minScore) break;
     if (excerpts.length === 0) minScore = path.score - MAX_SCORE_GAP;

@@ -6,6 +6,8 @@ import { findExcerpts } from './findExcerpts';
 
 /** A shorter recording has one topic, and is outlined whole. */
 const MIN_RECORDING_WORD_COUNT = 450;
+/** Most of a recording is unusable, and each excerpt needs a reserve for Expand. */
+const WORDS_PER_EXCERPT = 2000;
 const INTRODUCTION_UNIT_COUNT = 2;
 /** The planners select every sentence of this quality, so an excerpt gets no new gaps. */
 const EXCERPT_QUALITY = 0.95;
@@ -44,7 +46,10 @@ function findReserve(excerpt: Unit[], spareUnits: Unit[]): Unit[] {
 }
 
 function createOutline(excerpt: Unit[], reserve: Unit[]): Outline {
-  const bodyUnits = [...excerpt.slice(INTRODUCTION_UNIT_COUNT), ...reserve];
+  const endingIndex = excerpt[excerpt.length - 1].index;
+  const units = [...excerpt.slice(INTRODUCTION_UNIT_COUNT), ...reserve].sort(
+    (left, right) => left.index - right.index
+  );
   return {
     kind: 'passages',
     isSequential:
@@ -52,19 +57,19 @@ function createOutline(excerpt: Unit[], reserve: Unit[]): Outline {
     isProcedure: false,
     heading: null,
     introduction: excerpt.slice(0, INTRODUCTION_UNIT_COUNT),
-    segments: [
-      { lead: null, units: bodyUnits.sort((left, right) => left.index - right.index) },
-    ],
-    ending: [],
+    segments: [{ lead: null, units: units.filter(({ index }) => index < endingIndex) }],
+    ending: units.filter(({ index }) => index >= endingIndex),
   };
 }
 
 /** One outline per excerpt of a long recording. Sets the qualities of `units` in place. */
 export function findSpeechOutlines(source: OutlineSource): Outline[] {
   const { units } = source;
-  const isOutlinedWhole =
-    sumWords(units) < MIN_RECORDING_WORD_COUNT || hasEnumeration(units);
-  const excerpts = isOutlinedWhole ? [] : findExcerpts(units);
+  const wordCount = sumWords(units);
+  const isOutlinedWhole = wordCount < MIN_RECORDING_WORD_COUNT || hasEnumeration(units);
+  const excerpts = isOutlinedWhole
+    ? []
+    : findExcerpts(units, Math.ceil(wordCount / WORDS_PER_EXCERPT));
   if (excerpts.length === 0) {
     normalizeQualities(units);
     return findOutlines(source);

@@ -21,7 +21,7 @@ const VAGUE_WORDS = createWordSet(`
 const BREAK_MARK_PATTERN = / - |[A-Z]\w+ [A-Z]\w+: |\.\.\.|…|-$|[a-z], [A-Z][a-z]+[.?]$/;
 /** A reply, or the naming of something that only the audience sees. */
 const DEICTIC_OPENING_PATTERN =
-  /^(?:(?:No|Yes|Absolutely|Definitely),|(?:This is|These are) (?:an? |the |my |our |[A-Z])|Look at |The following is |["“])/;
+  /^(?:(?:No|Yes|Absolutely|Definitely|Once again),|That (?:I|we|you|these|this) |(?:This is|These are) (?:an? |the |my |our |[A-Z])|Look at |The following is |["“])/;
 /** The fluency of a sentence by its number of keywords, for the fewest. */
 const FLUENCY_BY_STEM_COUNT = [0.3, 0.45, 0.72, 0.9];
 /** Each defect multiplies the fluency by its factor. */

@@ -14,6 +14,7 @@ export interface Cohesion {
 }
 
 const MAX_LINK_DISTANCE = 7;
+const COHESIVE_CROSSING_COUNT = 5;
 /** Stems that are frequent in speech on any subject. */
 const GENERAL_STEMS = createWordSet(`
   peopl person work year day start mean point part idea exampl question import interest call
@@ -59,4 +60,9 @@ export function measureCohesion(units: Unit[]): Cohesion {
     (frequency) => Math.log(frequency) / Math.log(maxFrequency)
   );
   return { crossingCounts, forwardCounts, backwardCounts, prominences };
+}
+
+/** From 0 to 1: the evidence that a new topic starts at `index`. */
+export function getBoundaryStrength(index: number, { crossingCounts }: Cohesion): number {
+  return Math.max(0, 1 - crossingCounts[index] / COHESIVE_CROSSING_COUNT);
 }

@@ -19,6 +19,7 @@ const CLAUSE_GOVERNORS = createWordSet(`
 `);
 const COPULAS = createWordSet('is are was were has can will');
 const MAX_REPEAT_DISTANCE = 5;
+const MAX_SUBJECT_LENGTH = 3;
 const MAX_ADDRESS_INDEX = 4;
 
 function isSubject({ classes, word }: Token): boolean {
@@ -149,11 +150,26 @@ function marksClause(tokens: Token[], index: number): boolean {
   );
 }
 
+/** An unlisted verb agrees with the noun before it: "grit mixes with", "chains stretch by". */
+function agreesWithSubject(tokens: Token[], index: number): boolean {
+  const [subject, verb, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  return (
+    Boolean(subject?.stem && verb.stem && next) &&
+    index <= MAX_SUBJECT_LENGTH &&
+    next.word !== 'of' &&
+    subject.word.endsWith('s') !== verb.word.endsWith('s')
+  );
+}
+
 /** Matches "Bad news for me", "The things we have" and "The people there, they know". */
 function lacksMainVerb(tokens: Token[]): boolean {
   const [first] = tokens;
   const index = tokens.findIndex((_, position) => marksClause(tokens, position));
-  if (index < 0) return true;
+  if (index < 0)
+    return (
+      tokens.some(({ word }) => word === ',') ||
+      !tokens.some((_, position) => agreesWithSubject(tokens, position))
+    );
   const previous = tokens[index - 1];
   if (
     index > 1 &&

@@ -1,17 +1,21 @@
-import { QUOTATION_PATTERN } from '../../parse/speech/disfluencies';
 import { capitalize } from '../../text/sentenceCase';
+
+const QUOTATION_PATTERN = /("[^"]*"|“[^“”]*”)/;
+/** A filler before a quantity marks it as approximate, so it stays. */
+const QUANTITY =
+  '[$\\d]|(?:an? (?:hour|year|month|week|day|minute|hundred|thousand|million|billion|third|quarter)|one|two|three|four|five|six|seven|eight|nine|ten|twenty|half|all|every\\w*|no|nothing|none|zero|never|always|the same|impossible|free)\\b';
 
 const OPENING_FILLER_PATTERN = new RegExp(
   '^(?:(?:' +
     [
       'and(?! (?:yet|or)\\b)',
-      'so(?! (?:far|much|many|long|few|little|often|do|does|did|is|was|that (?:i|we|you|they|it))\\b)',
-      'yeah|yep|okay|ok|alright|all right|anyways?|oh(?: my (?:gosh|god))?|i mean|you know(?=,)',
-      'basically|actually|obviously|honestly|essentially|literally',
+      'so(?! (?:on|forth|far|much|many|long|few|little|often|do|does|did|is|was|that (?:i|we|you|they|it))\\b)',
+      'yeah|yep|okay|ok|alright|all right|anyways?|oh(?: my (?:gosh|god))?|i mean(?! (?:it|that|this|what|to|no)\\b(?!.s))|you know(?=,)',
+      `actually|obviously|honestly|(?:basically|essentially|literally)(?! (?:${QUANTITY}))`,
       // "Because" with no main clause only continues the previous sentence.
       'because(?= (?:if|when|to me|at the end|otherwise)\\b| (?!of )[^,]+$)',
       '(?:well|now|right|again|look|like|see|guys|also|i guess|by the way|to be honest)(?=,)',
-      "like(?= (?:if|when|a lot|even|there|(?:i|you|we|it|they|that|there)['’]\\w+|it|they|(?:i|you|we)(?! (?:said|mentioned|were|was))|how|what|why)\\b)",
+      "like(?= (?:if|when|a lot|even|there|my|(?:i|you|we|it|they|that|there)['’]\\w+|it|they|(?:i|you|we)(?! (?:said|mentioned|were|was))|how|what|why)\\b)",
     ].join('|') +
     '),? )+(?=\\S+ \\S)',
   'i'
@@ -33,15 +37,13 @@ const BE = "am|is|are|was|were|be|been|['’](?:s|re|m)";
 const BEFORE_VERB =
   "I|you|we|they|he|she|it|to|just|can|could|will|would|have|has|had|and|but|['’](?:ve|ll|d)";
 const PREPOSITION = 'of|in|on|for|with|about|from|into|at|through|by';
-/** A filler before a quantity marks it as approximate, so it stays. */
-const QUANTITY =
-  '[$\\d]|(?:an? (?:hour|year|month|week|day|minute|hundred|thousand|million|billion|third|quarter)|one|two|three|four|five|six|seven|eight|nine|ten|twenty|half|all|every\\w*|no|nothing|none|zero|never|always|the same|impossible|free)\\b';
 
 /** Each pattern runs only on text that contains its `trigger`. */
 const INNER_RULES = [
   { trigger: 'really', pattern: /\b(?:really,? |just )(?=really )/g, replacement: '' },
   { trigger: 'gonna', pattern: /\bgonna\b/g, replacement: 'going to' },
   { trigger: 'cuz', pattern: /\bcuz\b/g, replacement: 'because' },
+  { trigger: 'cause', pattern: / ['’]cause\b/g, replacement: ' because' },
   { trigger: 'wanna', pattern: /\bwanna\b/g, replacement: 'want to' },
   {
     trigger: 'ally',
@@ -60,8 +62,8 @@ const INNER_RULES = [
   {
     trigger: ' of ',
     pattern: new RegExp(
-      ` (?:kind|sort) of(?:(?<=(?:\\b(?:${BE}|${BEFORE_VERB}|${PREPOSITION}|really|also)|,) \\w+ of)|(?<!\\b(?:some|any|what|th\\w+|an?|same) \\w+ of)(?= (?:an?|the|like|just) ))(?= (?!${QUANTITY})\\w)`,
-      'g'
+      ` (?:kind|sort) of(?:(?<=(?:\\b(?:${BE}|${BEFORE_VERB}|${PREPOSITION}|really|also)|,) \\w+ of)|(?<!\\b(?:some|any|what|th\\w+|an?|same) \\w+ of)(?= (?:an?|the|like|just) ))(?= (?!${QUANTITY}|(?:you|him|her|them) to)\\w)`,
+      'gi'
     ),
     replacement: '',
   },
@@ -79,7 +81,7 @@ const INNER_RULES = [
   {
     trigger: ', ',
     pattern:
-      /\b(I|I'm|we|we're|you|you're|they|it|it's|that's|there's|the|a|to|in|if|when) (?:(?!not\b)[a-z]+ ){0,2}(?:the|a|an|my|your|was|were|just|I|we), (?=\1 )/gi,
+      /\b(I|I'm|we|we're|you|you're|they|it|it's|that's|there's|the|a|to|in|if|when) (?:(?:is|was|are|were|have|just) )?(?:the|an?|my|your), (?=\1 )/gi,
     replacement: '',
   },
 ];

@@ -29,7 +29,7 @@ const LIKE_PATTERN =
 /** "you know" is a verb phrase after "do" or "if", and before an object. */
 const YOU_KNOW_PATTERN =
   /\byou know(?<!\b(?:[Dd]o|[Dd]id|[Dd]on't|[Ii]f|[Aa]s|[Ww]hen|[Oo]nce|what|let|until|than|[Nn]ow|all|how|who|people|someone|things?|of) you know)(?:, | (?!(?:how|what|that|why|where|when|who|which|about|the|your|my|it|this|them|him|her|me|exactly|nothing|more|a lot|(?:some|any|every)(?:one|thing)|enough|better)\b|[A-HJ-Z]))/g;
-export const QUOTATION_PATTERN = /("[^"]{1,240}"|“[^“”]{1,240}”)/;
+const QUOTATION_PATTERN = /("[^"]{1,240}"|“[^“”]{1,240}”)/;
 
 export function removeSoundCues(text: string): string {
   if (!/[[(*♪♫]/.test(text)) return text;

@@ -9,17 +9,6 @@ import { removeTiming, TRANSCRIPT_HEADER } from './removeTiming';
 import { readTurns } from './turns';
 import { countHeaderLines, detectUntimedSpeech } from './untimedSpeech';
 
-const BOLD_LABEL_PATTERN = /^\*\*([^*:\n]{1,30})(?::\*\*|\*\*:)/gm;
-const VOICE_TAG_PATTERN = /<v ([^>\n]{1,30})>/g;
-const LINK_PATTERN = /\[([^[\]\n]{1,200})\]\([^()\s]{1,300}\)/g;
-
-/** Speech with timestamps may still have bold labels, voice tags and Markdown links. */
-function removeMarkup(speech: string): string {
-  let text = speech.includes('](') ? speech.replace(LINK_PATTERN, '$1') : speech;
-  if (text.includes('**')) text = text.replace(BOLD_LABEL_PATTERN, '>> $1:');
-  return text.includes('<v ') ? text.replace(VOICE_TAG_PATTERN, '>> $1: ') : text;
-}
-
 /** One unpunctuated line above a transcript is its title; a longer text is a document. */
 function parsePreamble(text: string): Pick<Draft, 'title' | 'blocks'> {
   const { title, blocks } = parseDocument(text);
@@ -35,9 +24,7 @@ function createDraft(
   speechLines: string[]
 ): Draft {
   const preamble = parsePreamble(preambleLines.join('\n').trim());
-  const turnLines = removeMarkup(speechLines.join('\n'))
-    .replace(/ >> /g, '\n>> ')
-    .split('\n');
+  const turnLines = speechLines.join('\n').replace(/ >> /g, '\n>> ').split('\n');
   const { blocks, hasInferredBreaks } = cleanSpeech(readTurns(turnLines));
   return {
     title: preamble.title,

@@ -14,6 +14,20 @@ export interface UntimedTranscript {
   text: string;
 }
 
+const BOLD_LABEL_PATTERN = /^\*\*([^*:\n]{1,30})(?::\*\*|\*\*:)/gm;
+const HEADING_PATTERN = /^#{1,6} /gm;
+const VOICE_TAG_PATTERN = /<v ([^>\n]{1,30})>/g;
+const LINK_PATTERN = /\[([^[\]\n]{1,200})\]\([^()\s]{1,300}\)/g;
+
+/** Speech with timestamps may still have headings, bold labels, voice tags and links. */
+function removeMarkup(speech: string): string {
+  let text = speech.includes('](') ? speech.replace(LINK_PATTERN, '$1') : speech;
+  if (text.includes('&gt;')) text = text.replace(/&gt;&gt;/g, '>>');
+  if (text.includes('# ')) text = text.replace(HEADING_PATTERN, 'Chapter: ');
+  if (text.includes('**')) text = text.replace(BOLD_LABEL_PATTERN, '>> $1:');
+  return text.includes('<v ') ? text.replace(VOICE_TAG_PATTERN, '>> $1: ') : text;
+}
+
 function removePanelLabels(lines: string[]): string[] {
   return lines.filter((line) => !PANEL_LABEL_PATTERN.test(line));
 }
@@ -41,6 +55,10 @@ export function removeTiming(text: string): UntimedTranscript | null {
   const speechLines = removePanelLabels(transcript.speechLines);
   return {
     sourceKind: 'timed_transcript',
-    text: [...preambleLines, TRANSCRIPT_HEADER, ...speechLines].join('\n'),
+    text: [
+      ...preambleLines,
+      TRANSCRIPT_HEADER,
+      removeMarkup(speechLines.join('\n')),
+    ].join('\n'),
   };
 }
