@@ -60,6 +60,7 @@ describe('hook', () => {
 describe('takeaway', () => {
   test.each([
     ['a credit', 'Cover photo by Ana Silva.'],
+    ['a disclaimer', 'All opinions are my own.'],
     ['a wish', 'May every garden be green this year!'],
     ['a promise of more', 'There is more to tell, but that is for another time.'],
   ])('is never %s', (_, lastLine) => {
@@ -109,6 +110,17 @@ describe('points', () => {
 test("a newsletter's opening has no bridge to its points", () => {
   const { sections } = generateResult(GARDEN, { format: 'newsletter' });
   expect(sections[1].spans.map(({ origin }) => origin)).toEqual(['source']);
+});
+
+test.each([
+  ['an omitted verb phrase', 'Find a good partner. Once you do, the work gets easier.'],
+  ['the answer to a verbless question', 'A food business? Keep the ingredients fresh.'],
+  [
+    'an opening "It"',
+    'Open source changes incentives. It shares the tools, so it is easier to cooperate.',
+  ],
+])('%s needs the sentence before it', (_, source) => {
+  expect(analyzeSource(source).units[1].needsPrevious).toBe(true);
 });
 
 test('front matter with no fence gives the title', () => {

@@ -13,7 +13,7 @@ const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
 const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
 /** Quoted markup, which a publishing tool would interpret, or the gap of a removed element. */
 const MARKUP_PATTERN =
-  /<\/?[a-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=\{|^#+ | \.$/;
+  /<\/?[a-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=\{|&#\d+;|^#+ | \.$/;
 const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,)]/;
 const FOOTNOTE_PATTERN = /^(?:[(*†]|\d: )/;
 /** A parenthesis of four or more words. */
@@ -28,11 +28,14 @@ const POINTING_PATTERN =
   /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|looks? like):$/;
 const BACK_MATTER_START_RATIO = 0.7;
 const CLOSING_START_RATIO = 0.92;
+/** "Once you do," omits the verb phrase of the sentence before it. */
+const ELLIPTICAL_OPENING_PATTERN =
+  /^(?:Once|If|When|Until|Unless) (?:not|(?:you|we|I|they) (?:do|don['’]t|did|can|can['’]t|have|are)),/;
 const MODAL_ENDING_PATTERN = /\b(?:will|would|could|to):$/;
 const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
 const MAX_FRAGMENT_WORD_COUNT = 8;
 const MAX_BARE_ITEM_WORD_COUNT = 3;
-const MAX_SIGNPOST_WORD_COUNT = 15;
+const MAX_SIGNPOST_WORD_COUNT = 26;
 
 /** False for text that is only emoji, symbols, URLs, handles or hashtags. */
 export function hasWords(text: string): boolean {
@@ -96,6 +99,7 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (TRAILING_OFF_PATTERN.test(text)) quality *= 0.45;
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
   if (FAQ_ENTRY_PATTERN.test(text)) quality *= 0.2;
+  if (cues.has('signpost') && block.precedesRemovedContent) quality *= 0.3;
   if (isAttribution(unit)) quality *= 0.1;
   if (FOOTNOTE_PATTERN.test(text)) quality *= 0.2;
   else if (ASIDE_PATTERN.test(text)) quality *= 0.75;
@@ -132,6 +136,7 @@ function needsPrevious(
 ): boolean {
   if (unit.dependency === 1 || previous.kind === 'label' || block.kind === 'quotation')
     return true;
+  if (ELLIPTICAL_OPENING_PATTERN.test(unit.standaloneText)) return true;
   // A later "it is easy to" does not make an opening "It" impersonal.
   if (
     /^It\b/.test(unit.standaloneText) &&
@@ -158,8 +163,7 @@ function needsNext(unit: Unit, next: Unit | undefined): boolean {
   const isSignpost =
     unit.cues.has('signpost') &&
     !unit.text.includes(': ') &&
-    (unit.size.wordCount <= MAX_SIGNPOST_WORD_COUNT ||
-      unit.text.includes('the following'));
+    unit.size.wordCount <= MAX_SIGNPOST_WORD_COUNT;
   const trailsIntoNext =
     unit.isBlockEnd &&
     /(?:\.\.\.|…)$/.test(unit.text) &&

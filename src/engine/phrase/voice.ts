@@ -72,7 +72,7 @@ function hasLowercaseForm({ units }: SourceAnalysis, word: string): boolean {
 
 /** A plural before a plural verb, as in "Coaches do", or a word that is never a name. */
 const COMMON_OPENING_PATTERN =
-  /^(?:[A-Z][a-z]+s (?:are|aren['’]t|were|do|don['’]t|have)|[A-Z][a-z]+(?:ncies|ities|ches|sses)|People|Small|Good|Bad|Great|Real|True|Simple|Busy|Suppose|Regardless|Imagine)\b/;
+  /^(?:[A-Z][a-z]+s (?:are|aren['’]t|were|do|don['’]t|have)|[A-Z][a-z]+(?:ncies|ities|ches|sses)|People|Small|Good|Bad|Great|Real|True|Simple|Busy|Easy|Hard|Suppose|Regardless|Imagine)\b/;
 
 function lowercaseOpening(voice: Voice, [first, ...rest]: Span[]): Span[] {
   const [, word = '', nextInitial = ''] =

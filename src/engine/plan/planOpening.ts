@@ -5,7 +5,7 @@ import { repeats } from './scorePassage';
 import type { Passage } from './selectPassage';
 import { findHooks } from './selectHook';
 import { markUsed, pickCandidate, type Selection } from './selection';
-import { findBridge, findSetup } from './selectSetup';
+import { findBridge, findSetup, opensWithSmallTalk } from './selectSetup';
 import type { Excerpt, FormatBudget } from './types';
 
 interface Opening {
@@ -50,6 +50,7 @@ function canPrecedeOpening(unit: Unit): boolean {
 
 /** Adds the title above each sentence that adds to it. A weak sentence lowers the title's score. */
 function addTitledHooks(
+  { analysis }: Selection,
   hooks: Passage[],
   outline: Outline,
   { titledHookLimit }: FormatBudget
@@ -57,9 +58,11 @@ function addTitledHooks(
   const title = hooks.find(({ excerpts }) => excerpts[0].unit.kind !== 'sentence');
   if (!title || !titledHookLimit) return hooks;
   const [{ unit: titleUnit }] = title.excerpts;
-  const firstSentence = outline.introduction.find(
-    ({ kind, role }) => kind === 'sentence' && role !== 'boilerplate'
-  );
+  const firstSentence = opensWithSmallTalk(analysis, outline)
+    ? undefined
+    : outline.introduction.find(
+        ({ kind, role }) => kind === 'sentence' && role !== 'boilerplate'
+      );
   const titledHooks = hooks
     .filter(
       ({ excerpts: [{ unit }, ...sequels] }) =>
@@ -108,7 +111,7 @@ function selectPair(
   const hooks = findHooks(selection, outline, budget, listedCount)
     .filter(({ score }) => score >= minScore)
     .sort(compareScores);
-  const pairs = addTitledHooks(hooks, outline, budget)
+  const pairs = addTitledHooks(selection, hooks, outline, budget)
     .sort(compareScores)
     .slice(0, PAIRED_HOOK_COUNT)
     .map(({ excerpts, score }) => pairWithSetup(excerpts, score));

@@ -3,6 +3,7 @@ import type { Segment, SentenceRole, Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { createExcerpt, getPointExcerpts, getRemainingLimit, sumSizes } from './excerpts';
 import { isMaxim } from './rankTakeaways';
+import { repeats } from './scorePassage';
 import { isAvailable, isIncluded, markUsed, type Selection } from './selection';
 import { findPassage, type Passage } from './selectPassage';
 import { isSelfSufficient, needsSupport } from './selectSegments';
@@ -79,7 +80,7 @@ function getSupportBonus(
   isListed: boolean
 ): number {
   const isRelevant = unit.stems.some((stem) => lead.stems.includes(stem));
-  if (lead.isQuestion && isContinuation) return 0.5;
+  if (lead.isQuestion && isContinuation && !repeats(unit, lead)) return 0.5;
   if (!isListed && unit.cues.has('turningPoint')) return 0.45;
   if (lead.kind !== 'heading')
     return (isRelevant ? 0.1 : 0) + (isContinuation ? 0.15 : unit.isNarrative ? -0.2 : 0);

@@ -22,7 +22,7 @@ const THESIS_CLOSENESS = 0.6;
 const LAST_POINT_CLOSENESS = { general: 0.8, other: 0.3 };
 const MIN_TOPICAL_COUNT = 3;
 const PERSONAL_PRONOUN_PATTERN = /\b(?:I|[Mm]y|me|[Ss]?[Hh]e|[Hh]is|[Hh]er)\b/;
-const SPECIFIC_MARK_PATTERN = /[(\d/]| [-–] |\bfirst (?:thing|step)\b/;
+const SPECIFIC_MARK_PATTERN = /^["“]|[(\d/]| [-–] |\bfirst (?:thing|step)\b/;
 
 function countTitleStems({ titleUnit }: SourceAnalysis, { stems }: Unit): number {
   return titleUnit?.stems.filter((stem) => stems.includes(stem)).length ?? 0;

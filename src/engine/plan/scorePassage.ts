@@ -33,7 +33,8 @@ export function repeats(unit: Unit, earlier: Unit): boolean {
     earlier.tokens
       .slice(0, OPENING_TOKEN_COUNT)
       .every(({ word }, index) => unit.tokens[index]?.word === word);
-  if (opensIdentically) return true;
+  const quotesQuestion = earlier.isQuestion && unit.key.includes(earlier.key);
+  if (opensIdentically || quotesQuestion) return true;
   const opensAlike = unit.tokens[0]?.word === earlier.tokens[0]?.word;
   const stemCount = opensAlike
     ? earlier.stems.length

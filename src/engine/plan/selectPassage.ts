@@ -44,7 +44,7 @@ const ORDINAL_OPENING_PATTERNS: Partial<Record<number, RegExp>> = {
   2: /^(?:and |the )?second/i,
   3: /^(?:and |the )?third/i,
 };
-const MAX_TERSE_WORD_COUNT = 4;
+const MAX_TERSE_WORD_COUNT = 7;
 const MAX_LENGTH_RATIO = 1.2;
 const MIN_SHORTENED_WORD_COUNT = 11;
 

@@ -130,7 +130,9 @@ function selectBest(selection: Selection, segments: Segment[], count: number): S
   const best = segments
     .map((segment, position) => ({
       segment,
-      value: getSegmentValue(selection, segment) + (position === 0 ? 0.15 : 0),
+      value:
+        getSegmentValue(selection, segment) +
+        (position === 0 || position === segments.length - 1 ? 0.15 : 0),
     }))
     .sort((left, right) => right.value - left.value)
     .slice(0, count);

@@ -1,5 +1,5 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
-import type { Outline, Unit } from '../analyze/types';
+import type { Outline, SourceAnalysis, Unit } from '../analyze/types';
 import {
   isAvailable,
   isLongRecording,
@@ -42,6 +42,22 @@ export function findFirstSentence({ introduction }: Outline): Unit | undefined {
   return introduction.find((unit) => unit.kind === 'sentence' && unit.quality > 0.5);
 }
 
+/** True when a structured source opens with a paragraph that is not about its subject. */
+export function opensWithSmallTalk(
+  { titleUnit }: SourceAnalysis,
+  outline: Outline
+): boolean {
+  const blockIndex = findFirstSentence(outline)?.blockIndex;
+  return (
+    outline.kind !== 'passages' &&
+    !outline.introduction.some(
+      (unit) =>
+        unit.blockIndex === blockIndex &&
+        (unit.namesSubject || unit.stems.some((stem) => titleUnit?.stems.includes(stem)))
+    )
+  );
+}
+
 /** The best setup to follow `hook`. */
 export function findSetup(
   selection: Selection,
@@ -51,9 +67,10 @@ export function findSetup(
   listedCount: number
 ): Passage | null {
   const { analysis } = selection;
-  const firstSentence = isLongRecording(analysis, outline)
-    ? undefined
-    : findFirstSentence(outline);
+  const firstSentence =
+    isLongRecording(analysis, outline) || opensWithSmallTalk(analysis, outline)
+      ? undefined
+      : findFirstSentence(outline);
   const searchUnits = (units: Unit[], minScore = -Infinity): Passage | null => {
     const passage = findPassage(selection, {
       pool: units.filter(
