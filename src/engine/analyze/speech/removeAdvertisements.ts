@@ -42,7 +42,7 @@ export function removeAdvertisements(units: Unit[]): void {
     if (!brand) continue;
     const start = findLastMention(units, brand, unit.index, -1);
     const end = findLastMention(units, brand, unit.index, 1);
-    if (end - start >= Math.min(MAX_UNIT_COUNT, units.length / 2)) continue;
+    if (end - start >= MAX_UNIT_COUNT) continue;
     for (const member of units.slice(start, end + 1))
       Object.assign(member, { role: 'boilerplate', quality: 0 });
   }
