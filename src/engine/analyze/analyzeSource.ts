@@ -4,7 +4,7 @@ import { assessSpeech } from './assessSpeech';
 import { assessUnits, hasWords } from './assessUnits';
 import { extractFeatures } from './extractFeatures';
 import { findTopic } from './findTopic';
-import { WORKING_TITLE_PATTERN } from './lexicon/patterns';
+import { INTRODUCTION_HEADING_PATTERN, WORKING_TITLE_PATTERN } from './lexicon/patterns';
 import { linkContext } from './linkContext';
 import { findOutlines } from './outline/findOutlines';
 import { scoreUnits } from './scoreUnits';
@@ -60,7 +60,9 @@ export function analyzeSource(sourceText: string): SourceAnalysis {
   const { sources, sentenceTexts } = splitUnits(blocks);
   const units = sources.map(createUnit);
   const titleUnit =
-    title && hasWords(title) ? createUnit(createTitleSource(title)) : null;
+    title && hasWords(title) && !INTRODUCTION_HEADING_PATTERN.test(title)
+      ? createUnit(createTitleSource(title))
+      : null;
   if (
     titleUnit &&
     WORKING_TITLE_PATTERN.test(titleUnit.text) &&

@@ -14,7 +14,7 @@ interface Path {
 const UNIT_COUNTS = { min: 8, sufficient: 11, max: 16 };
 const SUFFICIENT_WORD_COUNT = 200;
 /** The cost of each word and sentence by which a path is short of the sufficient length. */
-const SHORTFALL_COSTS = { word: 0.025, unit: 0.5 };
+const SHORTFALL_COSTS = { word: 0.025, unit: 1 };
 /** The first sentence is the hook of every format, so it outweighs any other. */
 const OPENING_WEIGHT = 1.6;
 /** A later take uses another excerpt only if it scores within this margin of the best. */
