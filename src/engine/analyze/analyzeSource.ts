@@ -16,7 +16,7 @@ import type { AnalyzedSentence, SourceAnalysis, Unit, UnitSource } from './types
 import { createVocabulary } from './vocabulary';
 
 /** An issue number before the title, or the name of an author or a site after it. */
-const TITLE_AFFIX_PATTERN = /^(?:[A-Z]*#\d+|(?:Ep(?:isode|\.)? )?\d+): | \| [^|]*$/g;
+const TITLE_AFFIX_PATTERN = /^(?:[A-Z]*#\d+:?|(?:Ep(?:isode|\.)? )?\d+:) | \| [^|]*$/g;
 const WORKING_TITLE_QUALITY = 0.4;
 
 function createTitleSource(title: string): UnitSource {

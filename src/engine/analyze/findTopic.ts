@@ -11,10 +11,11 @@ const MIN_NOUN_FREQUENCY = 5;
 const UNITS_PER_MENTION = 8;
 const INTRODUCTION_UNIT_COUNT = 6;
 const TITLE_PART_PATTERN = /[:.!] | [–—|-] /;
-const PLAIN_PHRASE_PATTERN = /^[\w'’ -]+$/;
+const PLAIN_PHRASE_PATTERN = /^[a-z\d'’ -]+$/i;
+const POSSESSIVE_PATTERN = /['’]s$/;
 /** Title forms whose first group names the subject. */
 const TITLE_PATTERNS = [
-  /^((?:how to|why|how (?:we|i)) .+)$/i,
+  /^((?:how to|why \S+|how (?:we|i)) .+)$/i,
   /^what (\w+ing .+) (?:taught|teaches)\b/i,
   /\b(?:tips|guide|lessons|notes|thoughts|introduction|advice|reflections|magic|art|power|importance|benefits|elements|story) (?:on|to|for(?= \w+ing)|from|about|of) (.+)$/i,
   /\b(?:taught (?:me|us)|learn(?:ed|t)) about (.+)$/i,
@@ -118,7 +119,7 @@ export function findTopic(
   const minFrequency = Math.min(MIN_NOUN_FREQUENCY, units.length / UNITS_PER_MENTION);
   const noun = stems
     .map((stem) => findKeyNoun(tokenLists, stem, minFrequency))
-    .find((text) => text !== null);
+    .find((text) => text !== null && !POSSESSIVE_PATTERN.test(text));
   const refinesNoun =
     !noun || titlePhrase?.toLowerCase().includes(noun.toLowerCase().replace(/s$/, ''));
   return titlePhrase && refinesNoun

@@ -33,9 +33,18 @@ export function phraseSpokenHook(voice: Voice, { hook }: Plan, limit: TextSize):
   // "Today: I lost my biggest client" would date the event.
   const isAccount = unit.kind === 'sentence' && (unit.isNarrative || unit.isFirstPerson);
   const { spokenLeadIns } = voice.phrases;
-  const leadIns =
-    isAccount && spokenLeadIns.length > 0 ? ACCOUNT_LEAD_INS : spokenLeadIns;
-  return addLeadIn(voice, leadIns, spans, limit, { keepsCase: text.includes(': ') });
+  if (spokenLeadIns.length === 0) return spans;
+  const leadIns = isAccount ? ACCOUNT_LEAD_INS : spokenLeadIns;
+  // Before a hook with its own colon, a dash would count as a word. A period does not.
+  return text.includes(': ')
+    ? addLeadIn(
+        voice,
+        leadIns.map((leadIn) => leadIn.replace(/[:,]$/, '.')),
+        spans,
+        limit,
+        { keepsCase: true }
+      )
+    : addLeadIn(voice, leadIns, spans, limit);
 }
 
 export function phraseSpokenSetup(voice: Voice, { setup }: Plan): Span[] {

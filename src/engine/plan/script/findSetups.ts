@@ -1,5 +1,6 @@
 import { endsWithColon } from '../../analyze/assessUnits';
 import type { Unit } from '../../analyze/types';
+import { countWords } from '../../text/countWords';
 import { isWithinLimit, type TextSize } from '../../text/textLimit';
 import { isAvailable, keepsPromise } from '../selection';
 import type { Excerpt } from '../types';
@@ -22,8 +23,9 @@ import {
 
 import { createTitlePassage, splitTitle } from './titles';
 
-const TITLE_SCORES = { remainder: 0.6, whole: 0.3 };
-const MIN_TITLE_WORD_COUNT = 8;
+const TITLE_SCORES = { remainder: 0.6, whole: 0.3, afterVagueHook: 1.1 };
+const MIN_TITLE_WORD_COUNT = 7;
+const MAX_VAGUE_TOPIC_WORD_COUNT = 2;
 /** A setup comes from this many sentences at the start of a complete source. */
 const MAX_POSITION = 24;
 const POSITION_HALF_LIFE = 4;
@@ -146,7 +148,15 @@ export function findSetups(
     return [remainder, ...extended.filter(({ size }) => isWithinLimit(size, limit))];
   }
   // A title that is too long for the hook may state the subject where no sentence does.
-  const title = createTitleSetup(titleUnit.text, TITLE_SCORES.whole);
+  const { topic } = selection.analysis;
+  const isHookVague =
+    hook === null && countWords(topic ?? '') <= MAX_VAGUE_TOPIC_WORD_COUNT;
+  const title = createTitleSetup(
+    titleUnit.text,
+    isHookVague && titleUnit.quality === 1
+      ? TITLE_SCORES.afterVagueHook
+      : TITLE_SCORES.whole
+  );
   const isUsable =
     isAvailable(selection, titleUnit) &&
     keepsPromise(titleUnit, listedCount) &&
