@@ -9,7 +9,7 @@ import {
   getPointIndex,
   sumSizes,
 } from './excerpts';
-import { isAvailable, markUsed, type Selection } from './selection';
+import { isAvailable, isIncluded, markUsed, type Selection } from './selection';
 import type { Excerpt, FormatBudget, Plan, Point } from './types';
 
 const hasRequiredText = (point: Point): boolean =>
@@ -66,7 +66,7 @@ function getInsertions(
   const { unit } = excerpts[0];
   const antecedent = unit.needsPrevious ? selection.analysis.units[unit.index - 1] : null;
   const contexts =
-    antecedent && isAvailable(selection, antecedent)
+    antecedent && isAvailable(selection, antecedent) && !isIncluded(selection, antecedent)
       ? [[createExcerpt(antecedent, antecedent.standaloneText)], []]
       : [[]];
   const position = points.filter((point) => getPointIndex(point) <= unit.index).length;
@@ -103,6 +103,24 @@ function getInsertions(
   return [insert(chunks, 0)];
 }
 
+/** A copy of `plan` without the sentence at `sentenceIndex`, of which it may have a part. */
+function removeSentence(plan: Plan, sentenceIndex: number): Plan {
+  const isOther = ({ unit }: Excerpt): boolean => unit.sentenceIndex !== sentenceIndex;
+  return {
+    ...plan,
+    hook: plan.hook.filter(isOther),
+    setup: plan.setup.filter(isOther),
+    takeaway: plan.takeaway.filter(isOther),
+    points: plan.points
+      .map((point) => ({
+        ...point,
+        lead: point.lead && isOther(point.lead) ? point.lead : null,
+        support: point.support.filter(isOther),
+      }))
+      .filter((point) => getPointExcerpts(point).length > 0),
+  };
+}
+
 /** Adds each included sentence that `plan` lacks, and records those that do not fit. */
 export function applyInclusions(
   selection: Selection,
@@ -126,16 +144,17 @@ export function applyInclusions(
     plan.outline.kind === 'list' ? budget.maxListedCount : budget.maxPointCount
   );
 
-  for (const sentenceIndex of includedIndexes) {
-    const excerpts = analysis.units
-      .filter((unit) => unit.sentenceIndex === sentenceIndex && !isShown(unit))
-      .map((unit) => createExcerpt(unit, unit.text, true));
-    if (excerpts.length === 0) continue;
-    const points = getInsertions(selection, plan.points, excerpts, budget)
+  // In source order, so that an included antecedent is in `plan` before its dependent.
+  for (const sentenceIndex of [...includedIndexes].sort((left, right) => left - right)) {
+    const units = analysis.units.filter((unit) => unit.sentenceIndex === sentenceIndex);
+    if (units.every(isShown)) continue;
+    const excerpts = units.map((unit) => createExcerpt(unit, unit.text, true));
+    const remainder = removeSentence(plan, sentenceIndex);
+    const points = getInsertions(selection, remainder.points, excerpts, budget)
       .map((insertion) => evictOptionalText(insertion, budget, maxCount))
       .find((insertion) => insertion !== null);
     if (points) {
-      plan.points = points;
+      Object.assign(plan, remainder, { points });
       markUsed(selection, points.flatMap(getPointExcerpts));
     } else if (!plan.unmetOverrideIndexes.includes(sentenceIndex)) {
       plan.unmetOverrideIndexes.push(sentenceIndex);
