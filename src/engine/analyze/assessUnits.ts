@@ -5,6 +5,7 @@ import { getFluency } from './assessSpeech';
 import {
   BACK_MATTER_HEADING_PATTERN,
   EXPLETIVE_IT_PATTERN,
+  POSTSCRIPT_HEADING_PATTERN,
   TECHNICAL_TOKEN_PATTERN,
 } from './lexicon/patterns';
 import type { SentenceRole, Unit } from './types';
@@ -13,8 +14,12 @@ const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
 const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
 /** Quoted markup, which a publishing tool would interpret, or the gap of a removed element. */
 const MARKUP_PATTERN =
-  /<\/?[a-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=\{|&#\d+;|^#+ | \.$/;
+  /<\/?[A-Za-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=\{|&#\d+;|^#+ | \.$/;
+const HESITATION_PATTERN = /\b(?:[Uu]h|[Uu]mm)\b/;
 const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,)]/;
+/** "Let's look at the data" only announces the content. */
+const PREVIEW_PATTERN =
+  /^(?:Let(?:['’]s| us) (?!say|face|not|be )|This is an? (?:post|story|article) about )/;
 const FOOTNOTE_PATTERN = /^(?:[(*†]|\d: )/;
 /** A parenthesis of four or more words. */
 const ASIDE_PATTERN = /\((?:[^\s)]+ ){3}/;
@@ -88,10 +93,11 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   const { text, cues, size } = unit;
   if (unit.role === 'boilerplate' || (unit.stems.length === 0 && !hasWords(text)))
     return 0;
-  if (MARKUP_PATTERN.test(text)) return 0;
+  if (MARKUP_PATTERN.test(text) || HESITATION_PATTERN.test(text)) return 0;
   if (unit.kind !== 'sentence') return 1;
   let quality = Math.min(1, COMFORTABLE_WORD_COUNT / size.wordCount);
   if (cues.has('pointer') || DIRECTION_PATTERN.test(text)) quality *= 0.2;
+  if (!isSpeech && PREVIEW_PATTERN.test(unit.standaloneText)) quality *= 0.34;
   if (cues.has('stageDirection')) quality *= isSpeech ? 0.3 : 0.7;
   if (cues.has('disfluency')) quality *= isSpeech ? 0.5 : 0.9;
   if (cues.has('announcement')) quality *= 0.7;
@@ -189,7 +195,10 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     if (unit.kind === 'heading' && (block.depth <= backMatterDepth || !isInTail)) {
       backMatterDepth =
         BACK_MATTER_HEADING_PATTERN.test(unit.text) ||
-        (isInTail && (unit.cues.has('boilerplate') || unit.key === 'notes'))
+        (isInTail &&
+          (unit.cues.has('boilerplate') ||
+            unit.key === 'notes' ||
+            POSTSCRIPT_HEADING_PATTERN.test(unit.text)))
           ? block.depth
           : Infinity;
     }

@@ -3,19 +3,19 @@ import type { Outline } from '../analyze/types';
 import type { Operation } from '../types';
 import { applyInclusions } from './applyInclusions';
 import { completePlan, countMissingPoints } from './completePlan';
-import { getPlanExcerpts, sumSizes } from './excerpts';
+import { sumSizes } from './excerpts';
 import { extendPlan } from './extendPlan';
 import { planOpening } from './planOpening';
 import { planPoints } from './planPoints';
 import { planProse } from './planProse';
 import { planTakeaway } from './planTakeaway';
 import { reorderPoints } from './reorderPoints';
+import { resizePlan } from './resizePlan';
 import { createSelection, type Preferences } from './selection';
 import { selectSegments } from './selectSegments';
 import { trimPlan } from './trimPlan';
 import type { FormatBudget, Plan } from './types';
 
-const LENGTH_RATIOS = { summarise: 0.385, expand: 1.55 };
 /** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
 const MAX_SOURCE_RATIO = 0.62;
 /** A short source is used almost whole, since every gap in it shows. */
@@ -24,7 +24,6 @@ const SHORT_SOURCE_WORD_COUNT = 300;
 const MIN_USABLE_QUALITY = 0.55;
 const MIN_WORD_COUNT = 100;
 const TYPICAL_HOOK_WORD_COUNT = 10;
-const TYPICAL_PHRASE_WORD_COUNT = 9;
 const MIN_POINT_WORD_COUNT = 12;
 /** Every third variant uses the source's next outline, when it has one. */
 const OUTLINE_INTERVAL = 3;
@@ -54,6 +53,11 @@ function selectOutline({
   return outlines[rotation % outlines.length];
 }
 
+function toProse(outline: Outline): Outline {
+  const segments = outline.segments.map(({ units }) => ({ lead: null, units }));
+  return { ...outline, kind: 'passages', segments };
+}
+
 function buildPlan(
   preferences: Preferences,
   budget: FormatBudget,
@@ -80,7 +84,11 @@ function buildPlan(
     listedCount,
     hookRotation
   );
-  const takeaway = planTakeaway(selection, outline, budget);
+  const takeaway = planTakeaway(
+    selection,
+    segments.length > 0 ? outline : toProse(outline),
+    budget
+  );
   const bodyWordCount = Math.min(
     budget.bodyLimit.wordCount,
     budget.wordCount - sumSizes([...hook, ...setup, ...takeaway]).wordCount
@@ -132,15 +140,10 @@ export function createPlan(
   if (operation === 'repurpose') return plan;
   if (operation === 'rewrite')
     return { ...plan, points: reorderPoints(plan, preferences) };
-  // The ratio applies to the output, which has the tone's phrases beside the plan's words.
-  const outputWordCount =
-    sumSizes(getPlanExcerpts(plan)).wordCount + TYPICAL_PHRASE_WORD_COUNT;
-  const targetWordCount = Math.max(
-    outputWordCount * LENGTH_RATIOS[operation] - TYPICAL_PHRASE_WORD_COUNT,
-    MIN_POINT_WORD_COUNT
-  );
-  const scaledBudget = scaleBudget(formatBudget, targetWordCount);
-  // A summary has no words to spare for a sentence under its title.
-  if (operation === 'summarise') scaledBudget.titledHookLimit = undefined;
-  return buildPlan(preferences, scaledBudget, operation);
+  return resizePlan(plan, preferences, operation, (wordCount, resizedPreferences) => {
+    const scaledBudget = scaleBudget(formatBudget, wordCount);
+    // A summary has no words to spare for a sentence under its title.
+    if (operation === 'summarise') scaledBudget.titledHookLimit = undefined;
+    return buildPlan(resizedPreferences, scaledBudget, operation);
+  });
 }

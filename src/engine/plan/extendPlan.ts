@@ -8,12 +8,19 @@ import {
   getPointExcerpts,
   getPointIndex,
   getRemainingLimit,
+  getSmallerLimit,
   insertPoint,
   subtractSize,
   sumSizes,
 } from './excerpts';
 import { findSupport } from './planPoints';
-import { isAvailable, markUsed, type Selection } from './selection';
+import {
+  isAvailable,
+  markUsed,
+  MIN_QUALITY,
+  toExcerpt,
+  type Selection,
+} from './selection';
 import { findPassage } from './selectPassage';
 import type { Excerpt, FormatBudget, Plan, Point } from './types';
 
@@ -71,6 +78,32 @@ function findExtension(
   return passage && passage.score >= minScore
     ? markUsed(selection, passage.excerpts)
     : [];
+}
+
+/** The sentences of `point.pool` that lead directly up to its support. */
+function findPrelude(selection: Selection, point: Point, limit: TextSize): Excerpt[] {
+  const [first] = point.support;
+  if (!first || first.isClipped) return [];
+  const excerpts: Excerpt[] = [];
+  let prelude: Excerpt[] = [];
+  for (const unit of point.pool
+    .slice(0, Math.max(0, point.pool.indexOf(first.unit)))
+    .reverse()) {
+    const isUsable =
+      unit.kind === 'sentence' && unit.quality >= MIN_QUALITY && !unit.isRepeated;
+    if (!isUsable || !isAvailable(selection, unit)) break;
+    if (
+      !isWithinLimit(
+        sumSizes([toExcerpt(selection, unit, unit.text), ...excerpts]),
+        limit
+      )
+    )
+      break;
+    if (!unit.needsPrevious)
+      prelude = [toExcerpt(selection, unit, unit.standaloneText), ...excerpts];
+    excerpts.unshift(toExcerpt(selection, unit, unit.text));
+  }
+  return markUsed(selection, prelude);
 }
 
 /** The text after the setup, in runs that share a heading. */
@@ -218,6 +251,16 @@ export function extendPlan(
         ...point.support,
         ...extend(getPointExcerpts(point), pool, getRemainingLimit(plan, budget, point)),
       ];
+    }
+    for (const point of isExpanding && round > 0 ? plan.points : []) {
+      if (isSufficient()) break;
+      const limit = getSmallerLimit(getRemainingLimit(plan, budget, point), {
+        wordCount: Math.min(getShortfall(), 2 * share),
+        characterCount: Infinity,
+      });
+      const prelude = findPrelude(selection, point, limit);
+      point.support = [...prelude, ...point.support];
+      wordCount += sumSizes(prelude).wordCount;
     }
     // Only Expand puts a point with no lead among points that have one.
     const acceptsPoints =

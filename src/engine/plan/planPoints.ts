@@ -18,6 +18,8 @@ const MIN_PASSAGE_SCORE = 0.25;
 /** Support that is shorter than this part of a point seldom reaches what the lead promises. */
 const MIN_SUPPORT_RATIO = 0.68;
 const AMPLE_SUPPORT_WORD_COUNT = 28;
+/** Applies where the support has to make the point, because no lead does. */
+const SHORTFALL_PENALTY = 0.45;
 const CONDITION_PATTERN = /^(?:If|Depending|Unless|In case) /;
 const ROLE_BONUSES: Partial<Record<SentenceRole, number>> = {
   conclusion: 0.4,
@@ -116,7 +118,8 @@ export function findSupport(
       Math.min(wordCount, budget.pointLimit.wordCount - (lead?.size.wordCount ?? 0))
     ),
     limit: getRemainingLimit(plan, budget, point),
-    shortfallPenalty: lead ? 0 : 0.4,
+    shortfallPenalty:
+      lead && (point.isListed || isSelfSufficient(lead.unit)) ? 0 : SHORTFALL_PENALTY,
     previous: lead ?? previous,
     getStartBonus: (unit, isContinuation) =>
       lead

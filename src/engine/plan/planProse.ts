@@ -1,4 +1,3 @@
-import { splitParagraphs, sumWords } from '../analyze/outline/segments';
 import type { Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import {
@@ -9,16 +8,10 @@ import {
   sumSizes,
 } from './excerpts';
 import { canBeHeading } from './planPoints';
-import { markUsed, type Selection } from './selection';
+import type { Selection } from './selection';
 import { selectRuns } from './selectRuns';
-import { groupParagraphs } from './selectSegments';
 import type { Excerpt, FormatBudget, Plan } from './types';
 
-/** The source is divided into zones that share the budget, so that the points cover all of it. */
-const POINTS_PER_ZONE = 2;
-const MIN_ZONE_RATIO = 2;
-/** From this ratio of source to budget, every required point has its own zone. */
-const MIN_SUMMARY_RATIO = 6;
 /** A takeaway within this many units of the end closes the source, so no point follows it. */
 const MAX_CLOSING_DISTANCE = 6;
 const MIN_SENTENCE_LIMIT = 16;
@@ -139,16 +132,6 @@ export function planProse(
   wordCount: number
 ): void {
   const units = getBodyUnits(plan);
-  const zoneCount = Math.min(
-    wordCount / budget.pointWordCount / POINTS_PER_ZONE,
-    sumWords(units) / wordCount / MIN_ZONE_RATIO + 1
-  );
-  const minZoneCount =
-    sumWords(units) > wordCount * MIN_SUMMARY_RATIO ? budget.minPointCount : 1;
-  const zones = groupParagraphs(
-    splitParagraphs(units),
-    Math.max(minZoneCount, Math.round(zoneCount))
-  );
   // A few long sentences would use up a small budget before it has its required points.
   const maxSentenceWordCount = Math.max(
     MIN_SENTENCE_LIMIT,
@@ -162,21 +145,9 @@ export function planProse(
     }),
   };
   const opening = [...plan.hook, ...plan.setup].pop();
-  const excerpts: Excerpt[] = [];
-  zones.forEach((zone, position) => {
-    const share = (wordCount - sumSizes(excerpts).wordCount) / (zones.length - position);
-    excerpts.push(
-      ...markUsed(
-        selection,
-        selectRuns(
-          selection,
-          zone,
-          runBudget,
-          share,
-          excerpts[excerpts.length - 1] ?? opening
-        )
-      )
-    );
+  const excerpts = selectRuns(selection, units, runBudget, wordCount, {
+    previous: opening,
+    next: plan.takeaway[0],
   });
 
   const totalWordCount = sumSizes(excerpts).wordCount;

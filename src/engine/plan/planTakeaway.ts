@@ -2,6 +2,7 @@ import { getRatio } from '../analyze/outline/segments';
 import type { Outline, Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt, sumSizes } from './excerpts';
+import { findSectionClosing, rankClosingSentences } from './findClosing';
 import { hasTopicalPoints, rankTakeaways, type RankedUnit } from './rankTakeaways';
 import { getClarity, getRepetitionPenalty } from './scorePassage';
 import {
@@ -33,7 +34,7 @@ const TITLE_SCORE = 0.75;
 const CLARITY_WEIGHT = 0.35;
 const MIN_CONTEXT_CLARITY = -0.3;
 const MIN_CONTEXT_QUALITY = 0.7;
-const PENALTIES = { excessLength: 0.3, halfThought: 0.3, shortened: 0.15 };
+const PENALTIES = { excessLength: 0.3, halfThought: 0.3, shortened: 0.15, name: 0.1 };
 
 /** `unit` with the sentences that it depends on, or alone in its longer and shorter forms. */
 function getForms(selection: Selection, unit: Unit, isFree: UnitPredicate): Passage[] {
@@ -65,7 +66,11 @@ function getForms(selection: Selection, unit: Unit, isFree: UnitPredicate): Pass
   return [
     {
       excerpts,
-      score: first.quality - 1 + CLARITY_WEIGHT * getClarity(selection, first),
+      score:
+        first.quality -
+        1 +
+        CLARITY_WEIGHT * getClarity(selection, first) -
+        PENALTIES.name * first.nameStems.length,
     },
   ];
 }
@@ -182,7 +187,7 @@ function getMinScore(outline: Outline): number {
   return outline.isSequential ? MIN_SCORES.story : MIN_SCORES.sections;
 }
 
-/** Selects a closing statement. A point's lead and its first support are never used. */
+/** Selects a closing statement. A point's lead is never used. */
 export function planTakeaway(
   selection: Selection,
   outline: Outline,
@@ -208,6 +213,7 @@ export function planTakeaway(
   const shortlist = [
     ...ranked.filter(fitsWhole).slice(0, SHORTLIST_LENGTH),
     ...ranked.filter((entry) => !fitsWhole(entry)).slice(0, SHORTLIST_LENGTH),
+    ...rankClosingSentences(selection, outline).filter(({ unit }) => isFree(unit)),
   ];
   const passages = shortlist.flatMap(({ unit, score }) =>
     getForms(selection, unit, isFree).map((form) => ({
@@ -222,7 +228,10 @@ export function planTakeaway(
       score >= threshold && isWithinLimit(sumSizes(excerpts), budget.takeawayLimit)
   );
   const takeaway = pickCandidate(candidates, variantIndex, TAKEAWAY_TOLERANCE);
-  return takeaway
-    ? markUsed(selection, addContext(selection, takeaway.excerpts, budget, isFree))
-    : [];
+  return markUsed(
+    selection,
+    takeaway
+      ? addContext(selection, takeaway.excerpts, budget, isFree)
+      : findSectionClosing(selection, outline, budget)
+  );
 }

@@ -109,7 +109,7 @@ function getWeakness(unit: Unit): number {
     (SPECIFIC_MARK_PATTERN.test(unit.text) ? 0.2 : 0) +
     (unit.role === 'problem' ? 0.15 : 0) +
     (cues.has('signpost') || unit.promisedCount !== null ? 0.3 : 0) +
-    (unit.isListItem ? 0.2 : 0) +
+    (unit.isListItem ? 0.35 : 0) +
     (cues.has('continuation') && unit.role !== 'conclusion' ? 0.12 : 0) +
     (unit.isEnumerated && !unit.isBlockEnd ? 0.2 : 0) +
     (unit.isFragment ? 0.7 : 0) +

@@ -1,12 +1,13 @@
 import type { Unit } from '../analyze/types';
-import { countMissingReferences, type Selection } from './selection';
+import { countMissingReferences, MIN_QUALITY, type Selection } from './selection';
 
 const WEIGHTS = {
   continuesPrevious: 0.28,
   startsBlock: 0.1,
   missingReference: 0.13,
   /** "This" under a heading may mean the heading or the text before it. */
-  refersToHeading: 0.6,
+  refersToHeading: 1.1,
+  lowQuality: 0.3,
   endsBlock: 0.05,
   endsBeforeReversal: 0.35,
   endsBeforeCompletion: 0.12,
@@ -71,6 +72,7 @@ export function getStartScore(
   previous: Unit | undefined,
   isContinuation: boolean
 ): number {
+  if (unit.quality < MIN_QUALITY) return getClarity(selection, unit) - WEIGHTS.lowQuality;
   if (!isContinuation)
     return (unit.isBlockStart ? WEIGHTS.startsBlock : 0) + getClarity(selection, unit);
   const refersToHeading =

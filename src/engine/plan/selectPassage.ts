@@ -109,8 +109,9 @@ function findRun(
   const targetWordCount = Math.max(request.wordCount, 1);
   const longSentenceWordCount =
     Math.min(targetWordCount, selection.sentenceWordCount * 1.5) * MAX_LENGTH_RATIO;
-  const followsSentence =
-    previous?.unit.kind === 'sentence' && previous.unit.index < first.index;
+  const mustAddToLead =
+    (previous?.unit.kind === 'sentence' && previous.unit.index < first.index) ||
+    (previous?.unit.kind === 'heading' && first.role !== 'advice');
   let best: Run | undefined;
   let wordCount = 0;
   let characterCount = EXCERPT_OVERHEAD;
@@ -167,7 +168,7 @@ function findRun(
         value +
         getEndScore(unit, units[unit.index + 1], lengthRatio) -
         (shortForm ? SHORTENING_PENALTY : 0) -
-        ((end > start || followsSentence) && opensParagraph(unit)
+        ((end > start || mustAddToLead) && opensParagraph(unit)
           ? OPEN_PARAGRAPH_PENALTY
           : 0) -
         shortfallPenalty * Math.max(0, 0.85 - lengthRatio);

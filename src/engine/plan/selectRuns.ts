@@ -1,35 +1,70 @@
 import type { SourceAnalysis, Unit } from '../analyze/types';
-import { isWithinLimit } from '../text/textLimit';
+import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { createExcerpt, sumSizes } from './excerpts';
 import { canBeHeading } from './planPoints';
 import { isMaxim, isOnSubject } from './rankTakeaways';
-import { getClarity, getEndScore } from './scorePassage';
-import { isAvailable, isIncluded, MIN_QUALITY, type Selection } from './selection';
+import { getEndScore } from './scorePassage';
+import {
+  isAvailable,
+  markUsed,
+  toExcerpt,
+  isIncluded,
+  type Selection,
+} from './selection';
 import { getShortForms } from './shorten';
 import type { Excerpt, FormatBudget } from './types';
 
-/** One unit's terms in the objective. Costs are in words of full value. */
+/** A selectable unit with its terms in a run's score. */
 interface Step {
-  unit: Unit;
-  /** Null when the unit cannot be selected. */
-  form: Pick<Excerpt, 'text' | 'size'> | null;
+  excerpt: Excerpt;
   value: number;
-  /** The cost of selecting the unit without its predecessor. */
+  /** The cost of selecting the unit without the step before it. */
   startCost: number;
-  /** The cost of selecting the unit without its successor. */
+  /** The cost of selecting the unit without the step after it. */
   endCost: number;
-  /** True when the unit may directly follow its predecessor. */
-  canContinue: boolean;
+  /** The cost of the text omitted since the step before. Infinity where no run may span it. */
+  linkCost: number;
+  /** For each word that needs an introduction, the index of the last unit that has it. */
+  referenceIndexes: number[];
+  isSelected: boolean;
 }
 
-const GAP_COST_PER_POINT_WORD = 0.09;
-const UNCLEAR_START_COST = 14;
-const ABRUPT_END_COST = 12;
-const MID_PARAGRAPH_COST = 1.5;
-/** The range of the price per word. No sentence worth less than the minimum is selected alone. */
-const PRICE_RANGE = { min: 0.35, max: 1.9 };
+interface Run {
+  start: number;
+  end: number;
+  score: number;
+}
+
+/** The excerpts on either side of the pool in the output. */
+interface Frame {
+  previous: Excerpt | undefined;
+  next: Excerpt | undefined;
+}
+
+const COSTS = {
+  gap: 0.28,
+  /** In speech, the sentence after a good one is seldom as good, so a gap costs less. */
+  spokenGap: 0.06,
+  midParagraphStart: 0.15,
+  midParagraphEnd: 0.18,
+  contextRisk: 0.6,
+  missingReference: 0.06,
+  abruptEnd: 0.6,
+  omittedSentence: 0.06,
+  lengthDeviation: 0.35,
+};
+/** The opening explains the setup, and the text before the takeaway resolves a story. */
+const FRAME_BONUSES = { opening: 0.3, closing: 0.12 };
 const SALIENCE_WEIGHTS = { subject: 0.15, maxim: 0.1, turningPoint: 0.35 };
-const BISECTION_COUNT = 7;
+/** A weaker sentence is omitted, even from the middle of a run. */
+const MIN_STEP_QUALITY = 0.35;
+const MAX_OMITTED_WORD_COUNT = 45;
+const TYPICAL_RUN_COUNT = 3;
+const MAX_RUN_COUNT = 12;
+const MAX_RUN_RATIO = 1.35;
+const SUFFICIENT_RATIO = 0.9;
+const MAX_TOTAL_RATIO = 1.12;
+const MIN_RUN_SCORE = -0.5;
 
 /** Favours what a summary cannot omit: the title's subject, a rule, and a story's turning point. */
 function getSalience(analysis: SourceAnalysis, unit: Unit): number {
@@ -40,115 +75,171 @@ function getSalience(analysis: SourceAnalysis, unit: Unit): number {
   );
 }
 
+/** `unit` with the sentences that must share its point, such as the rest of a quotation. */
+function getBoundExcerpts(units: Unit[], unit: Unit): Excerpt[] {
+  const excerpts = [createExcerpt(unit, unit.text)];
+  for (let index = unit.index; units[index].needsNext && units[index + 1]; index += 1)
+    excerpts.push(createExcerpt(units[index + 1], units[index + 1].text));
+  return excerpts;
+}
+
+/** The longest form of `unit` within `limit`, or undefined when it cannot be selected. */
+function findForm(
+  selection: Selection,
+  unit: Unit,
+  limit: TextSize
+): Excerpt | undefined {
+  const { units, isEnglish } = selection.analysis;
+  const isRequired = isIncluded(selection, unit);
+  if (!isAvailable(selection, unit) || unit.isRepeated || unit.kind === 'heading')
+    return undefined;
+  if (unit.quality < MIN_STEP_QUALITY && !isRequired) return undefined;
+  if (isWithinLimit(sumSizes(getBoundExcerpts(units, unit)), limit))
+    return toExcerpt(selection, unit, unit.text);
+  return isRequired || unit.needsNext
+    ? undefined
+    : getShortForms(unit, isEnglish).find((form) =>
+        isWithinLimit(sumSizes([form]), limit)
+      );
+}
+
+/** The cost of reading `unit` directly after `previous`. */
+function getLinkCost(units: Unit[], previous: Excerpt | undefined, unit: Unit): number {
+  if (!previous || previous.unit.speaker !== unit.speaker) return Infinity;
+  if (previous.unit.index === unit.index - 1 && !previous.isClipped) return 0;
+  if (unit.needsPrevious || previous.unit.needsNext || previous.unit.isQuestion)
+    return Infinity;
+  let cost = COSTS.contextRisk * unit.dependency;
+  let wordCount = 0;
+  for (let index = previous.unit.index + 1; index < unit.index; index += 1) {
+    cost += COSTS.omittedSentence;
+    wordCount += units[index].size.wordCount;
+    if (wordCount > MAX_OMITTED_WORD_COUNT) return Infinity;
+  }
+  return previous.unit.index < unit.index ? cost : Infinity;
+}
+
 function createSteps(
   selection: Selection,
   pool: Unit[],
   budget: FormatBudget,
-  previous: Excerpt | undefined
+  { previous }: Frame
 ): Step[] {
-  const { units, isEnglish, isSpeech } = selection.analysis;
-  // In speech, the sentence after a good one is seldom as good, so gaps cost less.
-  const gapCost = GAP_COST_PER_POINT_WORD * budget.pointWordCount * (isSpeech ? 0.4 : 1);
-  const fits = (excerpt: Excerpt): boolean =>
-    isWithinLimit(sumSizes([excerpt]), budget.pointLimit);
+  const { analysis, usedStems, values } = selection;
+  const { units, isSpeech } = analysis;
+  const gapCost = isSpeech ? COSTS.spokenGap : COSTS.gap;
+  const lastIndexByStem = new Map<string, number>();
   const steps: Step[] = [];
   for (const unit of pool) {
-    const isUsable =
-      isAvailable(selection, unit) &&
-      (unit.quality >= MIN_QUALITY || isIncluded(selection, unit)) &&
-      !unit.isRepeated &&
-      unit.kind !== 'heading';
-    const whole = createExcerpt(unit, unit.text);
-    const form = !isUsable
-      ? null
-      : fits(whole)
-        ? whole
-        : ((isIncluded(selection, unit)
-            ? null
-            : getShortForms(unit, isEnglish).find(fits)) ?? null);
-    const last = steps[steps.length - 1];
-    const continuesOutput =
-      previous?.unit.index === unit.index - 1 && !previous.isClipped;
-    const startCost = unit.needsPrevious
-      ? Infinity
-      : gapCost +
-        (unit.isBlockStart ? 0 : MID_PARAGRAPH_COST) -
-        UNCLEAR_START_COST *
-          (getClarity(selection, unit) +
-            (canBeHeading(unit) ? budget.shortLeadBonus : 0));
+    const excerpt = findForm(selection, unit, budget.pointLimit);
+    if (!excerpt) continue;
+    const startCost =
+      gapCost +
+      (unit.isBlockStart ? 0 : COSTS.midParagraphStart) +
+      COSTS.contextRisk *
+        (unit.contextRisk - (canBeHeading(unit) ? budget.shortLeadBonus : 0));
+    const endCost =
+      (unit.isBlockEnd ? 0 : COSTS.midParagraphEnd) -
+      COSTS.abruptEnd * getEndScore(unit, units[unit.index + 1], 1);
     steps.push({
-      unit,
-      form,
-      value: selection.values[unit.index] * (1 + getSalience(selection.analysis, unit)),
-      startCost: continuesOutput ? 0 : startCost,
-      endCost: unit.needsNext
-        ? Infinity
-        : 1 - ABRUPT_END_COST * getEndScore(unit, units[unit.index + 1], 1),
-      canContinue:
-        last?.unit.index === unit.index - 1 &&
-        last.unit.speaker === unit.speaker &&
-        last.form?.text === last.unit.text,
+      excerpt,
+      value: values[unit.index] * (1 + getSalience(analysis, unit)),
+      startCost: unit.needsPrevious ? Infinity : startCost,
+      endCost: unit.needsNext ? Infinity : endCost,
+      linkCost: getLinkCost(units, steps[steps.length - 1]?.excerpt ?? previous, unit),
+      referenceIndexes: unit.referenceStems
+        .filter((stem) => !usedStems.has(stem))
+        .map((stem) => lastIndexByStem.get(stem) ?? -1),
+      isSelected: false,
     });
+    for (const stem of unit.stems) lastIndexByStem.set(stem, unit.index);
   }
   return steps;
 }
 
-/** Viterbi search for the most valuable subsequence when every word costs `price`. */
-function findBestSteps(steps: Step[], price: number): Step[] {
-  const continuesRun: boolean[] = [];
-  const followsRun: boolean[] = [];
-  let selectedScore = -Infinity;
-  let skippedScore = 0;
-  let endCost = 0;
-  for (const step of steps) {
-    const endedScore = selectedScore - endCost;
-    followsRun.push(endedScore > skippedScore);
-    skippedScore = Math.max(skippedScore, endedScore);
-    const continuedScore = step.canContinue ? selectedScore : -Infinity;
-    const startedScore = skippedScore - step.startCost;
-    continuesRun.push(continuedScore >= startedScore);
-    const gain = step.form ? step.form.size.wordCount * (step.value - price) : -Infinity;
-    selectedScore = Math.max(continuedScore, startedScore) + gain;
-    endCost = step.endCost;
+/**
+ * The best run of unselected steps near `wordCount` words. A run that adjoins selected text
+ * opens no gap, so it saves that cost. `closingLinkCost` joins the last step to the frame.
+ */
+function findBestRun(
+  steps: Step[],
+  wordCount: number,
+  maxWordCount: number,
+  closingLinkCost: number
+): Run | undefined {
+  let best: Run | undefined;
+  for (let start = 0; start < steps.length; start += 1) {
+    const first = steps[start];
+    const continuesOutput = start === 0 || steps[start - 1].isSelected;
+    let cost = Math.min(first.startCost, continuesOutput ? first.linkCost : Infinity);
+    if (start === 0) cost -= FRAME_BONUSES.opening;
+    let runWordCount = 0;
+    let valueSum = 0;
+    for (let end = start; end < steps.length && cost < Infinity; end += 1) {
+      const { excerpt, value, linkCost, endCost, referenceIndexes, isSelected } =
+        steps[end];
+      runWordCount += excerpt.size.wordCount;
+      if (isSelected || runWordCount > maxWordCount) break;
+      valueSum += value * excerpt.size.wordCount;
+      if (end > start) cost += linkCost;
+      for (const index of referenceIndexes)
+        if (index < first.excerpt.unit.index && !continuesOutput)
+          cost += COSTS.missingReference;
+      const next = steps[end + 1];
+      const joinCost = !next
+        ? closingLinkCost
+        : next.isSelected
+          ? next.linkCost
+          : Infinity;
+      const score =
+        valueSum / runWordCount +
+        (next ? 0 : FRAME_BONUSES.closing) -
+        cost -
+        Math.min(endCost, joinCost - COSTS.gap) -
+        COSTS.lengthDeviation * Math.abs(runWordCount / wordCount - 1);
+      if (score > (best?.score ?? MIN_RUN_SCORE)) best = { start, end, score };
+      if (runWordCount >= wordCount * MAX_RUN_RATIO) break;
+    }
   }
-
-  const selected: Step[] = [];
-  let isSelected = selectedScore - endCost > skippedScore;
-  for (let index = steps.length - 1; index >= 0; index -= 1) {
-    if (isSelected) selected.push(steps[index]);
-    isSelected = (isSelected && continuesRun[index]) || followsRun[index];
-  }
-  return selected.reverse();
+  return best;
 }
 
 /**
- * Selects about `wordCount` words of `pool` as a few runs of consecutive sentences. A gap
- * has a cost, which is higher where the sentence after it is unclear alone.
+ * Selects about `wordCount` words of `pool` as a few long runs of consecutive sentences,
+ * preferably the one that continues `frame.previous` and the one that leads to `frame.next`.
  */
 export function selectRuns(
   selection: Selection,
   pool: Unit[],
   budget: FormatBudget,
   wordCount: number,
-  previous: Excerpt | undefined
+  frame: Frame
 ): Excerpt[] {
-  const steps = createSteps(selection, pool, budget, previous);
-  let { min, max } = PRICE_RANGE;
-  let best: Step[] = [];
-  let bestDistance = Infinity;
-  for (let round = 0; round <= BISECTION_COUNT; round += 1) {
-    const price = round === 0 ? min : (min + max) / 2;
-    const selected = findBestSteps(steps, price);
-    const surplus =
-      selected.reduce((sum, { form }) => sum + (form?.size.wordCount ?? 0), 0) -
-      wordCount;
-    if (Math.abs(surplus) < bestDistance)
-      [best, bestDistance] = [selected, Math.abs(surplus)];
-    if (surplus > 0) min = price;
-    else if (round === 0) break;
-    else max = price;
+  const steps = createSteps(selection, pool, budget, frame);
+  const closingLinkCost = frame.next
+    ? getLinkCost(
+        selection.analysis.units,
+        steps[steps.length - 1]?.excerpt,
+        frame.next.unit
+      )
+    : Infinity;
+  let selectedWordCount = 0;
+  for (let runCount = 0; runCount < MAX_RUN_COUNT; runCount += 1) {
+    if (selectedWordCount >= wordCount * SUFFICIENT_RATIO) break;
+    const run = findBestRun(
+      steps,
+      (wordCount - selectedWordCount) / Math.max(1, TYPICAL_RUN_COUNT - runCount),
+      wordCount * MAX_TOTAL_RATIO - selectedWordCount,
+      closingLinkCost
+    );
+    if (!run) break;
+    for (const step of steps.slice(run.start, run.end + 1)) {
+      step.isSelected = true;
+      selectedWordCount += step.excerpt.size.wordCount;
+    }
   }
-  return best.map(({ unit, form }) =>
-    createExcerpt(unit, form?.text ?? unit.text, isIncluded(selection, unit))
+  return markUsed(
+    selection,
+    steps.filter(({ isSelected }) => isSelected).map(({ excerpt }) => excerpt)
   );
 }

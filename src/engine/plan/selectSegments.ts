@@ -65,7 +65,7 @@ function toSegment(units: Unit[]): Segment {
 }
 
 /** Merges consecutive `paragraphs` into at most `count` groups of similar length. */
-export function groupParagraphs(paragraphs: Unit[][], count: number): Unit[][] {
+function groupParagraphs(paragraphs: Unit[][], count: number): Unit[][] {
   if (paragraphs.length <= count) return paragraphs;
   const wordCounts = paragraphs.map(sumWords);
   const totalWordCount = wordCounts.reduce((sum, wordCount) => sum + wordCount, 0);
@@ -199,6 +199,9 @@ export function selectSegments(
     return divideSections(segments, count, budget.pointWordCount);
   const maxCount = Math.min(Math.floor(count * MAX_SECTION_RATIO), budget.maxPointCount);
   if (budget.hasHeadedSections) return selectBest(selection, segments, maxCount);
+  // One excerpt per chapter would skip the steps of a story.
+  if (outline.isSequential && !hasParallelLeads({ ...outline, isSequential: false }))
+    return [];
   // Either every point has a heading or none has. With no segments, the source is read as prose.
   const headed = segments.filter(
     ({ lead }) => lead && !STRUCTURAL_HEADING_PATTERN.test(lead.text)

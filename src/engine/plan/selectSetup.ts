@@ -14,6 +14,7 @@ import type { Excerpt, FormatBudget } from './types';
 const RECORDING_OPENING_RATIO = 0.25;
 const FIRST_POINT_UNIT_COUNT = 4;
 const MIN_FIRST_POINT_SCORE = 0.6;
+const SHORTFALL_PENALTY = 0.35;
 const MIN_BRIDGE_QUALITY = 0.7;
 
 /** A recording opens with housekeeping, so its setup may come from further in. */
@@ -80,6 +81,7 @@ export function findSetup(
       ),
       wordCount: budget.setupWordCount,
       limit: budget.setupLimit,
+      shortfallPenalty: SHORTFALL_PENALTY,
       previous: hook[hook.length - 1],
       getStartBonus: (unit, isContinuation) =>
         getSetupBonus(unit, analysis.isSpeech) +

@@ -1,0 +1,66 @@
+import type { Outline } from '../analyze/types';
+import { isMaxim, isOnSubject, type RankedUnit } from './rankTakeaways';
+import type { Selection } from './selection';
+import { findPassage } from './selectPassage';
+import type { Excerpt, FormatBudget } from './types';
+
+/** The score of the source's last sentence, and its decrease for each one before it. */
+const CLOSING_SCORES = { last: 0.78, step: 0.07, name: 0.1, announcement: 0.4 };
+const CLOSING_SENTENCE_COUNT = 4;
+const MIN_CLOSING_QUALITY = 0.6;
+const MIN_CLOSING_WORD_COUNT = 5;
+const MIN_SECTION_CLOSING_SCORE = 0.6;
+const START_BONUSES = { maxim: 0.25, subject: 0.15, listItem: -0.3 };
+
+/** With no stated lesson, the author's last words close better than a detail or a stock line. */
+export function rankClosingSentences(
+  { analysis }: Selection,
+  outline: Outline
+): RankedUnit[] {
+  const { kind, segments, ending } = outline;
+  if (analysis.isSpeech || (kind === 'list' && ending.length === 0)) return [];
+  return [
+    ...segments.slice(-CLOSING_SENTENCE_COUNT).flatMap(({ units }) => units),
+    ...ending,
+  ]
+    .filter(
+      ({ kind: unitKind, role }) => unitKind === 'sentence' && role !== 'boilerplate'
+    )
+    .slice(-CLOSING_SENTENCE_COUNT)
+    .reverse()
+    .map((unit, distance) => ({
+      unit,
+      score:
+        CLOSING_SCORES.last -
+        CLOSING_SCORES.step * distance -
+        CLOSING_SCORES.name * unit.nameStems.length -
+        (unit.cues.has('announcement') ? CLOSING_SCORES.announcement : 0),
+    }))
+    .filter(
+      ({ unit }) =>
+        unit.quality >= MIN_CLOSING_QUALITY &&
+        unit.size.wordCount >= MIN_CLOSING_WORD_COUNT &&
+        !unit.isListItem &&
+        !unit.isFragment &&
+        !unit.needsNext
+    );
+}
+
+/** The most general passage of the last headed section, in which an essay concludes. */
+export function findSectionClosing(
+  selection: Selection,
+  { kind, segments, ending }: Outline,
+  budget: FormatBudget
+): Excerpt[] {
+  if (kind !== 'sections') return [];
+  const passage = findPassage(selection, {
+    pool: ending.length > 0 ? ending : segments[segments.length - 1].units,
+    wordCount: budget.takeawayWordCount,
+    limit: budget.takeawayLimit,
+    getStartBonus: (unit) =>
+      (isMaxim(unit) ? START_BONUSES.maxim : 0) +
+      (isOnSubject(selection.analysis, unit) ? START_BONUSES.subject : 0) +
+      (unit.isListItem ? START_BONUSES.listItem : 0),
+  });
+  return passage && passage.score >= MIN_SECTION_CLOSING_SCORE ? passage.excerpts : [];
+}
