@@ -16,7 +16,7 @@ const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
 const MARKUP_PATTERN =
   /<\/?[A-Za-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=\{|&#\d+;|^#+ | \.$/;
 const HESITATION_PATTERN = /\b(?:[Uu]h|[Uu]mm)\b/;
-const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,)]/;
+const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,):]/;
 /** "Let's look at the data" only announces the content. */
 const PREVIEW_PATTERN =
   /^(?:Let(?:['’]s| us) (?!say|face|not|be )|This is an? (?:post|story|article) about )/;
@@ -30,12 +30,14 @@ const OPEN_ENDING_PATTERN =
   /\b(?:is|are|was|were|be|to|by|of|for|with|as|like|that|will|can|should|must|may|including|includes?|included|following|follows|this|these|example|say|says|said|wrote|writes|it|we|you|they|and|or|on|in|about|if|when|because|have|has|need|from|below|here)$/i;
 const COMFORTABLE_WORD_COUNT = 26;
 const POINTING_PATTERN =
-  /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|looks? like):$/;
+  /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|look(?:s|ed)? like.{0,30}):$/;
 const BACK_MATTER_START_RATIO = 0.7;
 const CLOSING_START_RATIO = 0.92;
 /** "Once you do," omits the verb phrase of the sentence before it. */
 const ELLIPTICAL_OPENING_PATTERN =
   /^(?:Once|If|When|Until|Unless) (?:not|(?:you|we|I|they) (?:do|don['’]t|did|can|can['’]t|have|are)),/;
+/** "Who never documents anything." continues a noun of the sentence before it. */
+const RELATIVE_CLAUSE_PATTERN = /^(?:Who [^?]*|Where the [^,?]*)$/;
 const MODAL_ENDING_PATTERN = /\b(?:will|would|could|to):$/;
 const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
 const MAX_FRAGMENT_WORD_COUNT = 8;
@@ -143,6 +145,7 @@ function needsPrevious(
   if (unit.dependency === 1 || previous.kind === 'label' || block.kind === 'quotation')
     return true;
   if (ELLIPTICAL_OPENING_PATTERN.test(unit.standaloneText)) return true;
+  if (RELATIVE_CLAUSE_PATTERN.test(unit.standaloneText)) return true;
   // A later "it is easy to" does not make an opening "It" impersonal.
   if (
     /^It\b/.test(unit.standaloneText) &&
@@ -214,7 +217,10 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
       leadIn = endsWithColon(previous) ? previous : null;
     const followsRemovedContent =
       unit.isBlockStart && blocks[unit.blockIndex - 1]?.precedesRemovedContent;
-    if (followsRemovedContent && unit.dependency === 1) unit.quality *= 0.2;
+    const isCaption =
+      unit.isFragment && unit.isBlockEnd && !unit.isListItem && unit.kind === 'sentence';
+    if (followsRemovedContent && (unit.dependency === 1 || isCaption))
+      unit.quality *= 0.2;
     unit.needsPrevious =
       index > 0 &&
       unit.kind === 'sentence' &&

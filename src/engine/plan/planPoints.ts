@@ -25,6 +25,7 @@ const ROLE_BONUSES: Partial<Record<SentenceRole, number>> = {
   conclusion: 0.4,
   advice: 0.2,
 };
+const MAX_INTRODUCTION_DISTANCE = 3;
 const HEADING_WORD_COUNT = 11;
 const MAX_HEADING_RISK = 0.25;
 
@@ -95,10 +96,16 @@ function getSupportBonus(
     pointBonus === 0 &&
     unit.isFirstPerson &&
     (unit.isNarrative || unit.nameStems.length > 0 || !isRelevant);
-  const statesAdvice = isSelfSufficient(lead) || isListed;
-  return (
-    0.35 * unit.sectionCentrality + pointBonus - (isAnecdote && statesAdvice ? 0.45 : 0)
-  );
+  const centralityBonus = 0.35 * unit.sectionCentrality;
+  if (isSelfSufficient(lead) || isListed)
+    return centralityBonus + pointBonus - (isAnecdote ? 0.45 : 0);
+  // A heading that only names a topic needs the section's own introduction of it.
+  const distance = unit.index - lead.index;
+  const introductionBonus =
+    distance > MAX_INTRODUCTION_DISTANCE
+      ? 0
+      : (isRelevant ? 0.25 : 0) + (isContinuation ? 0.1 : 0);
+  return centralityBonus + pointBonus / 2 + introductionBonus;
 }
 
 /** The best support for `point`. `previous` is the excerpt before the point. */

@@ -163,6 +163,7 @@ function findTitleTakeaways(selection: Selection): Passage[] {
   if (!titleUnit || !isAvailable(selection, titleUnit)) return [];
   const isThesis =
     isSelfSufficient(titleUnit) &&
+    !titleUnit.isFirstPerson &&
     titleUnit.stems.length >= 2 &&
     titleUnit.promisedCount === null;
   return isThesis

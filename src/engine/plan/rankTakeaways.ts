@@ -15,7 +15,7 @@ const MAX_EXHAUSTIVE_COUNT = 40;
 const FINAL_SENTENCE_BONUS = 0.22;
 const MAX_TERSE_WORD_COUNT = 6;
 const SUBJECT_BONUS = 0.12;
-const DETAIL_PENALTY = 0.3;
+const DETAIL_PENALTY = 0.4;
 /** A thesis in the introduction ranks like a sentence this close to the end. */
 const THESIS_CLOSENESS = 0.6;
 /** The end of the last point is about that point, unless it turns general. */
@@ -206,7 +206,10 @@ export function rankTakeaways(
       (isTopical &&
         closeness <= LAST_POINT_CLOSENESS.other &&
         unit.index > bodyStart &&
-        (outline.kind === 'list' || statesProblem(unit) || !isThesis(analysis, unit)));
+        (outline.kind === 'list' ||
+          statesProblem(unit) ||
+          !isThesis(analysis, unit) ||
+          (closeness === 0 && unit.role !== 'conclusion')));
     const substance =
       getSubstance(unit, closeness) + (isOnSubject(analysis, unit) ? SUBJECT_BONUS : 0);
     // A last sentence is the author's conclusion only if it says something general.

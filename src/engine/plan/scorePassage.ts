@@ -13,13 +13,16 @@ const WEIGHTS = {
   endsBeforeCompletion: 0.12,
   /** "That changed in May." opens a paragraph and promises the rest of it. */
   endsOnTransition: 0.3,
+  /** "It is tempting to…" states the view that the author goes on to reject. */
+  endsOnConcession: 0.4,
   endsWithQuestion: 0.6,
   endsInsideList: 0.3,
   tooShort: 0.45,
-  tooLong: 0.5,
+  tooLong: 0.38,
 };
 /** Under a heading, these can only mean the heading's own tip. */
 const NAMES_HEADING_PATTERN = /\bthis (?:one|tip|rule|step|habit|lesson)\b/i;
+const QUESTION_END_PATTERN = /[?？]["”]?$/;
 const REPETITION_PENALTY = 0.5;
 const OPENING_TOKEN_COUNT = 4;
 const REPETITION_RATIO = 0.7;
@@ -103,7 +106,10 @@ export function getEndScore(
     (unit.isBlockStart && !unit.isBlockEnd && unit.needsPrevious
       ? WEIGHTS.endsOnTransition
       : 0) -
-    (unit.isQuestion ? WEIGHTS.endsWithQuestion : 0) -
+    (QUESTION_END_PATTERN.test(unit.text) ? WEIGHTS.endsWithQuestion : 0) -
+    (unit.cues.has('concession') && !unit.cues.has('contrast')
+      ? WEIGHTS.endsOnConcession
+      : 0) -
     (isInsideList ? WEIGHTS.endsInsideList : 0)
   );
 }

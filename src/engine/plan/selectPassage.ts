@@ -34,6 +34,7 @@ interface Run {
 
 const BLOCK_CROSSING_PENALTY = 0.04;
 const OPEN_PARAGRAPH_PENALTY = 0.2;
+const ANECDOTE_START_PENALTY = 0.2;
 const SHORTENING_PENALTY = 0.1;
 /** One weak sentence spoils a passage, so the minimum value counts beside the mean. */
 const MIN_VALUE_WEIGHT = 0.35;
@@ -51,6 +52,17 @@ const MIN_SHORTENED_WORD_COUNT = 11;
 /** The first sentence of a longer paragraph only leads up to the rest. */
 function opensParagraph({ isBlockStart, isBlockEnd, isListItem }: Unit): boolean {
   return isBlockStart && !isBlockEnd && !isListItem;
+}
+
+/** True for a personal remark whose paragraph goes on to make the point. */
+function isAnecdoteStart(unit: Unit, next: Unit | undefined): boolean {
+  return (
+    unit.isFirstPerson &&
+    !unit.isBlockEnd &&
+    !unit.hasNumber &&
+    (unit.role === 'claim' || unit.role === 'evidence') &&
+    next?.kind === 'sentence'
+  );
 }
 
 function continues(previous: Excerpt | null | undefined, unit: Unit): boolean {
@@ -170,6 +182,9 @@ function findRun(
         (shortForm ? SHORTENING_PENALTY : 0) -
         ((end > start || mustAddToLead) && opensParagraph(unit)
           ? OPEN_PARAGRAPH_PENALTY
+          : 0) -
+        (end === start && isAnecdoteStart(unit, units[unit.index + 1])
+          ? ANECDOTE_START_PENALTY
           : 0) -
         shortfallPenalty * Math.max(0, 0.85 - lengthRatio);
       if (!best || score > best.score) best = { start, end, score, shortForm };

@@ -39,6 +39,11 @@ function getSetupBonus(unit: Unit, isSpeech: boolean): number {
   );
 }
 
+/** A setup has no text before it, so it needs context even less than a point does. */
+function getContextPenalty({ isBlockStart, dependency, isReversal }: Unit): number {
+  return (isBlockStart ? 0 : 0.2) + (isReversal ? 0.1 : 0) + 0.6 * dependency;
+}
+
 export function findFirstSentence({ introduction }: Outline): Unit | undefined {
   return introduction.find((unit) => unit.kind === 'sentence' && unit.quality > 0.5);
 }
@@ -85,7 +90,7 @@ export function findSetup(
       previous: hook[hook.length - 1],
       getStartBonus: (unit, isContinuation) =>
         getSetupBonus(unit, analysis.isSpeech) +
-        (isContinuation ? 0.25 : 0) +
+        (isContinuation ? 0.25 : -getContextPenalty(unit)) +
         (unit === firstSentence ? 0.55 : 0),
     });
     return passage && passage.score > minScore ? passage : null;

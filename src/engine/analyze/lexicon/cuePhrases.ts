@@ -69,7 +69,7 @@ export const CUE_PHRASES = {
     previously published, previously wrote, ^pictured, ^source, screenshot, screenshots,
     the diagram, previous point, we posted, i posted, this report, yesterday's post,
     today's post, we shared, we detailed, last week's, included here, listed here,
-    ^updated, ^last updated, ^notice that, examples here, before i get into, explore another time, ^today we'll, ^today i'll, if you remember, techniques above, tips above, steps above, of a series, in a series, we're sharing, i'm sharing, let's unpack,
+    ^updated, ^last updated, ^notice that, ^notice how, examples here, before i get into, explore another time, ^today we'll, ^today i'll, if you remember, techniques above, tips above, steps above, of a series, in a series, we're sharing, i'm sharing, let's unpack,
     let's dive, let's explore, let's take a look, i'll explain, i'll show, we'll look,
     we'll explore, i'll walk, i'll get into, watch the entire, watch the full, you can see the, my post, our post, this list, this newsletter,
     i was talking about, i talked about, diagram,
@@ -119,7 +119,7 @@ export const CUE_PHRASES = {
     ^the only difference, ^but not, ^not only that, ^on the other, ^in this case,
     like that, than that, all of that, ^not if, ^not when, ^it's that, ^it's about,
     ^it's not about, ^it's just, ^it's also, ^at this point, ^the final, ^the last,
-    ^along with, ^one that, ^some of it, ^if so, the same concept, the same idea, the same principle,
+    ^along with, ^one that, ^one where, ^one in which, ^some of it, ^if so, the same concept, the same idea, the same principle,
     the second thing to, the third thing to, this decision, ^the first way, that question, that problem, that idea, that approach,
     that feeling, that decision, that number, that goal, that experience, that process,
     in both, ^a third, the problem itself,
@@ -195,7 +195,8 @@ export const CUE_PHRASES = {
     in part, excited to, excited about, excited for, will keep you, keep an eye out,
     we'll continue, we will continue, i'll continue, i will continue, we'd love,
     we welcome, we invite, we encourage you, if you're interested, if you are interested,
-    if you'd like, if you would like, reach out, there you have it, congratulations`,
+    if you'd like, if you would like, reach out, there you have it, thankful to,
+    grateful to, congratulations`,
 } as const;
 
 export type Cue = keyof typeof CUE_PHRASES;

@@ -58,6 +58,9 @@ export const BACK_MATTER_HEADING_PATTERN =
 export const TECHNICAL_TOKEN_PATTERN = /:\/\/|[_={}<>|\\@`]|\(\)|\[|--/;
 export const STEP_PATTERN =
   /\b(?:steps?|how to|stages?|phases?|recipe|directions|instructions|method|routine|day \d|week \d)\b/i;
+/** In the text under a list's leads, a sign that the items are steps. */
+export const PROGRESS_PATTERN =
+  /^(?:Now that (?:you|we)|By now|Once (?:you|we)['’]ve|Next,)|\b(?:next|last|final) step\b|\byou['’]re done\b/;
 export const PROCEDURE_PATTERN = /\b(?:steps?|recipe|directions|instructions)\b/i;
 /** A heading that names a part of the document and says nothing about its content. */
 export const STRUCTURAL_HEADING_PATTERN =

@@ -1,4 +1,9 @@
-import { PROCEDURE_PATTERN, STEP_PATTERN, TIP_PATTERN } from '../lexicon/patterns';
+import {
+  PROCEDURE_PATTERN,
+  PROGRESS_PATTERN,
+  STEP_PATTERN,
+  TIP_PATTERN,
+} from '../lexicon/patterns';
 import type { Outline, Segment, Unit } from '../types';
 import { findLeadGroups, type LeadGroup } from './leadGroups';
 import { getRatio, splitIntroduction, sumWords, type OutlineSource } from './segments';
@@ -13,6 +18,7 @@ const MAX_LEAD_WORD_COUNT = 30;
 const MAX_COMFORTABLE_LEAD_COUNT = 10;
 /** A title's count may be exceeded by this many trailing headings, which are then not points. */
 const MAX_SURPLUS_COUNT = 2;
+const MIN_PROGRESS_RATIO = 0.4;
 
 function createSegments(leads: Unit[], { units, blocks }: OutlineSource): Segment[] {
   const getDepth = (unit: Unit): number => blocks[unit.blockIndex].depth;
@@ -71,6 +77,11 @@ function getScore(
     0.45 * getRatio(leads, (lead) => lead.isImperative) +
     (titleUnit?.promisedCount === leads.length ? 1 : 0) +
     (hasNumberedHeadings ? 0.3 : 0) -
+    0.6 *
+      getRatio(
+        leads,
+        (lead) => lead.kind === 'sentence' && lead.dependency === 1 && !lead.isListItem
+      ) -
     (leads.length < MIN_LEAD_COUNT ? 0.3 : 0) -
     (leads.length > MAX_COMFORTABLE_LEAD_COUNT ? 0.15 : 0) -
     (coverage < 0.2 ? 0.4 : 0)
@@ -131,8 +142,14 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
       segments.flatMap((segment) => segment.units),
       (unit) => unit.isNarrative
     ) > 0.35;
+  const tracksProgress =
+    isList &&
+    getRatio(segments, (segment) =>
+      segment.units.some(({ text }) => PROGRESS_PATTERN.test(text))
+    ) >= MIN_PROGRESS_RATIO;
   const isSequential =
     hasSteps ||
+    tracksProgress ||
     (!isList && isStory) ||
     (isNumbered &&
       !keepsPromise &&
@@ -148,6 +165,7 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
         isList &&
         isSequential &&
         (namesSteps ||
+          tracksProgress ||
           ((isNumbered || !hasHeadings) &&
             getRatio(leads, (lead) => lead.isImperative) > 0.4 &&
             getRatio(leads, (lead) => lead.isFirstPerson) < 0.25)),
