@@ -10,7 +10,11 @@ const RISKS = {
   reversal: 0.1,
   fragment: 0.25,
   fewKeywords: 0.2,
+  numberedReference: 0.5,
 };
+/** "I chose option 2" needs the list that numbered the options. */
+const NUMBERED_REFERENCE_PATTERN =
+  /\b(?:stage|step|option|case|level|part|phase)s? #?\d\b(?!:)/i;
 
 function getContextRisk(unit: Unit, previous: Unit | undefined): number {
   const isMidParagraph = !unit.isBlockStart && previous?.kind === 'sentence';
@@ -25,6 +29,9 @@ function getContextRisk(unit: Unit, previous: Unit | undefined): number {
     0.5 * unit.dependency +
     (isMidParagraph ? positionRisk : 0) +
     (unit.isReversal ? RISKS.reversal : 0) +
+    (unit.hasNumber && NUMBERED_REFERENCE_PATTERN.test(unit.text)
+      ? RISKS.numberedReference
+      : 0) +
     (unit.isFragment ? RISKS.fragment : 0) +
     (unit.stems.length < 2 ? RISKS.fewKeywords : 0)
   );

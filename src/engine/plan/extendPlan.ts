@@ -54,7 +54,9 @@ function findExtension(
   if (
     !previous ||
     limit.wordCount < MIN_EXTENSION_WORD_COUNT ||
-    previous.unit.cues.has('signpost')
+    previous.unit.cues.has('signpost') ||
+    // A list of subheadings is complete.
+    (previous.unit.kind === 'heading' && excerpts.length > 1)
   )
     return [];
   const { index: previousIndex, stems, speaker } = previous.unit;

@@ -1,5 +1,5 @@
-import type { Outline } from '../analyze/types';
-import { isMaxim, isOnSubject, type RankedUnit } from './rankTakeaways';
+import type { Outline, Unit } from '../analyze/types';
+import { hasTopicalPoints, isMaxim, isOnSubject, type RankedUnit } from './rankTakeaways';
 import type { Selection } from './selection';
 import { findPassage } from './selectPassage';
 import type { Excerpt, FormatBudget } from './types';
@@ -12,13 +12,19 @@ const MIN_CLOSING_WORD_COUNT = 5;
 const MIN_SECTION_CLOSING_SCORE = 0.6;
 const START_BONUSES = { maxim: 0.25, subject: 0.15, listItem: -0.3 };
 
+/** The last section of a roundup or a guide ends on a detail of its own topic. */
+function isGeneral({ analysis }: Selection, outline: Outline, unit: Unit): boolean {
+  if (!hasTopicalPoints(outline) || outline.ending.length > 0) return true;
+  return isOnSubject(analysis, unit) || isMaxim(unit) || unit.isFirstPerson;
+}
+
 /** With no stated lesson, the author's last words close better than a detail or a stock line. */
 export function rankClosingSentences(
-  { analysis }: Selection,
+  selection: Selection,
   outline: Outline
 ): RankedUnit[] {
   const { kind, segments, ending } = outline;
-  if (analysis.isSpeech || (kind === 'list' && ending.length === 0)) return [];
+  if (selection.analysis.isSpeech || (kind === 'list' && ending.length === 0)) return [];
   return [
     ...segments.slice(-CLOSING_SENTENCE_COUNT).flatMap(({ units }) => units),
     ...ending,
@@ -40,6 +46,7 @@ export function rankClosingSentences(
       ({ unit }) =>
         unit.quality >= MIN_CLOSING_QUALITY &&
         unit.size.wordCount >= MIN_CLOSING_WORD_COUNT &&
+        isGeneral(selection, outline, unit) &&
         !unit.isListItem &&
         !unit.isFragment &&
         !unit.needsNext
@@ -49,9 +56,10 @@ export function rankClosingSentences(
 /** The most general passage of the last headed section, in which an essay concludes. */
 export function findSectionClosing(
   selection: Selection,
-  { kind, segments, ending }: Outline,
+  outline: Outline,
   budget: FormatBudget
 ): Excerpt[] {
+  const { kind, segments, ending } = outline;
   if (kind !== 'sections') return [];
   const passage = findPassage(selection, {
     pool: ending.length > 0 ? ending : segments[segments.length - 1].units,
@@ -62,5 +70,8 @@ export function findSectionClosing(
       (isOnSubject(selection.analysis, unit) ? START_BONUSES.subject : 0) +
       (unit.isListItem ? START_BONUSES.listItem : 0),
   });
-  return passage && passage.score >= MIN_SECTION_CLOSING_SCORE ? passage.excerpts : [];
+  if (!passage || passage.score < MIN_SECTION_CLOSING_SCORE) return [];
+  return passage.excerpts.some(({ unit }) => isGeneral(selection, outline, unit))
+    ? passage.excerpts
+    : [];
 }

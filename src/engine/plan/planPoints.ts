@@ -14,7 +14,7 @@ const MIN_SUPPORT_WORD_COUNT = 7;
 /** The minimum score of support for a lead that is complete without it. */
 const MIN_OPTIONAL_SCORE = 0.55;
 /** The minimum score of a point that is not an item of the author's list. */
-const MIN_PASSAGE_SCORE = 0.25;
+const MIN_PASSAGE_SCORE = 0.4;
 /** Support that is shorter than this part of a point seldom reaches what the lead promises. */
 const MIN_SUPPORT_RATIO = 0.68;
 const AMPLE_SUPPORT_WORD_COUNT = 28;
@@ -26,6 +26,7 @@ const ROLE_BONUSES: Partial<Record<SentenceRole, number>> = {
   advice: 0.2,
 };
 const MAX_INTRODUCTION_DISTANCE = 3;
+const MIN_SUBHEADING_COUNT = 3;
 const HEADING_WORD_COUNT = 11;
 const MAX_HEADING_RISK = 0.25;
 
@@ -75,6 +76,12 @@ function getOpeningBonus(unit: Unit, budget: FormatBudget): number {
   );
 }
 
+/** The risk of starting a section at `unit`, for a reader who has seen only its heading. */
+function getSkipPenalty(unit: Unit): number {
+  const isAccount = unit.isNarrative || (unit.isFirstPerson && unit.role !== 'advice');
+  return 0.6 * unit.dependency + (isAccount && unit.role !== 'conclusion' ? 0.15 : 0);
+}
+
 /** Favours the sentence that states the lead's idea over an anecdote that leads up to it. */
 function getSupportBonus(
   lead: Unit,
@@ -96,16 +103,17 @@ function getSupportBonus(
     pointBonus === 0 &&
     unit.isFirstPerson &&
     (unit.isNarrative || unit.nameStems.length > 0 || !isRelevant);
-  const centralityBonus = 0.35 * unit.sectionCentrality;
+  const baseBonus =
+    0.35 * unit.sectionCentrality - (isContinuation ? 0 : getSkipPenalty(unit));
   if (isSelfSufficient(lead) || isListed)
-    return centralityBonus + pointBonus - (isAnecdote ? 0.45 : 0);
+    return baseBonus + pointBonus - (isAnecdote ? 0.45 : 0);
   // A heading that only names a topic needs the section's own introduction of it.
   const distance = unit.index - lead.index;
   const introductionBonus =
-    distance > MAX_INTRODUCTION_DISTANCE
+    distance > MAX_INTRODUCTION_DISTANCE || unit.dependency === 1
       ? 0
       : (isRelevant ? 0.25 : 0) + (isContinuation ? 0.1 : 0);
-  return centralityBonus + pointBonus / 2 + introductionBonus;
+  return baseBonus + pointBonus / 2 + introductionBonus;
 }
 
 /** The best support for `point`. `previous` is the excerpt before the point. */
@@ -135,6 +143,31 @@ export function findSupport(
   });
 }
 
+/** The subheadings of a section whose heading only names a topic, when all of them fit. */
+function findSubheadings(
+  selection: Selection,
+  plan: Plan,
+  point: Point,
+  budget: FormatBudget
+): Excerpt[] {
+  const { lead, pool, isListed } = point;
+  if (lead?.unit.kind !== 'heading' || isListed || budget.hasHeadedSections) return [];
+  const subheadings = pool.filter(({ kind }) => kind === 'heading');
+  const excerpts = subheadings.map((unit) => createExcerpt(unit, unit.standaloneText));
+  const isInformative = (unit: Unit): boolean =>
+    unit.stems.length >= 2 &&
+    !unit.isQuestion &&
+    unit.dependency < 1 &&
+    isAvailable(selection, unit);
+  const size = sumSizes(excerpts);
+  const isUsable =
+    subheadings.length >= MIN_SUBHEADING_COUNT &&
+    subheadings.every(isInformative) &&
+    size.wordCount <= budget.pointWordCount &&
+    isWithinLimit(size, getRemainingLimit(plan, budget, point));
+  return isUsable ? excerpts : [];
+}
+
 /** Sets `plan.points`, one per segment. `wordCount` is the target for all of them together. */
 export function planPoints(
   selection: Selection,
@@ -152,6 +185,7 @@ export function planPoints(
       const excerpt = createLead(selection, step, getRemainingLimit(plan, budget, point));
       if (excerpt) point.support.push(excerpt);
     }
+    point.support.push(...findSubheadings(selection, plan, point, budget));
     markUsed(selection, getPointExcerpts(point));
     plan.points.push(point);
   }

@@ -27,6 +27,7 @@ const MIN_SCORES = {
   list: 0.65,
   sections: 0.55,
   story: 0.3,
+  prose: 0,
 };
 const MAX_ANTECEDENT_COUNT = 2;
 const MAX_SHORTENING_RATIO = 3;
@@ -183,7 +184,7 @@ export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean 
 /** Below this score, a detail of one item closes a list worse than the tone's own line does. */
 function getMinScore(outline: Outline): number {
   if (isAdviceList(outline)) return MIN_SCORES.advice;
-  if (!hasTopicalPoints(outline)) return -Infinity;
+  if (!hasTopicalPoints(outline)) return MIN_SCORES.prose;
   if (outline.kind === 'list') return MIN_SCORES.list;
   return outline.isSequential ? MIN_SCORES.story : MIN_SCORES.sections;
 }

@@ -203,6 +203,10 @@ export function rankTakeaways(
     if (outline.kind !== 'passages' && isChecklistItem(analysis, unit)) return;
     const isDetail =
       (isBackground && !unit.cues.has('generalization')) ||
+      (closeness === 0 &&
+        !isTopical &&
+        !analysis.isSpeech &&
+        unit.role !== 'conclusion') ||
       (isTopical &&
         closeness <= LAST_POINT_CLOSENESS.other &&
         unit.index > bodyStart &&

@@ -40,8 +40,14 @@ function getSetupBonus(unit: Unit, isSpeech: boolean): number {
 }
 
 /** A setup has no text before it, so it needs context even less than a point does. */
-function getContextPenalty({ isBlockStart, dependency, isReversal }: Unit): number {
-  return (isBlockStart ? 0 : 0.2) + (isReversal ? 0.1 : 0) + 0.6 * dependency;
+function getContextPenalty(unit: Unit): number {
+  const { isBlockStart, dependency, isReversal, isNarrative, index } = unit;
+  return (
+    (isBlockStart ? 0 : 0.2) +
+    (isReversal ? 0.1 : 0) +
+    (isNarrative && index > 1 ? 0.12 : 0) +
+    0.6 * dependency
+  );
 }
 
 export function findFirstSentence({ introduction }: Outline): Unit | undefined {
@@ -73,10 +79,10 @@ export function findSetup(
   listedCount: number
 ): Passage | null {
   const { analysis } = selection;
-  const firstSentence =
-    isLongRecording(analysis, outline) || opensWithSmallTalk(analysis, outline)
-      ? undefined
-      : findFirstSentence(outline);
+  const firstSentence = isLongRecording(analysis, outline)
+    ? undefined
+    : findFirstSentence(outline);
+  const firstSentenceBonus = opensWithSmallTalk(analysis, outline) ? 0.25 : 0.55;
   const searchUnits = (units: Unit[], minScore = -Infinity): Passage | null => {
     const passage = findPassage(selection, {
       pool: units.filter(
@@ -91,7 +97,7 @@ export function findSetup(
       getStartBonus: (unit, isContinuation) =>
         getSetupBonus(unit, analysis.isSpeech) +
         (isContinuation ? 0.25 : -getContextPenalty(unit)) +
-        (unit === firstSentence ? 0.55 : 0),
+        (unit === firstSentence ? firstSentenceBonus : 0),
     });
     return passage && passage.score > minScore ? passage : null;
   };

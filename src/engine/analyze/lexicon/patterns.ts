@@ -50,7 +50,7 @@ export const CONCLUSION_HEADING_PATTERN =
   /^(?:(?:in )?(?:conclusions?|summary|closing)|in short|(?:some |a few |a )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks)|lessons? learn(?:ed|t)$|what (?:i|we) learn(?:ed|t)$|wrap(?:ping)?[ -](?:it )?up|(?:\w+ ){0,2}(?:takeaways?|verdict)|(?:now|so) what\W*$|what (?:this|it all) means|(?:the )?bottom line|what['’]?s next|what is next|next steps|(?:looking|moving|going) (?:ahead|forward)|to sum up|recap|conclusi[oó]n|conclusão)\b/i;
 /** Near the end, a heading like this starts an addition to a finished text. */
 export const POSTSCRIPT_HEADING_PATTERN =
-  /^(?:updates?|edit|side ?note|aside|timeline|changelog|addendum|postscript|p\.?s\.?|appendix \w+)(?:$|:| \(| \d)/i;
+  /^(?:updates?|edit|side ?note|aside|timeline|gallery|troubleshooting|changelog|addendum|postscript|p\.?s\.?|appendix \w+)(?:$|:| \(| \d)/i;
 export const BACK_MATTER_HEADING_PATTERN =
   /^(?:(?:additional |more |other |further |related |useful )?(?:resources|reading|links|posts|articles)|references?|footnotes|sources|acknowledge?ments?|credits|thanks|thank you|contributors|about (?:the authors?|me|us)|attendees|participants|(?:table of )?contents|see also|learn more|get involved|get in touch|contact(?: us)?|join us|comments|disclaimer|appendix|agenda|faqs?|frequently asked questions)\W*$/i;
 
