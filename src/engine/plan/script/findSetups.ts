@@ -149,8 +149,9 @@ export function findSetups(
   }
   // A title that is too long for the hook may state the subject where no sentence does.
   const { topic } = selection.analysis;
-  const isHookVague =
-    hook === null && countWords(topic ?? '') <= MAX_VAGUE_TOPIC_WORD_COUNT;
+  const isHookVague = hook
+    ? hook.excerpts.every(({ unit }) => unit.kind === 'sentence')
+    : countWords(topic ?? '') <= MAX_VAGUE_TOPIC_WORD_COUNT;
   const title = createTitleSetup(
     titleUnit.text,
     isHookVague && titleUnit.quality === 1

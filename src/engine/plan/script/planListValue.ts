@@ -196,17 +196,18 @@ export function addSupport(
       .map((support) => ({ point, support, score: support.score }))
   );
   const ranked = selectBest(options, Infinity);
+  let remaining = getRemaining();
   for (const allowsReplacement of [false, true]) {
     for (const { point, support, score } of ranked) {
-      const remaining = getRemaining();
       const isFilled = limit.wordCount - remaining.wordCount >= minWordCount;
       const addedSize = subtractSize(support.size, point.support);
       const isUseful = allowsReplacement
         ? !isFilled && addedSize.wordCount > 0
         : point.support.length === 0 &&
           score >= (isFilled ? MIN_SUPPORT_SCORE : MIN_SUPPORT_SCORE / 2);
-      if (isUseful && isWithinLimit(addedSize, remaining))
-        point.support = support.excerpts;
+      if (!isUseful || !isWithinLimit(addedSize, remaining)) continue;
+      point.support = support.excerpts;
+      remaining = getRemaining();
     }
   }
   return points;
