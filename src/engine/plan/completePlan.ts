@@ -1,4 +1,5 @@
 import { isWithinLimit, splitToLimit } from '../text/textLimit';
+import { addPoints } from './addPoints';
 import {
   createExcerpt,
   createPoint,
@@ -8,7 +9,6 @@ import {
   insertPoint,
   sumSizes,
 } from './excerpts';
-import { addPoints } from './extendPlan';
 import { isAvailable, markUsed, type Selection } from './selection';
 import { splitClauses } from './shorten';
 import type { Excerpt, FormatBudget, Plan } from './types';

@@ -1,19 +1,15 @@
-import { STRUCTURAL_HEADING_PATTERN } from '../analyze/lexicon/patterns';
-import { splitBefore } from '../analyze/outline/segments';
-import type { Segment, Unit } from '../analyze/types';
+import type { Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
+import { addPoints, continueSections } from './addPoints';
 import {
-  createExcerpt,
   getPlanExcerpts,
   getPointExcerpts,
   getPointIndex,
   getRemainingLimit,
   getSmallerLimit,
-  insertPoint,
   subtractSize,
   sumSizes,
 } from './excerpts';
-import { findSupport } from './planPoints';
 import {
   isAvailable,
   markUsed,
@@ -37,6 +33,8 @@ const NORMAL_EFFORT: Effort = { sufficientRatio: 0.85, minScore: 0.45, roundCoun
 const EXPAND_EFFORT: Effort = { sufficientRatio: 0.87, minScore: 0.15, roundCount: 3 };
 /** A new point must be better than a sentence that extends a point. */
 const NEW_POINT_MARGIN = 0.2;
+/** Below this ratio of the target length, headed sections continue in a second point. */
+const MIN_SECTIONS_RATIO = 0.78;
 const LATE_ROUND_STEP = 0.3;
 const MIN_EXTENSION_WORD_COUNT = 5;
 const MAX_OVERSHOOT_RATIO = 0.08;
@@ -108,93 +106,6 @@ function findPrelude(selection: Selection, point: Point, limit: TextSize): Excer
   return markUsed(selection, prelude);
 }
 
-/** The text after the setup, in runs that share a heading. */
-function getSpareSegments({ outline, setup }: Plan): Segment[] {
-  const setupEnd = Math.max(-1, ...setup.map(({ unit }) => unit.index));
-  const groups = [
-    outline.kind === 'list'
-      ? []
-      : outline.introduction.filter(({ index }) => index > setupEnd),
-    ...outline.segments.map(({ lead, units }) =>
-      lead?.kind === 'heading' ? [lead, ...units] : units
-    ),
-    outline.ending,
-  ];
-  return groups
-    .flatMap((units) => splitBefore(units, (unit) => unit.kind === 'heading'))
-    .map(([first, ...rest]) =>
-      first.kind === 'heading'
-        ? { lead: first, units: rest }
-        : { lead: null, units: [first, ...rest] }
-    );
-}
-
-/** Adds up to `count` points from text that `plan` has not used, each at its source position. */
-export function addPoints(
-  selection: Selection,
-  plan: Plan,
-  budget: FormatBudget,
-  count: number,
-  minScore: number
-): void {
-  if (count <= 0) return;
-  const hasHeadings = plan.points.some(({ lead }) => lead?.unit.kind === 'heading');
-  const findCandidate = (
-    segment: Segment
-  ): { segment: Segment; point: Point; score: number }[] => {
-    const { lead, units } = segment;
-    const showsHeading =
-      lead &&
-      (hasHeadings || budget.hasHeadedSections) &&
-      !STRUCTURAL_HEADING_PATTERN.test(lead.text) &&
-      isAvailable(selection, lead) &&
-      lead.size.wordCount < budget.pointWordCount;
-    const point: Point = {
-      lead: showsHeading ? createExcerpt(lead, lead.standaloneText) : null,
-      support: [],
-      pool: units,
-      isListed: false,
-    };
-    const passage = findSupport(selection, plan, point, budget, budget.pointWordCount);
-    return passage && passage.score >= minScore
-      ? [
-          {
-            segment,
-            point: { ...point, support: passage.excerpts },
-            score: passage.score,
-          },
-        ]
-      : [];
-  };
-  // A point may not come between two others when the second continues the first.
-  const splitsPoint = (point: Point): boolean =>
-    plan.points.some(
-      (other) =>
-        getPointIndex(other) < getPointIndex(point) &&
-        getPointExcerpts(other).some(({ unit }) => unit.index > getPointIndex(point)) &&
-        other.isListed === point.isListed
-    );
-
-  const candidates = getSpareSegments(plan).flatMap(findCandidate);
-  const maxCount = plan.points.length + count;
-  while (plan.points.length < maxCount && candidates.length > 0) {
-    const [{ segment, point }] = candidates
-      .sort((left, right) => right.score - left.score)
-      .splice(0, 1);
-    const excerpts = getPointExcerpts(point);
-    const fits = isWithinLimit(sumSizes(excerpts), getRemainingLimit(plan, budget));
-    if (
-      !fits ||
-      splitsPoint(point) ||
-      !excerpts.every(({ unit }) => isAvailable(selection, unit))
-    )
-      continue;
-    markUsed(selection, excerpts);
-    insertPoint(plan, point);
-    if (plan.points.length < maxCount) candidates.push(...findCandidate(segment));
-  }
-}
-
 /** Adds lower-ranked sentences, in place, until `plan` is near `budget.wordCount`. */
 export function extendPlan(
   selection: Selection,
@@ -264,7 +175,11 @@ export function extendPlan(
       point.support = [...prelude, ...point.support];
       wordCount += sumSizes(prelude).wordCount;
     }
-    // Only Expand puts a point with no lead among points that have one.
+    if (round === 0 && plan.outline.kind === 'sections' && !budget.hasHeadedSections) {
+      continueSections(selection, plan, budget, budget.wordCount * MIN_SECTIONS_RATIO);
+      wordCount = sumSizes(getPlanExcerpts(plan)).wordCount;
+    }
+    // Only Expand puts an unrelated point with no lead among points that have one.
     const acceptsPoints =
       isExpanding ||
       (plan.outline.kind !== 'list' &&

@@ -8,14 +8,22 @@ import type { Excerpt, FormatBudget } from './types';
 const CLOSING_SCORES = { last: 0.78, step: 0.07, name: 0.1, announcement: 0.4 };
 const CLOSING_SENTENCE_COUNT = 4;
 const MIN_CLOSING_QUALITY = 0.6;
+const MIN_GENERAL_QUALITY = 0.9;
 const MIN_CLOSING_WORD_COUNT = 5;
-const MIN_SECTION_CLOSING_SCORE = 0.6;
-const START_BONUSES = { maxim: 0.25, subject: 0.15, listItem: -0.3 };
+const MIN_SECTION_CLOSING_SCORE = 0.75;
+const START_BONUSES = { maxim: 0.25, subject: 0.15, listItem: -0.3, lateness: 0.35 };
 
 /** The last section of a roundup or a guide ends on a detail of its own topic. */
 function isGeneral({ analysis }: Selection, outline: Outline, unit: Unit): boolean {
   if (!hasTopicalPoints(outline) || outline.ending.length > 0) return true;
-  return isOnSubject(analysis, unit) || isMaxim(unit) || unit.isFirstPerson;
+  const isSpecific =
+    unit.nameStems.length > 0 ||
+    unit.hasNumber ||
+    unit.isImperative ||
+    unit.quality < MIN_GENERAL_QUALITY;
+  return (
+    !isSpecific || isOnSubject(analysis, unit) || isMaxim(unit) || unit.isFirstPerson
+  );
 }
 
 /** With no stated lesson, the author's last words close better than a detail or a stock line. */
@@ -49,6 +57,7 @@ export function rankClosingSentences(
         isGeneral(selection, outline, unit) &&
         !unit.isListItem &&
         !unit.isFragment &&
+        !unit.cues.has('signpost') &&
         !unit.needsNext
     );
 }
@@ -61,11 +70,13 @@ export function findSectionClosing(
 ): Excerpt[] {
   const { kind, segments, ending } = outline;
   if (kind !== 'sections') return [];
+  const pool = ending.length > 0 ? ending : segments[segments.length - 1].units;
   const passage = findPassage(selection, {
-    pool: ending.length > 0 ? ending : segments[segments.length - 1].units,
+    pool,
     wordCount: budget.takeawayWordCount,
     limit: budget.takeawayLimit,
     getStartBonus: (unit) =>
+      (START_BONUSES.lateness * (unit.index - pool[0].index)) / pool.length +
       (isMaxim(unit) ? START_BONUSES.maxim : 0) +
       (isOnSubject(selection.analysis, unit) ? START_BONUSES.subject : 0) +
       (unit.isListItem ? START_BONUSES.listItem : 0),

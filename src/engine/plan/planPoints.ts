@@ -134,7 +134,9 @@ export function findSupport(
     ),
     limit: getRemainingLimit(plan, budget, point),
     shortfallPenalty:
-      lead && (point.isListed || isSelfSufficient(lead.unit)) ? 0 : SHORTFALL_PENALTY,
+      lead && (lead.unit.kind === 'sentence' || isSelfSufficient(lead.unit))
+        ? 0
+        : SHORTFALL_PENALTY,
     previous: lead ?? previous,
     getStartBonus: (unit, isContinuation) =>
       lead
@@ -222,8 +224,8 @@ export function planPoints(
   const standsAlone = ({ lead }: Point): boolean =>
     lead !== null &&
     (lead.isRequired ||
-      isSelfSufficient(lead.unit) ||
-      (isListed && !lead.unit.needsNext));
+      lead.unit.isImperative ||
+      (isListed && (isSelfSufficient(lead.unit) || !lead.unit.needsNext)));
   plan.points = plan.points.filter(
     (point) => point.support.length > 0 || standsAlone(point)
   );

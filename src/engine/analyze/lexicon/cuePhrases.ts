@@ -29,7 +29,7 @@ export const CUE_PHRASES = {
     hope you find, hope you learned, hope it helps, feel free to reach, feel free to ask,
     feel free to contact, feel free to share, feel free to email, send me a, ping me,
     that's all for, that's it for, ^take care of yourselves, ^best wishes,
-    ^editor's note, all rights reserved, my name is, you may know me,
+    ^editor's note, ^ed note, all rights reserved, my name is, you may know me,
     hope you enjoyed, hope this helps, hope you found, hope this was, if this helped,
     if you enjoyed, if you liked this, if you have any questions, if you have questions,
     join us, find me on, find us on, joined by, joining us, on the show, art by,
