@@ -28,7 +28,7 @@ describe('hook', () => {
         { hookIndex: findSentenceIndex(BAKERY, 'Being busy') },
         { tone: 'direct' }
       );
-      expect(sections[1].text).toMatch(/^Being busy had hidden the problem\./);
+      expect(sections[1].text).toMatch(/^Look: being busy had hidden the problem\./);
     }
   );
 

@@ -9,6 +9,7 @@ import { phrasePassage, type Layout } from './phrasePassage';
 import { createGeneratedSpan, createSourceSpan, joinSpans, markLead } from './spans';
 import {
   addCallToAction,
+  addFollowUp,
   addLeadIn,
   findFitting,
   rotatePhrases,
@@ -34,27 +35,51 @@ export function phraseTemplateHook(voice: Voice, limit: TextSize): Span[] {
   return markLead(findFitting(topicHooks, limit) ?? [createGeneratedSpan(plainHook)]);
 }
 
-/** A question, a plain account of events and a claim are each introduced as what they are. */
-export function getOpeningLeadIns({ phrases }: Voice, { unit }: Excerpt): string[] {
-  if (unit.text.endsWith('?')) return phrases.questionLeadIns;
-  const isClaim =
+function opensPlainly({ phrases, request }: Voice): boolean {
+  return phrases.isReserved && request.variantIndex === 0;
+}
+
+function isClaim({ unit }: Excerpt): boolean {
+  return (
     unit.cues.has('problem') ||
     unit.cues.has('contrast') ||
     isMaxim(unit) ||
-    (unit.cues.has('generalization') && !unit.isFirstPerson);
-  return isClaim ? phrases.hookLeadIns : phrases.contextLeadIns;
+    (unit.cues.has('generalization') && !unit.isFirstPerson)
+  );
+}
+
+/** A question, a plain account of events and a claim are each introduced as what they are. */
+export function getOpeningLeadIns(voice: Voice, excerpt: Excerpt): string[] {
+  const { phrases } = voice;
+  if (/\?["”]?$/.test(excerpt.unit.text)) return phrases.questionLeadIns;
+  if (isClaim(excerpt)) return phrases.hookLeadIns;
+  return opensPlainly(voice) ? [] : phrases.contextLeadIns;
 }
 
 /**
- * A title opens well with no lead-in. It takes one where the tone would otherwise not show,
- * and in later variants, which need a phrase in order to differ.
+ * The tone of an opening that reads badly after a lead-in: a bridge follows it instead.
+ * A lead-in remains for an opening that needs its next sentence, or whose setup is a bridge.
  */
-function needsTitleLeadIn(voice: Voice, plan: Plan): boolean {
-  return (
-    voice.phrases.alwaysLeadsIn ||
-    voice.request.variantIndex > 0 ||
-    (plan.takeaway.length > 0 && !hasLesson(voice, plan))
-  );
+function addBridge(
+  voice: Voice,
+  plan: Plan,
+  excerpts: Excerpt[],
+  limit: TextSize
+): Span[] {
+  const leadCount = excerpts === plan.hook ? excerpts.length : 0;
+  const spans = phrasePassage(voice, excerpts, 'inline', leadCount);
+  if (opensPlainly(voice)) return spans;
+  const hasBridgedSetup = voice.request.format === 'carousel' && plan.setup.length === 0;
+  const acceptsBridge =
+    !hasBridgedSetup &&
+    plan.points.length > 0 &&
+    !excerpts[excerpts.length - 1].unit.needsNext;
+  const bridged = acceptsBridge
+    ? addFollowUp(voice, voice.phrases.bridges, spans, ' ', limit)
+    : spans;
+  return bridged === spans
+    ? addLeadIn(voice, getOpeningLeadIns(voice, excerpts[0]), spans, limit)
+    : bridged;
 }
 
 /** The hook of a post, a thread or a carousel: a title, a passage, or one above the other. */
@@ -62,24 +87,22 @@ export function phraseHook(voice: Voice, plan: Plan, limit: TextSize): Span[] {
   if (plan.hook.length === 0) return phraseTemplateHook(voice, limit);
   const [first, ...rest] = plan.hook;
   if (first.unit.kind === 'sentence' || first.unit.kind === 'label') {
+    if (!isClaim(first) && !first.unit.isQuestion)
+      return addBridge(voice, plan, plan.hook, limit);
     const spans = phrasePassage(voice, plan.hook, 'inline', plan.hook.length);
     return addLeadIn(voice, getOpeningLeadIns(voice, first), spans, limit);
   }
   const title = [createSourceSpan(first.text, true)];
-  const takesLeadIn = needsTitleLeadIn(voice, plan);
   if (rest.length === 0) {
-    const leadIns = takesLeadIn ? voice.phrases.titleLeadIns : [];
-    return addLeadIn(voice, leadIns, title, limit, { keepsCase: true });
+    const { subtitles, bridges } = voice.phrases;
+    // Later variants need a phrase in order to differ, even in a tone with no subtitle.
+    const usesBridge = subtitles.length === 0 && voice.request.variantIndex > 0;
+    return addFollowUp(voice, usesBridge ? bridges : subtitles, title, '\n', limit);
   }
-  const passage = addLeadIn(
-    voice,
-    takesLeadIn || rest[0].unit.role === 'problem'
-      ? getOpeningLeadIns(voice, rest[0])
-      : [],
-    phrasePassage(voice, rest, 'inline'),
-    subtractSize(limit, [first])
+  return joinSpans(
+    [title, addBridge(voice, plan, rest, subtractSize(limit, [first]))],
+    '\n'
   );
-  return joinSpans([title, passage], '\n');
 }
 
 /** A subject or a title: the hook, the topic or the tone's template, with no final period. */
@@ -120,14 +143,23 @@ export function phraseBareTakeaway(
   layout: Layout
 ): Span[] {
   if (takeaway.length > 0) return phrasePassage(voice, takeaway, layout);
-  const { plainTakeaways, listQuestions, listTakeaways, stepTakeaways } = voice.phrases;
+  const {
+    plainTakeaways,
+    listQuestions,
+    listTakeaways,
+    stepTakeaways,
+    outlineTakeaways,
+  } = voice.phrases;
   // A script's value beat may end with the author's conclusion instead of the last item.
   const followsList =
     isAdviceList(outline) &&
     (voice.request.format !== 'video_script' || points[points.length - 1]?.isListed);
   const listTable = outline.isProcedure ? stepTakeaways : listTakeaways;
-  const otherTable =
+  const questions =
     points.filter(({ isListed }) => isListed).length > 1 ? listQuestions : plainTakeaways;
+  // A question to the reader is no answer to the label "Takeaway".
+  const otherTable =
+    voice.request.format === 'blog_outline' ? outlineTakeaways : questions;
   return [
     createGeneratedSpan(rotatePhrases(voice, followsList ? listTable : otherTable)[0]),
   ];
@@ -151,6 +183,18 @@ export function getTakeawayLeadIns(voice: Voice, plan: Plan): string[] {
   return voice.phrases[hasLesson(voice, plan) ? 'takeawayLeadIns' : 'closingLeadIns'];
 }
 
+/** True when a thread or a carousel ends on a general statement, so that the tone can close it. */
+function needsClosingLine({ request }: Voice, { takeaway, points }: Plan): boolean {
+  return (
+    (request.format === 'thread' || request.format === 'carousel') &&
+    request.operation !== 'summarise' &&
+    !request.callToAction?.trim() &&
+    takeaway.length > 0 &&
+    points.some(({ support }) => support.length > 1) &&
+    takeaway.every(({ unit }) => !unit.isNarrative && !unit.isQuestion)
+  );
+}
+
 /**
  * The takeaway with the tone's lead-in, and the user's call to action where it fits. In a
  * section of its own, the first variant leaves a takeaway bare unless it is a lesson.
@@ -168,7 +212,10 @@ export function phraseTakeaway(
   const spans = takesLeadIn
     ? addLeadIn(voice, getTakeawayLeadIns(voice, plan), bare, limit)
     : bare;
-  return (
-    addCallToAction(voice, spans, limit) ?? addCallToAction(voice, bare, limit) ?? spans
-  );
+  const withCallToAction =
+    addCallToAction(voice, spans, limit) ?? addCallToAction(voice, bare, limit);
+  if (withCallToAction) return withCallToAction;
+  return !takesLeadIn && needsClosingLine(voice, plan)
+    ? addFollowUp(voice, voice.phrases.closingLines, spans, '\n', limit)
+    : spans;
 }

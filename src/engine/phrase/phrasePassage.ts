@@ -1,47 +1,79 @@
+import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { Excerpt, Point } from '../plan/types';
 import { hasCjk } from '../text/countWords';
 import { isTerminated, terminate, trimSeparator } from '../text/sentenceCase';
-import { fitsLimit } from '../text/textLimit';
-import type { Format, Span } from '../types';
+import type { TextSize } from '../text/textLimit';
+import type { Span } from '../types';
 import { rewriteText } from './rewriteText';
-import { createSourceSpan, getSpanText, markLead } from './spans';
-import type { Voice } from './voice';
+import { createSourceSpan, markLead } from './spans';
+import { findFitting, type Voice } from './voice';
 
 /** `lines`: list items one to a line. `inline`: one line. `paragraphs`: a gap in the source starts a line. */
 export type Layout = 'lines' | 'inline' | 'paragraphs';
 
 const MAX_LEAD_WORD_COUNT = 20;
-/** What each format's hard limit counts. */
-const LIMIT_UNITS: Record<Format, 'words' | 'characters' | null> = {
-  video_script: 'words',
-  pro_post: 'characters',
-  thread: 'characters',
-  carousel: 'words',
-  newsletter: null,
-  blog_outline: null,
-};
+/** The share by which a sentence of a professional post may grow within the post's limit. */
+const PRO_POST_GROWTH_RATE = 0.05;
+/** The analysis rates every sentence of a block quotation at most this high. */
+const MAX_QUOTED_QUALITY = 0.3;
+const DOUBLE_QUOTE_PATTERN = /["“”]/g;
 
 export function isHeadline({ unit }: Excerpt): boolean {
   return unit.kind !== 'sentence';
 }
 
+/** True when `unit` may be in a block quotation, or its paragraph has an open one. */
+function isInsideQuotation({ units }: SourceAnalysis, unit: Unit): boolean {
+  if (unit.quality <= MAX_QUOTED_QUALITY) return true;
+  let markCount = 0;
+  for (
+    let index = unit.index - 1;
+    units[index]?.blockIndex === unit.blockIndex;
+    index--
+  ) {
+    markCount += units[index].text.match(DOUBLE_QUOTE_PATTERN)?.length ?? 0;
+  }
+  return markCount % 2 === 1;
+}
+
+/** How much Rewrite may lengthen `text`, given that the plan has filled the format's limit. */
+function getMaxGrowth(
+  { request: { format }, hasSpareLength }: Voice,
+  text: string
+): TextSize {
+  const growth = { wordCount: Infinity, characterCount: Infinity };
+  if (format === 'pro_post')
+    return { ...growth, characterCount: text.length * PRO_POST_GROWTH_RATE };
+  if (hasSpareLength || format === 'newsletter' || format === 'blog_outline')
+    return growth;
+  return format === 'thread'
+    ? { ...growth, characterCount: 1 }
+    : { ...growth, wordCount: 0 };
+}
+
 export function phraseText(voice: Voice, excerpt: Excerpt, text: string): Span[] {
-  const { format, operation, tone } = voice.request;
+  const { operation, tone } = voice.request;
   const isRewritten =
     operation === 'rewrite' &&
     voice.analysis.isEnglish &&
     !excerpt.isRequired &&
-    !isHeadline(excerpt);
-  if (!isRewritten) return [createSourceSpan(text)];
-  const spans = rewriteText(text, tone);
-  // The plan has filled the format's limit, so a substitution may not outgrow its sentence.
-  const limitUnit = LIMIT_UNITS[format];
-  const limit = {
-    wordCount: limitUnit === 'words' ? excerpt.size.wordCount : Infinity,
-    characterCount:
-      limitUnit === 'characters' ? excerpt.size.characterCount + 2 : Infinity,
-  };
-  return fitsLimit(getSpanText(spans), limit) ? spans : [createSourceSpan(text)];
+    !isHeadline(excerpt) &&
+    !isInsideQuotation(voice.analysis, excerpt.unit);
+  return isRewritten
+    ? rewriteText(text, tone, getMaxGrowth(voice, text))
+    : [createSourceSpan(text)];
+}
+
+/** The result of `phrase` with substitutions of any length, if that fits `limit`. */
+export function phraseWithinLimit(
+  voice: Voice,
+  limit: TextSize,
+  phrase: (voice: Voice) => Span[]
+): Span[] {
+  if (voice.request.operation !== 'rewrite') return phrase(voice);
+  return (
+    findFitting([phrase({ ...voice, hasSpareLength: true })], limit) ?? phrase(voice)
+  );
 }
 
 /** The text of `excerpt` with final punctuation. A chunk of a split sentence gets none. */

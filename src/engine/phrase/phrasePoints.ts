@@ -1,3 +1,4 @@
+import type { Unit } from '../analyze/types';
 import { getPointExcerpts } from '../plan/excerpts';
 import { isSelfSufficient } from '../plan/selectSegments';
 import type { Excerpt, Point } from '../plan/types';
@@ -5,7 +6,13 @@ import { hasCjk } from '../text/countWords';
 import { isTerminated } from '../text/sentenceCase';
 import { fitsLimit, type TextSize } from '../text/textLimit';
 import type { Span } from '../types';
-import { isHeadline, phrasePassage, phraseText, splitPoint } from './phrasePassage';
+import {
+  isHeadline,
+  phrasePassage,
+  phraseText,
+  phraseWithinLimit,
+  splitPoint,
+} from './phrasePassage';
 import { getSpanText, joinSpans, markLead } from './spans';
 import { addLeadIn, type Voice } from './voice';
 
@@ -14,6 +21,9 @@ type PointLayout = 'stacked' | 'flowing' | 'inline';
 
 const CONNECTOR_INTERVAL = 3;
 const MAX_CONNECTOR_COUNT = 3;
+/** An opening that already links its sentence to the text before it. */
+const LINKED_OPENING_PATTERN =
+  /^(?:And|But|So|Or|Yet|Also|Plus|Then|Now|Next|First|Second|Third|Finally|Lastly|However|Instead|Still|Again|Because|Another|Here|This|That|These|Those|Yes|No,|Well|Of course|Perhaps|Speaking of|To start|For (?:example|instance)|In (?:fact|short|addition|other words|practice|the end)|\w+ly,)(?!\w)/;
 
 /** Only some points get a connector: every third, from `firstPosition`. */
 function getConnectorOffset(position: number, firstPosition: number): number | null {
@@ -23,16 +33,35 @@ function getConnectorOffset(position: number, firstPosition: number): number | n
     : null;
 }
 
-/** True when a connector such as "In more detail:" can come between `lead` and `support`. */
-export function canElaborate(lead: Excerpt, { unit }: Excerpt): boolean {
-  const isStatement = !unit.isImperative && !unit.isQuestion && !unit.isFragment;
+/** False when a connector would repeat a link, a colon or a quotation mark of `excerpt`. */
+function acceptsConnector({ unit, text }: Excerpt): boolean {
   return (
-    unit !== lead.unit &&
-    !lead.unit.isQuestion &&
-    isStatement &&
+    !unit.isQuestion &&
+    !unit.isFragment &&
     !unit.isReversal &&
-    !unit.needsNext
+    !unit.isEnumerated &&
+    !unit.needsNext &&
+    /^[A-Z][^:]*$/.test(text) &&
+    !LINKED_OPENING_PATTERN.test(text)
   );
+}
+
+/** True when a connector such as "In more detail:" can come between `lead` and `support`. */
+export function canElaborate(lead: Excerpt, support: Excerpt): boolean {
+  return (
+    support.unit !== lead.unit &&
+    !support.text.startsWith(lead.text) &&
+    !lead.unit.isQuestion &&
+    acceptsConnector(support)
+  );
+}
+
+/** A command, the author's own account and a statement are each introduced as what they are. */
+function getElaborations({ phrases }: Voice, lead: Unit, unit: Unit): string[] {
+  if (unit.isImperative) return phrases.adviceElaborations;
+  return lead.isImperative && unit.isNarrative && unit.isFirstPerson
+    ? phrases.accountElaborations
+    : phrases.elaborations;
 }
 
 function phraseWithLead(
@@ -79,13 +108,35 @@ function phraseWithLead(
   const elaborated = joinSpans(
     [
       leadSpans,
-      addLeadIn(voice, voice.phrases.elaborations, supportSpans, limit, {
-        offset: elaborationOffset,
-      }),
+      addLeadIn(
+        voice,
+        getElaborations(voice, lead.unit, support[0].unit),
+        supportSpans,
+        limit,
+        {
+          offset: elaborationOffset,
+        }
+      ),
     ],
     separator
   );
   return fitsLimit(getSpanText(elaborated), limit) ? elaborated : plain;
+}
+
+/** True for a point of prose that opens a paragraph with a statement that stands alone. */
+function startsNewSubject(point: Point): boolean {
+  const [first] = getPointExcerpts(point);
+  const { unit } = first;
+  return (
+    !point.lead &&
+    !point.isListed &&
+    point.pool.length > 0 &&
+    unit.isBlockStart &&
+    !unit.isNarrative &&
+    !unit.needsPrevious &&
+    first.text === unit.text &&
+    acceptsConnector(first)
+  );
 }
 
 /** Phrases the point at `position`, with a connector where the operation or tone adds one. */
@@ -100,23 +151,18 @@ export function phrasePoint(
   const addsConnectors =
     operation === 'expand' ||
     (voice.phrases.alwaysElaborates && operation !== 'summarise');
-  const spans = phraseWithLead(
-    voice,
-    point,
-    layout,
-    addsConnectors ? getConnectorOffset(position, 0) : null,
-    limit
+  const elaborationOffset = addsConnectors ? getConnectorOffset(position, 0) : null;
+  const spans = phraseWithinLimit(voice, limit, (pointVoice) =>
+    phraseWithLead(pointVoice, point, layout, elaborationOffset, limit)
   );
   const transitionOffset = getConnectorOffset(position, 2);
-  const [{ unit }] = getPointExcerpts(point);
-  const takesTransition =
-    (addsConnectors || operation === 'rewrite') &&
-    !point.lead &&
-    layout !== 'stacked' &&
-    point.pool.length > 0 &&
-    !unit.isNarrative &&
-    !unit.needsPrevious;
-  return takesTransition && transitionOffset !== null
+  // Repurpose takes one transition at most, and Summarise and speech take none.
+  const isDue =
+    transitionOffset !== null &&
+    !voice.analysis.isSpeech &&
+    operation !== 'summarise' &&
+    (operation !== 'repurpose' || transitionOffset === 0);
+  return isDue && layout !== 'stacked' && startsNewSubject(point)
     ? addLeadIn(voice, voice.phrases.transitions, spans, limit, {
         offset: transitionOffset,
       })

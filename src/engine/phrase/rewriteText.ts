@@ -1,67 +1,118 @@
+import { countWords } from '../text/countWords';
 import { capitalize } from '../text/sentenceCase';
+import { isWithinLimit, type TextSize } from '../text/textLimit';
 import type { Span, Tone } from '../types';
 import { createGeneratedSpan, createSourceSpan } from './spans';
 import { TONE_SUBSTITUTIONS } from './substitutions';
+import type { SubstitutionGroup } from './substitutions/types';
 
-const QUOTATION_PATTERN = /["“”‘]|(?:^|\s)'/;
-const NAME_PATTERN = /[A-HJ-Z]|I[a-z]/;
-const VOWEL_PATTERN = /^[aeiou]/i;
-const CONTRACTION_END_PATTERN = /’\w+$/;
-const CLAUSE_END_PATTERN = /^(?:[,.!?]|$| (?:and|or|but|too|then)\b)/;
-const patternsByTone = new Map<Tone, RegExp>();
-
-/** Matches whole words only, so never a part of a URL or of a hyphenated word. */
-function getPattern(tone: Tone): RegExp {
-  let pattern = patternsByTone.get(tone);
-  if (!pattern) {
-    const phrases = Object.keys(TONE_SUBSTITUTIONS[tone]).sort(
-      (left, right) => right.length - left.length
-    );
-    pattern = new RegExp(
-      `(^| )(${phrases.join('|').replace(/’/g, "['’]")})(?= |[,.!?](?: |$))`,
-      'gi'
-    );
-    patternsByTone.set(tone, pattern);
-  }
-  return pattern;
+interface Substitution {
+  phrase: string;
+  replacement: string;
+  group: SubstitutionGroup;
 }
 
-/** False for a name, a mismatch with "a" or "an", and a contraction that would end a clause. */
+const QUOTATION_PATTERN = /["“”‘«`]|(?:^|[\s(])'/;
+const NAME_PATTERN = /[A-HJ-Z]|I[a-zA-Z]/;
+const VOWEL_PATTERN = /^[aeiou]/i;
+/** Only a space or final punctuation ends a phrase, so none matches part of a URL. */
+const PHRASE_END_PATTERN = /^(?: |[,.!?](?: |$))/;
+const TRAILING_MARK_PATTERN = /[,.!?]$/;
+const UNLIMITED_GROWTH = { wordCount: Infinity, characterCount: Infinity };
+const indexesByTone = new Map<Tone, Map<string, Substitution[]>>();
+
+function normalizePhrase(text: string): string {
+  return text.toLowerCase().replace("'", '’');
+}
+
+/** The tone's substitutions by their first word, the longest phrase first. */
+function getSubstitutionIndex(tone: Tone): Map<string, Substitution[]> {
+  const cachedIndex = indexesByTone.get(tone);
+  if (cachedIndex) return cachedIndex;
+  const index = new Map<string, Substitution[]>();
+  const substitutions = TONE_SUBSTITUTIONS[tone].flatMap((group) =>
+    Object.entries(group.replacements).map(([phrase, replacement]) => ({
+      phrase,
+      replacement,
+      group,
+    }))
+  );
+  for (const substitution of substitutions) {
+    const [firstWord] = substitution.phrase.split(/[ ,]/);
+    const entries = index.get(firstWord) ?? [];
+    const position = entries.filter(
+      ({ phrase }) => phrase.length >= substitution.phrase.length
+    ).length;
+    entries.splice(position, 0, substitution);
+    index.set(firstWord, entries);
+  }
+  indexesByTone.set(tone, index);
+  return index;
+}
+
+/** False for a name, a failed guard, a mismatch with "a" or "an", and a repeated word. */
 function canReplace(
   text: string,
   start: number,
-  phrase: string,
-  replacement: string
+  { phrase, replacement, group }: Substitution
 ): boolean {
-  const isName = NAME_PATTERN.test(start === 0 ? phrase.slice(1) : phrase);
+  const original = text.slice(start, start + phrase.length);
+  if (normalizePhrase(original) !== phrase) return false;
+  const previousText = text.slice(0, start);
+  const nextText = text.slice(start + phrase.length);
+  const isName = NAME_PATTERN.test(start === 0 ? original.slice(1) : original);
   const breaksArticle =
-    /\ban? $/i.test(text.slice(Math.max(0, start - 4), start)) &&
+    /\ban? $/i.test(previousText) &&
     VOWEL_PATTERN.test(phrase) !== VOWEL_PATTERN.test(replacement);
-  const endsClause =
-    CONTRACTION_END_PATTERN.test(replacement) &&
-    CLAUSE_END_PATTERN.test(text.slice(start + phrase.length));
-  return !isName && !breaksArticle && !endsClause;
+  const isRepeated =
+    replacement.length > 3 && `${previousText}${nextText}`.includes(` ${replacement} `);
+  return (
+    PHRASE_END_PATTERN.test(nextText) &&
+    !isName &&
+    !breaksArticle &&
+    !isRepeated &&
+    (group.previous?.test(previousText) ?? true) &&
+    (group.next?.test(nextText) ?? true)
+  );
 }
 
-/** Applies the tone's substitutions to a sentence. Quotations and names stay unchanged. */
-export function rewriteText(text: string, tone: Tone): Span[] {
+/**
+ * Applies the tone's substitutions to a sentence, which grows by at most `maxGrowth`.
+ * A sentence with a quotation stays unchanged.
+ */
+export function rewriteText(
+  text: string,
+  tone: Tone,
+  maxGrowth: TextSize = UNLIMITED_GROWTH
+): Span[] {
   if (QUOTATION_PATTERN.test(text)) return [createSourceSpan(text)];
-  const substitutions = TONE_SUBSTITUTIONS[tone];
+  const index = getSubstitutionIndex(tone);
   const spans: Span[] = [];
-  let offset = 0;
-  for (const match of text.matchAll(getPattern(tone))) {
-    const [, space, phrase] = match;
-    const start = match.index + space.length;
-    const key = phrase.toLowerCase().replace("'", '’');
-    const replacement = substitutions[key] ?? substitutions[`^${key}`];
-    if (!replacement || !canReplace(text, start, phrase, replacement)) continue;
+  let growth = { wordCount: 0, characterCount: 0 };
+  let copiedLength = 0;
+  let nextStart = 0;
+  for (const word of text.split(' ')) {
+    const start = nextStart;
+    nextStart += word.length + 1;
+    if (start < copiedLength) continue;
+    const substitution = index
+      .get(normalizePhrase(word).replace(TRAILING_MARK_PATTERN, ''))
+      ?.find((candidate) => canReplace(text, start, candidate));
+    if (!substitution) continue;
+    const { phrase, replacement } = substitution;
+    const nextGrowth = {
+      wordCount: growth.wordCount + countWords(replacement) - countWords(phrase),
+      characterCount: growth.characterCount + replacement.length - phrase.length,
+    };
+    if (!isWithinLimit(nextGrowth, maxGrowth)) continue;
     spans.push(
-      createSourceSpan(text.slice(offset, start)),
+      createSourceSpan(text.slice(copiedLength, start)),
       createGeneratedSpan(start === 0 ? capitalize(replacement) : replacement)
     );
-    offset = start + phrase.length;
+    growth = nextGrowth;
+    copiedLength = start + phrase.length;
   }
-  return [...spans, createSourceSpan(text.slice(offset))].filter(
+  return [...spans, createSourceSpan(text.slice(copiedLength))].filter(
     (span) => span.text !== ''
   );
 }

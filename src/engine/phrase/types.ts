@@ -6,8 +6,8 @@ export interface TonePhrases {
   hookLeadIns: string[];
   /** One word, before a script's hook. */
   spokenLeadIns: string[];
-  /** Before a title that has no sentence under it. */
-  titleLeadIns: string[];
+  /** Under a title that has no sentence under it. */
+  subtitles: string[];
   /** Before a hook that is a question. */
   questionLeadIns: string[];
   /** A hook for a source with a certain topic. The last one adds a single word. */
@@ -16,20 +16,30 @@ export interface TonePhrases {
   plainHooks: string[];
   /** Before an opening that is a plain account of events. */
   contextLeadIns: string[];
-  /** From the setup to the points. */
+  /** From the hook or the setup to the points. */
   bridges: string[];
   /** Before a later point. */
   transitions: string[];
   /** Between a point's lead and its support. */
   elaborations: string[];
-  /** Whether the opening takes a lead-in even under a title or a heading. */
+  /** The same before a command. */
+  adviceElaborations: string[];
+  /** The same before the author's account of following the advice. */
+  accountElaborations: string[];
+  /** Whether a newsletter's opening takes a lead-in under its heading. */
   alwaysLeadsIn: boolean;
+  /** Whether the first variant adds no phrase to a titled hook or to an account of events. */
+  isReserved: boolean;
   /** Whether `elaborations` are used outside Expand. */
   alwaysElaborates: boolean;
   /** Before a takeaway that is advice or a conclusion. */
   takeawayLeadIns: string[];
   /** Before any other closing sentence. */
   closingLeadIns: string[];
+  /** After a takeaway that has no lead-in, at the end of a thread or a carousel. */
+  closingLines: string[];
+  /** A blog outline's takeaway when the source has no sentence for it. Never a question. */
+  outlineTakeaways: string[];
   /** The close of a list of advice whose author wrote none. */
   listTakeaways: string[];
   /** The same for a list that is not advice. */

@@ -15,6 +15,8 @@ export interface Voice {
   rotation: number;
   /** The keys of the sentences that the user left out. */
   excludedKeys: Set<string>;
+  /** True when the caller measures the section, so that Rewrite may lengthen a sentence. */
+  hasSpareLength?: boolean;
 }
 
 /** Offsets that keep two operations from choosing the same phrases. */

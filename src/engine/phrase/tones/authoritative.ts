@@ -9,11 +9,11 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'Take note:',
   ],
   spokenLeadIns: [],
-  titleLeadIns: [
-    'The essentials:',
-    'What you need to know:',
-    'Read this closely:',
-    'What matters:',
+  subtitles: [
+    'What you need to know.',
+    'The essentials.',
+    'What matters, plainly put.',
+    'Read this closely.',
   ],
   questionLeadIns: [
     'The question that matters:',
@@ -34,8 +34,8 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'Let’s be clear about this.',
   ],
   contextLeadIns: [
-    'Understand this first:',
-    'Be clear on this:',
+    'The facts first:',
+    'For the record:',
     'It begins with this:',
     'Note this first:',
   ],
@@ -45,9 +45,16 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'This is what you need to know.',
     'Here is what counts.',
   ],
-  transitions: ['Note this too:', 'Do not overlook this:', 'Just as important:'],
-  elaborations: ['To be precise:', 'Look closer:', 'The specifics:'],
+  transitions: [
+    'Do not overlook this:',
+    'Note this as well:',
+    'Be equally clear on this:',
+  ],
+  elaborations: ['To be clear:', 'Look closer:', 'Understand this:'],
+  adviceElaborations: ['The rule:', 'Hold to this:', 'What to do:'],
+  accountElaborations: ['For the record:', 'The facts:', 'Here is what happened:'],
   alwaysLeadsIn: false,
+  isReserved: false,
   alwaysElaborates: false,
   takeawayLeadIns: [
     'The bottom line:',
@@ -62,6 +69,19 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'The closing point:',
     'One point remains:',
     'Last of all:',
+  ],
+  closingLines: [
+    'Do not lose sight of that.',
+    'Keep that firmly in view.',
+    'Give that the weight it deserves.',
+    'Know where you stand on this.',
+  ],
+  outlineTakeaways: [
+    'Know these points, and decide where you stand on each.',
+    'Test each point against your own case.',
+    'Keep these points in view when you next decide.',
+    'Decide which point matters most, and hold to it.',
+    'Give each of these points serious thought.',
   ],
   listTakeaways: [
     'Choose one of these and commit to it.',

@@ -9,11 +9,11 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'Let’s unpack this:',
   ],
   spokenLeadIns: [],
-  titleLeadIns: [
-    'Explained:',
-    'Today’s lesson:',
-    'A short walk-through:',
-    'Let’s break it down:',
+  subtitles: [
+    'Explained, one idea at a time.',
+    'A short walk-through.',
+    'Let’s work out what it means.',
+    'Today’s lesson.',
   ],
   questionLeadIns: [
     'Start with a question:',
@@ -45,9 +45,24 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'Now let’s work through it.',
     'Let’s look at each part in turn.',
   ],
-  transitions: ['The next idea:', 'Now for the next part:', 'Here’s another piece:'],
+  transitions: [
+    'Now for the next idea:',
+    'Here’s something else to notice:',
+    'Let’s add another piece:',
+  ],
   elaborations: ['To unpack that:', 'Let’s look closer:', 'To explain:'],
+  adviceElaborations: [
+    'To put it into practice:',
+    'Here’s how to apply it:',
+    'As an exercise:',
+  ],
+  accountElaborations: [
+    'To illustrate:',
+    'Here’s how that looked:',
+    'To make it concrete:',
+  ],
   alwaysLeadsIn: false,
+  isReserved: false,
   alwaysElaborates: true,
   takeawayLeadIns: [
     'The lesson:',
@@ -62,6 +77,19 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
     'A final idea to think over:',
     'To round it off:',
     'The last piece:',
+  ],
+  closingLines: [
+    'How would you explain this in your own words?',
+    'Save this so you can review it later.',
+    'If anything is unclear, ask in the comments.',
+    'To make it stick, think of an example of your own.',
+  ],
+  outlineTakeaways: [
+    'To check your understanding, restate each point in your own words.',
+    'Review the points, and find your own example for each.',
+    'To make it stick, explain one point to someone else.',
+    'Note which point was new to you, and explore it further.',
+    'Go back over the points and look for how they connect.',
   ],
   listTakeaways: [
     'Try one of these first, then add the next.',

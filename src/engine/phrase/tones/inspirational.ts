@@ -9,11 +9,11 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'It starts here:',
   ],
   spokenLeadIns: [],
-  titleLeadIns: [
-    'Something for today:',
-    'A moment for this:',
-    'One to carry with you:',
-    'For the road ahead:',
+  subtitles: [
+    'Something to carry with you.',
+    'Take a moment for this one.',
+    'A thought for the road ahead.',
+    'See it with fresh eyes.',
   ],
   questionLeadIns: [
     'Pause and ask yourself:',
@@ -40,14 +40,25 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'Begin with this thought:',
   ],
   bridges: [
-    'See where it leads.',
+    'Let’s see where it leads.',
     'Take what you need from what follows.',
-    'Here is where it opens up.',
+    'Come and see it with fresh eyes.',
     'Let’s see where this can take you.',
   ],
-  transitions: ['Keep going:', 'And there’s more:', 'Take this with you too:'],
+  transitions: [
+    'Take this with you too:',
+    'And hold on to this:',
+    'Make room for this too:',
+  ],
   elaborations: ['Stay with that thought:', 'Go a little deeper:', 'Take that further:'],
+  adviceElaborations: ['Your next step:', 'Begin here:', 'One step you can take:'],
+  accountElaborations: [
+    'Picture it:',
+    'Here’s the story:',
+    'A moment from along the way:',
+  ],
   alwaysLeadsIn: false,
+  isReserved: false,
   alwaysElaborates: false,
   takeawayLeadIns: [
     'Carry this with you:',
@@ -62,6 +73,19 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'A thought to leave with:',
     'And so, to close:',
     'One more to take with you:',
+  ],
+  closingLines: [
+    'Pass this on to someone who needs it today.',
+    'Carry that with you.',
+    'See where that thought takes you.',
+    'Save this for a day when you need it.',
+  ],
+  outlineTakeaways: [
+    'Take the idea that speaks to you, and see where it leads.',
+    'Carry one of these thoughts into your week.',
+    'Let one of these ideas be your starting point.',
+    'Keep the thought you needed today, and pass it on.',
+    'Stay with the idea that moved you most.',
   ],
   listTakeaways: [
     'You only need one of these to begin.',
