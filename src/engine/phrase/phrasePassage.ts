@@ -47,7 +47,7 @@ function getMaxGrowth(
   if (hasSpareLength || format === 'newsletter' || format === 'blog_outline')
     return growth;
   return format === 'thread'
-    ? { ...growth, characterCount: 1 }
+    ? { ...growth, characterCount: 0 }
     : { ...growth, wordCount: 0 };
 }
 

@@ -23,7 +23,7 @@ const CONNECTOR_INTERVAL = 3;
 const MAX_CONNECTOR_COUNT = 3;
 /** An opening that already links its sentence to the text before it. */
 const LINKED_OPENING_PATTERN =
-  /^(?:And|But|So|Or|Yet|Also|Plus|Then|Now|Next|First|Second|Third|Finally|Lastly|However|Instead|Still|Again|Because|Another|Here|This|That|These|Those|Yes|No,|Well|Of course|Perhaps|Speaking of|To start|For (?:example|instance)|In (?:fact|short|addition|other words|practice|the end)|\w+ly,)(?!\w)/;
+  /^(?:And|But|So|Or|Yet|Also|Plus|Then|Now|Next|First|Second|Third|Finally|Lastly|However|Instead|Still|Again|Because|Although|Though|Another|Here|This|That|These|Those|Yes|No,|Well|Of course|Perhaps|Speaking of|To start|For (?:example|instance)|In (?:fact|short|addition|other words|practice|the end)|\w+ly,)(?!\w)/;
 
 /** Only some points get a connector: every third, from `firstPosition`. */
 function getConnectorOffset(position: number, firstPosition: number): number | null {
