@@ -58,7 +58,7 @@ export function addPoints(
     const showsHeading =
       lead &&
       (hasHeadings || budget.hasHeadedSections) &&
-      !STRUCTURAL_HEADING_PATTERN.test(lead.text) &&
+      !STRUCTURAL_HEADING_PATTERN.test(lead.standaloneText) &&
       isAvailable(selection, lead) &&
       lead.size.wordCount < budget.pointWordCount;
     const point: Point = {

@@ -22,7 +22,8 @@ const MAX_SOURCE_RATIO = 0.62;
 const SHORT_SOURCE_RATIO = 0.9;
 const SHORT_SOURCE_WORD_COUNT = 300;
 const MIN_USABLE_QUALITY = 0.55;
-const MIN_WORD_COUNT = 100;
+const MAX_SHORT_SOURCE_WORD_COUNT = 600;
+const MIN_WORD_COUNTS = { shortSource: 100, longSource: 160 };
 const TYPICAL_HOOK_WORD_COUNT = 10;
 const MIN_POINT_WORD_COUNT = 12;
 /** Every third variant uses the source's next outline, when it has one. */
@@ -43,6 +44,19 @@ function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {
     ),
     takeawayWordCount: budget.takeawayWordCount * ratio ** 0.6,
   };
+}
+
+/** The number of the source's words that Repurpose may use. */
+function getAvailableWordCount({ analysis: { units } }: Preferences): number {
+  const usableWordCount = sumWords(
+    units.filter(({ quality }) => quality > MIN_USABLE_QUALITY)
+  );
+  const isShort = sumWords(units) <= MAX_SHORT_SOURCE_WORD_COUNT;
+  return Math.max(
+    isShort ? MIN_WORD_COUNTS.shortSource : MIN_WORD_COUNTS.longSource,
+    isShort ? Math.min(usableWordCount * SHORT_SOURCE_RATIO, SHORT_SOURCE_WORD_COUNT) : 0,
+    usableWordCount * MAX_SOURCE_RATIO
+  );
 }
 
 function selectOutline({
@@ -120,18 +134,10 @@ export function createPlan(
   formatBudget: FormatBudget,
   operation: Operation
 ): Plan {
-  const usableWordCount = sumWords(
-    preferences.analysis.units.filter(({ quality }) => quality > MIN_USABLE_QUALITY)
+  const budget = scaleBudget(
+    formatBudget,
+    Math.min(formatBudget.wordCount, getAvailableWordCount(preferences))
   );
-  const wordCount = Math.min(
-    formatBudget.wordCount,
-    Math.max(
-      MIN_WORD_COUNT,
-      Math.min(usableWordCount * SHORT_SOURCE_RATIO, SHORT_SOURCE_WORD_COUNT),
-      usableWordCount * MAX_SOURCE_RATIO
-    )
-  );
-  const budget = scaleBudget(formatBudget, wordCount);
   const plan = buildPlan(
     preferences,
     budget,

@@ -41,6 +41,9 @@ const SHORTENING_PENALTY = 0.1;
 const MIN_VALUE_WEIGHT = 0.35;
 /** A run seldom scores this much more than its first unit, so weaker starts are not explored. */
 const MAX_RUN_GAIN = 0.08;
+/** Under a heading, this opening refers to the end of the section before it. */
+const PREVIOUS_SECTION_PATTERN =
+  /^(?:(?:This|That)(?: is|['’]s) (?:where|why|when)|Instead)\b/;
 const MAX_LENGTH_RATIO = 1.2;
 const MIN_SHORTENED_WORD_COUNT = 11;
 
@@ -64,7 +67,8 @@ function continues(previous: Excerpt | null | undefined, unit: Unit): boolean {
   return (
     previous?.unit.index === unit.index - 1 &&
     !previous.isClipped &&
-    previous.unit.kind !== 'title'
+    previous.unit.kind !== 'title' &&
+    !(previous.unit.kind === 'heading' && PREVIOUS_SECTION_PATTERN.test(unit.text))
   );
 }
 

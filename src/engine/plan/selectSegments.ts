@@ -204,7 +204,7 @@ export function selectSegments(
     return [];
   // Either every point has a heading or none has. With no segments, the source is read as prose.
   const headed = segments.filter(
-    ({ lead }) => lead && !STRUCTURAL_HEADING_PATTERN.test(lead.text)
+    ({ lead }) => lead && !STRUCTURAL_HEADING_PATTERN.test(lead.standaloneText)
   );
   const hasEnoughHeadings =
     headed.length >= Math.max(budget.minPointCount, MIN_HEADED_COUNT) &&

@@ -64,7 +64,7 @@ export const PROGRESS_PATTERN =
 export const PROCEDURE_PATTERN = /\b(?:steps?|recipe|directions|instructions)\b/i;
 /** A heading that names a part of the document and says nothing about its content. */
 export const STRUCTURAL_HEADING_PATTERN =
-  /^(?:(?:an?|the|my|our|some) )?(?:(?:short|quick|little|brief|personal) )?(?:story|backstory|overview|background|context|intro(?:duction)?|summary|conclusion|examples?|notes?|details|discussion|update|aside|misc(?:ellaneous)?|other|bonus|thoughts|(?:part|chapter|section) \w+|\d+|[IVX]+)\W*$/i;
+  /^(?:(?:an?|the|my|our|some) )?(?:(?:short|quick|little|brief|personal) )?(?:story|backstory|overview|background|context|intro(?:duction)?|summary|conclusion|examples?|notes?|details|discussion|update|aside|misc(?:ellaneous)?|other|bonus|thoughts|(?:part|chapter|section) \w+|\d+|[IVX]+|\S*\/\S+\.\w{1,4})\W*$/i;
 /** A file or a diary entry is named for its author, not for a reader. */
 export const WORKING_TITLE_PATTERN =
   /\b(?:ideas|draft|notes|untitled|stuff|weekly|updates?)\b\W*\d*$|\bstuff for\b|#\d+\W*$|\d{4}-\d\d/i;
