@@ -82,6 +82,14 @@ describe('long prose', () => {
   );
 });
 
+test('a bold refrain does not make a list', () => {
+  const sourceText = createParagraphs(4, (number) => [
+    '**Every boat needs paint.**',
+    `A careful owner repaints seam ${number} with two thin coats of marine enamel.`,
+  ]).join('\n\n');
+  expect(analyzeSource(sourceText).outlines[0].kind).toBe('passages');
+});
+
 describe('headed sections', () => {
   const generateCarousel = (sourceText) =>
     generateResult(sourceText, { format: 'carousel' });

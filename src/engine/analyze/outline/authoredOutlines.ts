@@ -77,11 +77,6 @@ function getScore(
     0.45 * getRatio(leads, (lead) => lead.isImperative) +
     (titleUnit?.promisedCount === leads.length ? 1 : 0) +
     (hasNumberedHeadings ? 0.3 : 0) -
-    0.6 *
-      getRatio(
-        leads,
-        (lead) => lead.kind === 'sentence' && lead.dependency === 1 && !lead.isListItem
-      ) -
     (leads.length < MIN_LEAD_COUNT ? 0.3 : 0) -
     (leads.length > MAX_COMFORTABLE_LEAD_COUNT ? 0.15 : 0) -
     (coverage < 0.2 ? 0.4 : 0)

@@ -24,6 +24,7 @@ const PRIOR_SCORES = {
   anaphora: 0.35,
 };
 const ANAPHORA_PATTERN = /^(?:They|Not|No|Never|Always|Stop|Because|You can|I learned) /;
+const MAX_BOLD_LEAD_WORD_COUNT = 18;
 const SUBSTANTIAL_ITEM_WORD_COUNT = 20;
 
 function findHeadingGroups({ units, blocks }: OutlineSource): LeadGroup[] {
@@ -57,6 +58,14 @@ function trimLongLeads(leads: Unit[]): Unit[] {
   return leads.slice(isTypical.indexOf(true), isTypical.lastIndexOf(true) + 1);
 }
 
+/** True for bold sentences of running prose: long ones, dependent ones or a refrain. */
+function isEmphasis(leads: Unit[]): boolean {
+  const isProse = ({ isListItem, isRepeated, dependency, size }: Unit): boolean =>
+    !isListItem &&
+    (isRepeated || dependency === 1 || size.wordCount > MAX_BOLD_LEAD_WORD_COUNT);
+  return getRatio(leads, isProse) >= 0.5;
+}
+
 /** Top-level list items and bold-led paragraphs, grouped by the heading above them. */
 function findListGroups({ units, blocks }: OutlineSource): LeadGroup[] {
   const isNotes = getRatio(blocks, ({ kind }) => kind !== 'paragraph') > 0.7;
@@ -80,7 +89,10 @@ function findListGroups({ units, blocks }: OutlineSource): LeadGroup[] {
       (unit) => unit.isListItem && blocks[unit.blockIndex].depth === 0
     );
     return [
-      { leads: trimLongLeads(boldLeads), priorScore: PRIOR_SCORES.boldLeads },
+      {
+        leads: isEmphasis(boldLeads) ? [] : trimLongLeads(boldLeads),
+        priorScore: PRIOR_SCORES.boldLeads,
+      },
       ...splitBefore(items, startsList)
         .filter(canStandAlone)
         .map((leads) => ({
