@@ -26,6 +26,8 @@ const ROLE_BONUSES: Partial<Record<SentenceRole, number>> = {
   advice: 0.2,
 };
 const MAX_INTRODUCTION_DISTANCE = 3;
+const DISTANCE_PENALTY = 0.02;
+const MAX_PENALIZED_DISTANCE = 10;
 const MIN_SUBHEADING_COUNT = 3;
 const HEADING_WORD_COUNT = 11;
 const MAX_HEADING_RISK = 0.25;
@@ -113,7 +115,9 @@ function getSupportBonus(
     distance > MAX_INTRODUCTION_DISTANCE || unit.dependency === 1
       ? 0
       : (isRelevant ? 0.25 : 0) + (isContinuation ? 0.1 : 0);
-  return baseBonus + pointBonus / 2 + introductionBonus;
+  const distancePenalty =
+    DISTANCE_PENALTY * Math.min(distance - 1, MAX_PENALIZED_DISTANCE);
+  return baseBonus + pointBonus / 2 + introductionBonus - distancePenalty;
 }
 
 /** The best support for `point`. `previous` is the excerpt before the point. */

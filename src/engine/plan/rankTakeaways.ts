@@ -201,12 +201,13 @@ export function rankTakeaways(
       isBackground && !unit.namesSubject && sentences.length > MAX_EXHAUSTIVE_COUNT;
     if (isSkipped || !isEligible(unit)) return;
     if (outline.kind !== 'passages' && isChecklistItem(analysis, unit)) return;
+    // A sentence moved from the middle of prose leaves a gap there, unless it is the author's lesson.
     const isDetail =
       (isBackground && !unit.cues.has('generalization')) ||
       (closeness === 0 &&
         !isTopical &&
         !analysis.isSpeech &&
-        unit.role !== 'conclusion') ||
+        !(unit.role === 'conclusion' && unit.isFirstPerson)) ||
       (isTopical &&
         closeness <= LAST_POINT_CLOSENESS.other &&
         unit.index > bodyStart &&

@@ -30,6 +30,7 @@ export const COSTS = {
   midParagraphStart: 0.25,
   midParagraphEnd: 0.18,
   contextRisk: 0.6,
+  dependency: 0.7,
   missingReference: 0.09,
   abruptEnd: 0.6,
   omittedSentence: 0.06,
@@ -87,7 +88,7 @@ export function getLinkCost(
   if (previous.unit.index === unit.index - 1 && !previous.isClipped) return 0;
   if (unit.needsPrevious || previous.unit.needsNext || previous.unit.isQuestion)
     return Infinity;
-  let cost = COSTS.contextRisk * unit.dependency;
+  let cost = COSTS.dependency * unit.dependency;
   let wordCount = 0;
   for (let index = previous.unit.index + 1; index < unit.index; index += 1) {
     cost += COSTS.omittedSentence;
@@ -114,6 +115,7 @@ export function createSteps(
     const startCost =
       gapCost +
       (unit.isBlockStart ? 0 : COSTS.midParagraphStart) +
+      COSTS.dependency * unit.dependency +
       COSTS.contextRisk *
         (unit.contextRisk - (canBeHeading(unit) ? budget.shortLeadBonus : 0));
     const endCost =

@@ -14,6 +14,8 @@ const MIN_DIVISIBLE_RATIO = 1.5;
 /** A list may exceed its target length by this ratio to keep its items. */
 const MAX_LIST_LENGTH_RATIO = 1.4;
 const MIN_HEADED_COUNT = 3;
+/** One excerpt cannot stand for a longer section, unless its heading makes the point. */
+const MAX_SECTION_WORD_COUNT = 330;
 /** The part of the text that must be under informative headings for them to be the points. */
 const MIN_HEADED_RATIO = 0.7;
 
@@ -46,12 +48,13 @@ export function needsSupport(
   );
 }
 
+function hasClaimLeads(segments: Segment[]): boolean {
+  return getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6;
+}
+
 /** True for a list, and for sections whose headings are claims: neither builds to a conclusion. */
 export function hasParallelLeads({ kind, segments, isSequential }: Outline): boolean {
-  return (
-    kind === 'list' ||
-    (!isSequential && getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6)
-  );
+  return kind === 'list' || (!isSequential && hasClaimLeads(segments));
 }
 
 function sumSegmentWords(segments: Segment[]): number {
@@ -199,9 +202,11 @@ export function selectSegments(
     return divideSections(segments, count, budget.pointWordCount);
   const maxCount = Math.min(Math.floor(count * MAX_SECTION_RATIO), budget.maxPointCount);
   if (budget.hasHeadedSections) return selectBest(selection, segments, maxCount);
-  // One excerpt per chapter would skip the steps of a story.
-  if (outline.isSequential && !hasParallelLeads({ ...outline, isSequential: false }))
-    return [];
+  // One excerpt per chapter would skip the steps of a story or of a long argument.
+  const hasChapters =
+    outline.isSequential ||
+    sumSegmentWords(segments) > MAX_SECTION_WORD_COUNT * segments.length;
+  if (hasChapters && !hasClaimLeads(outline.segments)) return [];
   // Either every point has a heading or none has. With no segments, the source is read as prose.
   const headed = segments.filter(
     ({ lead }) => lead && !STRUCTURAL_HEADING_PATTERN.test(lead.standaloneText)
