@@ -96,14 +96,15 @@ function phraseWithLead(
     !isSelfSufficient(lead.unit)
   ) {
     const hasColon = support[0].text.includes(': ') || lead.text.includes(':');
-    const mark = hasCjk(lead.text) ? '：' : hasColon ? ' —' : ':';
+    // A spaced dash would count as a word that the plan has not budgeted.
+    const mark = hasCjk(lead.text) ? '：' : hasColon ? '.' : ':';
     leadSpans = markLead(phraseText(voice, lead, lead.text + mark));
   }
   const separator = hasOwnLine ? '\n' : hasCjk(lead.text.slice(-2)) ? '' : ' ';
   const plain = joinSpans([leadSpans, supportSpans], separator);
 
   const isElaborated =
-    point.lead && !/[:—]$/.test(getSpanText(leadSpans)) && canElaborate(lead, support[0]);
+    point.lead && !getSpanText(leadSpans).endsWith(':') && canElaborate(lead, support[0]);
   if (elaborationOffset === null || !isElaborated) return plain;
   const elaborated = joinSpans(
     [

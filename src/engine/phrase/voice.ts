@@ -1,4 +1,5 @@
 import type { SourceAnalysis } from '../analyze/types';
+import type { Token } from '../analyze/vocabulary';
 import { lowercaseFirst } from '../text/sentenceCase';
 import { fitsLimit, type TextSize } from '../text/textLimit';
 import type { GenerationRequest, Span } from '../types';
@@ -61,14 +62,19 @@ export function findFitting(candidates: Span[][], limit: TextSize): Span[] | und
 
 /** True for a capitalised `word` whose stem the author also writes in lowercase. */
 function hasLowercaseForm({ units }: SourceAnalysis, word: string): boolean {
-  const tokens = units.flatMap((unit) => unit.tokens);
-  const token = tokens.find(({ text }) => text === word);
-  return (
-    token !== undefined &&
-    token.stem !== null &&
-    !token.isName &&
-    /^[A-Z][a-z]+$/.test(word) &&
-    tokens.some(({ stem, isCapitalized }) => stem === token.stem && !isCapitalized)
+  if (!/^[A-Z][a-z]+$/.test(word)) return false;
+  const isWord = ({ text }: Token): boolean => text === word;
+  const token = units
+    .find(
+      ({ standaloneText, tokens }) => standaloneText.includes(word) && tokens.some(isWord)
+    )
+    ?.tokens.find(isWord);
+  if (!token?.stem || token.isName) return false;
+  const { stem } = token;
+  return units.some(
+    ({ stems, tokens }) =>
+      stems.includes(stem) &&
+      tokens.some((other) => other.stem === stem && !other.isCapitalized)
   );
 }
 

@@ -80,10 +80,9 @@ export function createPreferences(
     excludedIndexes.has(sentenceIndex ?? -1);
   const excludedKeys = new Set(analysis.units.filter(isExcluded).map(({ key }) => key));
 
-  const generator = mersenne(variantIndex);
+  const generator = variantIndex === 0 ? null : mersenne(variantIndex);
   let values = analysis.units.map((unit) => {
-    const jitter =
-      variantIndex === 0 ? 0 : (uniformFloat32(generator) - 0.5) * JITTER_RANGE;
+    const jitter = generator ? (uniformFloat32(generator) - 0.5) * JITTER_RANGE : 0;
     if (includedIndexes.has(unit.sentenceIndex ?? -1)) return INCLUDED_VALUE;
     return excludedKeys.has(unit.key)
       ? 0

@@ -20,8 +20,9 @@ const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, 
 const SUMMARY_LABELS = toAlternation(`main point, (?:the )?bottom line, (?:key )?takeaway,
   (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip`);
 
+/** The repetition is unbounded because a bounded one is unrolled, and compiles five times slower. */
 export const CONNECTIVE_PATTERN = new RegExp(
-  `^(?:(?:${COMMA_CONNECTIVES}), |(?:${BARE_CONNECTIVES}),? |(?:${SUMMARY_LABELS})(?::| ->| →) ){1,3}`,
+  `^(?:(?:${COMMA_CONNECTIVES}), |(?:${BARE_CONNECTIVES}),? |(?:${SUMMARY_LABELS})(?::| ->| →) )+`,
   'i'
 );
 /** Connectives that qualify or reverse the preceding sentence. */

@@ -7,6 +7,7 @@ export const SPEECH_KINDS: SourceKind[] = [
   'unpunctuated_speech',
 ];
 const MIN_SENTENCE_COUNT = 20;
+const MIN_WRITTEN_BLOCK_COUNT = 3;
 const SPOKEN_OPENING_PATTERN =
   /^(?:And|So|Yeah|Okay|OK|All right|Alright|Oh|Like|I mean)\b/;
 /** Written prose seldom opens a tenth of its sentences in this way. */
@@ -17,6 +18,14 @@ const MIN_FILLER_RATIO = 0.025;
 /** A transcript with no timestamps or speaker labels still shows how its sentences open. */
 export function isSpeechSource({ sourceKind, blocks }: ParsedSource): boolean {
   if (SPEECH_KINDS.includes(sourceKind)) return true;
+  // A transcript has no headings together with lists, links or code.
+  const hasWrittenStructure =
+    blocks.some(({ kind }) => kind === 'heading') &&
+    blocks.filter(
+      ({ kind, linkTexts, precedesRemovedContent }) =>
+        kind === 'list_item' || linkTexts?.length || precedesRemovedContent
+    ).length >= MIN_WRITTEN_BLOCK_COUNT;
+  if (hasWrittenStructure) return false;
   const sentences = blocks.flatMap((block) => block.sentences);
   if (sentences.length < MIN_SENTENCE_COUNT) return false;
   const openingRatio =
