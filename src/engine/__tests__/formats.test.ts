@@ -109,7 +109,7 @@ describe('carousel', () => {
   test('uses the opening heading of notes as the hook, with its bullets one to a line', () => {
     const [hook, setup] = generateTexts(RUNNING_NOTES, {
       format: 'carousel',
-      tone: 'direct',
+      tone: 'professional',
     });
     expect(hook).toBe('Why beginners quit');
     expect(setup).toMatch(

@@ -8,6 +8,7 @@ import {
   POSTSCRIPT_HEADING_PATTERN,
   TECHNICAL_TOKEN_PATTERN,
 } from './lexicon/patterns';
+import { isProhibitedItem } from './isProhibitedItem';
 import type { SentenceRole, Unit } from './types';
 
 const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
@@ -15,6 +16,7 @@ const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
 /** Quoted markup, which a publishing tool would interpret, or the gap of a removed element. */
 const MARKUP_PATTERN =
   /<\/?[A-Za-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=[{"]|\/>|<[A-Z][a-z]|↩|&#\d+;|^#+ | \.$/;
+const EMAIL_PATTERN = /\w@\w+\.\w/;
 const HESITATION_PATTERN = /\b(?:[Uu]h|[Uu]mm)\b/;
 const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,):]/;
 /** "Let's look at the data" only announces the content. */
@@ -38,7 +40,10 @@ const ELLIPTICAL_OPENING_PATTERN =
   /^(?:Once|If|When|Until|Unless) (?:not|(?:you|we|I|they) (?:do|don['’]t|did|can|can['’]t|have|are)),/;
 /** "Who never documents anything." continues a noun of the sentence before it. */
 const RELATIVE_CLAUSE_PATTERN = /^(?:Who [^?]*|Where the [^,?]*)$/;
-const MODAL_ENDING_PATTERN = /\b(?:will|would|could|to):$/;
+/** "Honesty is." omits the predicate of the sentence before it. */
+const ELLIPTICAL_ENDING_PATTERN =
+  /^(?!.*\b(?:what|how|who|where|why|as|than|whatever)\b).* (?:is|are|does|isn['’]t|aren['’]t)\.$/i;
+const MODAL_ENDING_PATTERN = /\b(?:will|would|could|to|you):$/;
 const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
 const MAX_FRAGMENT_WORD_COUNT = 8;
 const MAX_BARE_ITEM_WORD_COUNT = 3;
@@ -103,7 +108,8 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (cues.has('stageDirection')) quality *= isSpeech ? 0.3 : 0.7;
   if (cues.has('disfluency')) quality *= isSpeech ? 0.5 : 0.9;
   if (cues.has('announcement')) quality *= 0.7;
-  if (TECHNICAL_TOKEN_PATTERN.test(text)) quality *= hasWords(text) ? 0.45 : 0;
+  if (TECHNICAL_TOKEN_PATTERN.test(text))
+    quality *= hasWords(text) && !EMAIL_PATTERN.test(text) ? 0.45 : 0;
   if (TRAILING_OFF_PATTERN.test(text)) quality *= 0.45;
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
   if (FAQ_ENTRY_PATTERN.test(text)) quality *= 0.2;
@@ -145,6 +151,8 @@ function needsPrevious(
   if (unit.dependency === 1 || previous.kind === 'label' || block.kind === 'quotation')
     return true;
   if (ELLIPTICAL_OPENING_PATTERN.test(unit.standaloneText)) return true;
+  if (unit.tokens.at(-1)?.classes.auxiliary && ELLIPTICAL_ENDING_PATTERN.test(unit.text))
+    return true;
   if (RELATIVE_CLAUSE_PATTERN.test(unit.standaloneText)) return true;
   // A later "it is easy to" does not make an opening "It" impersonal.
   if (
@@ -189,6 +197,7 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
   // The depth of the heading of the references or credits that the unit is under.
   let backMatterDepth = Infinity;
   let leadIn: Unit | null = null;
+  let heading: Unit | null = null;
   units.forEach((unit, index) => {
     const block = blocks[unit.blockIndex];
     const previous = units[index - 1];
@@ -207,7 +216,10 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     }
     unit.role = backMatterDepth < Infinity ? 'boilerplate' : getRole(unit);
     unit.quality = getQuality(unit, block, isSpeech);
-    if (unit.kind === 'heading') return;
+    if (unit.kind === 'heading') {
+      heading = unit;
+      return;
+    }
     // A link in the last lines is mostly a promotion.
     if (index >= units.length * CLOSING_START_RATIO && getLinkRatio(unit, block) > 0)
       unit.quality *= 0.5;
@@ -224,7 +236,8 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     unit.needsPrevious =
       index > 0 &&
       unit.kind === 'sentence' &&
-      needsPrevious(unit, previous, block, leadIn);
+      (needsPrevious(unit, previous, block, leadIn) ||
+        isProhibitedItem(unit, leadIn ?? heading));
     if (endsWithColon(unit) && hasLostSequel(unit, next, blocks)) detachLeadIn(unit);
     unit.needsNext = needsNext(unit, next);
   });

@@ -17,7 +17,7 @@ const POSSESSIVE_PATTERN = /['’]s$/;
 const TITLE_PATTERNS = [
   /^((?:how to|why \S+|how (?:we|i)) .+)$/i,
   /^what (\w+ing .+) (?:taught|teaches)\b/i,
-  /\b(?:tips|guide|lessons|notes|thoughts|introduction|advice|reflections|magic|art|power|importance|benefits|elements|story) (?:on|to|for(?= \w+ing)|from|about|of) (.+)$/i,
+  /\b(?:tips|guide|lessons|notes?|thoughts|introduction|advice|reflections|magic|art|power|importance|benefits|elements|story) (?:on|to|for(?= \w+ing)|from|about|of) (.+)$/i,
   /\b(?:taught (?:me|us)|learn(?:ed|t)) about (.+)$/i,
   /^(?:on |introducing |announcing )(.+)$/i,
   /^((?!\w*thing\b)\w{2,}ing (?:(?!\b(?:is|are|was|can|will)\b).)+)$/i,

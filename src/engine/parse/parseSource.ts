@@ -9,6 +9,9 @@ import { parseTimedTranscript, parseUntimedTranscript } from './speech/parseTran
 import { endsWithTerminator } from './textShape';
 import type { Block, ParsedSource } from './types';
 
+/** A line such as "[Time 0:03:32]" in a transcript that is laid out as a document. */
+const TIME_MARKER_PATTERN = /^[[(](?:time(?:stamp)?:? )?\d{1,2}:\d\d(?::\d\d)?[\])]$/i;
+
 /** Most specific first. `parseDocument` reads any text that these decline. */
 const PARSERS: SourceParser[] = [
   parseTimedTranscript,
@@ -53,7 +56,9 @@ function isCutMidSentence(sourceText: string): boolean {
 /** Reads any pasted text as a title and blocks of clean sentences. Never throws. */
 export function parseSource(sourceText: string): ParsedSource {
   const draft = parseDraft(normalizeText(sourceText));
-  const allBlocks = draft.blocks.map(splitBlock);
+  const allBlocks = draft.blocks
+    .filter(({ text }) => !TIME_MARKER_PATTERN.test(text))
+    .map(splitBlock);
   const hasOtherSentences = allBlocks.length > 1 || allBlocks[0]?.sentences.length > 1;
   if (hasOtherSentences && isCutMidSentence(sourceText))
     allBlocks[allBlocks.length - 1].sentences.pop();

@@ -94,10 +94,9 @@ export function phraseHook(voice: Voice, plan: Plan, limit: TextSize): Span[] {
   }
   const title = [createSourceSpan(first.text, true)];
   if (rest.length === 0) {
-    const { subtitles, bridges } = voice.phrases;
-    // Later variants need a phrase in order to differ, even in a tone with no subtitle.
-    const usesBridge = subtitles.length === 0 && voice.request.variantIndex > 0;
-    return addFollowUp(voice, usesBridge ? bridges : subtitles, title, '\n', limit);
+    return opensPlainly(voice)
+      ? title
+      : addFollowUp(voice, voice.phrases.subtitles, title, '\n', limit);
   }
   return joinSpans(
     [title, addBridge(voice, plan, rest, subtractSize(limit, [first]))],
@@ -184,8 +183,10 @@ export function getTakeawayLeadIns(voice: Voice, plan: Plan): string[] {
 }
 
 /** True when a thread or a carousel ends on a general statement, so that the tone can close it. */
-function needsClosingLine({ request }: Voice, { takeaway, points }: Plan): boolean {
+function needsClosingLine(voice: Voice, { takeaway, points }: Plan): boolean {
+  const { request } = voice;
   return (
+    !opensPlainly(voice) &&
     (request.format === 'thread' || request.format === 'carousel') &&
     request.operation !== 'summarise' &&
     !request.callToAction?.trim() &&

@@ -28,7 +28,7 @@ export interface TonePhrases {
   accountElaborations: string[];
   /** Whether a newsletter's opening takes a lead-in under its heading. */
   alwaysLeadsIn: boolean;
-  /** Whether the first variant adds no phrase to a titled hook or to an account of events. */
+  /** Whether the first variant adds no subtitle, bridge or closing line. */
   isReserved: boolean;
   /** Whether `elaborations` are used outside Expand. */
   alwaysElaborates: boolean;

@@ -44,7 +44,7 @@ export function phraseSpokenHook(voice: Voice, { hook }: Plan, limit: TextSize):
         limit,
         { keepsCase: true }
       )
-    : addLeadIn(voice, leadIns, spans, limit);
+    : addLeadIn(voice, leadIns, spans, limit, { keepsCase: unit.kind === 'title' });
 }
 
 export function phraseSpokenSetup(voice: Voice, { setup }: Plan): Span[] {

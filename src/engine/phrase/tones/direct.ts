@@ -4,7 +4,7 @@ export const DIRECT_PHRASES: TonePhrases = {
   sentenceWordCount: 10,
   hookLeadIns: ['Look:', 'Get this:', 'Note this:', 'Know this:'],
   spokenLeadIns: [],
-  subtitles: [],
+  subtitles: ['Start here.', 'Get the essentials.', 'Take one minute.', 'Dig in.'],
   questionLeadIns: ['Ask yourself:', 'Answer this:', 'Think:', 'Ask this:'],
   topicHooks: ['Straight to it: {topic}.', 'Focus on {topic}.', 'Today: {topic}.'],
   plainHooks: ['Stop. Hear this.', 'Take one minute.', 'Start here.', 'Listen up.'],

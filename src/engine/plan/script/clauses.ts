@@ -6,7 +6,7 @@ import { capitalize, terminate } from '../../text/sentenceCase';
 import { hasMainClause } from '../shorten';
 
 const MIN_CLAUSE_WORD_COUNT = 4;
-const BOUNDARY_PATTERN = /[;:] | ?— ?| [–-] |, (?=(?:and|but|so|yet|because) )/g;
+const BOUNDARY_PATTERN = /[;:] | ?— ?| [–-] |, (?=(?:and|but|so(?! that)|yet|because) )/g;
 const CONJUNCTION_PATTERN = /^(?:and|but|so|yet|because) /i;
 const ENCLOSURE_PATTERN = /["“”()]/;
 /** After one of these words, the last clause may be conditional, reported or denied. */
