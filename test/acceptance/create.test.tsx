@@ -188,3 +188,11 @@ test('a double tap on Generate pushes one screen', async () => {
   await pressButton('Back');
   expect(screen).toHavePathname('/');
 });
+
+test('a keystroke is analysed only after typing pauses', async () => {
+  await launchWithDraft({ sourceText: SHORT_SOURCE });
+  await typeText('Source text', `${SHORT_SOURCE} Try it.`);
+  expect(getButton('1 sentence')).toBeVisible();
+  await advanceTime(300);
+  expect(getButton('2 sentences')).toBeVisible();
+});

@@ -76,18 +76,21 @@ export function ProfessionalPostView(props: OutputViewProps): ReactNode {
         />
       </View>
       {sections.map(({ spans, text }, index) => {
-        const weight = index === 0 ? 'semibold' : 'regular';
+        const isHook = index === 0;
         if (index !== fold?.paragraphIndex)
-          return <SpanText key={index} spans={spans} weight={weight} />;
+          return <SpanText key={index} spans={spans} hasBoldLead={isHook} />;
         const visibleLength = text.slice(0, fold.offset).trimEnd().length;
         return (
           <Fragment key={index}>
             {visibleLength > 0 && (
-              <SpanText spans={sliceSpans(spans, 0, visibleLength)} weight={weight} />
+              <SpanText
+                spans={sliceSpans(spans, 0, visibleLength)}
+                hasBoldLead={isHook}
+              />
             )}
             <FoldMarker />
             {fold.offset < text.length && (
-              <SpanText spans={sliceSpans(spans, fold.offset)} weight={weight} />
+              <SpanText spans={sliceSpans(spans, fold.offset)} hasBoldLead={isHook} />
             )}
           </Fragment>
         );
