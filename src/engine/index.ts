@@ -6,4 +6,5 @@ export * from './limit/sourceLimit';
 export type { SourceKind } from './parse/types';
 export * from './render';
 export { splitSentences } from './sentences/splitSentences';
+export { getSpanText, sliceSpans, trimSpans } from './text/spanText';
 export * from './types';

@@ -1,7 +1,7 @@
 import { findTextEdit } from '../limit/textEdit';
 import { relabelSections } from '../render';
 import type { Format, Section, Span } from '../types';
-import { replaceSpans, sliceSpans } from './spans';
+import { getSpanText, mergeSpans, sliceSpans, trimSpans } from '../text/spanText';
 
 export interface EditedSection extends Section {
   /** The index of the generated section that this one reverts to. Null after a split or merge. */
@@ -22,10 +22,12 @@ function updateLabels(format: Format, sections: EditedSection[]): EditedSection[
   return sections.map((section, index) => ({ ...section, label: labels[index] }));
 }
 
+function replaceSpans<T extends Section>(section: T, spans: Span[]): T {
+  return { ...section, text: getSpanText(spans), spans: mergeSpans(spans) };
+}
+
 function trimSection(section: EditedSection): EditedSection {
-  const start = section.text.length - section.text.trimStart().length;
-  const end = section.text.trimEnd().length;
-  return replaceSpans(section, sliceSpans(section.spans, start, end));
+  return replaceSpans(section, trimSpans(section.spans));
 }
 
 /** Unchanged text retains its spans. Inserted text has the origin `source`. */

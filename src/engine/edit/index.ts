@@ -1,4 +1,3 @@
 export * from './editSections';
 export * from './sentenceRules';
 export { getSourceWordRatio } from './sourceWordRatio';
-export { replaceSpans, sliceSpans } from './spans';

@@ -13,7 +13,8 @@ import {
   phraseWithinLimit,
   splitPoint,
 } from './phrasePassage';
-import { getSpanText, joinSpans, markLead } from './spans';
+import { joinSpans, markLead } from './spans';
+import { getSpanText } from '../text/spanText';
 import { addLeadIn, type Voice } from './voice';
 
 /** `stacked`: the lead has its own line. `flowing`: only a heading has. `inline`: one line. */

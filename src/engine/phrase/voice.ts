@@ -3,7 +3,8 @@ import type { Token } from '../analyze/vocabulary';
 import { lowercaseFirst } from '../text/sentenceCase';
 import { fitsLimit, type TextSize } from '../text/textLimit';
 import type { GenerationRequest, Span } from '../types';
-import { createGeneratedSpan, createSourceSpan, getSpanText, joinSpans } from './spans';
+import { createGeneratedSpan, createSourceSpan, joinSpans } from './spans';
+import { getSpanText } from '../text/spanText';
 import { TONE_PHRASES } from './tones';
 import type { TonePhrases } from './types';
 

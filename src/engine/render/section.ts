@@ -1,4 +1,4 @@
-import { getSpanText, mergeSpans } from '../phrase/spans';
+import { getSpanText, mergeSpans } from '../text/spanText';
 import type { TonePhrases } from '../phrase/types';
 import type { Voice } from '../phrase/voice';
 import type { FormatBudget, Plan } from '../plan/types';

@@ -1,12 +1,11 @@
 import { CAROUSEL_THEMES } from '@/constants/carouselThemes';
 import type { CarouselTheme, CarouselThemeId } from '@/constants/carouselThemes';
-import type { Section, Span } from '@/engine';
+import { getSpanText, type Section, type Span } from '@/engine';
 import type { PdfDocument } from '@/lib/services/types';
 
 import { escapeHtml } from './html';
 import { getSlideLayouts, SLIDE_CONTENT_WIDTH, SLIDE_METRICS } from './slideLayout';
 import type { SlideLayout } from './slideLayout';
-import { joinSpans } from './spans';
 import { estimateTextWidth } from './textMeasurement';
 
 /** Archivo's regular and bold TrueType files. */
@@ -116,7 +115,7 @@ function renderTextElement(tag: string, spans: Span[], fontSize: number): string
   if (spans.length === 0) {
     return '';
   }
-  const text = escapeHtml(joinSpans(spans));
+  const text = escapeHtml(getSpanText(spans));
   return `<${tag} dir="auto" style="font-size: ${formatPixels(fontSize)}">${text}</${tag}>`;
 }
 

@@ -1,6 +1,6 @@
-import type { Section, Span } from '@/engine';
+import { getSpanText, trimSpans, type Section, type Span } from '@/engine';
 
-import { joinSpans, splitLeadSpans, trimSpans } from './spans';
+import { splitLeadSpans } from './spans';
 import { estimateLineCount, estimateTextWidth, measureText } from './textMeasurement';
 
 /**
@@ -77,8 +77,8 @@ function fitFontSizes(
   areaHeight: number
 ): FontSizes {
   const { gap, headingLineHeightRatio, bodyLineHeightRatio } = SLIDE_METRICS;
-  const heading = measureText(joinSpans(text.headingSpans), 'bold');
-  const body = measureText(joinSpans(text.bodySpans), 'regular');
+  const heading = measureText(getSpanText(text.headingSpans), 'bold');
+  const body = measureText(getSpanText(text.bodySpans), 'regular');
   const availableHeight = areaHeight - (heading.length > 0 && body.length > 0 ? gap : 0);
   const maxBodyFontSize = heading.length > 0 ? MAX_BODY_FONT_SIZE : Infinity;
   const unbrokenFontSize = SLIDE_CONTENT_WIDTH / Math.max(1, ...heading.flat());

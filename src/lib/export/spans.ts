@@ -1,35 +1,9 @@
-import type { Span } from '@/engine';
-
-export function joinSpans(spans: Span[]): string {
-  return spans.map((span) => span.text).join('');
-}
-
-/** Returns the spans that cover `startOffset` to `endOffset` of the joined text. */
-export function sliceSpans(
-  spans: Span[],
-  startOffset: number,
-  endOffset = Infinity
-): Span[] {
-  let spanOffset = 0;
-  return spans.flatMap((span) => {
-    const text = span.text.slice(
-      Math.max(0, startOffset - spanOffset),
-      Math.max(0, endOffset - spanOffset)
-    );
-    spanOffset += span.text.length;
-    return text ? [{ ...span, text }] : [];
-  });
-}
-
-export function trimSpans(spans: Span[]): Span[] {
-  const text = joinSpans(spans);
-  return sliceSpans(spans, text.length - text.trimStart().length, text.trimEnd().length);
-}
+import { getSpanText, sliceSpans, trimSpans, type Span } from '@/engine';
 
 /** Returns the trimmed spans of each line. A blank line is an empty array. */
 export function splitSpanLines(spans: Span[]): Span[][] {
   let lineOffset = 0;
-  return joinSpans(spans)
+  return getSpanText(spans)
     .split('\n')
     .map((line) => {
       const lineSpans = sliceSpans(spans, lineOffset, lineOffset + line.length);

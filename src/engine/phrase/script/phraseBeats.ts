@@ -8,7 +8,8 @@ import type { Span } from '../../types';
 import { phraseBareTakeaway, phraseTemplateHook } from '../phraseFrame';
 import { phrasePassage } from '../phrasePassage';
 import { phrasePoint } from '../phrasePoints';
-import { createGeneratedSpan, createSourceSpan, getSpanText, joinSpans } from '../spans';
+import { createGeneratedSpan, createSourceSpan, joinSpans } from '../spans';
+import { getSpanText } from '../../text/spanText';
 import {
   addCallToAction,
   addLeadIn,

@@ -1,5 +1,5 @@
 import { getSlideLayouts } from '..';
-import { joinSpans } from '../spans';
+import { getSpanText } from '@/engine';
 import { createLeadSpan, createSection, createSpan } from './createSection';
 
 const LEAD = 'Cost every recipe before you touch a price.';
@@ -14,8 +14,8 @@ function getLayout(...parameters: Parameters<typeof createSection>) {
   const [layout] = getSlideLayouts([createSection(...parameters)]);
   return {
     ...layout,
-    heading: joinSpans(layout.headingSpans),
-    body: joinSpans(layout.bodySpans),
+    heading: getSpanText(layout.headingSpans),
+    body: getSpanText(layout.bodySpans),
   };
 }
 

@@ -1,4 +1,8 @@
-import type { Section, Span } from '../types';
+import type { Span } from '../types';
+
+export function getSpanText(spans: Span[]): string {
+  return spans.map(({ text }) => text).join('');
+}
 
 /** Returns the spans that cover the text from offset `start` to offset `end`. */
 export function sliceSpans(spans: Span[], start: number, end = Infinity): Span[] {
@@ -10,10 +14,16 @@ export function sliceSpans(spans: Span[], start: number, end = Infinity): Span[]
   });
 }
 
-function mergeAdjacentSpans(spans: Span[]): Span[] {
+export function trimSpans(spans: Span[]): Span[] {
+  const text = getSpanText(spans);
+  return sliceSpans(spans, text.length - text.trimStart().length, text.trimEnd().length);
+}
+
+/** Drops empty spans and merges neighbours that have the same attributes. */
+export function mergeSpans(spans: Span[]): Span[] {
   const mergedSpans: Span[] = [];
   for (const span of spans.filter(({ text }) => text !== '')) {
-    const previous = mergedSpans.at(-1);
+    const previous = mergedSpans[mergedSpans.length - 1];
     if (previous?.origin === span.origin && previous.isLead === span.isLead) {
       previous.text += span.text;
     } else {
@@ -21,10 +31,4 @@ function mergeAdjacentSpans(spans: Span[]): Span[] {
     }
   }
   return mergedSpans;
-}
-
-/** Replaces the spans of `section` and derives its text from them. */
-export function replaceSpans<T extends Section>(section: T, spans: Span[]): T {
-  const text = spans.map((span) => span.text).join('');
-  return { ...section, text, spans: mergeAdjacentSpans(spans) };
 }
