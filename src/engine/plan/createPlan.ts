@@ -12,6 +12,7 @@ import { planTakeaway } from './planTakeaway';
 import { reorderPoints } from './reorderPoints';
 import { resizePlan } from './resizePlan';
 import { createSelection, type Preferences } from './selection';
+import { selectOutline } from './selectOutline';
 import { selectSegments } from './selectSegments';
 import { trimPlan } from './trimPlan';
 import type { FormatBudget, Plan } from './types';
@@ -26,8 +27,6 @@ const MAX_SHORT_SOURCE_WORD_COUNT = 600;
 const MIN_WORD_COUNTS = { shortSource: 100, longSource: 160 };
 const TYPICAL_HOOK_WORD_COUNT = 10;
 const MIN_POINT_WORD_COUNT = 12;
-/** Every third variant uses the source's next outline, when it has one. */
-const OUTLINE_INTERVAL = 3;
 
 function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {
   const ratio = wordCount / budget.wordCount;
@@ -57,14 +56,6 @@ function getAvailableWordCount({ analysis: { units } }: Preferences): number {
     isShort ? Math.min(usableWordCount * SHORT_SOURCE_RATIO, SHORT_SOURCE_WORD_COUNT) : 0,
     usableWordCount * MAX_SOURCE_RATIO
   );
-}
-
-function selectOutline({
-  analysis: { outlines, isSpeech },
-  variantIndex,
-}: Preferences): Outline {
-  const rotation = isSpeech ? variantIndex : Math.floor(variantIndex / OUTLINE_INTERVAL);
-  return outlines[rotation % outlines.length];
 }
 
 function toProse(outline: Outline): Outline {

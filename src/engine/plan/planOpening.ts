@@ -1,6 +1,7 @@
 import type { Outline, Unit } from '../analyze/types';
-import { isWithinLimit, type TextSize } from '../text/textLimit';
-import { createExcerpt, measureHook, sumSizes } from './excerpts';
+import { isWithinLimit } from '../text/textLimit';
+import { sumSizes } from './excerpts';
+import { findRequiredHook } from './requiredHook';
 import { repeats } from './scorePassage';
 import type { Passage } from './selectPassage';
 import { findHooks } from './selectHook';
@@ -128,13 +129,8 @@ function selectOpening(
   listedCount: number,
   rotation: number
 ): Opening {
-  const requiredHook = selection.analysis.units
-    .filter(({ sentenceIndex }) => sentenceIndex === selection.hookIndex)
-    .map((unit) => createExcerpt(unit, unit.text, true));
-  const fits = (limit: TextSize): boolean =>
-    requiredHook.length > 0 && isWithinLimit(measureHook(requiredHook), limit);
-  if (!fits(budget.requiredHookLimit))
-    return selectPair(selection, outline, budget, listedCount, rotation);
+  const requiredHook = findRequiredHook(selection, budget);
+  if (!requiredHook) return selectPair(selection, outline, budget, listedCount, rotation);
   markUsed(selection, requiredHook);
   if (budget.hookKind === 'headline') {
     return {

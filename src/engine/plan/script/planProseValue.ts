@@ -47,7 +47,7 @@ function scorePassage({ score, size }: Passage): number {
   );
 }
 
-function countWords(value: Passage[]): number {
+function sumWordCounts(value: Passage[]): number {
   return value.reduce((count, { size }) => count + size.wordCount, 0);
 }
 
@@ -59,7 +59,7 @@ function scoreValue(
 ): ScoredValue {
   const { units } = selection.analysis;
   const stems = collectStems([hook, setup].filter((beat) => beat !== null));
-  const size = { wordCount: countWords(passages), characterCount: 0 };
+  const size = { wordCount: sumWordCounts(passages), characterCount: 0 };
   let score =
     scoreShortfall(size.wordCount, target) - GAP_PENALTY * (passages.length - 1);
   let previous = setup;
@@ -165,9 +165,9 @@ export function createValuePlanner(
     const best = selectValue(
       selectBest(estimates, FINALIST_COUNT).map((estimate) => estimate.passages)
     );
-    if (!best || countWords(best.passages) >= target.minWordCount) return best;
+    if (!best || sumWordCounts(best.passages) >= target.minWordCount) return best;
 
-    const spareWordCount = maxWordCount - countWords(best.passages);
+    const spareWordCount = maxWordCount - sumWordCounts(best.passages);
     const additions = [...openers, ...closers].filter(
       ({ passage }) =>
         passage.size.wordCount <= spareWordCount &&

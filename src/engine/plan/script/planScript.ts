@@ -1,15 +1,10 @@
-import type { Outline } from '../../analyze/types';
-import { isWithinLimit } from '../../text/textLimit';
 import type { Operation } from '../../types';
 import { applyInclusions } from '../applyInclusions';
 import { completePlan } from '../completePlan';
-import {
-  createExcerpt,
-  getPlanExcerpts,
-  getPointExcerpts,
-  measureHook,
-} from '../excerpts';
+import { getPlanExcerpts, getPointExcerpts } from '../excerpts';
 import { reorderPoints } from '../reorderPoints';
+import { findRequiredHook } from '../requiredHook';
+import { selectOutline } from '../selectOutline';
 import { createSelection, markUsed, pickCandidate, type Preferences } from '../selection';
 import type { FormatBudget, Plan } from '../types';
 import { findHooks } from './findHooks';
@@ -20,28 +15,6 @@ import { createScriptSource, type ScriptSource } from './scriptSource';
 import { getListLimit, selectListBeats, selectProseBeats } from './selectBeats';
 
 const HOOK_TOLERANCE = 0.45;
-/** Every third variant uses the next outline of a written source, when it has one. */
-const OUTLINE_INTERVAL = 3;
-
-function selectOutline({ analysis, variantIndex }: Preferences): Outline {
-  const interval = analysis.isSpeech ? 1 : OUTLINE_INTERVAL;
-  return analysis.outlines[
-    Math.floor(variantIndex / interval) % analysis.outlines.length
-  ];
-}
-
-function findRequiredHook(
-  { selection }: ScriptSource,
-  budget: FormatBudget
-): Passage | null {
-  const excerpts = selection.analysis.units
-    .filter(({ sentenceIndex }) => sentenceIndex === selection.hookIndex)
-    .map((unit) => createExcerpt(unit, unit.text, true));
-  return excerpts.length > 0 &&
-    isWithinLimit(measureHook(excerpts), budget.requiredHookLimit)
-    ? excerpts.map((excerpt) => createPassage(excerpt)).reduce(joinPassages)
-    : null;
-}
 
 /** The author's words for the last beat of a source that may have no English phrase. */
 function selectClosing(source: ScriptSource, budget: FormatBudget): Passage | undefined {
@@ -63,7 +36,9 @@ export function planScript(
   const outline = selectOutline(preferences);
   const source = createScriptSource(selection, outline);
   const rotation = preferences.variantIndex + (operation === 'rewrite' ? 1 : 0);
-  const requiredHook = findRequiredHook(source, budget);
+  const requiredHook = findRequiredHook(selection, budget)
+    ?.map((excerpt) => createPassage(excerpt))
+    .reduce(joinPassages);
   markUsed(selection, requiredHook?.excerpts ?? []);
   const items = selectListItems(source, getListLimit(budget, operation));
   markUsed(selection, items.flatMap(getPointExcerpts));
