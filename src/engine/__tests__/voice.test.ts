@@ -1,6 +1,6 @@
 import { TONES } from '..';
 import { rewriteText } from '../phrase/rewriteText';
-import { getSpanText } from '../phrase/spans';
+import { getSpanText } from '../text/spanText';
 import { TONE_PHRASES } from '../phrase/tones';
 import { BAKERY, generateResult, generateTexts } from './fixtures';
 
