@@ -3,6 +3,7 @@ import { parseMarkdown } from '../markdown/parseMarkdown';
 import { normalizeText } from '../normalizeText';
 import { parseDocument } from '../parseDocument';
 import { parsePlainText } from '../plain/parsePlainText';
+import { parseUntimedTranscript } from '../speech/parseTranscript';
 import { removeThreadNumbers } from './threadNumbers';
 
 /** Mathematical bold, italic and script letters, which networks use as formatting. */
@@ -46,6 +47,9 @@ export function parseEarlierPost(text: string): Draft | null {
   if (body === text) return null;
   // A note with tags or a formula with styled letters is still a Markdown document.
   if (/^(?:#{1,6} |```|title:)/m.test(body)) return parseDocument(body);
+  // A speaker may dictate a hashtag.
+  const transcript = body.includes('>> ') ? parseUntimedTranscript(body) : null;
+  if (transcript) return transcript;
   const postText = body.replace(EXPANDER_PATTERN, '');
   return {
     ...(parseMarkdown(postText) ?? parsePlainText(postText)),

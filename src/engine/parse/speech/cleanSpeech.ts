@@ -3,6 +3,7 @@ import { isEnglishText } from '../language';
 import { collapseWhitespace } from '../normalizeText';
 import { removeDisfluencies, removeSoundCues } from './disfluencies';
 import { restorePunctuation } from './restorePunctuation';
+import { NON_FINAL_WORDS } from './speechWords';
 
 /** Punctuated speech averages about 90 characters a sentence. */
 const MAX_CHARACTERS_PER_TERMINATOR = 400;
@@ -10,6 +11,19 @@ const TERMINATOR_PATTERN = /[.!?](?![^\s"”])|[。！？؟۔।]/g;
 
 /** The space that joined two caption lines of Chinese or Japanese. */
 const CJK_GAP_PATTERN = /(?<=[\u3040-\u9fff]) (?=[\u3040-\u9fff])/g;
+
+/** A word, then a capitalised function word that no capitalised word follows, as in a title. */
+const UNMARKED_BREAK_PATTERN =
+  / ([a-z]+)(?= (?:And|But|So|Because|If|When|Now|Then|Next|Like|Okay|Yeah|Th(?:e|is|at|ere|ese|ey)|It|We|You|What|How|In)(?:['’][a-z]+)?,? (?:[a-z]|I\b))/g;
+
+/** Captions often start a sentence with a capital letter and omit the period before it. */
+function markBreaks(text: string): string {
+  return text.replace(UNMARKED_BREAK_PATTERN, (match, word: string) =>
+    NON_FINAL_WORDS.has(word) || /^(?:say|says|said|like|asks?|asked)$/.test(word)
+      ? match
+      : `${match}.`
+  );
+}
 
 export function isUnpunctuated(text: string): boolean {
   const maxTerminatorCount = Math.floor(text.length / MAX_CHARACTERS_PER_TERMINATOR);
@@ -35,7 +49,9 @@ export function cleanSpeech(
     const fluentText = isEnglish ? removeDisfluencies(spokenText) : spokenText;
     const text = hasInferredBreaks
       ? restorePunctuation(fluentText, isEnglish)
-      : fluentText;
+      : isEnglish
+        ? markBreaks(fluentText)
+        : fluentText;
     return {
       ...block,
       text: isEnglish

@@ -1,3 +1,4 @@
+import { extractFrontMatter } from '../markdown/frontMatter';
 import { readCaptionCues, removeRollingDuplicates } from './captions';
 import { readTimestampedLines } from './timestamps';
 
@@ -35,7 +36,10 @@ function removePanelLabels(lines: string[]): string[] {
 /** Removes timing lines and rolling duplicates. Returns null for any other kind of text. */
 export function removeTiming(text: string): UntimedTranscript | null {
   if (!/\d:\d\d/.test(text)) return null;
-  const rawLines = text.split('\n');
+  // Front matter may list chapter times, which are not the timing of the speech.
+  const { body } = extractFrontMatter(text);
+  const frontMatter = text.slice(0, text.length - body.length);
+  const rawLines = body.split('\n');
   const lines = rawLines.map((line) => line.trim());
 
   const cues = readCaptionCues(lines);
@@ -43,7 +47,7 @@ export function removeTiming(text: string): UntimedTranscript | null {
     const speechLines = removeRollingDuplicates(cues);
     return {
       sourceKind: 'captions',
-      text: [TRANSCRIPT_HEADER, ...speechLines].join('\n'),
+      text: frontMatter + [TRANSCRIPT_HEADER, ...speechLines].join('\n'),
     };
   }
 
@@ -55,10 +59,10 @@ export function removeTiming(text: string): UntimedTranscript | null {
   const speechLines = removePanelLabels(transcript.speechLines);
   return {
     sourceKind: 'timed_transcript',
-    text: [
-      ...preambleLines,
-      TRANSCRIPT_HEADER,
-      removeMarkup(speechLines.join('\n')),
-    ].join('\n'),
+    text:
+      frontMatter +
+      [...preambleLines, TRANSCRIPT_HEADER, removeMarkup(speechLines.join('\n'))].join(
+        '\n'
+      ),
   };
 }

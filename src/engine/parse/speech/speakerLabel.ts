@@ -1,8 +1,8 @@
 import { createWordSet } from '../../sentences/wordLists';
 
 const NAME_WORD = String.raw`[A-ZÀ-Þ][\w.'’À-ž-]{0,20}`;
-/** Regex source for "Ana", "Dr. Ana de Souza", "SPEAKER 2" or "Ana (host)". */
-export const SPEAKER_NAME_SOURCE = String.raw`${NAME_WORD}(?: (?:${NAME_WORD}|\d{1,2}|de|van|von|da)){0,3}(?: \([A-Za-z][^()]{0,30}\))?`;
+/** Regex source for "Ana", "Dr. Ana de Souza", "SPEAKER 2", "Ana Lee, PhD" or "Ana (host)". */
+export const SPEAKER_NAME_SOURCE = String.raw`${NAME_WORD}(?: (?:${NAME_WORD}|\d{1,2}|de|van|von|da)){0,3}(?:, (?:[A-Z][a-z]{0,2}\.?[A-Z]{1,2}\.?|[JS]r\.?))?(?: \([A-Za-z][^()]{0,30}\))?`;
 const LABEL_PATTERN = new RegExp(
   String.raw`^(?:(${SPEAKER_NAME_SOURCE}|(?:wo)?man(?: #?\d)?):(?: +|$)|\[(Speaker ?\w+)\]:? *)`
 );
