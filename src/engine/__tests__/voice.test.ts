@@ -66,8 +66,9 @@ describe('tone', () => {
   });
 
   test("Expand introduces the author's account as experience", () => {
+    const source = BAKERY.replace(/Last March.*\n\n/, '');
     expect(
-      generateResult(BAKERY, { tone: 'professional', operation: 'expand' }).body
+      generateResult(source, { tone: 'professional', operation: 'expand' }).body
     ).toContain('In practice: it took me two evenings');
   });
 

@@ -1,7 +1,7 @@
 import type { Block } from '../parse/types';
 import { terminate, trimSeparator } from '../text/sentenceCase';
 import { demoteSignOff, linkEnclosures } from './assessParagraphs';
-import { getFluency } from './assessSpeech';
+
 import {
   BACK_MATTER_HEADING_PATTERN,
   EXPLETIVE_IT_PATTERN,
@@ -9,6 +9,7 @@ import {
   TECHNICAL_TOKEN_PATTERN,
 } from './lexicon/patterns';
 import { isProhibitedItem } from './isProhibitedItem';
+import { getRatio } from './outline/segments';
 import type { SentenceRole, Unit } from './types';
 
 const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
@@ -30,6 +31,13 @@ const TRAILING_OFF_PATTERN = /\.\.\.|…|--|[—–-]$/;
 /** A lead-in that ends with one of these words is not a sentence without its list. */
 const OPEN_ENDING_PATTERN =
   /\b(?:is|are|was|were|be|to|by|of|for|with|as|like|that|will|can|should|must|may|including|includes?|included|following|follows|this|these|example|say|says|said|wrote|writes|it|we|you|they|and|or|on|in|about|if|when|because|have|has|need|from|below|here)$/i;
+/** A line that the next one completes, with no colon between them. */
+const UNFINISHED_PATTERN = /,$| (?:as|like|is|are|that|the|an?|including|says?|said)$/;
+/** "Repeat step 4" needs the author's numbering, which the output does not keep. */
+const NUMBERED_REFERENCE_PATTERN = /. (?:step|option|tip|point|item|rule)s? #?\d\b(?!:)/i;
+/** A lead-in after which the next paragraph is someone else's words. */
+const ATTRIBUTION_PATTERN =
+  /\b(?:quot\w+|says|said|writes|wrote|puts? it|according to|excerpt|tweet\w*|words of)\b[^.]*:$/i;
 const COMFORTABLE_WORD_COUNT = 26;
 const POINTING_PATTERN =
   /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|look(?:s|ed)? like.{0,30}):$/;
@@ -117,9 +125,10 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (isAttribution(unit)) quality *= 0.1;
   if (FOOTNOTE_PATTERN.test(text)) quality *= 0.2;
   else if (ASIDE_PATTERN.test(text)) quality *= 0.75;
-  if (block.kind === 'quotation') quality *= 0.3;
+
+  if (unit.hasNumber && NUMBERED_REFERENCE_PATTERN.test(text)) quality *= 0.3;
   if (block.linkTexts && getLinkRatio(unit, block) > 0.7) quality *= 0.35;
-  return isSpeech ? quality * getFluency(unit) : quality;
+  return quality;
 }
 
 /** A lead-in to removed code or to an image becomes a sentence, where it can be one. */
@@ -148,8 +157,7 @@ function needsPrevious(
   block: Block,
   leadIn: Unit | null
 ): boolean {
-  if (unit.dependency === 1 || previous.kind === 'label' || block.kind === 'quotation')
-    return true;
+  if (unit.dependency === 1 || previous.kind === 'label') return true;
   if (ELLIPTICAL_OPENING_PATTERN.test(unit.standaloneText)) return true;
   if (unit.tokens.at(-1)?.classes.auxiliary && ELLIPTICAL_ENDING_PATTERN.test(unit.text))
     return true;
@@ -174,7 +182,11 @@ function needsPrevious(
 }
 
 function needsNext(unit: Unit, next: Unit | undefined): boolean {
-  if (unit.kind === 'label' || endsWithColon(unit) || unit.text.endsWith(','))
+  if (
+    unit.kind === 'label' ||
+    endsWithColon(unit) ||
+    UNFINISHED_PATTERN.test(unit.text.slice(-10))
+  )
     return true;
   if (next?.kind !== 'sentence') return false;
   const isSignpost =
@@ -198,6 +210,10 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
   let backMatterDepth = Infinity;
   let leadIn: Unit | null = null;
   let heading: Unit | null = null;
+  let isQuoted = false;
+  // Some authors indent their own text as a block quotation.
+  const isMostlyQuotation =
+    getRatio(units, ({ blockIndex }) => blocks[blockIndex].kind === 'quotation') > 0.5;
   units.forEach((unit, index) => {
     const block = blocks[unit.blockIndex];
     const previous = units[index - 1];
@@ -227,6 +243,15 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     if (!unit.isListItem) leadIn = null;
     else if (previous && !previous.isListItem)
       leadIn = endsWithColon(previous) ? previous : null;
+    if (unit.isBlockStart)
+      isQuoted =
+        (block.kind === 'quotation' && !isMostlyQuotation) ||
+        (block.kind === 'paragraph' &&
+          previous?.kind === 'sentence' &&
+          endsWithColon(previous) &&
+          ATTRIBUTION_PATTERN.test(previous.text));
+    unit.isQuoted = isQuoted || block.kind === 'quotation';
+    if (isQuoted) unit.quality *= 0.3;
     const followsRemovedContent =
       unit.isBlockStart && blocks[unit.blockIndex - 1]?.precedesRemovedContent;
     const isCaption =
@@ -236,7 +261,8 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     unit.needsPrevious =
       index > 0 &&
       unit.kind === 'sentence' &&
-      (needsPrevious(unit, previous, block, leadIn) ||
+      (isQuoted ||
+        needsPrevious(unit, previous, block, leadIn) ||
         isProhibitedItem(unit, leadIn ?? heading));
     if (endsWithColon(unit) && hasLostSequel(unit, next, blocks)) detachLeadIn(unit);
     unit.needsNext = needsNext(unit, next);

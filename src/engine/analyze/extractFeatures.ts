@@ -63,7 +63,7 @@ function toKey(text: string): string {
 type WordFeatures = Pick<
   UnitFeatures,
   | 'stems'
-  | 'referenceStems'
+  | 'definiteStems'
   | 'nameStems'
   | 'cues'
   | 'isFirstPerson'
@@ -75,7 +75,7 @@ type WordFeatures = Pick<
 function scanTokens(tokens: Token[], isBodyText: boolean): WordFeatures {
   const features: WordFeatures = {
     stems: [],
-    referenceStems: [],
+    definiteStems: [],
     nameStems: [],
     cues: new Set(),
     isFirstPerson: false,
@@ -106,7 +106,7 @@ function scanTokens(tokens: Token[], isBodyText: boolean): WordFeatures {
       if (isBodyText && !previous.isPunctuation && !isInLongerName) token.isName = true;
       if (!previous.isCapitalized) features.nameStems.push(stem);
     } else if (previous.word === 'the' && tokens[index + 1]?.word !== 'of') {
-      features.referenceStems.push(stem);
+      features.definiteStems.push(stem);
     }
   }
   return features;
@@ -123,7 +123,7 @@ export function extractFeatures(
   const tokens = vocabulary.tokenize(standaloneText);
   const {
     stems,
-    referenceStems,
+    definiteStems,
     nameStems,
     cues,
     isFirstPerson,
@@ -152,7 +152,7 @@ export function extractFeatures(
     size: measureText(text),
     tokens,
     stems,
-    referenceStems,
+    definiteStems,
     nameStems: isEnglish ? nameStems : [],
     cues,
     isImperative: isCommand,

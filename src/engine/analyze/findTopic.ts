@@ -9,6 +9,7 @@ const MIN_PHRASE_FREQUENCY = 3;
 const MIN_NOUN_FREQUENCY = 5;
 /** In a short source, a noun is the topic if it occurs once in this many units. */
 const UNITS_PER_MENTION = 8;
+const MAX_NOUN_TITLE_STEM_COUNT = 2;
 const INTRODUCTION_UNIT_COUNT = 6;
 const TITLE_PART_PATTERN = /[:.!] | [–—|-] /;
 const PLAIN_PHRASE_PATTERN = /^[a-z\d'’ -]+$/i;
@@ -39,10 +40,10 @@ function findTitleTopic(
       TITLE_PATTERNS.flatMap((pattern) => pattern.exec(part)?.[1] ?? [])
     );
   const isNounPhrase =
-    isFragment &&
-    stems.length >= 2 &&
+    (isFragment || tokens.length === 1) &&
+    stems.length > 0 &&
     text !== text.toUpperCase() &&
-    !tokens[0].isVerb &&
+    (!tokens[0].isVerb || tokens.length === 1) &&
     !tokens[0].isNumber;
   const phrase = [...phrases, ...(isNounPhrase ? [text] : [])].find(
     (candidate) =>
@@ -51,32 +52,6 @@ function findTitleTopic(
       countWords(candidate) <= MAX_TOPIC_WORD_COUNT
   );
   return phrase ?? null;
-}
-
-/** The title's longest run of two or more nouns and adjectives that the source also uses. */
-function findTitleNounPhrase(
-  { tokens, text: title }: Unit,
-  units: Unit[]
-): string | null {
-  const isNominal = (token: Token): boolean =>
-    !token.classes.verb && !token.isPastTense && isUsed(token, units);
-  let longest: Token[] = [];
-  let start = 0;
-  tokens.forEach((token, index) => {
-    if (!isNominal(token)) start = index + 1;
-    const opener = tokens[start - 1];
-    const next = tokens[index + 1];
-    const isBounded =
-      (opener?.classes.preposition ?? opener?.classes.determiner) &&
-      opener.word !== 'to' &&
-      (!next || next.isPunctuation || next.classes.preposition);
-    if (!isBounded || index - start < 1) return;
-    const phrase = tokens.slice(opener.classes.determiner ? start - 1 : start, index + 1);
-    if (phrase.length > longest.length && phrase.length <= MAX_TOPIC_WORD_COUNT + 1)
-      longest = phrase;
-  });
-  const text = longest.map((token) => token.text).join(' ');
-  return text && title.includes(text) ? text : null;
 }
 
 /** A topic is certain when the title or the speaker names it, or the source repeats it. */
@@ -105,24 +80,19 @@ export function findTopic(
     .filter((unit) => unit.namesSubject)
     .map(({ tokens }) => tokens);
   const phrase = findKeyPhrase(tokenLists, MIN_PHRASE_FREQUENCY, ({ stems }) =>
-    titleUnit ? stems.every(namesSubject) : stems.some(namesSubject)
+    titleUnit ? stems.every(namesSubject) : stems.includes([...subjectStems][0])
   );
-  const titlePhrase =
-    titleUnit?.quality === 1 ? findTitleNounPhrase(titleUnit, units) : null;
   const isInTitle = phrase?.stems.every((stem) => titleUnit?.stems.includes(stem));
-  if (phrase && (isInTitle || !titlePhrase)) return phrase.text;
+  if (phrase && (isInTitle || titleUnit?.quality !== 1)) return phrase.text;
 
-  // A frequent noun that the title omits is not what the source is about.
-  const stems = [...subjectStems]
-    .slice(0, 2)
-    .filter((stem) => titleUnit?.stems.includes(stem) ?? true);
+  // A frequent noun is not what the source is about when the title omits it or says much more.
+  if (titleUnit?.quality === 1 && titleUnit.stems.length > MAX_NOUN_TITLE_STEM_COUNT)
+    return null;
   const minFrequency = Math.min(MIN_NOUN_FREQUENCY, units.length / UNITS_PER_MENTION);
-  const noun = stems
+  const noun = [...subjectStems]
+    .slice(0, 2)
+    .filter((stem) => titleUnit?.stems.includes(stem) ?? true)
     .map((stem) => findKeyNoun(tokenLists, stem, minFrequency))
     .find((text) => text !== null && !POSSESSIVE_PATTERN.test(text));
-  const refinesNoun =
-    !noun || titlePhrase?.toLowerCase().includes(noun.toLowerCase().replace(/s$/, ''));
-  return titlePhrase && refinesNoun
-    ? lowercaseTitle(titlePhrase, { units, isCommonWord })
-    : (noun ?? null);
+  return noun ?? null;
 }

@@ -1,8 +1,7 @@
-import { splitBefore } from './outline/segments';
 import type { Unit } from './types';
 
 const TITLE_STEM_BOOST = 1.6;
-const HEADING_STEM_WEIGHT = 0.8;
+
 const SUBJECT_STEM_COUNT = 3;
 const MIN_SUBJECT_FREQUENCY = 3;
 /** Damps the centrality of very short units, whose mean keyword weight is unreliable. */
@@ -23,34 +22,10 @@ function countStems(units: Unit[]): Map<string, number> {
   return frequencies;
 }
 
-/** Sets `sectionCentrality` in place, from the words that set the section apart. */
-function scoreSection(section: Unit[], frequencies: Map<string, number>): void {
-  const sectionFrequencies = countStems(section);
-  const headingStems = section[0].kind === 'sentence' ? [] : section[0].stems;
-  let maxCentrality = Number.MIN_VALUE;
-  for (const unit of section) {
-    let weightSum = 0;
-    for (const stem of unit.stems) {
-      const frequency = sectionFrequencies.get(stem) ?? 1;
-      const distinctness = frequency / (frequencies.get(stem) ?? 1);
-      weightSum +=
-        Math.log(frequency) * distinctness +
-        (headingStems.includes(stem) ? HEADING_STEM_WEIGHT : 0);
-    }
-    unit.sectionCentrality = weightSum / (unit.stems.length + STEM_COUNT_PRIOR);
-    if (unit.kind === 'sentence')
-      maxCentrality = Math.max(maxCentrality, unit.sectionCentrality);
-  }
-  for (const unit of section)
-    unit.sectionCentrality = Math.min(1, unit.sectionCentrality / maxCentrality);
-}
-
 /** Sets `centrality` and `score` in place, and returns the stems that name the subject. */
 export function scoreUnits(units: Unit[], titleUnit: Unit | null): Set<string> {
   const frequencies = countStems(units);
-  const sections = splitBefore(units, (unit) => unit.kind === 'heading');
-  if (sections.length > 1)
-    sections.forEach((section) => scoreSection(section, frequencies));
+
   const titleStems = new Set(titleUnit?.stems);
   const weights = new Map<string, number>();
   const frequentStems: [string, number][] = [];

@@ -37,6 +37,7 @@ export function splitUnits(blocks: Block[]): {
 } {
   const sources: UnitSource[] = [];
   const sentenceTexts: string[] = [];
+  let headingIndex = -1;
   const labelParts = blocks.map((block) =>
     block.kind === 'heading'
       ? null
@@ -47,6 +48,7 @@ export function splitUnits(blocks: Block[]): {
     labelCounts.set(label, (labelCounts.get(label) ?? 0) + 1);
   blocks.forEach((block, blockIndex) => {
     const firstIndex = sources.length;
+    if (block.kind === 'heading') headingIndex = firstIndex;
     const addUnit = (kind: UnitKind, text: string): void => {
       sources.push({
         index: sources.length,
@@ -54,6 +56,7 @@ export function splitUnits(blocks: Block[]): {
         text: capitalize(text),
         sentenceIndex: kind === 'heading' ? null : sentenceTexts.length - 1,
         blockIndex,
+        headingIndex,
         isBlockStart: sources.length === firstIndex,
         isBlockEnd: false,
         isListItem: block.kind === 'list_item',

@@ -1,7 +1,8 @@
-import type { SourceKind } from '../parse/types';
+import type { ParsedSource, SourceKind } from '../parse/types';
 import type { TextSize } from '../text/textLimit';
 import type { Cue } from './lexicon/cuePhrases';
-import type { Token } from './vocabulary';
+import type { Ratings } from './rating/types';
+import type { Token, Vocabulary } from './vocabulary';
 
 export type SentenceRole =
   'problem' | 'claim' | 'advice' | 'evidence' | 'conclusion' | 'boilerplate';
@@ -25,6 +26,8 @@ export interface UnitSource {
   /** The index in `SourceAnalysis.sentences`. Null for a title or a heading. */
   sentenceIndex: number | null;
   blockIndex: number;
+  /** The index of the nearest heading at or before the unit, or -1. */
+  headingIndex: number;
   isBlockStart: boolean;
   isBlockEnd: boolean;
   isListItem: boolean;
@@ -40,8 +43,8 @@ export interface UnitFeatures {
   size: TextSize;
   tokens: Token[];
   stems: string[];
-  /** Stems that may need an earlier mention, such as a noun after "the". */
-  referenceStems: string[];
+  /** The stems of the nouns after "the". */
+  definiteStems: string[];
   nameStems: string[];
   cues: Set<Cue>;
   isImperative: boolean;
@@ -70,17 +73,30 @@ export interface Unit extends UnitSource, UnitFeatures {
   needsNext: boolean;
   /** True when an earlier unit has the same words. */
   isRepeated: boolean;
-  /** From 0 to about 1: the risk that the unit is unclear without the text before it. */
-  contextRisk: number;
-  /** From 0 (never selected) to 1: how well the unit reads outside the source. */
+  /** True in a block quotation, marked or not. */
+  isQuoted: boolean;
+  /** For each word that needs an introduction, the indexes of the first and the nearest earlier unit that has it. */
+  references: { firstIndex: number; lastIndex: number }[];
+
+  /** From 0 (never selected) to 1: what the rules find against the unit, such as markup or a promotion. */
   quality: number;
   /** From 0 to 1: the frequency of the unit's keywords in the source. */
   centrality: number;
   /** True when the unit has one of the source's most frequent keywords. */
   namesSubject: boolean;
-  /** The same within the unit's headed section. 0 in a source with no heading. */
-  sectionCentrality: number;
   score: number;
+  ratings: Ratings;
+}
+
+/** A parsed source with its units. `blocks` are those of the edited text. */
+export interface UnitList extends ParsedSource {
+  isSpeech: boolean;
+  units: Unit[];
+  titleUnit: Unit | null;
+  sentenceTexts: string[];
+  /** The stems of the source's most frequent keywords. */
+  subjectStems: Set<string>;
+  vocabulary: Vocabulary;
 }
 
 /** A point of the source: the author's lead, if there is one, and the units under it. */

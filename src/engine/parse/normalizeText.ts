@@ -17,6 +17,8 @@ export function normalizeLineEndings(text: string): string {
   return body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
 }
 
+const SHORTCODE_PATTERN = /^(?::[a-z][a-z_+-]+: ?)+| :[a-z][a-z_+-]+:(?=[ .,!?)]|$)/gm;
+
 function replaceUnusualCharacters(text: string): string {
   if (!UNUSUAL_CHARACTER_PATTERN.test(text)) return text;
   return text
@@ -46,4 +48,9 @@ export function collapseWhitespace(text: string): string {
   const hasExtraWhitespace =
     text.includes('  ') || text.includes('\n') || text.includes('\t');
   return (hasExtraWhitespace ? text.replace(/[ \n\t]{2,}|[\n\t]/g, ' ') : text).trim();
+}
+
+/** Removes emoji names such as ":joy:", which only the site that they came from displays. */
+export function removeShortcodes(text: string): string {
+  return text.includes(':') ? text.replace(SHORTCODE_PATTERN, '') : text;
 }

@@ -1,10 +1,14 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
 import { findKeyPhrase } from '../analyze/findKeyPhrase';
+import {
+  CONCLUSION_HEADING_PATTERN,
+  STRUCTURAL_HEADING_PATTERN,
+} from '../analyze/lexicon/patterns';
 import { getRatio } from '../analyze/outline/segments';
 import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { Token } from '../analyze/vocabulary';
 import { getPlanExcerpts, getPointExcerpts } from '../plan/excerpts';
-import { canBeHeading } from '../plan/planPoints';
+import { canBeHeading } from '../plan/packPoints';
 import type { Excerpt, Plan, Point } from '../plan/types';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import { truncateText } from '../text/textLimit';
@@ -22,8 +26,7 @@ interface HeadedText {
 const MAX_LEAD_WORD_COUNT = 12;
 /** How often each word of a phrase must occur in a section for the phrase to head it. */
 const MIN_PHRASE_STEM_FREQUENCY = 2;
-const MAX_STATEMENT_DISTANCE = 4;
-const MIN_SHARED_STEM_COUNT = 2;
+
 const KEYWORD_LIMIT = { wordCount: 4, characterCount: 40 };
 
 /** Headings that describe a section in which at least `minRatio` of the sentences match. */
@@ -34,7 +37,7 @@ const CONTENT_HEADINGS: {
 }[] = [
   {
     matches: (unit) => unit.isNarrative,
-    minRatio: 0.5,
+    minRatio: 0.65,
     headings: ['What happened', 'What came next', 'How it played out', 'After that'],
   },
   {
@@ -83,25 +86,22 @@ function findPhraseHeading(
   return phrase && capitalize(phrase.text);
 }
 
-/** A short sentence from the section's part of the source that the output does not otherwise show. */
-function findUnusedStatement(
-  { pool }: Point,
+/** The author's heading above most of `units`, unless it only names a part of the document. */
+function findSourceHeading(
+  { analysis }: Voice,
   units: Unit[],
   shownKeys: Set<string>
 ): Unit | undefined {
-  const stems = new Set(units.flatMap((unit) => unit.stems));
-  const lastIndex = units[units.length - 1].index;
-  return pool.find(
-    (unit) =>
-      unit.kind === 'sentence' &&
-      unit.index <= lastIndex + MAX_STATEMENT_DISTANCE &&
-      unit.quality === 1 &&
-      !unit.isListItem &&
-      unit.promisedCount === null &&
-      canBeHeading(unit) &&
-      !shownKeys.has(unit.key) &&
-      unit.stems.filter((stem) => stems.has(stem)).length >= MIN_SHARED_STEM_COUNT
-  );
+  const heading: Unit | undefined =
+    analysis.units[units[(units.length - 1) >> 1].headingIndex];
+  const isUsable =
+    heading !== undefined &&
+    heading.quality > 0 &&
+    heading.promisedCount === null &&
+    !shownKeys.has(heading.key) &&
+    !STRUCTURAL_HEADING_PATTERN.test(heading.text) &&
+    !CONCLUSION_HEADING_PATTERN.test(heading.text);
+  return isUsable ? heading : undefined;
 }
 
 /** The section's most frequent keyword, for a language that has no generic headings. */
@@ -119,7 +119,7 @@ function findKeywordHeading(units: Unit[], usedHeadings: Set<string>): string {
   return capitalize(truncateText(keyword?.text ?? units[0].text, KEYWORD_LIMIT));
 }
 
-/** Heads a section with its lead, a short sentence, its key phrase or its kind of content. */
+/** Heads a section with its lead, the author's heading, a short first sentence, its key phrase or its kind of content. */
 export function findHeading(
   voice: Voice,
   point: Point,
@@ -128,6 +128,12 @@ export function findHeading(
 ): HeadedText {
   const excerpts = getPointExcerpts(point);
   const [first, ...rest] = excerpts;
+  const units = excerpts.map(({ unit }) => unit);
+  const sourceHeading = point.lead
+    ? undefined
+    : findSourceHeading(voice, units, shownKeys);
+  if (sourceHeading && !usedHeadings.has(sourceHeading.text))
+    return { heading: sourceHeading.text, origin: 'source', excerpts };
   const isBrief =
     point.lead ||
     (endsWithColon(first.unit) && rest[0]?.unit.isListItem && closeLeadIn(first.text))
@@ -136,16 +142,14 @@ export function findHeading(
   if (rest.length > 0 && !first.isRequired && (isHeadline(first) || isBrief)) {
     return { heading: toHeadline(first.text), origin: 'source', excerpts: rest };
   }
-  const units = excerpts.map(({ unit }) => unit);
+
   if (!voice.analysis.isEnglish)
     return {
       heading: findKeywordHeading(units, usedHeadings),
       origin: 'source',
       excerpts,
     };
-  const statement = findUnusedStatement(point, units, shownKeys);
-  if (statement)
-    return { heading: toHeadline(statement.standaloneText), origin: 'source', excerpts };
+
   const phraseHeading = findPhraseHeading(units, usedHeadings, voice.analysis);
   if (phraseHeading) return { heading: phraseHeading, origin: 'source', excerpts };
 

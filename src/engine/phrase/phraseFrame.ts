@@ -1,10 +1,12 @@
 import { subtractSize } from '../plan/excerpts';
 import { isAdviceList } from '../plan/planTakeaway';
-import { isMaxim, rankTakeaways } from '../plan/rankTakeaways';
+
 import type { Excerpt, Plan } from '../plan/types';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import type { TextSize } from '../text/textLimit';
 import type { Span } from '../types';
+import { getPlanTopic } from './getPlanTopic';
+import { isMaxim } from './isMaxim';
 import { phrasePassage, type Layout } from './phrasePassage';
 import { createGeneratedSpan, createSourceSpan, joinSpans, markLead } from './spans';
 import {
@@ -16,11 +18,13 @@ import {
   type Voice,
 } from './voice';
 
-const MIN_LESSON_SCORE = 1.05;
+/** A title this short is no hook by itself. */
+const MAX_LABEL_WORD_COUNT = 2;
+const MIN_LESSON_RATING = 0.55;
 
 /** A hook from the tone's tables, with the source's topic when it has one. */
-export function phraseTemplateHook(voice: Voice, limit: TextSize): Span[] {
-  const { topic } = voice.analysis;
+export function phraseTemplateHook(voice: Voice, plan: Plan, limit: TextSize): Span[] {
+  const topic = getPlanTopic(voice.analysis, plan);
   const topicHooks = topic
     ? rotatePhrases(voice, voice.phrases.topicHooks).map((template) => {
         const [before, after] = template.split('{topic}');
@@ -51,9 +55,9 @@ function isClaim({ unit }: Excerpt): boolean {
 /** A question, a plain account of events and a claim are each introduced as what they are. */
 export function getOpeningLeadIns(voice: Voice, excerpt: Excerpt): string[] {
   const { phrases } = voice;
+  if (opensPlainly(voice)) return [];
   if (/\?["”]?$/.test(excerpt.unit.text)) return phrases.questionLeadIns;
-  if (isClaim(excerpt)) return phrases.hookLeadIns;
-  return opensPlainly(voice) ? [] : phrases.contextLeadIns;
+  return isClaim(excerpt) ? phrases.hookLeadIns : phrases.contextLeadIns;
 }
 
 /**
@@ -84,7 +88,7 @@ function addBridge(
 
 /** The hook of a post, a thread or a carousel: a title, a passage, or one above the other. */
 export function phraseHook(voice: Voice, plan: Plan, limit: TextSize): Span[] {
-  if (plan.hook.length === 0) return phraseTemplateHook(voice, limit);
+  if (plan.hook.length === 0) return phraseTemplateHook(voice, plan, limit);
   const [first, ...rest] = plan.hook;
   if (first.unit.kind === 'sentence' || first.unit.kind === 'label') {
     if (!isClaim(first) && !first.unit.isQuestion)
@@ -94,7 +98,7 @@ export function phraseHook(voice: Voice, plan: Plan, limit: TextSize): Span[] {
   }
   const title = [createSourceSpan(first.text, true)];
   if (rest.length === 0) {
-    return opensPlainly(voice)
+    return opensPlainly(voice) && first.size.wordCount > MAX_LABEL_WORD_COUNT
       ? title
       : addFollowUp(voice, voice.phrases.subtitles, title, '\n', limit);
   }
@@ -105,17 +109,17 @@ export function phraseHook(voice: Voice, plan: Plan, limit: TextSize): Span[] {
 }
 
 /** A subject or a title: the hook, the topic or the tone's template, with no final period. */
-export function phraseHeadline(voice: Voice, { hook }: Plan, limit: TextSize): Span[] {
-  const { topic } = voice.analysis;
-  if (hook.length > 0) {
-    const [{ text, unit }] = hook;
+export function phraseHeadline(voice: Voice, plan: Plan, limit: TextSize): Span[] {
+  if (plan.hook.length > 0) {
+    const [{ text, unit }] = plan.hook;
     return [createSourceSpan(unit.kind === 'sentence' ? toHeadline(text) : text, true)];
   }
+  const topic = getPlanTopic(voice.analysis, plan);
   const phraseTitle = topic?.includes(' ')
     ? findFitting([[createSourceSpan(capitalize(topic), true)]], limit)
     : undefined;
   if (phraseTitle) return phraseTitle;
-  const spans = phraseTemplateHook(voice, limit);
+  const spans = phraseTemplateHook(voice, plan, limit);
   const last = spans[spans.length - 1];
   return [...spans.slice(0, -1), { ...last, text: last.text.replace(/\.$/, '') }];
 }
@@ -133,6 +137,11 @@ export function phraseSetup(
       points.length > 0 ? rotatePhrases(voice, bridges, 1)[0] : plainBody
     ),
   ];
+}
+
+/** A diary or a glossary also has items, but a reader does not choose among them. */
+function hasListTitle({ analysis: { titleUnit } }: Voice): boolean {
+  return titleUnit?.tokens.some(({ classes }) => classes.listNoun) ?? false;
 }
 
 /** The takeaway with no lead-in, for a format whose label already announces it. */
@@ -155,7 +164,9 @@ export function phraseBareTakeaway(
     (voice.request.format !== 'video_script' || points[points.length - 1]?.isListed);
   const listTable = outline.isProcedure ? stepTakeaways : listTakeaways;
   const questions =
-    points.filter(({ isListed }) => isListed).length > 1 ? listQuestions : plainTakeaways;
+    points.filter(({ isListed }) => isListed).length > 1 && hasListTitle(voice)
+      ? listQuestions
+      : plainTakeaways;
   // A question to the reader is no answer to the label "Takeaway".
   const otherTable =
     voice.request.format === 'blog_outline' ? outlineTakeaways : questions;
@@ -165,21 +176,23 @@ export function phraseBareTakeaway(
 }
 
 /** True when the takeaway is certain enough to be announced as the source's lesson. */
-function hasLesson({ analysis }: Voice, { takeaway, outline }: Plan): boolean {
+function hasLesson({ takeaway }: Plan): boolean {
   const first = takeaway[0]?.unit;
   if (!first || first.kind === 'title') return first !== undefined;
-  const units = takeaway.map(({ unit }) => unit);
+
   return (
     !first.isNarrative &&
     !first.isFragment &&
-    rankTakeaways(analysis, outline, (unit) => units.includes(unit)).some(
-      ({ unit, score }) => score >= MIN_LESSON_SCORE && isMaxim(unit)
+    !first.needsPrevious &&
+    takeaway[0].text === first.standaloneText &&
+    takeaway.some(
+      ({ unit }) => unit.ratings.closing >= MIN_LESSON_RATING && isMaxim(unit)
     )
   );
 }
 
 export function getTakeawayLeadIns(voice: Voice, plan: Plan): string[] {
-  return voice.phrases[hasLesson(voice, plan) ? 'takeawayLeadIns' : 'closingLeadIns'];
+  return voice.phrases[hasLesson(plan) ? 'takeawayLeadIns' : 'closingLeadIns'];
 }
 
 /** True when a thread or a carousel ends on a general statement, so that the tone can close it. */
@@ -209,7 +222,9 @@ export function phraseTakeaway(
   const bare = phraseBareTakeaway(voice, plan, 'inline');
   const takesLeadIn =
     plan.takeaway.length > 0 &&
-    (!hasOwnSection || voice.request.variantIndex > 0 || hasLesson(voice, plan));
+    (!hasOwnSection ||
+      voice.request.variantIndex > 0 ||
+      (hasLesson(plan) && !opensPlainly(voice)));
   const spans = takesLeadIn
     ? addLeadIn(voice, getTakeawayLeadIns(voice, plan), bare, limit)
     : bare;

@@ -14,17 +14,16 @@ export type Layout = 'lines' | 'inline' | 'paragraphs';
 const MAX_LEAD_WORD_COUNT = 20;
 /** The share by which a sentence of a professional post may grow within the post's limit. */
 const PRO_POST_GROWTH_RATE = 0.05;
-/** The analysis rates every sentence of a block quotation at most this high. */
-const MAX_QUOTED_QUALITY = 0.3;
+
 const DOUBLE_QUOTE_PATTERN = /["“”]/g;
 
 export function isHeadline({ unit }: Excerpt): boolean {
   return unit.kind !== 'sentence';
 }
 
-/** True when `unit` may be in a block quotation, or its paragraph has an open one. */
+/** True when `unit` is in a block quotation, or its paragraph has an open one. */
 function isInsideQuotation({ units }: SourceAnalysis, unit: Unit): boolean {
-  if (unit.quality <= MAX_QUOTED_QUALITY) return true;
+  if (unit.isQuoted) return true;
   let markCount = 0;
   for (
     let index = unit.index - 1;

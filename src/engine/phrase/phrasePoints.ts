@@ -132,7 +132,6 @@ function startsNewSubject(point: Point): boolean {
   return (
     !point.lead &&
     !point.isListed &&
-    point.pool.length > 0 &&
     unit.isBlockStart &&
     !unit.isNarrative &&
     !unit.needsPrevious &&
@@ -158,12 +157,11 @@ export function phrasePoint(
     phraseWithLead(pointVoice, point, layout, elaborationOffset, limit)
   );
   const transitionOffset = getConnectorOffset(position, 2);
-  // Repurpose takes one transition at most, and Summarise and speech take none.
+  // A transition may join unrelated points, so only the operations that add words use one.
   const isDue =
     transitionOffset !== null &&
     !voice.analysis.isSpeech &&
-    operation !== 'summarise' &&
-    (operation !== 'repurpose' || transitionOffset === 0);
+    (operation === 'expand' || operation === 'rewrite');
   return isDue && layout !== 'stacked' && startsNewSubject(point)
     ? addLeadIn(voice, voice.phrases.transitions, spans, limit, {
         offset: transitionOffset,

@@ -13,8 +13,6 @@ import { isAvailable, markUsed, type Selection } from './selection';
 import { splitClauses } from './shorten';
 import type { Excerpt, FormatBudget, Plan } from './types';
 
-const MIN_FILLER_POINT_SCORE = 0.2;
-
 export function countMissingPoints(plan: Plan, budget: FormatBudget): number {
   const setupCount = budget.countsSetupAsPoint && plan.setup.length > 0 ? 1 : 0;
   return budget.minPointCount - setupCount - plan.points.length;
@@ -117,9 +115,8 @@ export function completePlan(
       plan.outline = { ...plan.outline, isSequential: true };
     }
   };
-  addPoints(selection, plan, budget, getMissingCount(), MIN_FILLER_POINT_SCORE);
   divideAll(false);
-  addPoints(selection, plan, budget, getMissingCount(), -Infinity);
+  addPoints(selection, plan, budget, getMissingCount(), Infinity);
   if (getMissingCount() > 0) addRemainingText(selection, plan, budget);
   divideAll(true);
 }

@@ -1,28 +1,34 @@
 import { sumWords } from '../analyze/outline/segments';
-import type { Outline } from '../analyze/types';
+import type { Outline, Segment } from '../analyze/types';
 import type { Operation } from '../types';
+import { addPoints } from './addPoints';
 import { applyInclusions } from './applyInclusions';
 import { completePlan, countMissingPoints } from './completePlan';
-import { sumSizes } from './excerpts';
-import { extendPlan } from './extendPlan';
+import { createEmptyPlan, getPlanExcerpts, getSmallerLimit, sumSizes } from './excerpts';
+import { restoreConnectives } from './passages';
 import { planOpening } from './planOpening';
-import { planPoints } from './planPoints';
+import { MIN_SHARE_WORD_COUNT, planPoints } from './planPoints';
 import { planProse } from './planProse';
-import { planTakeaway } from './planTakeaway';
+import { selectTakeaway } from './planTakeaway';
 import { reorderPoints } from './reorderPoints';
+import { findRequiredHook } from './requiredHook';
 import { resizePlan } from './resizePlan';
-import { createSelection, type Preferences } from './selection';
-import { selectOutline } from './selectOutline';
-import { selectSegments } from './selectSegments';
-import { trimPlan } from './trimPlan';
-import type { FormatBudget, Plan } from './types';
+import { selectHook } from './selectHook';
+import { createSelection, markUsed, type Preferences, type Selection } from './selection';
+import { listUnits, selectOutline } from './selectOutline';
+import { hasClaimLeads, selectSegments } from './selectSegments';
+import type { FormatBudget, Passage, Plan } from './types';
 
 /** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
-const MAX_SOURCE_RATIO = 0.62;
+const MAX_SOURCE_RATIO = 0.68;
 /** A short source is used almost whole, since every gap in it shows. */
 const SHORT_SOURCE_RATIO = 0.9;
-const SHORT_SOURCE_WORD_COUNT = 300;
-const MIN_USABLE_QUALITY = 0.55;
+
+const MAX_USABLE_FLAW = 0.5;
+/** Few stretches of a recording stay fluent and on one topic for longer. */
+const RECORDING_RATIO = 0.5;
+const MAX_TAKEAWAY_RATIO = 1.4;
+const MIN_TAKEAWAY_WORD_COUNT = 18;
 const MAX_SHORT_SOURCE_WORD_COUNT = 600;
 const MIN_WORD_COUNTS = { shortSource: 100, longSource: 160 };
 const TYPICAL_HOOK_WORD_COUNT = 10;
@@ -48,19 +54,81 @@ function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {
 /** The number of the source's words that Repurpose may use. */
 function getAvailableWordCount({ analysis: { units } }: Preferences): number {
   const usableWordCount = sumWords(
-    units.filter(({ quality }) => quality > MIN_USABLE_QUALITY)
+    units.filter(({ quality, ratings }) => quality > 0 && ratings.flaw < MAX_USABLE_FLAW)
   );
   const isShort = sumWords(units) <= MAX_SHORT_SOURCE_WORD_COUNT;
   return Math.max(
     isShort ? MIN_WORD_COUNTS.shortSource : MIN_WORD_COUNTS.longSource,
-    isShort ? Math.min(usableWordCount * SHORT_SOURCE_RATIO, SHORT_SOURCE_WORD_COUNT) : 0,
+    isShort ? usableWordCount * SHORT_SOURCE_RATIO : 0,
     usableWordCount * MAX_SOURCE_RATIO
   );
 }
 
 function toProse(outline: Outline): Outline {
-  const segments = outline.segments.map(({ units }) => ({ lead: null, units }));
-  return { ...outline, kind: 'passages', segments };
+  if (outline.kind === 'passages') return outline;
+  const units = listUnits(outline).slice(outline.introduction.length);
+  return { ...outline, kind: 'passages', segments: [{ lead: null, units }], ending: [] };
+}
+
+/** The words that are too few to support every lead go to the setup. */
+function getSetupWordCount(
+  plan: Plan,
+  budget: FormatBudget,
+  segments: Segment[]
+): number {
+  const spareWordCount =
+    budget.wordCount -
+    sumSizes(plan.hook).wordCount -
+    budget.takeawayWordCount -
+    sumWords(segments.flatMap(({ lead }) => lead ?? []));
+  const isTight =
+    spareWordCount - budget.setupWordCount < MIN_SHARE_WORD_COUNT * segments.length;
+  return isTight && hasClaimLeads(segments)
+    ? Math.max(budget.setupWordCount, spareWordCount)
+    : budget.setupWordCount;
+}
+
+/** Fills `plan`, in place, with one point for each of the author's `segments`. */
+function planSegments(
+  selection: Selection,
+  plan: Plan,
+  budget: FormatBudget,
+  hook: Passage | null,
+  segments: Segment[]
+): void {
+  // An optional setup gives way to the last item of a list.
+  if (plan.setup.length === 0 && segments.length <= budget.maxListedCount)
+    planOpening(
+      selection,
+      plan,
+      { ...budget, setupWordCount: getSetupWordCount(plan, budget, segments) },
+      hook,
+      segments.length
+    );
+  const limit = getSmallerLimit(budget.takeawayLimit, {
+    wordCount: Math.max(
+      MIN_TAKEAWAY_WORD_COUNT,
+      MAX_TAKEAWAY_RATIO * budget.takeawayWordCount
+    ),
+    characterCount: Infinity,
+  });
+  const takeaway = selectTakeaway(
+    selection,
+    plan.outline,
+    { limit },
+    selection.variantIndex
+  );
+  plan.takeaway = markUsed(
+    selection,
+    restoreConnectives(takeaway?.excerpts ?? [], undefined, budget.takeawayLimit)
+  );
+  planPoints(
+    selection,
+    plan,
+    segments,
+    budget,
+    budget.wordCount - sumSizes(getPlanExcerpts(plan)).wordCount
+  );
 }
 
 function buildPlan(
@@ -80,40 +148,35 @@ function buildPlan(
     budget,
     budget.wordCount - frameWordCount
   );
-  const listedCount = segments.filter(({ lead }) => lead).length;
-  const hookRotation = preferences.variantIndex + (operation === 'rewrite' ? 1 : 0);
-  const { hook, setup } = planOpening(
+  const plan = createEmptyPlan(segments.length > 0 ? outline : toProse(outline));
+
+  // Under a subject or a title, the user's hook opens the body.
+  const requiredHook = findRequiredHook(selection, budget);
+  markUsed(selection, requiredHook?.excerpts ?? []);
+  if (requiredHook && budget.hookKind === 'headline') plan.setup = requiredHook.excerpts;
+  const rotation = preferences.variantIndex + (operation === 'rewrite' ? 1 : 0);
+  const hook =
+    requiredHook && budget.hookKind !== 'headline'
+      ? requiredHook
+      : selectHook(selection, plan.outline, budget, segments.length, rotation);
+  plan.hook = markUsed(
     selection,
-    outline,
-    budget,
-    listedCount,
-    hookRotation
+    restoreConnectives(hook?.excerpts ?? [], undefined, budget.hookLimit)
   );
-  const takeaway = planTakeaway(
-    selection,
-    segments.length > 0 ? outline : toProse(outline),
-    budget
-  );
-  const bodyWordCount = Math.min(
-    budget.bodyLimit.wordCount,
-    budget.wordCount - sumSizes([...hook, ...setup, ...takeaway]).wordCount
-  );
-  const plan: Plan = {
-    outline,
-    hook,
-    setup: segments.length > budget.maxListedCount ? [] : setup,
-    points: [],
-    takeaway,
-    closing: [],
-    isSourceShort: false,
-    unmetOverrideIndexes: [],
-  };
-  if (segments.length > 0) planPoints(selection, plan, segments, budget, bodyWordCount);
-  else planProse(selection, plan, budget, bodyWordCount);
+
+  if (segments.length > 0) planSegments(selection, plan, budget, hook, segments);
+  else planProse(selection, plan, budget, hook);
   completePlan(selection, plan, budget);
-  extendPlan(selection, plan, budget, operation === 'expand');
-  if (operation === 'summarise' || operation === 'expand')
-    trimPlan(plan, budget, preferences.analysis.isEnglish);
+  if (operation === 'expand') {
+    const shortfall = budget.wordCount - sumSizes(getPlanExcerpts(plan)).wordCount;
+    addPoints(
+      selection,
+      plan,
+      budget,
+      budget.maxPointCount - plan.points.length,
+      shortfall
+    );
+  }
   applyInclusions(selection, plan, budget);
   plan.isSourceShort = countMissingPoints(plan, budget) > 0;
   return plan;
@@ -127,7 +190,10 @@ export function createPlan(
 ): Plan {
   const budget = scaleBudget(
     formatBudget,
-    Math.min(formatBudget.wordCount, getAvailableWordCount(preferences))
+    Math.min(
+      formatBudget.wordCount * (preferences.analysis.isSpeech ? RECORDING_RATIO : 1),
+      getAvailableWordCount(preferences)
+    )
   );
   const plan = buildPlan(
     preferences,

@@ -1,4 +1,4 @@
-import type { Unit } from '../analyze/types';
+import type { Outline, Unit } from '../analyze/types';
 import { measureText, type TextSize } from '../text/textLimit';
 import type { Excerpt, FormatBudget, Plan, Point } from './types';
 
@@ -81,6 +81,19 @@ export function getRemainingLimit(
     pointLimit,
     subtractSize(budget.bodyLimit, points.flatMap(getPointExcerpts))
   );
+}
+
+export function createEmptyPlan(outline: Outline): Plan {
+  return {
+    outline,
+    hook: [],
+    setup: [],
+    points: [],
+    takeaway: [],
+    closing: [],
+    isSourceShort: false,
+    unmetOverrideIndexes: [],
+  };
 }
 
 export function createPoint(support: Excerpt[]): Point {

@@ -1,174 +1,139 @@
-import type { Outline, Unit } from '../analyze/types';
+import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
+import type { Outline } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import { sumSizes } from './excerpts';
-import { findRequiredHook } from './requiredHook';
-import { repeats } from './scorePassage';
-import type { Passage } from './selectPassage';
-import { findHooks } from './selectHook';
-import { markUsed, pickCandidate, type Selection } from './selection';
-import { findBridge, findSetup, opensWithSmallTalk } from './selectSetup';
-import type { Excerpt, FormatBudget } from './types';
+import { findExtract } from './findExtract';
+import { findOpenings } from './findFrames';
+import { getForms, restoreConnectives } from './passages';
+import { isRestatement } from './scores';
+import {
+  isAvailable,
+  keepsPromise,
+  markUsed,
+  toExcerpt,
+  type Selection,
+} from './selection';
+import type { Excerpt, FormatBudget, Passage, Plan } from './types';
 
-interface Opening {
-  hook: Excerpt[];
-  setup: Excerpt[];
-}
-
-const PAIRED_HOOK_COUNT = 5;
-const SETUP_WEIGHT = 0.35;
-const SUBTITLE_WEIGHT = 0.8;
-const MIN_SUBTITLE_SCORE = 0.15;
-/** The score of a missing setup, by whether the format can omit it. */
-const MISSING_SETUP_SCORES = { optional: 0.4, required: -1 };
-const MAX_MOVABLE_DEPENDENCY = 0.2;
-const MIN_SUBTITLE_STEM_COUNT = 3;
-const HOOK_TOLERANCE = 0.45;
-const MIN_SCORE_WITH_TOPIC = 0.75;
 const MAX_BRIDGE_RATIO = 0.7;
+const MIN_BRIDGE_QUALITY = 0.7;
+const MIN_SUBTITLE_STEM_COUNT = 2;
+const SUBTITLE_WORD_COUNT = 14;
+const LENGTH_RATIOS = { min: 0.6, max: 1.25 };
+const MIN_MAX_WORD_COUNT = 20;
+const SHORTFALL_COST = 0.02;
+/** The least score of a setup, by whether the format can omit it. */
+const MIN_SCORES = { optional: -2, required: -2.8 };
 
-const compareScores = (left: Passage, right: Passage): number => right.score - left.score;
-
-/** Below this score, the topic or the tone's own hook is better than the author's sentence. */
-function getMinHookScore(
-  { analysis: { topic, isEnglish, titleUnit } }: Selection,
-  { hookKind }: FormatBudget
-): number {
-  if (hookKind === 'sentence' || !isEnglish) return -Infinity;
-  return topic && (!titleUnit || topic.includes(' ')) ? MIN_SCORE_WITH_TOPIC : -Infinity;
-}
-
-/** True for a timeless statement on the subject, which loses nothing when it is moved up. */
-function canPrecedeOpening(unit: Unit): boolean {
+/** True when `hook` is a title under which `excerpts` fit and add to it. */
+export function canFollowTitle(
+  hook: Excerpt[],
+  excerpts: Excerpt[],
+  { titledHookLimit }: FormatBudget
+): boolean {
+  const [title] = hook;
   return (
-    unit.namesSubject &&
-    !unit.isNarrative &&
-    !unit.isReversal &&
-    unit.dependency < MAX_MOVABLE_DEPENDENCY &&
-    unit.referenceStems.length === 0 &&
-    (unit.cues.has('problem') || unit.cues.has('generalization') || unit.isQuestion)
+    titledHookLimit !== undefined &&
+    hook.length === 1 &&
+    title.unit.kind !== 'sentence' &&
+    excerpts.length > 0 &&
+    excerpts.flatMap(({ unit }) => unit.stems).length >= MIN_SUBTITLE_STEM_COUNT &&
+    excerpts.every(
+      ({ unit }) =>
+        unit.kind === 'sentence' && !unit.isListItem && !isRestatement(unit, title.unit)
+    ) &&
+    isWithinLimit(sumSizes([title, ...excerpts]), titledHookLimit)
   );
 }
 
-/** Adds the title above each sentence that adds to it. A weak sentence lowers the title's score. */
-function addTitledHooks(
-  { analysis }: Selection,
-  hooks: Passage[],
-  outline: Outline,
-  { titledHookLimit }: FormatBudget
-): Passage[] {
-  const title = hooks.find(({ excerpts }) => excerpts[0].unit.kind !== 'sentence');
-  if (!title || !titledHookLimit) return hooks;
-  const [{ unit: titleUnit }] = title.excerpts;
-  const firstSentence = opensWithSmallTalk(analysis, outline)
-    ? undefined
-    : outline.introduction.find(
-        ({ kind, role }) => kind === 'sentence' && role !== 'boilerplate'
-      );
-  const titledHooks = hooks
-    .filter(
-      ({ excerpts: [{ unit }, ...sequels] }) =>
-        (unit.stems.length >= MIN_SUBTITLE_STEM_COUNT || sequels.length > 0) &&
-        unit.kind === 'sentence' &&
-        !unit.isListItem &&
-        !unit.text.includes(': ') &&
-        (unit === firstSentence || canPrecedeOpening(unit)) &&
-        !repeats(unit, titleUnit)
-    )
-    .map(({ excerpts, score }) => ({
-      excerpts: [...title.excerpts, ...excerpts],
-      score: title.score + SUBTITLE_WEIGHT * (Math.min(score, 1) - MIN_SUBTITLE_SCORE),
-    }))
-    .filter(({ excerpts }) => isWithinLimit(sumSizes(excerpts), titledHookLimit));
-  // A sentence that hooks as well as the title does needs no title.
-  return [
-    ...hooks.map((hook) =>
-      hook.score > title.score ? { ...hook, score: hook.score + SUBTITLE_WEIGHT } : hook
+/** The author's own sentence that introduces the list, such as "Here's why." */
+function findBridge(
+  selection: Selection,
+  { introduction, kind }: Outline,
+  setup: Excerpt[],
+  listedCount: number
+): Excerpt | null {
+  const unit = introduction[introduction.length - 1];
+  if (kind !== 'list' || unit?.kind !== 'sentence') return null;
+  const isUsable =
+    (unit.cues.has('signpost') || unit.promisedCount === listedCount) &&
+    keepsPromise(unit, listedCount) &&
+    unit.quality >= MIN_BRIDGE_QUALITY &&
+    isAvailable(selection, unit) &&
+    (!unit.needsPrevious || setup.at(-1)?.unit.index === unit.index - 1);
+  const text = endsWithColon(unit)
+    ? closeLeadIn(unit.standaloneText)
+    : unit.standaloneText;
+  return isUsable && text ? toExcerpt(selection, unit, text) : null;
+}
+
+function findSetup(
+  selection: Selection,
+  { introduction }: Outline,
+  budget: FormatBudget,
+  hook: Passage | null,
+  listedCount: number
+): Excerpt[] {
+  const pool = introduction.filter((unit) => keepsPromise(unit, listedCount));
+  const options = { limit: budget.setupLimit };
+  const hasSubtitle = budget.titledHookLimit && hook?.excerpts[0].unit.kind === 'title';
+  const wordCount = budget.setupWordCount + (hasSubtitle ? SUBTITLE_WORD_COUNT : 0);
+  const extract = findExtract(selection.analysis, {
+    openings: findOpenings(selection, pool, options, hook).filter(
+      ({ excerpts }) => excerpts.length === 1
     ),
-    ...titledHooks,
-  ];
+    steps: pool.flatMap((unit) => getForms(selection, unit, options)),
+    closings: [],
+    scoreBareStart: () => -Infinity,
+    scoreBareEnd: () => 0,
+    bodyLimit: budget.setupLimit,
+    minWordCount: LENGTH_RATIOS.min * wordCount,
+    maxWordCount: Math.max(MIN_MAX_WORD_COUNT, LENGTH_RATIOS.max * wordCount),
+    shortfallCost: SHORTFALL_COST,
+    minStepCount: 0,
+  });
+  const minScore = MIN_SCORES[budget.isSetupOptional ? 'optional' : 'required'];
+  return extract?.opening && extract.score > minScore
+    ? [extract.opening, ...extract.steps].flatMap(({ excerpts }) => excerpts)
+    : [];
 }
 
-function selectPair(
-  selection: Selection,
-  outline: Outline,
-  budget: FormatBudget,
-  listedCount: number,
-  rotation: number
-): Opening {
-  const missingSetupScore =
-    MISSING_SETUP_SCORES[budget.isSetupOptional ? 'optional' : 'required'];
-  const pairWithSetup = (
-    hook: Excerpt[],
-    hookScore: number
-  ): Opening & { score: number } => {
-    const setup = findSetup(selection, outline, budget, hook, listedCount);
-    return {
-      hook,
-      setup: setup?.excerpts ?? [],
-      score: hookScore + SETUP_WEIGHT * (setup?.score ?? missingSetupScore),
-    };
-  };
-  const minScore = getMinHookScore(selection, budget);
-  const hooks = findHooks(selection, outline, budget, listedCount)
-    .filter(({ score }) => score >= minScore)
-    .sort(compareScores);
-  const pairs = addTitledHooks(selection, hooks, outline, budget)
-    .sort(compareScores)
-    .slice(0, PAIRED_HOOK_COUNT)
-    .map(({ excerpts, score }) => pairWithSetup(excerpts, score));
-  // With no phrase to vary, only another hook makes a variant differ.
-  const tolerance = selection.analysis.isEnglish ? HOOK_TOLERANCE : Infinity;
-  return pickCandidate(pairs, rotation, tolerance) ?? pairWithSetup([], 0);
+/** `excerpts` without as many of its last sentences as exceed the setup's limit. */
+function fitSetup(excerpts: Excerpt[], budget: FormatBudget): Excerpt[] {
+  const isComplete =
+    isWithinLimit(sumSizes(excerpts), budget.setupLimit) &&
+    !excerpts.at(-1)?.unit.needsNext;
+  return isComplete ? excerpts : fitSetup(excerpts.slice(0, -1), budget);
 }
 
-/** Uses the user's hook where it fits. Under a subject or a title, it opens the body. */
-function selectOpening(
-  selection: Selection,
-  outline: Outline,
-  budget: FormatBudget,
-  listedCount: number,
-  rotation: number
-): Opening {
-  const requiredHook = findRequiredHook(selection, budget);
-  if (!requiredHook) return selectPair(selection, outline, budget, listedCount, rotation);
-  markUsed(selection, requiredHook);
-  if (budget.hookKind === 'headline') {
-    return {
-      hook: selectPair(selection, outline, budget, listedCount, rotation).hook,
-      setup: requiredHook,
-    };
-  }
-  return {
-    hook: requiredHook,
-    setup:
-      findSetup(selection, outline, budget, requiredHook, listedCount)?.excerpts ?? [],
-  };
-}
-
-/** Selects the hook and the setup as a pair, from before the first point. */
+/** Sets the setup of a list, in place, from the text before it. A title takes the first sentence. */
 export function planOpening(
   selection: Selection,
-  outline: Outline,
+  plan: Plan,
   budget: FormatBudget,
-  listedCount: number,
-  rotation: number
-): Opening {
-  const { hook, setup } = selectOpening(
-    selection,
-    outline,
-    budget,
-    listedCount,
-    rotation
+  hook: Passage | null,
+  listedCount: number
+): void {
+  const excerpts = findSetup(selection, plan.outline, budget, hook, listedCount);
+  const [first, second] = excerpts;
+  const isSubtitle =
+    first &&
+    !first.unit.needsNext &&
+    (second !== undefined || budget.isSetupOptional) &&
+    canFollowTitle(plan.hook, [first], budget);
+  if (isSubtitle) plan.hook = [...plan.hook, ...excerpts.splice(0, 1)];
+  plan.setup = restoreConnectives(
+    fitSetup(excerpts, budget),
+    plan.hook.at(-1),
+    budget.setupLimit
   );
-  markUsed(selection, [...hook, ...setup]);
-  const bridge = findBridge(selection, outline, listedCount);
-  if (!bridge) return { hook, setup };
+  markUsed(selection, [...plan.hook, ...plan.setup]);
+
+  const bridge = findBridge(selection, plan.outline, plan.setup, listedCount);
+  if (!bridge) return;
   const isBrief =
-    setup.length === 0 ||
+    plan.setup.length === 0 ||
     bridge.size.wordCount <= budget.setupWordCount * MAX_BRIDGE_RATIO;
-  const fits = isWithinLimit(sumSizes([...setup, bridge]), budget.setupLimit);
-  return {
-    hook,
-    setup: isBrief && fits ? [...setup, ...markUsed(selection, [bridge])] : setup,
-  };
+  if (isBrief && isWithinLimit(sumSizes([...plan.setup, bridge]), budget.setupLimit))
+    plan.setup.push(...markUsed(selection, [bridge]));
 }

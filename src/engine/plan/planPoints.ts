@@ -1,36 +1,33 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
-import type { Segment, SentenceRole, Unit } from '../analyze/types';
+import type { Segment, Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
-import { createExcerpt, getPointExcerpts, getRemainingLimit, sumSizes } from './excerpts';
-import { isMaxim } from './rankTakeaways';
-import { repeats } from './scorePassage';
+import {
+  createExcerpt,
+  createPoint,
+  getPointExcerpts,
+  getRemainingLimit,
+  getSmallerLimit,
+  subtractSize,
+  sumSizes,
+} from './excerpts';
+import { findSupport } from './findSupport';
+import { packPoints } from './packPoints';
+import { restoreConnectives } from './passages';
 import { isAvailable, isIncluded, markUsed, type Selection } from './selection';
-import { findPassage, type Passage } from './selectPassage';
 import { isSelfSufficient, needsSupport } from './selectSegments';
 import { getShortForms } from './shorten';
 import type { Excerpt, FormatBudget, Plan, Point } from './types';
 
-const MIN_SUPPORT_WORD_COUNT = 7;
-/** The minimum score of support for a lead that is complete without it. */
-const MIN_OPTIONAL_SCORE = 0.55;
-/** The minimum score of a point that is not an item of the author's list. */
-const MIN_PASSAGE_SCORE = 0.4;
-/** Support that is shorter than this part of a point seldom reaches what the lead promises. */
-const MIN_SUPPORT_RATIO = 0.68;
-const AMPLE_SUPPORT_WORD_COUNT = 28;
-/** Applies where the support has to make the point, because no lead does. */
-const SHORTFALL_PENALTY = 0.45;
-const CONDITION_PATTERN = /^(?:If|Depending|Unless|In case) /;
-const ROLE_BONUSES: Partial<Record<SentenceRole, number>> = {
-  conclusion: 0.4,
-  advice: 0.2,
-};
-const MAX_INTRODUCTION_DISTANCE = 3;
-const DISTANCE_PENALTY = 0.02;
-const MAX_PENALIZED_DISTANCE = 10;
+/** With fewer words than this for each point, a lead that makes its point gets no support. */
+export const MIN_SHARE_WORD_COUNT = 7;
+/** A lead that needs support may exceed its share for one sentence of this length. */
+const MIN_REQUIRED_WORD_COUNT = 22;
+const SHARE_RATIOS = { min: 0.75, max: 1.25 };
+/** A point that would be this much longer than its target continues in a second one. */
+const MAX_POINT_RATIO = 1.3;
+/** Packing leaves a part of each point unused. */
+const FILL_RATIO = 0.8;
 const MIN_SUBHEADING_COUNT = 3;
-const HEADING_WORD_COUNT = 11;
-const MAX_HEADING_RISK = 0.25;
 
 function createLead(
   selection: Selection,
@@ -47,106 +44,6 @@ function createLead(
         ...getShortForms(unit, selection.analysis.isEnglish),
       ];
   return forms.find((form) => isWithinLimit(sumSizes([form]), limit)) ?? null;
-}
-
-export function canBeHeading({
-  size,
-  stems,
-  needsPrevious,
-  needsNext,
-  isFragment,
-  contextRisk,
-}: Unit): boolean {
-  return (
-    size.wordCount <= HEADING_WORD_COUNT &&
-    stems.length >= 2 &&
-    !needsPrevious &&
-    !needsNext &&
-    !isFragment &&
-    contextRisk < MAX_HEADING_RISK
-  );
-}
-
-/** Favours a general statement on the source's subject, which can head the point. */
-function getOpeningBonus(unit: Unit, budget: FormatBudget): number {
-  return (
-    0.3 * unit.sectionCentrality +
-    (canBeHeading(unit) ? budget.shortLeadBonus : 0) +
-    (unit.role === 'advice' || unit.role === 'conclusion' ? 0.1 : 0) +
-    (unit.cues.has('generalization') ? 0.05 : 0) +
-    (unit.namesSubject ? 0.12 : 0)
-  );
-}
-
-/** The risk of starting a section at `unit`, for a reader who has seen only its heading. */
-function getSkipPenalty(unit: Unit): number {
-  const isAccount = unit.isNarrative || (unit.isFirstPerson && unit.role !== 'advice');
-  return 0.6 * unit.dependency + (isAccount && unit.role !== 'conclusion' ? 0.15 : 0);
-}
-
-/** Favours the sentence that states the lead's idea over an anecdote that leads up to it. */
-function getSupportBonus(
-  lead: Unit,
-  unit: Unit,
-  isContinuation: boolean,
-  isListed: boolean
-): number {
-  const isRelevant = unit.stems.some((stem) => lead.stems.includes(stem));
-  if (lead.isQuestion && isContinuation && !repeats(unit, lead)) return 0.5;
-  if (!isListed && unit.cues.has('turningPoint')) return 0.45;
-  if (lead.kind !== 'heading')
-    return (isRelevant ? 0.1 : 0) + (isContinuation ? 0.15 : unit.isNarrative ? -0.2 : 0);
-  // Advice that opens with a condition is about a special case.
-  const isConditional =
-    unit.role === 'advice' && CONDITION_PATTERN.test(unit.standaloneText);
-  const pointBonus =
-    (isConditional ? undefined : ROLE_BONUSES[unit.role]) ?? (isMaxim(unit) ? 0.1 : 0);
-  const isAnecdote =
-    pointBonus === 0 &&
-    unit.isFirstPerson &&
-    (unit.isNarrative || unit.nameStems.length > 0 || !isRelevant);
-  const baseBonus =
-    0.35 * unit.sectionCentrality - (isContinuation ? 0 : getSkipPenalty(unit));
-  if (isSelfSufficient(lead) || isListed)
-    return baseBonus + pointBonus - (isAnecdote ? 0.45 : 0);
-  // A heading that only names a topic needs the section's own introduction of it.
-  const distance = unit.index - lead.index;
-  const introductionBonus =
-    distance > MAX_INTRODUCTION_DISTANCE || unit.dependency === 1
-      ? 0
-      : (isRelevant ? 0.25 : 0) + (isContinuation ? 0.1 : 0);
-  const distancePenalty =
-    DISTANCE_PENALTY * Math.min(distance - 1, MAX_PENALIZED_DISTANCE);
-  return baseBonus + pointBonus / 2 + introductionBonus - distancePenalty;
-}
-
-/** The best support for `point`. `previous` is the excerpt before the point. */
-export function findSupport(
-  selection: Selection,
-  plan: Plan,
-  point: Point,
-  budget: FormatBudget,
-  wordCount: number,
-  previous?: Excerpt
-): Passage | null {
-  const { lead, pool } = point;
-  return findPassage(selection, {
-    pool,
-    wordCount: Math.max(
-      Math.min(budget.pointWordCount * MIN_SUPPORT_RATIO, AMPLE_SUPPORT_WORD_COUNT),
-      Math.min(wordCount, budget.pointLimit.wordCount - (lead?.size.wordCount ?? 0))
-    ),
-    limit: getRemainingLimit(plan, budget, point),
-    shortfallPenalty:
-      lead && (lead.unit.kind === 'sentence' || isSelfSufficient(lead.unit))
-        ? 0
-        : SHORTFALL_PENALTY,
-    previous: lead ?? previous,
-    getStartBonus: (unit, isContinuation) =>
-      lead
-        ? getSupportBonus(lead.unit, unit, isContinuation, point.isListed)
-        : getOpeningBonus(unit, budget),
-  });
 }
 
 /** The subheadings of a section whose heading only names a topic, when all of them fit. */
@@ -174,6 +71,63 @@ function findSubheadings(
   return isUsable ? excerpts : [];
 }
 
+/** Adds about `wordCount` words of support to `point`, which may continue in one further point. */
+function addSupport(
+  selection: Selection,
+  plan: Plan,
+  point: Point,
+  budget: FormatBudget,
+  wordCount: number,
+  isRequired: boolean
+): void {
+  const limit = getRemainingLimit(plan, budget, point);
+  const isDivided =
+    plan.points.length < budget.maxPointCount &&
+    !budget.hasHeadedSections &&
+    (point.isListed
+      ? wordCount > limit.wordCount * FILL_RATIO
+      : wordCount > budget.pointWordCount * MAX_POINT_RATIO);
+  const capacity = isDivided
+    ? getSmallerLimit(
+        subtractSize(budget.bodyLimit, plan.points.flatMap(getPointExcerpts)),
+        {
+          wordCount: FILL_RATIO * (limit.wordCount + budget.pointLimit.wordCount),
+          characterCount:
+            FILL_RATIO * (limit.characterCount + budget.pointLimit.characterCount),
+        }
+      )
+    : limit;
+  const maxWordCount = Math.max(
+    SHARE_RATIOS.max * wordCount,
+    isRequired ? MIN_REQUIRED_WORD_COUNT : 0
+  );
+  const totalLimit = getSmallerLimit(capacity, {
+    wordCount: maxWordCount,
+    characterCount: Infinity,
+  });
+  const { excerpts } = findSupport(selection, point, {
+    limit: getSmallerLimit(limit, totalLimit),
+    totalLimit,
+    minWordCount: Math.min(
+      SHARE_RATIOS.min * wordCount,
+      FILL_RATIO * totalLimit.wordCount
+    ),
+    isRequired,
+  });
+  markUsed(selection, excerpts);
+  if (!isDivided || excerpts.length < 2) {
+    point.support = restoreConnectives(excerpts, point.lead ?? undefined, limit);
+    return;
+  }
+  const leads = point.lead ? [point.lead] : [];
+  const [first, second] = packPoints([...leads, ...excerpts], undefined, budget, {
+    minCount: 1,
+    maxCount: 2,
+  });
+  point.support = first.slice(leads.length);
+  if (second) plan.points.splice(plan.points.indexOf(point) + 1, 0, createPoint(second));
+}
+
 /** Sets `plan.points`, one per segment. `wordCount` is the target for all of them together. */
 export function planPoints(
   selection: Selection,
@@ -198,31 +152,16 @@ export function planPoints(
 
   const isComplete = ({ lead }: Point): boolean =>
     isListed && !needsSupport(lead?.unit ?? null, segments);
-  let remainingWordCount =
+  const getRemainingWordCount = (): number =>
     wordCount - sumSizes(plan.points.flatMap(getPointExcerpts)).wordCount;
-  const isTight = remainingWordCount / plan.points.length < MIN_SUPPORT_WORD_COUNT;
-  const unsupported = plan.points.filter(
-    (point) => point.support.length === 0 && (!isTight || !isComplete(point))
-  );
-  let previous = [...plan.hook, ...plan.setup].pop();
+  const isTight = getRemainingWordCount() / plan.points.length < MIN_SHARE_WORD_COUNT;
+  // The point with the least text comes first, and leaves the rest of its share to the others.
+  const unsupported = plan.points
+    .filter((point) => point.support.length === 0 && (!isTight || !isComplete(point)))
+    .sort((left, right) => left.pool.length - right.pool.length);
   unsupported.forEach((point, position) => {
-    const passage = findSupport(
-      selection,
-      plan,
-      point,
-      budget,
-      remainingWordCount / (unsupported.length - position),
-      previous
-    );
-    const minScore = isComplete(point)
-      ? MIN_OPTIONAL_SCORE
-      : point.lead && isListed
-        ? -Infinity
-        : MIN_PASSAGE_SCORE;
-    if (passage && passage.score >= minScore)
-      point.support = markUsed(selection, passage.excerpts);
-    remainingWordCount -= sumSizes(point.support).wordCount;
-    previous = getPointExcerpts(point).pop() ?? previous;
+    const share = getRemainingWordCount() / (unsupported.length - position);
+    addSupport(selection, plan, point, budget, share, !isComplete(point));
   });
 
   const standsAlone = ({ lead }: Point): boolean =>

@@ -1,181 +1,142 @@
-import type { Unit } from '../analyze/types';
-import { isWithinLimit } from '../text/textLimit';
-import {
-  createExcerpt,
-  EXCERPT_OVERHEAD,
-  getRemainingLimit,
-  getSmallerLimit,
-  sumSizes,
-} from './excerpts';
-import { canBeHeading } from './planPoints';
-import type { Selection } from './selection';
-import { selectRuns } from './selectRuns';
-import type { Excerpt, FormatBudget, Plan } from './types';
+import { isWithinLimit, type TextSize } from '../text/textLimit';
+import { createPoint, getSmallerLimit, subtractSize, sumSizes } from './excerpts';
+import { findExtract, type Extract } from './findExtract';
+import { findClosings, findOpenings } from './findFrames';
+import { packPoints } from './packPoints';
+import { getForms, restoreConnectives } from './passages';
+import { canFollowTitle } from './planOpening';
+import { markUsed, type Selection } from './selection';
+import { listUnits } from './selectOutline';
+import type { Excerpt, FormatBudget, Passage, Plan } from './types';
+import { getWeights } from './weights';
 
-/** A takeaway within this many units of the end closes the source, so no point follows it. */
-const MAX_CLOSING_DISTANCE = 6;
-const MIN_SENTENCE_LIMIT = 16;
-const MAX_SHARE_RATIO = 1.4;
-const BREAK_COSTS = {
-  midParagraph: 0.15,
-  beforeDependent: 0.45,
-  afterLeadIn: 5,
-  insideList: 0.5,
-  spannedGap: 0.9,
-  spannedLocalGap: 0.3,
-};
-const HEADING_BREAK_WEIGHT = 2.5;
-const POINT_COSTS = [0, 0.6, 3];
+const ABSENCE_SCORES = { opening: -4, closing: -3.2 };
+const LENGTH_RATIOS = { min: 0.85, max: 1.08 };
 
-const isAdjacent = (left: Excerpt, right: Excerpt): boolean =>
-  left.unit.index + 1 === right.unit.index;
+const MIN_SENTENCE_LIMIT = 18;
+const MAX_SHARE_RATIO = 1.5;
+const MAX_FRAME_RATIO = 1.4;
+/** Packing leaves a part of each point unused. */
+const FILL_RATIO = 0.78;
+const MAX_RETRY_COUNT = 3;
+const RETRY_RATIO = 0.9;
 
-function getBreakCost(previous: Excerpt, next: Excerpt, budget: FormatBudget): number {
-  const headingBonus = canBeHeading(next.unit)
-    ? HEADING_BREAK_WEIGHT * budget.shortLeadBonus
-    : 0;
-  if (!isAdjacent(previous, next)) return -headingBonus;
-  return (
-    (previous.unit.needsNext || previous.unit.isQuestion ? BREAK_COSTS.afterLeadIn : 0) +
-    (next.unit.needsPrevious
-      ? BREAK_COSTS.beforeDependent * (next.unit.isFragment ? 3 : 1)
-      : 0) +
-    (next.unit.isBlockStart
-      ? 0
-      : BREAK_COSTS.midParagraph * (previous.unit.isBlockStart ? 3 : 1)) +
-    (previous.unit.isListItem && next.unit.isListItem && next.unit.isFragment
-      ? BREAK_COSTS.insideList
-      : 0) -
-    headingBonus
-  );
+function limitWordCount(limit: TextSize, wordCount: number): TextSize {
+  return getSmallerLimit(limit, { wordCount, characterCount: Infinity });
 }
 
-/** Optimal line breaking: divides `excerpts` into groups near the target length, within the limit. */
-function packExcerpts(
-  excerpts: Excerpt[],
+function findProseExtract(
+  selection: Selection,
+  plan: Plan,
   budget: FormatBudget,
-  targetWordCount: number,
-  pointCost: number
-): Excerpt[][] {
-  const costs = [0];
-  const starts = [0];
-  for (let end = 1; end <= excerpts.length; end += 1) {
-    const size = { wordCount: 0, characterCount: 0 };
-    let gapCost = 0;
-    costs[end] = Infinity;
-    for (let start = end - 1; start >= 0; start -= 1) {
-      const [excerpt, next] = [excerpts[start], excerpts[start + 1]];
-      size.wordCount += excerpt.size.wordCount;
-      size.characterCount += excerpt.size.characterCount + EXCERPT_OVERHEAD;
-      if (start < end - 1) {
-        if (!isWithinLimit(size, budget.pointLimit)) break;
-        const isLocal = excerpt.unit.blockIndex === next.unit.blockIndex;
-        if (!isAdjacent(excerpt, next))
-          gapCost += isLocal ? BREAK_COSTS.spannedLocalGap : BREAK_COSTS.spannedGap;
-      }
-      const breakCost =
-        start > 0 ? getBreakCost(excerpts[start - 1], excerpt, budget) : 0;
-      const cost =
-        costs[start] +
-        pointCost +
-        gapCost +
-        breakCost +
-        1.5 * (size.wordCount / targetWordCount - 1) ** 2;
-      if (cost < costs[end]) [costs[end], starts[end]] = [cost, start];
-    }
-  }
-  const groups: Excerpt[][] = [];
-  for (let end = excerpts.length; end > 0; end = starts[end])
-    groups.unshift(excerpts.slice(starts[end], end));
-  return groups;
-}
-
-/** Removes a connective where the sentence that it joins is not directly before it. */
-function detachConnective(
-  excerpt: Excerpt,
-  previous: Excerpt | undefined,
-  opensPoint: boolean
-): Excerpt {
-  const { unit } = excerpt;
-  const isJoined =
-    previous !== undefined &&
-    isAdjacent(previous, excerpt) &&
-    previous.unit.kind === 'sentence' &&
-    (!opensPoint || unit.isReversal);
-  const isUnchanged =
-    excerpt.isRequired || excerpt.isClipped || (isJoined && !unit.isEnumerated);
-  return isUnchanged ? excerpt : createExcerpt(unit, unit.standaloneText);
-}
-
-/** The units between the setup and the takeaway. */
-function getBodyUnits({ outline, setup, takeaway }: Plan): Unit[] {
-  const units = [
-    ...outline.introduction,
-    ...outline.segments.flatMap((segment) => segment.units),
-    ...outline.ending,
-  ];
-  const start = setup[setup.length - 1]?.unit.index ?? -1;
-  const takeawayIndex = takeaway[0]?.unit.index ?? -1;
-  const isClosing =
-    units.filter(({ index, quality }) => index > takeawayIndex && quality > 0.5).length <=
-    MAX_CLOSING_DISTANCE;
-  return units.filter(
-    ({ index }) => index > start && (!isClosing || index < takeawayIndex)
+  hook: Passage | null,
+  wordCount: number
+): Extract | null {
+  const pool = listUnits(plan.outline);
+  const { pointLimit, bodyLimit, minPointCount, maxPointCount } = budget;
+  const opensWithHook = !hook && budget.hookKind === 'sentence';
+  // A few long sentences would use up a small budget before it has its required points.
+  const sentenceWordCount = Math.max(
+    MIN_SENTENCE_LIMIT,
+    (MAX_SHARE_RATIO * wordCount) / (minPointCount + 2)
   );
+  const stepOptions = { limit: limitWordCount(pointLimit, sentenceWordCount) };
+  const openingLimit = getSmallerLimit(
+    stepOptions.limit,
+    opensWithHook ? budget.hookLimit : budget.setupLimit
+  );
+  const closingLimit = limitWordCount(
+    budget.takeawayLimit,
+    Math.max(MIN_SENTENCE_LIMIT, MAX_FRAME_RATIO * budget.takeawayWordCount)
+  );
+  const hasSetup = plan.setup.length > 0;
+  return findExtract(selection.analysis, {
+    openings: hasSetup
+      ? []
+      : findOpenings(
+          selection,
+          pool,
+          { limit: openingLimit },
+          opensWithHook ? null : hook
+        ),
+    steps: pool.flatMap((unit) => getForms(selection, unit, stepOptions)),
+    closings: findClosings(selection, pool, { limit: closingLimit }),
+    scoreBareStart: () => ABSENCE_SCORES.opening,
+    scoreBareEnd: () => ABSENCE_SCORES.closing,
+    bodyLimit: getSmallerLimit(bodyLimit, {
+      wordCount: FILL_RATIO * (maxPointCount + 1) * pointLimit.wordCount,
+      characterCount: FILL_RATIO * (maxPointCount + 1) * pointLimit.characterCount,
+    }),
+    minWordCount: LENGTH_RATIOS.min * wordCount,
+    maxWordCount: LENGTH_RATIOS.max * wordCount,
+    shortfallCost: getWeights(selection.analysis).shortfall,
+    minStepCount: minPointCount + (opensWithHook && !budget.isSetupOptional ? 1 : 0),
+  });
 }
 
-/** Sets `plan.points` for a source with no outline: selects runs of text, then packs them. */
+/** The hook with the opening that belongs to it, and the excerpts that remain for the body. */
+function divideExtract(
+  { opening, steps }: Extract,
+  hook: Passage | null,
+  budget: FormatBudget
+): [Excerpt[], Excerpt[]] {
+  const hookExcerpts = hook?.excerpts ?? [];
+  const openingExcerpts = opening?.excerpts ?? [];
+  const stepExcerpts = steps.flatMap(({ excerpts }) => excerpts);
+  const endsHook = opening && !opening.needsNext && budget.hookKind === 'sentence';
+  if (endsHook && !hook)
+    return [
+      restoreConnectives(openingExcerpts, undefined, budget.hookLimit),
+      stepExcerpts,
+    ];
+  const hasSpareStep =
+    steps.length > budget.minPointCount - (budget.countsSetupAsPoint ? 1 : 0);
+  return endsHook && hasSpareStep && canFollowTitle(hookExcerpts, openingExcerpts, budget)
+    ? [[...hookExcerpts, ...openingExcerpts], stepExcerpts]
+    : [hookExcerpts, [...openingExcerpts, ...stepExcerpts]];
+}
+
+/** Fills `plan`, in place, from one extract of a story, an argument or a recording. */
 export function planProse(
   selection: Selection,
   plan: Plan,
   budget: FormatBudget,
-  wordCount: number
+  hook: Passage | null
 ): void {
-  const units = getBodyUnits(plan);
-  // A few long sentences would use up a small budget before it has its required points.
-  const maxSentenceWordCount = Math.max(
-    MIN_SENTENCE_LIMIT,
-    (MAX_SHARE_RATIO * wordCount) / budget.minPointCount
-  );
-  const runBudget = {
-    ...budget,
-    pointLimit: getSmallerLimit(budget.pointLimit, {
-      wordCount: maxSentenceWordCount,
-      characterCount: Infinity,
-    }),
+  const setupCount = plan.setup.length > 0 ? 0 : 1;
+  const counts = {
+    minCount: budget.minPointCount + (budget.countsSetupAsPoint ? 0 : setupCount),
+    maxCount: budget.maxPointCount + setupCount,
   };
-  const opening = [...plan.hook, ...plan.setup].pop();
-  const excerpts = selectRuns(selection, units, runBudget, wordCount, {
-    previous: opening,
-    next: plan.takeaway[0],
-  });
-
-  const totalWordCount = sumSizes(excerpts).wordCount;
-  const targetWordCount = Math.max(
-    Math.min(budget.pointWordCount, totalWordCount / budget.minPointCount),
-    totalWordCount / budget.maxPointCount
+  let wordCount = Math.max(
+    1,
+    subtractSize({ ...budget.bodyLimit, wordCount: budget.wordCount }, [
+      ...plan.hook,
+      ...plan.setup,
+    ]).wordCount
   );
-  let groups: Excerpt[][] = [];
-  for (const pointCost of POINT_COSTS) {
-    groups = packExcerpts(excerpts, budget, targetWordCount, pointCost);
-    if (groups.length <= budget.maxPointCount) break;
+  for (let retryCount = 0; ; retryCount += 1) {
+    const extract = findProseExtract(selection, plan, budget, hook, wordCount);
+    if (!extract) return;
+    const [hookExcerpts, body] = divideExtract(extract, hook, budget);
+    const groups = packPoints(body, hookExcerpts.at(-1), budget, counts);
+    wordCount *= RETRY_RATIO;
+    if (groups.length > counts.maxCount && retryCount < MAX_RETRY_COUNT) continue;
+
+    const { closing } = extract;
+    const hasSetupGroup =
+      setupCount > 0 &&
+      groups.length > 1 &&
+      isWithinLimit(sumSizes(groups[0]), budget.setupLimit);
+    if (hasSetupGroup) plan.setup = groups.shift() ?? [];
+    plan.hook = hookExcerpts;
+    plan.points = groups.slice(0, budget.maxPointCount).map(createPoint);
+    plan.takeaway = restoreConnectives(
+      closing?.excerpts ?? [],
+      body.at(-1),
+      budget.takeawayLimit
+    );
+    markUsed(selection, [...hookExcerpts, ...body, ...plan.takeaway]);
+    return;
   }
-  groups.slice(0, budget.maxPointCount).forEach((group, position) => {
-    if (!isWithinLimit(sumSizes(group), getRemainingLimit(plan, budget))) return;
-    const nextIndex = groups[position + 1]?.[0].unit.index ?? Infinity;
-    plan.points.push({
-      lead: null,
-      support: group.map((excerpt, offset) =>
-        detachConnective(
-          excerpt,
-          excerpts[excerpts.indexOf(excerpt) - 1] ?? opening,
-          offset === 0
-        )
-      ),
-      pool: units.filter(
-        ({ index }) => index >= group[0].unit.index && index < nextIndex
-      ),
-      isListed: false,
-    });
-  });
 }

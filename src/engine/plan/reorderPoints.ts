@@ -1,7 +1,9 @@
 import { getPointExcerpts } from './excerpts';
-import { isMaxim, isOnSubject } from './rankTakeaways';
+
 import type { Preferences } from './selection';
 import type { Plan, Point } from './types';
+
+const MAX_MOVABLE_CONTEXT = 0.4;
 
 /** True for a point that reads on from the one before it. */
 function isContinuation(point: Point | undefined): boolean {
@@ -9,7 +11,7 @@ function isContinuation(point: Point | undefined): boolean {
   const [{ unit, text }] = point.support;
   return (
     unit.needsPrevious ||
-    point.pool.length === 0 ||
+    unit.ratings.context > MAX_MOVABLE_CONTEXT ||
     (unit.isReversal && text === unit.text)
   );
 }
@@ -17,13 +19,17 @@ function isContinuation(point: Point | undefined): boolean {
 /** Rewrite's order: the strongest point first. Steps and stories keep their order. */
 export function reorderPoints(
   { points, outline }: Plan,
-  { values, analysis }: Preferences
+  { values }: Preferences
 ): Point[] {
-  if (outline.isSequential || points.length < 2 || isContinuation(points[0]))
+  if (
+    outline.isSequential ||
+    points.length < 2 ||
+    (!points[0].lead && points[0].support[0].unit.needsPrevious)
+  )
     return points;
   const getStrength = (point: Point): number => {
     const [{ unit }] = getPointExcerpts(point);
-    return values[unit.index] - unit.contextRisk - 0.2 * unit.referenceStems.length;
+    return values[unit.index] - unit.ratings.context;
   };
   const byStrength = (left: Point, right: Point): number =>
     getStrength(right) - getStrength(left);
@@ -35,13 +41,11 @@ export function reorderPoints(
   const isMovable = (point: Point, position: number): boolean => {
     const next = points[position + 1];
     // Under headings, a point with no lead belongs to the heading before it.
-    // In prose, only a paragraph that opens with a general statement can come first.
+    // In prose, an event cannot come before those that lead to it.
     const [{ unit }] = getPointExcerpts(point);
     const isWholeSection = hasHeadings
       ? point.lead !== null && next?.lead !== null
-      : unit.isBlockStart &&
-        unit.dependency === 0 &&
-        (isMaxim(unit) || isOnSubject(analysis, unit));
+      : !unit.isNarrative;
     return (
       position > 0 && isWholeSection && !isContinuation(point) && !isContinuation(next)
     );

@@ -6,16 +6,20 @@ type PlanBuilder = (wordCount: number, preferences: Preferences) => Plan;
 
 /** Output length over that of Repurpose. A plan outside `min` and `max` is built again. */
 const LENGTH_RATIOS = {
-  summarise: { target: 0.4, min: 0.33, max: 0.5 },
+  summarise: { target: 0.4, min: 0.34, max: 0.5 },
   expand: { target: 1.55, min: 1.3, max: 1.68 },
 };
 const TYPICAL_PHRASE_WORD_COUNT = 7;
 const MIN_WORD_COUNT = 12;
 const MAX_RETRY_COUNT = 2;
+const CORRECTION_EXPONENT = 0.7;
 /** The hook, the setup and the takeaway. */
 const FRAME_PART_COUNT = 3;
 /** The longest sentence of a summary over the mean length of its parts, for each retry. */
 const SENTENCE_LENGTH_RATIOS = [1.6, 1.2];
+
+/** Added to the value of each sentence when a plan is too short, so that lower-ranked ones are used. */
+const SHORTFALL_BONUS = 0.7;
 
 /** The output has the tone's phrases beside the plan's words. */
 function estimateWordCount(plan: Plan): number {
@@ -36,15 +40,10 @@ function omitLongSentences(preferences: Preferences, maxWordCount: number): Pref
   };
 }
 
-/** A recording's outline holds only its best excerpts. This one has all of the later text. */
-function widenOutline(preferences: Preferences, { outline }: Plan): Preferences {
-  const { analysis } = preferences;
-  if (!analysis.isSpeech || outline.kind !== 'passages') return preferences;
-  const start = outline.introduction[outline.introduction.length - 1]?.index ?? -1;
-  const segments = [{ lead: null, units: analysis.units.slice(start + 1) }];
+function favourMoreSentences(preferences: Preferences): Preferences {
   return {
     ...preferences,
-    analysis: { ...analysis, outlines: [{ ...outline, segments, ending: [] }] },
+    values: preferences.values.map((value) => (value > 0 ? value + SHORTFALL_BONUS : 0)),
   };
 }
 
@@ -64,12 +63,12 @@ export function resizePlan(
   );
   let wordCount = targetWordCount;
   let best = buildPlan(wordCount, preferences);
+  let lastRatio = getRatio(best);
   for (let retry = 0; retry < MAX_RETRY_COUNT; retry += 1) {
     const ratio = getRatio(best);
     if ((ratio >= min && ratio <= max) || basePlan.isSourceShort) break;
-    wordCount *= Math.sqrt(target / ratio);
-    let adjusted = preferences;
-    if (operation === 'expand' && ratio < min) adjusted = widenOutline(preferences, best);
+    wordCount *= (target / lastRatio) ** CORRECTION_EXPONENT;
+    let adjusted = ratio < min ? favourMoreSentences(preferences) : preferences;
     if (operation === 'summarise' && ratio > max) {
       const partWordCount = targetWordCount / (best.points.length + FRAME_PART_COUNT);
       adjusted = omitLongSentences(
@@ -78,8 +77,9 @@ export function resizePlan(
       );
     }
     const plan = buildPlan(wordCount, adjusted);
+    lastRatio = getRatio(plan);
     const isBetter =
-      Math.abs(getRatio(plan) - target) < Math.abs(ratio - target) &&
+      Math.abs(lastRatio - target) < Math.abs(ratio - target) &&
       !plan.isSourceShort &&
       plan.unmetOverrideIndexes.length <= best.unmetOverrideIndexes.length;
     if (isBetter) best = plan;

@@ -1,4 +1,4 @@
-import type { Outline } from '../analyze/types';
+import type { Outline, Unit } from '../analyze/types';
 import type { Preferences } from './selection';
 
 /** Every third variant uses the next outline of a written source, when it has one. */
@@ -10,4 +10,13 @@ export function selectOutline({
 }: Preferences): Outline {
   const rotation = isSpeech ? variantIndex : Math.floor(variantIndex / OUTLINE_INTERVAL);
   return outlines[rotation % outlines.length];
+}
+
+/** All units of `outline`, in source order. */
+export function listUnits({ introduction, segments, ending }: Outline): Unit[] {
+  return [
+    ...introduction,
+    ...segments.flatMap(({ lead, units }) => (lead ? [lead, ...units] : units)),
+    ...ending,
+  ];
 }

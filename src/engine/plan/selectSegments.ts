@@ -1,6 +1,6 @@
 import { endsWithColon } from '../analyze/assessUnits';
 import { STRUCTURAL_HEADING_PATTERN } from '../analyze/lexicon/patterns';
-import { getRatio, splitParagraphs, sumWords } from '../analyze/outline/segments';
+import { getRatio, sumWords } from '../analyze/outline/segments';
 import type { Outline, Segment, Unit } from '../analyze/types';
 import { isAvailable, type Selection } from './selection';
 import type { FormatBudget } from './types';
@@ -9,15 +9,11 @@ const MIN_CLAIM_WORD_COUNT = { sentence: 3, heading: 4 };
 const MIN_SUPPORT_WORD_COUNT = 13;
 /** More sections with less text each cover the source better, up to this ratio. */
 const MAX_SECTION_RATIO = 1.35;
-/** A section gives another point only if it has this many times the words of its points. */
-const MIN_DIVISIBLE_RATIO = 1.5;
 /** A list may exceed its target length by this ratio to keep its items. */
 const MAX_LIST_LENGTH_RATIO = 1.4;
 const MIN_HEADED_COUNT = 3;
-/** One excerpt cannot stand for a longer section, unless its heading makes the point. */
-const MAX_SECTION_WORD_COUNT = 330;
-/** The part of the text that must be under informative headings for them to be the points. */
-const MIN_HEADED_RATIO = 0.7;
+const MAX_BRIEF_SECTION_WORD_COUNT = 110;
+const MIN_CLAIM_RATIO = 0.5;
 
 /** True for a lead that makes its point with no support: a command or a claim. */
 export function isSelfSufficient(lead: Unit | null): boolean {
@@ -27,7 +23,10 @@ export function isSelfSufficient(lead: Unit | null): boolean {
     return lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.sentence && !lead.needsNext;
   const [first] = lead.tokens;
   const isStatement =
-    lead.dependency < 1 && !first?.classes.interrogative && !first?.word.endsWith('ing');
+    lead.dependency < 1 &&
+    !first?.classes.interrogative &&
+    !first?.isNumber &&
+    !first?.word.endsWith('ing');
   return isStatement && lead.size.wordCount >= MIN_CLAIM_WORD_COUNT.heading;
 }
 
@@ -48,23 +47,23 @@ export function needsSupport(
   );
 }
 
-function hasClaimLeads(segments: Segment[]): boolean {
+export function hasClaimLeads(segments: Segment[]): boolean {
   return getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6;
+}
+
+/** One excerpt stands for a section only when the section is short or its heading makes the point. */
+function hasSelfContainedSections({ segments, isSequential }: Outline): boolean {
+  const wordCount = sumWords(segments.flatMap(({ units }) => units));
+  const isBrief =
+    !isSequential && wordCount <= MAX_BRIEF_SECTION_WORD_COUNT * segments.length;
+  return (
+    isBrief || getRatio(segments, ({ lead }) => isSelfSufficient(lead)) >= MIN_CLAIM_RATIO
+  );
 }
 
 /** True for a list, and for sections whose headings are claims: neither builds to a conclusion. */
 export function hasParallelLeads({ kind, segments, isSequential }: Outline): boolean {
   return kind === 'list' || (!isSequential && hasClaimLeads(segments));
-}
-
-function sumSegmentWords(segments: Segment[]): number {
-  return sumWords(segments.flatMap(({ units }) => units));
-}
-
-function toSegment(units: Unit[]): Segment {
-  return units[0].kind === 'heading'
-    ? { lead: units[0], units: units.slice(1) }
-    : { lead: null, units };
 }
 
 /** Merges consecutive `paragraphs` into at most `count` groups of similar length. */
@@ -82,32 +81,6 @@ function groupParagraphs(paragraphs: Unit[][], count: number): Unit[][] {
     precedingWordCount += wordCounts[position];
   });
   return groups.filter((group) => group.length > 0);
-}
-
-/** Divides the longest sections until there are `count` segments. */
-function divideSections(
-  segments: Segment[],
-  count: number,
-  pointWordCount: number
-): Segment[] {
-  const wordCounts = segments.map(({ units }) => sumWords(units));
-  const partCounts = segments.map(() => 1);
-  for (let total = segments.length; total < count; total += 1) {
-    const partWordCounts = wordCounts.map(
-      (wordCount, position) => wordCount / (partCounts[position] + 1)
-    );
-    const longest = Math.max(...partWordCounts);
-    if (longest < pointWordCount * MIN_DIVISIBLE_RATIO) break;
-    partCounts[partWordCounts.indexOf(longest)] += 1;
-  }
-  return segments.flatMap((segment, position) => {
-    if (partCounts[position] === 1) return segment;
-    const [first, ...rest] = groupParagraphs(
-      splitParagraphs(segment.units),
-      partCounts[position]
-    );
-    return [{ lead: segment.lead, units: first }, ...rest.map(toSegment)];
-  });
 }
 
 /** A procedure fails without any one step, so neighbouring steps share a point. */
@@ -129,7 +102,11 @@ function getSegmentValue({ values }: Selection, { lead, units }: Segment): numbe
   );
 }
 
-function selectBest(selection: Selection, segments: Segment[], count: number): Segment[] {
+function selectStrongest(
+  selection: Selection,
+  segments: Segment[],
+  count: number
+): Segment[] {
   const best = segments
     .map((segment, position) => ({
       segment,
@@ -164,7 +141,7 @@ function getListedCount(
   return count === segments.length - 1 ? segments.length : count;
 }
 
-/** Selects the segments that become points, in source order. `wordCount` is their target length. */
+/** Selects the segments that become points, in source order. With none, the source is read as prose. */
 export function selectSegments(
   selection: Selection,
   outline: Outline,
@@ -173,10 +150,7 @@ export function selectSegments(
 ): Segment[] {
   const clamp = (count: number, maxCount: number): number =>
     Math.max(budget.minPointCount, Math.min(count, maxCount));
-  const count = clamp(
-    Math.round(wordCount / budget.pointWordCount),
-    budget.maxPointCount
-  );
+
   const segments = outline.segments.filter(({ lead, units }) =>
     (lead?.kind === 'sentence' ? [lead, ...units] : units).some((unit) =>
       isAvailable(selection, unit)
@@ -195,24 +169,16 @@ export function selectSegments(
       hasSentenceSteps && listedCount === maxCount && segments.length > maxCount;
     return mergesSteps
       ? mergeSteps(segments, maxCount)
-      : selectBest(selection, segments, listedCount);
+      : selectStrongest(selection, segments, listedCount);
   }
-  if (outline.kind === 'passages') return [];
-  if (budget.hasHeadedSections && segments.length < count)
-    return divideSections(segments, count, budget.pointWordCount);
-  const maxCount = Math.min(Math.floor(count * MAX_SECTION_RATIO), budget.maxPointCount);
-  if (budget.hasHeadedSections) return selectBest(selection, segments, maxCount);
-  // One excerpt per chapter would skip the steps of a story or of a long argument.
-  const hasChapters =
-    outline.isSequential ||
-    sumSegmentWords(segments) > MAX_SECTION_WORD_COUNT * segments.length;
-  if (hasChapters && !hasClaimLeads(outline.segments)) return [];
-  // Either every point has a heading or none has. With no segments, the source is read as prose.
   const headed = segments.filter(
     ({ lead }) => lead && !STRUCTURAL_HEADING_PATTERN.test(lead.standaloneText)
   );
-  const hasEnoughHeadings =
-    headed.length >= Math.max(budget.minPointCount, MIN_HEADED_COUNT) &&
-    sumSegmentWords(headed) >= MIN_HEADED_RATIO * sumSegmentWords(segments);
-  return hasEnoughHeadings ? selectBest(selection, headed, maxCount) : [];
+  const count = clamp(
+    Math.round((MAX_SECTION_RATIO * wordCount) / budget.pointWordCount),
+    budget.maxPointCount
+  );
+  return headed.length >= MIN_HEADED_COUNT && hasSelfContainedSections(outline)
+    ? selectStrongest(selection, headed, count)
+    : [];
 }

@@ -3,19 +3,22 @@ import { countWords } from '../text/countWords';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt } from './excerpts';
+import { createPassage } from './passages';
 import { isAvailable, keepsPromise, type Selection } from './selection';
-import type { Passage } from './selectPassage';
+
 import { isSelfSufficient } from './selectSegments';
-import type { FormatBudget } from './types';
+import type { FormatBudget, Passage } from './types';
 
 const PART_SEPARATOR_PATTERN = /[:：] ?| [–—|-] |—| \(|(?<=\w{3}[.?!]) (?=[A-Z])/;
 const LEADING_COUNT_PATTERN =
   /^(?:(?:the|my|our|top) )*(?:\d+|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve) /i;
 const TAIL_PATTERN =
-  /, not |, (?=[^,]+,? and )| (?:to|for|with|in|at|from|while|by|without|using|as) /gi;
+  /, not |, (?=[^,]+,? and )| (?:to|for|with|in|into|on|about|after|before|when|that|at|from|while|by|without|using|as) /gi;
 const OPEN_ENDING_PATTERN =
   /, |[:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|and|the|an?|\w+ing)$/i;
 const DEPENDENT_PART_PATTERN = /[()"“”]|^(?:it|this|that|they|but|and|or)\b/i;
+/** A statement that opens otherwise may change its meaning without its last phrase. */
+const QUESTION_WORD_PATTERN = /^(?:how|why|what|\d+) /i;
 const COUNT_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(
   ' '
 );
@@ -23,9 +26,9 @@ const MEASURE_PATTERN =
   /^(?:second|minute|hour|day|night|week|month|year|decade|mile|dollar)s$/;
 const MIN_PART_WORD_COUNT = 3;
 const MIN_PREFIX_WORD_COUNT = 4;
-const MAX_LABEL_WORD_COUNT = 4;
+const MAX_LABEL_WORD_COUNT = 2;
 const SCORES = {
-  informative: 1.12,
+  informative: 1.25,
   promise: 0.4,
   headlineBonus: 0.6,
   vague: 0.55,
@@ -33,9 +36,10 @@ const SCORES = {
 };
 
 /** The title without a trailing phrase, longest first. Each keeps at least half of its words. */
-function getPrefixes(title: string): string[] {
+function getPrefixes(title: string, isStatement: boolean): string[] {
   const minWordCount = Math.max(MIN_PREFIX_WORD_COUNT, countWords(title) / 2);
   return [...title.matchAll(TAIL_PATTERN)]
+    .filter(([tail]) => !isStatement || tail.startsWith(','))
     .map(({ index }) => title.slice(0, index))
     .filter(
       (prefix) => countWords(prefix) >= minWordCount && !OPEN_ENDING_PATTERN.test(prefix)
@@ -65,26 +69,26 @@ export function findTitleHooks(
   const leadingCount = getLeadingCount(titleUnit);
   if (
     !keepsPromise(titleUnit, listedCount) ||
-    (listedCount > 0 && leadingCount !== null && leadingCount !== listedCount)
+    (leadingCount !== null && leadingCount !== listedCount)
   ) {
     if (!LEADING_COUNT_PATTERN.test(title)) return [];
     title = capitalize(title.replace(LEADING_COUNT_PATTERN, ''));
   }
   // "Challah bread" is a fine title, but a speaker would put it in a sentence.
   const isLabel =
-    !isSelfSufficient(titleUnit) &&
+    (!isSelfSufficient(titleUnit) || titleUnit.size.wordCount === 1) &&
     !titleUnit.isQuestion &&
     titleUnit.size.wordCount <= MAX_LABEL_WORD_COUNT;
   if (
     hookKind === 'spoken' &&
     isLabel &&
     !titleUnit.tokens[0]?.classes.interrogative &&
-    topic?.length === title.length
+    topic !== null
   )
     return [];
 
   const namesContent =
-    titleUnit.size.wordCount >= 2 &&
+    !isLabel ||
     units.some(({ stems }) => stems.some((stem) => titleUnit.stems.includes(stem)));
   const isInformative =
     titleUnit.quality === 1 && (!isEnglish || hookKind === 'headline' || namesContent);
@@ -94,10 +98,10 @@ export function findTitleHooks(
   const whole = createExcerpt(titleUnit, title);
   if (isWithinLimit(whole.size, hookLimit))
     return [
-      {
-        excerpts: [whole],
-        score: score + (titleUnit.promisedCount === listedCount ? SCORES.promise : 0),
-      },
+      createPassage(
+        whole,
+        score + (titleUnit.promisedCount === listedCount ? SCORES.promise : 0)
+      ),
     ];
   const parts = title
     .split(PART_SEPARATOR_PATTERN)
@@ -107,10 +111,19 @@ export function findTitleHooks(
     );
   const uncounted =
     titleUnit.promisedCount === null ? [] : [title.replace(LEADING_COUNT_PATTERN, '')];
-  return [...uncounted, ...parts, ...(isEnglish ? getPrefixes(title) : [])].map(
-    (part, position) => ({
-      excerpts: [createExcerpt(titleUnit, capitalize(toHeadline(part)))],
-      score: score + SCORES.part * (1 + position / 2),
-    })
+  return [
+    ...uncounted,
+    ...parts,
+    ...(isEnglish
+      ? getPrefixes(
+          title,
+          isSelfSufficient(titleUnit) && !QUESTION_WORD_PATTERN.test(title)
+        )
+      : []),
+  ].map((part, position) =>
+    createPassage(
+      createExcerpt(titleUnit, capitalize(toHeadline(part))),
+      score + SCORES.part * (1 + position / 2)
+    )
   );
 }

@@ -12,6 +12,20 @@ export interface Excerpt {
   isRequired: boolean;
 }
 
+/** Consecutive text of the source, as a candidate for a part of the output. */
+export interface Passage {
+  excerpts: Excerpt[];
+  /** Unit indexes, with `end` exclusive. A half is the boundary between two clauses. */
+  start: number;
+  end: number;
+  size: TextSize;
+  needsPrevious: boolean;
+  needsNext: boolean;
+  /** True when the last sentence lacks a clause, so that the next one cannot refer to it. */
+  isClipped: boolean;
+  score: number;
+}
+
 export interface Point {
   /** The author's heading, label or opening sentence. */
   lead: Excerpt | null;
@@ -66,6 +80,6 @@ export interface FormatBudget {
   maxPointCount: number;
   /** The maximum when the points are items of the author's list. */
   maxListedCount: number;
-  /** True when a sentence over `pointLimit` may continue in the next point. */
+  /** True when an included sentence over `pointLimit` may continue in the next point. */
   splitsSentences: boolean;
 }

@@ -54,7 +54,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 
 export const BLOG_OUTLINE: FormatDefinition = {
   getBudget: () => ({
-    wordCount: 260,
+    wordCount: 340,
     hookKind: 'headline',
     hookLimit: TITLE_LIMIT,
     requiredHookLimit: SETUP_LIMIT,
@@ -63,7 +63,7 @@ export const BLOG_OUTLINE: FormatDefinition = {
     bodyLimit: NO_LIMIT,
     takeawayLimit: limitWords(50),
     setupWordCount: 40,
-    pointWordCount: 33,
+    pointWordCount: 40,
     takeawayWordCount: 24,
     shortLeadBonus: 0.08,
     minPointCount: 4,

@@ -35,7 +35,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 
 export const CAROUSEL: FormatDefinition = {
   getBudget: () => ({
-    wordCount: 190,
+    wordCount: 210,
     hookKind: 'sentence',
     hookLimit: limitWords(28),
     titledHookLimit: limitWords(36),
@@ -45,7 +45,7 @@ export const CAROUSEL: FormatDefinition = {
     bodyLimit: limitWords(Infinity),
     takeawayLimit: limitWords(34),
     setupWordCount: 25,
-    pointWordCount: 25,
+    pointWordCount: 28,
     takeawayWordCount: 22,
     shortLeadBonus: 0.1,
     minPointCount: 3,

@@ -12,7 +12,7 @@ import { canElaborate, phrasePoint } from '../phrase/phrasePoints';
 import { createGeneratedSpan, createSourceSpan, joinSpans } from '../phrase/spans';
 import { addCallToAction, addLeadIn, rotatePhrases, type Voice } from '../phrase/voice';
 import { createPoint } from '../plan/excerpts';
-import { canBeHeading } from '../plan/planPoints';
+import { canBeHeading } from '../plan/packPoints';
 import type { Excerpt, Plan, Point } from '../plan/types';
 import { toHeadline } from '../text/sentenceCase';
 import type { Section, Span, SpanOrigin } from '../types';
@@ -51,9 +51,13 @@ function hasRole(section: Section, label: string): boolean {
   return section.label === label && section.labelOrigin === undefined;
 }
 
-function createPointSections(plan: Plan, voice: Voice): Section[] {
+function createPointSections(
+  plan: Plan,
+  voice: Voice,
+  openingHeading: string
+): Section[] {
   const { headings } = voice.phrases;
-  const usedHeadings = new Set<string>();
+  const usedHeadings = new Set([openingHeading]);
   const shownKeys = getShownKeys(plan, voice);
   const pointSections = plan.points.map((point, position) => {
     const { heading, origin, excerpts } = findHeading(
@@ -189,9 +193,10 @@ function addClosing(plan: Plan, voice: Voice, body: Section[]): Section[] {
 }
 
 function createSections(plan: Plan, voice: Voice): Section[] {
+  const opening = createOpeningSection(plan, voice);
   const body = addClosing(plan, voice, [
-    createOpeningSection(plan, voice),
-    ...createPointSections(plan, voice),
+    opening,
+    ...createPointSections(plan, voice, opening.label),
   ]);
   const name = voice.request.signOff.trim();
   const signOff = name
@@ -206,16 +211,16 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 
 export const NEWSLETTER: FormatDefinition = {
   getBudget: () => ({
-    wordCount: 330,
+    wordCount: 440,
     hookKind: 'headline',
     hookLimit: SUBJECT_LIMIT,
     requiredHookLimit: SETUP_LIMIT,
     setupLimit: SETUP_LIMIT,
-    pointLimit: limitWords(170),
+    pointLimit: limitWords(240),
     bodyLimit: NO_LIMIT,
     takeawayLimit: limitWords(70),
     setupWordCount: 58,
-    pointWordCount: 75,
+    pointWordCount: 105,
     takeawayWordCount: 40,
     hasHeadedSections: true,
     shortLeadBonus: 0.25,

@@ -53,7 +53,7 @@ function measureCharacters(text: string, limit: number | null): SectionMeasure {
 export const PRO_POST: FormatDefinition = {
   // The character limits sum to less than MAX_LENGTH, with space for numbers and connectors.
   getBudget: () => ({
-    wordCount: 215,
+    wordCount: 290,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 200 },
     titledHookLimit: { wordCount: 40, characterCount: 260 },
@@ -61,14 +61,14 @@ export const PRO_POST: FormatDefinition = {
     requiredHookLimit: { wordCount: Infinity, characterCount: 400 },
     setupLimit: { wordCount: 65, characterCount: 400 },
     pointLimit: POINT_LIMIT,
-    bodyLimit: { wordCount: Infinity, characterCount: 1750 },
+    bodyLimit: { wordCount: Infinity, characterCount: 1900 },
     takeawayLimit: { wordCount: 48, characterCount: 250 },
     setupWordCount: 34,
-    pointWordCount: 38,
+    pointWordCount: 42,
     takeawayWordCount: 26,
     shortLeadBonus: 0.04,
     minPointCount: 1,
-    maxPointCount: 7,
+    maxPointCount: 9,
     maxListedCount: 10,
     splitsSentences: false,
   }),

@@ -33,7 +33,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 
 export const THREAD: FormatDefinition = {
   getBudget: () => ({
-    wordCount: 260,
+    wordCount: 295,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 230 },
     titledHookLimit: { wordCount: 44, characterCount: 240 },
@@ -44,7 +44,7 @@ export const THREAD: FormatDefinition = {
     bodyLimit: { wordCount: Infinity, characterCount: Infinity },
     takeawayLimit: { wordCount: 48, characterCount: 244 },
     setupWordCount: 34,
-    pointWordCount: 32,
+    pointWordCount: 36,
     takeawayWordCount: 24,
     shortLeadBonus: 0.04,
     // The hook and the takeaway are the other posts.

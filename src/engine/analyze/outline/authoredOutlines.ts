@@ -4,9 +4,10 @@ import {
   STEP_PATTERN,
   TIP_PATTERN,
 } from '../lexicon/patterns';
-import type { Outline, Segment, Unit } from '../types';
+import { isProhibitedItem } from '../isProhibitedItem';
+import type { Outline, Segment, Unit, UnitList } from '../types';
 import { findLeadGroups, type LeadGroup } from './leadGroups';
-import { getRatio, splitIntroduction, sumWords, type OutlineSource } from './segments';
+import { getRatio, sumWords } from './segments';
 
 interface ScoredOutline {
   outline: Outline;
@@ -18,9 +19,10 @@ const MAX_LEAD_WORD_COUNT = 30;
 const MAX_COMFORTABLE_LEAD_COUNT = 10;
 /** A title's count may be exceeded by this many trailing headings, which are then not points. */
 const MAX_SURPLUS_COUNT = 2;
+const LEAD_RATING_WEIGHT = 5;
 const MIN_PROGRESS_RATIO = 0.4;
 
-function createSegments(leads: Unit[], { units, blocks }: OutlineSource): Segment[] {
+function createSegments(leads: Unit[], { units, blocks }: UnitList): Segment[] {
   const getDepth = (unit: Unit): number => blocks[unit.blockIndex].depth;
   let maxBlockSpan = 0;
   return leads.map((lead, position) => {
@@ -47,7 +49,7 @@ function createSegments(leads: Unit[], { units, blocks }: OutlineSource): Segmen
 function findParentHeading(
   introduction: Unit[],
   leads: Unit[],
-  { blocks }: OutlineSource
+  { blocks }: UnitList
 ): Unit | null {
   const heading = introduction.filter((unit) => unit.kind === 'heading').pop();
   if (!heading) return null;
@@ -62,7 +64,7 @@ function getScore(
   group: LeadGroup,
   leads: Unit[],
   segments: Segment[],
-  { units, blocks, titleUnit }: OutlineSource
+  { units, blocks, titleUnit }: UnitList
 ): number {
   const usableWordCount = sumWords(units.filter((unit) => unit.quality > 0));
   const coverage =
@@ -73,21 +75,27 @@ function getScore(
   );
   return (
     group.priorScore +
+    (LEAD_RATING_WEIGHT * leads.reduce((sum, { ratings }) => sum + ratings.lead, 0)) /
+      leads.length +
+    0.22 * Math.min(leads.length, 6) -
+    (leads[0].kind === 'heading' ? 0.9 : 0) +
     Math.min(coverage, 0.75) +
     0.45 * getRatio(leads, (lead) => lead.isImperative) +
     (titleUnit?.promisedCount === leads.length ? 1 : 0) +
     (hasNumberedHeadings ? 0.3 : 0) -
-    (leads.length < MIN_LEAD_COUNT ? 0.3 : 0) -
+    (leads.length < MIN_LEAD_COUNT ? 1.3 : 0) -
     (leads.length > MAX_COMFORTABLE_LEAD_COUNT ? 0.15 : 0) -
     (coverage < 0.2 ? 0.4 : 0)
   );
 }
 
-function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline | null {
+function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null {
   const { units, blocks, titleUnit } = source;
   const hasHeadings = group.leads[0].kind === 'heading';
-  let segments = createSegments(group.leads, source).filter(
-    (segment) => !hasHeadings || segment.units.some((unit) => unit.quality > 0)
+  let segments = createSegments(group.leads, source).filter(({ lead, units: body }) =>
+    hasHeadings
+      ? body.some((unit) => unit.quality > 0)
+      : !/^\(.*\)\.?$/.test(lead?.text ?? '')
   );
   const surplusCount = segments.length - (titleUnit?.promisedCount ?? Infinity);
   const keepsPromise = surplusCount >= 0 && surplusCount <= MAX_SURPLUS_COUNT;
@@ -126,6 +134,14 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
 
   const preamble = units.slice(0, leads[0].index);
   const heading = findParentHeading(preamble, leads, source);
+  // As points, the items of a list of what not to do would read as advice.
+  if (
+    leads.some(
+      (lead) =>
+        isProhibitedItem(lead, heading) || isProhibitedItem(lead, preamble.at(-1) ?? null)
+    )
+  )
+    return null;
   const hasSteps = [titleUnit, heading].some(
     (unit) => unit && STEP_PATTERN.test(unit.text)
   );
@@ -148,10 +164,11 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
     (!isList && isStory) ||
     (isNumbered &&
       !keepsPromise &&
-      !TIP_PATTERN.test(preamble[preamble.length - 1]?.text ?? '')) ||
+      !TIP_PATTERN.test(
+        `${titleUnit?.text} ${heading?.text} ${preamble.at(-1)?.text}`
+      )) ||
     getRatio(leads, (lead) => lead.isEnumerated) > 0.5;
-  // A long preamble to headed sections is content, so the rest of it gives points too.
-  const [introduction, remainder] = isList ? [preamble, []] : splitIntroduction(preamble);
+
   return {
     outline: {
       kind: isList ? 'list' : 'sections',
@@ -165,9 +182,8 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
             getRatio(leads, (lead) => lead.isImperative) > 0.4 &&
             getRatio(leads, (lead) => lead.isFirstPerson) < 0.25)),
       heading,
-      introduction,
-      segments:
-        remainder.length > 0 ? [{ lead: null, units: remainder }, ...segments] : segments,
+      introduction: preamble,
+      segments,
       ending: units.slice(
         (segments[segments.length - 1].units.at(-1) ?? leads[leads.length - 1]).index + 1
       ),
@@ -177,6 +193,6 @@ function createOutline(group: LeadGroup, source: OutlineSource): ScoredOutline |
 }
 
 /** The outlines that the author's headings, lists and parallel paragraphs give. */
-export function findAuthoredOutlines(source: OutlineSource): ScoredOutline[] {
+export function findAuthoredOutlines(source: UnitList): ScoredOutline[] {
   return findLeadGroups(source).flatMap((group) => createOutline(group, source) ?? []);
 }

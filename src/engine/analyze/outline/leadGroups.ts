@@ -2,8 +2,8 @@ import {
   CONCLUSION_HEADING_PATTERN,
   INTRODUCTION_HEADING_PATTERN,
 } from '../lexicon/patterns';
-import type { Unit } from '../types';
-import { getRatio, splitBefore, sumWords, type OutlineSource } from './segments';
+import type { Unit, UnitList } from '../types';
+import { getRatio, splitBefore, sumWords } from './segments';
 
 /** Units that open parallel points, and the evidence that the author meant them as such. */
 export interface LeadGroup {
@@ -13,7 +13,7 @@ export interface LeadGroup {
 
 const PRIOR_SCORES = {
   headings: 0.55,
-  mixedHeadings: 0.4,
+  mixedHeadings: 0,
   boldLeads: 0.45,
   numberedItems: 0.45,
   bullets: 0.25,
@@ -27,7 +27,7 @@ const ANAPHORA_PATTERN = /^(?:They|Not|No|Never|Always|Stop|Because|You can|I le
 const MAX_BOLD_LEAD_WORD_COUNT = 18;
 const SUBSTANTIAL_ITEM_WORD_COUNT = 20;
 
-function findHeadingGroups({ units, blocks }: OutlineSource): LeadGroup[] {
+function findHeadingGroups({ units, blocks }: UnitList): LeadGroup[] {
   const headings = units.filter(
     ({ kind, quality, text }) =>
       kind === 'heading' &&
@@ -67,7 +67,7 @@ function isEmphasis(leads: Unit[]): boolean {
 }
 
 /** Top-level list items and bold-led paragraphs, grouped by the heading above them. */
-function findListGroups({ units, blocks }: OutlineSource): LeadGroup[] {
+function findListGroups({ units, blocks }: UnitList): LeadGroup[] {
   const isNotes = getRatio(blocks, ({ kind }) => kind !== 'paragraph') > 0.7;
   const isNumbered = (unit: Unit): boolean => blocks[unit.blockIndex].isOrdered === true;
   const startsList = (unit: Unit): boolean => {
@@ -125,7 +125,7 @@ function findAnaphora(starts: Unit[]): Unit[] {
 }
 
 /** Paragraphs that open with a command, an ordinal or the same word. */
-function findParagraphGroups({ units, isSpeech }: OutlineSource): LeadGroup[] {
+function findParagraphGroups({ units, isSpeech }: UnitList): LeadGroup[] {
   const sentences = units.filter(
     (unit) => unit.kind === 'sentence' && unit.quality > 0.25 && !unit.isListItem
   );
@@ -141,7 +141,7 @@ function findParagraphGroups({ units, isSpeech }: OutlineSource): LeadGroup[] {
   ];
 }
 
-export function findLeadGroups(source: OutlineSource): LeadGroup[] {
+export function findLeadGroups(source: UnitList): LeadGroup[] {
   return [
     ...findHeadingGroups(source),
     ...findListGroups(source),

@@ -17,6 +17,7 @@ const CLAUSE_GOVERNORS = createWordSet(`
   think thought know knew say says said mean means guess hope believe feel felt sure realize
   realized find found thing things something way reason time sometimes maybe now then
 `);
+const SINGLE_LETTER_WORDS = createWordSet('a i s x');
 const COPULAS = createWordSet('is are was were has can will');
 const MAX_REPEAT_DISTANCE = 5;
 const MAX_SUBJECT_LENGTH = 3;
@@ -45,7 +46,9 @@ export function isRestart(tokens: Token[], index: number): boolean {
   if (token.isPunctuation) return word === '—' || word === '–';
   if (!next) return false;
   if (word === next.word || (word === 'what' && next.word === "what's")) return true;
-  if (token.stem !== null) return false;
+  // A word that the speaker broke off and began again: "vis visible".
+  if (token.stem !== null) return next.word.startsWith(word);
+  if (word.length === 1 && !SINGLE_LETTER_WORDS.has(word) && !token.isNumber) return true;
   if (next.isPunctuation && word === tokens[index + 2]?.word) return true;
   if (ARTICLES.has(word)) return isFunctionWord(next);
   if (isSubject(token) && (next.word === ',' || next.classes.subjectPronoun)) return true;

@@ -57,8 +57,13 @@ function isNumberedHeading(blocks: DraftBlock[], index: number): boolean {
     block.isOrdered === true &&
     block.depth === 0 &&
     !blocks[index - 1]?.isOrdered &&
-    isLabel(block, MAX_TITLE_LENGTH) &&
-    ((nextBlock?.kind === 'paragraph' && nextBlock.text.length > block.text.length) ||
+    isLabel(
+      { ...block, text: block.text.replace(/[.!](?: |$)/g, ' ').trim() },
+      MAX_TITLE_LENGTH
+    ) &&
+    ((nextBlock?.kind !== 'list_item' &&
+      nextBlock?.kind !== 'heading' &&
+      nextBlock?.text.length > block.text.length) ||
       (nextBlock?.kind === 'list_item' &&
         !nextBlock.isOrdered &&
         nextBlock.depth === block.depth))
@@ -92,9 +97,12 @@ function markHeadings(blocks: DraftBlock[]): DraftBlock[] {
   return blocks.map((block, index) => {
     if (block.kind === 'heading')
       depth = hasMarkedHeadings ? block.depth + 1 : block.depth;
+    const isCaption = blocks[index - 1]?.precedesRemovedContent && !block.boldPrefix;
     const isHeading =
       isNumberedHeading(blocks, index) ||
-      (lineFlags[index] && canBeHeading(block, hasMarkedHeadings, hasPlainHeading));
+      (lineFlags[index] &&
+        !isCaption &&
+        canBeHeading(block, hasMarkedHeadings, hasPlainHeading));
     return isHeading ? createHeading(block, depth) : block;
   });
 }

@@ -1,7 +1,7 @@
 import type { Lexer, MarkedToken, Token } from 'marked';
 
 import type { DraftBlock } from '../draft';
-import { collapseWhitespace } from '../normalizeText';
+import { collapseWhitespace, removeShortcodes } from '../normalizeText';
 import { decodeEntities } from './entities';
 import { isHtmlTag } from './html';
 
@@ -14,7 +14,6 @@ const MAX_DELIMITER_COUNT = 160;
 const DELIMITER_PATTERN = /[*_~`[<\\]/g;
 /** Markup that the lexer could not pair: "**Note: **text", "[text][missing]". */
 const UNPAIRED_PATTERN = /\*\*(?=\D|$)|\[([^[\]]{2,})\](?:\[[^[\]]*\]|\([^()]*\))/g;
-const SHORTCODE_PATTERN = /(?:^| ):[a-z][a-z_+-]+:(?= |$)/g;
 
 function readText(text: string): string {
   const hasUnpairedMarkup = text.includes('**') || text.includes(']');
@@ -74,10 +73,6 @@ function readTokens(tokens: Token[], content: InlineContent): string {
     parts.push(readToken(token as MarkedToken, parts[parts.length - 1] ?? '', content));
   }
   return parts.join('');
-}
-
-function removeShortcodes(text: string): string {
-  return text.includes(':') ? text.replace(SHORTCODE_PATTERN, '') : text;
 }
 
 /** Returns the visible text of one block of Markdown. */

@@ -8,6 +8,7 @@ import {
   removeWrapHyphen,
 } from '../layout/hardWrap';
 import { readLines, type Line } from '../layout/lines';
+import { removeShortcodes } from '../normalizeText';
 import { matchSpeakerLabel } from '../speech/speakerLabel';
 import { endsWithTerminator } from '../textShape';
 import type { SourceKind } from '../types';
@@ -72,8 +73,11 @@ function getSourceKind(lines: Line[], isWrapped: boolean): SourceKind {
 /** Reads prose, bullet notes and hard-wrapped text. Each unwrapped line is one block. */
 export function parsePlainText(text: string): Draft {
   const lines = readLines(
-    text.includes('[') ? text.replace(CITATION_PATTERN, '$1') : text
+    removeShortcodes(text.includes('[') ? text.replace(CITATION_PATTERN, '$1') : text)
   );
+  // An emoji before the first line decorates a title, unless more bullets follow.
+  if (lines[0]?.marker === 'bullet' && lines[1]?.followsBlankLine && !lines[1].marker)
+    lines[0].marker = null;
   const wrapWidth = measureWrapWidth(lines);
   const unwrappedLines = wrapWidth
     ? unwrapLines(lines, wrapWidth, text)

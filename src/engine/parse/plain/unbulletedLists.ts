@@ -1,3 +1,4 @@
+import { startsWithLowercase } from '../../sentences/letterCase';
 import { countWords } from '../../text/countWords';
 import type { Line } from '../layout/lines';
 import { endsWithTerminator } from '../textShape';
@@ -28,6 +29,33 @@ function introducesList(lines: Line[], index: number): boolean {
   );
 }
 
+/** The end of the lines from `start` that no blank line separates, unlike the text around them. */
+function findTightEnd(lines: Line[], start: number): number {
+  let end = start + 1;
+  while (lines[end]?.followsBlankLine === false) end += 1;
+  const group = lines.slice(start, end);
+  const isList =
+    group.length > 1 &&
+    group.every(({ marker, text }) => !marker && !startsWithLowercase(text));
+  return isList ? end : start;
+}
+
+/** A web page's list keeps its tight spacing when it is copied, under a spaced lead-in or heading. */
+function markTightItems(lines: Line[]): Line[] {
+  const markedLines = [...lines];
+  lines.forEach((line, index) => {
+    const isLeadIn =
+      line.followsBlankLine &&
+      !line.marker &&
+      (line.text.endsWith(':') || isItemShaped(line));
+    if (!isLeadIn || !lines[index + 1]?.followsBlankLine) return;
+    const end = findTightEnd(lines, index + 1);
+    for (let itemIndex = index + 1; itemIndex < end; itemIndex += 1)
+      markedLines[itemIndex] = { ...lines[itemIndex], marker: 'bullet' };
+  });
+  return markedLines;
+}
+
 /** A list copied from a web page, or typed in a hurry, has lines but no bullets. */
 export function markUnbulletedItems(lines: Line[]): Line[] {
   const markedLines = [...lines];
@@ -51,5 +79,5 @@ export function markUnbulletedItems(lines: Line[]): Line[] {
     }
     index = end - 1;
   }
-  return markedLines;
+  return markTightItems(markedLines);
 }

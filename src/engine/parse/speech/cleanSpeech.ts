@@ -16,6 +16,8 @@ const CJK_GAP_PATTERN = /(?<=[\u3040-\u9fff]) (?=[\u3040-\u9fff])/g;
 const UNMARKED_BREAK_PATTERN =
   / ([a-z]+)(?= (?:And|But|So|Because|If|When|Now|Then|Next|Like|Okay|Yeah|Th(?:e|is|at|ere|ese|ey)|It|We|You|What|How|In)(?:['’][a-z]+)?,? (?:[a-z]|I\b))/g;
 
+const MARKED_BREAK_PATTERN = /(?<=[a-z]{2}[.?!]) (?=[A-Z])/;
+
 /** Captions often start a sentence with a capital letter and omit the period before it. */
 function markBreaks(text: string): string {
   return text.replace(UNMARKED_BREAK_PATTERN, (match, word: string) =>
@@ -47,11 +49,13 @@ export function cleanSpeech(
     if (block.kind !== 'paragraph' && block.kind !== 'speaker_turn') return block;
     const spokenText = collapseWhitespace(removeSoundCues(block.text));
     const fluentText = isEnglish ? removeDisfluencies(spokenText) : spokenText;
+    const markedText = isEnglish ? markBreaks(fluentText) : fluentText;
     const text = hasInferredBreaks
-      ? restorePunctuation(fluentText, isEnglish)
-      : isEnglish
-        ? markBreaks(fluentText)
-        : fluentText;
+      ? markedText
+          .split(MARKED_BREAK_PATTERN)
+          .map((run) => restorePunctuation(run, isEnglish))
+          .join(' ')
+      : markedText;
     return {
       ...block,
       text: isEnglish

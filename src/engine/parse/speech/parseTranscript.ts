@@ -2,7 +2,7 @@ import { startsWithLowercase } from '../../sentences/letterCase';
 import type { Draft } from '../draft';
 import { hasMarkdownSyntax } from '../markdown/detectMarkdown';
 import { parseDocument } from '../parseDocument';
-import { endsWithTerminator } from '../textShape';
+
 import type { SourceKind } from '../types';
 import { cleanSpeech } from './cleanSpeech';
 import { removeTiming, TRANSCRIPT_HEADER } from './removeTiming';
@@ -11,10 +11,9 @@ import { countHeaderLines, detectUntimedSpeech } from './untimedSpeech';
 
 /** One unpunctuated line above a transcript is its title; a longer text is a document. */
 function parsePreamble(text: string): Pick<Draft, 'title' | 'blocks'> {
-  const { title, blocks } = parseDocument(text);
+  const { title, blocks } = parseDocument(text.replace(/\nhttps?:\S+$/, ''));
   const line = !title && blocks.length === 1 ? blocks[0].text : '';
-  const isTitleLine =
-    line !== '' && !endsWithTerminator(line) && !startsWithLowercase(line);
+  const isTitleLine = line !== '' && !line.endsWith('.') && !startsWithLowercase(line);
   return isTitleLine ? { title: line, blocks: [] } : { title, blocks };
 }
 

@@ -11,7 +11,7 @@ const LEADING_STAMP_PATTERN = new RegExp(
   String.raw`^\*{0,2}${STAMP}\*{0,2}(?:(?: [-–|·]|:)?(?:\s+|$)(?![ap]\.?m\b)|(?=\d+ [hms])${DURATION}|(?=[A-Z][a-z ]))`
 );
 const SPEAKER_STAMP_PATTERN = new RegExp(
-  String.raw`^\*{0,2}(${SPEAKER_NAME_SOURCE}):?\*{0,2}(?: [-–|])?\s+${STAMP}(?::?\*{0,2}$|(?<=[\])]):? +|: +)`
+  String.raw`^\*{0,2}(${SPEAKER_NAME_SOURCE}):?\*{0,2}(?: [-–|])?\s+${STAMP}(?::?\*{0,2}$|(?<=[\])]):? +|: +|\s{2,})`
 );
 const SPEAKER_LINE_PATTERN = new RegExp(`^${SPEAKER_NAME_SOURCE}$`);
 

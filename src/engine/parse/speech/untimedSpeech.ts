@@ -65,6 +65,7 @@ export function detectUntimedSpeech(text: string): SourceKind | null {
 /** The number of short lines, such as a title and a link, above the first blank line. */
 export function countHeaderLines(lines: string[]): number {
   const lineCount = lines.indexOf('');
+  const hasLink = lines.slice(0, lineCount).some((line) => /^https?:\S+$/.test(line));
   const isHeader =
     lineCount > 0 &&
     lineCount <= MAX_HEADER_LINE_COUNT &&
@@ -74,7 +75,7 @@ export function countHeaderLines(lines: string[]): number {
       .every(
         (line) =>
           line.length <= MAX_HEADER_LINE_LENGTH &&
-          !endsWithTerminator(line) &&
+          (hasLink || !endsWithTerminator(line)) &&
           !endsMidPhrase(line)
       );
   return isHeader ? lineCount : 0;

@@ -25,17 +25,13 @@ const CLAUSE_TITLE_PATTERN =
   /^(?:how (?:to|I|we|my|our|people) |(?:why|what) (?!is |are |do |does |did |can |should |will |exactly |if |about ))[\w'’$%, -]+$/;
 /** A command among this many last units of the ending is the author's lesson. */
 const CLOSING_UNIT_COUNT = 3;
-const ACCOUNT_LEAD_INS = ['Context:'];
 
-export function phraseSpokenHook(voice: Voice, { hook }: Plan, limit: TextSize): Span[] {
-  if (hook.length === 0) return phraseTemplateHook(voice, limit);
+export function phraseSpokenHook(voice: Voice, plan: Plan, limit: TextSize): Span[] {
+  const { hook } = plan;
+  if (hook.length === 0) return phraseTemplateHook(voice, plan, limit);
   const spans = phrasePassage(voice, hook, 'inline', hook.length);
   const [{ unit, text }] = hook;
-  // "Today: I lost my biggest client" would date the event.
-  const isAccount = unit.kind === 'sentence' && (unit.isNarrative || unit.isFirstPerson);
-  const { spokenLeadIns } = voice.phrases;
-  if (spokenLeadIns.length === 0) return spans;
-  const leadIns = isAccount ? ACCOUNT_LEAD_INS : spokenLeadIns;
+  const leadIns = voice.phrases.spokenLeadIns;
   // Before a hook with its own colon, a dash would count as a word. A period does not.
   return text.includes(': ')
     ? addLeadIn(

@@ -14,13 +14,13 @@ interface SpokenPhrases {
 /** The phrases that only a script uses. `{subject}` is replaced by the title or the topic. */
 export const SPOKEN_PHRASES: Record<Tone, SpokenPhrases> = {
   professional: {
-    bridge: 'Here are the main points, in brief.',
+    bridge: 'Here is the short version.',
     titleRecap: 'That, in brief, is {subject}.',
     topicRecap: 'That is {subject}, in brief.',
     partialSteps: 'That is the outline of the full method.',
   },
   casual: {
-    bridge: 'Here’s the short version.',
+    bridge: 'Here’s the quick rundown.',
     titleRecap: 'And that’s {subject}.',
     topicRecap: 'And that’s {subject} in a nutshell.',
     partialSteps: 'That’s the short version, so check the full steps first.',

@@ -3,7 +3,7 @@ import type { TonePhrases } from '../types';
 export const DIRECT_PHRASES: TonePhrases = {
   sentenceWordCount: 10,
   hookLeadIns: ['Look:', 'Get this:', 'Note this:', 'Know this:'],
-  spokenLeadIns: [],
+  spokenLeadIns: ['Listen:'],
   subtitles: ['Start here.', 'Get the essentials.', 'Take one minute.', 'Dig in.'],
   questionLeadIns: ['Ask yourself:', 'Answer this:', 'Think:', 'Ask this:'],
   topicHooks: ['Straight to it: {topic}.', 'Focus on {topic}.', 'Today: {topic}.'],

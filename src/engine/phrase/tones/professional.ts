@@ -8,7 +8,7 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'A point to consider:',
     'An observation:',
   ],
-  spokenLeadIns: ['Today:'],
+  spokenLeadIns: [],
   subtitles: [
     'A short overview.',
     'A closer look.',
@@ -28,9 +28,9 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'On {topic}.',
   ],
   plainHooks: [
-    'This is worth a moment’s thought.',
+    'One idea, in under a minute.',
     'A short briefing for your day.',
-    'One subject, in under a minute.',
+    'This is worth a moment’s thought.',
     'A brief note, worth your time.',
   ],
   contextLeadIns: [

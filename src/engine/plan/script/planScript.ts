@@ -1,71 +1,62 @@
 import type { Operation } from '../../types';
 import { applyInclusions } from '../applyInclusions';
 import { completePlan } from '../completePlan';
-import { getPlanExcerpts, getPointExcerpts } from '../excerpts';
+import { createEmptyPlan, getPlanExcerpts, getPointExcerpts } from '../excerpts';
+import { findClosings } from '../findFrames';
+import { restoreConnectives } from '../passages';
 import { reorderPoints } from '../reorderPoints';
 import { findRequiredHook } from '../requiredHook';
+import {
+  createSelection,
+  markUsed,
+  selectBest,
+  type Preferences,
+  type Selection,
+} from '../selection';
 import { selectOutline } from '../selectOutline';
-import { createSelection, markUsed, pickCandidate, type Preferences } from '../selection';
-import type { FormatBudget, Plan } from '../types';
-import { findHooks } from './findHooks';
-import { findPayoffs } from './findPayoffs';
-import { createPassage, joinPassages, selectBest, type Passage } from './passages';
-import { selectListItems } from './planListValue';
-import { createScriptSource, type ScriptSource } from './scriptSource';
-import { getListLimit, selectListBeats, selectProseBeats } from './selectBeats';
-
-const HOOK_TOLERANCE = 0.45;
+import type { Excerpt, FormatBudget, Plan } from '../types';
+import { getListLimit, planListBeats, planProseBeats } from './planBeats';
+import { selectListItems } from './selectListItems';
+import { selectSpokenHook } from './selectSpokenHook';
 
 /** The author's words for the last beat of a source that may have no English phrase. */
-function selectClosing(source: ScriptSource, budget: FormatBudget): Passage | undefined {
+function selectClosing(selection: Selection, { takeawayLimit }: FormatBudget): Excerpt[] {
   // The user's call to action replaces the closing, so an included sentence may not be there.
-  const closings = findPayoffs(source, budget.takeawayLimit).filter(
+  const closings = findClosings(selection, selection.analysis.units, {
+    limit: takeawayLimit,
+    isSpoken: true,
+  }).filter(
     ({ needsPrevious, excerpts }) =>
       !needsPrevious && !excerpts.some(({ isRequired }) => isRequired)
   );
-  return selectBest(closings, 1)[0];
+  return selectBest(closings, 1)[0]?.excerpts ?? [];
 }
 
-/** Selects a script's beats. The setup, the value and the payoff are scored together. */
+/** Selects a script's beats. */
 export function planScript(
   preferences: Preferences,
   budget: FormatBudget,
   operation: Operation
 ): Plan {
   const selection = createSelection(preferences);
-  const outline = selectOutline(preferences);
-  const source = createScriptSource(selection, outline);
+  const plan = createEmptyPlan(selectOutline(preferences));
   const rotation = preferences.variantIndex + (operation === 'rewrite' ? 1 : 0);
-  const requiredHook = findRequiredHook(selection, budget)
-    ?.map((excerpt) => createPassage(excerpt))
-    .reduce(joinPassages);
+  const requiredHook = findRequiredHook(selection, budget);
   markUsed(selection, requiredHook?.excerpts ?? []);
-  const items = selectListItems(source, getListLimit(budget, operation));
-  markUsed(selection, items.flatMap(getPointExcerpts));
+  plan.points = selectListItems(selection, plan.outline, getListLimit(budget, operation));
+  markUsed(selection, plan.points.flatMap(getPointExcerpts));
   const hook =
     requiredHook ??
-    pickCandidate(findHooks(source, budget, items.length), rotation, HOOK_TOLERANCE)
-      ?.passage ??
-    null;
-  markUsed(selection, hook?.excerpts ?? []);
-  const closing = selection.analysis.isEnglish
-    ? undefined
-    : selectClosing(source, budget);
-  markUsed(selection, closing?.excerpts ?? []);
+    selectSpokenHook(selection, plan.outline, budget, plan.points.length, rotation);
+  plan.hook = markUsed(
+    selection,
+    restoreConnectives(hook?.excerpts ?? [], undefined, budget.hookLimit)
+  );
+  if (!selection.analysis.isEnglish)
+    plan.closing = markUsed(selection, selectClosing(selection, budget));
 
-  const request = { source, budget, operation, hook, rotation };
-  const { setup, points, payoff } =
-    items.length > 0 ? selectListBeats(request, items) : selectProseBeats(request);
-  const plan: Plan = {
-    outline,
-    hook: hook?.excerpts ?? [],
-    setup: setup?.excerpts ?? [],
-    points,
-    takeaway: payoff?.excerpts ?? [],
-    closing: closing?.excerpts ?? [],
-    isSourceShort: false,
-    unmetOverrideIndexes: [],
-  };
+  const planBeats = plan.points.length > 0 ? planListBeats : planProseBeats;
+  planBeats(plan, { selection, budget, operation, hook, rotation });
   markUsed(selection, getPlanExcerpts(plan));
   applyInclusions(selection, plan, budget);
   if (plan.points.length === 0) completePlan(selection, plan, budget);

@@ -3,12 +3,11 @@ import type { SourceAnalysis, Unit } from '../../analyze/types';
 import { capitalize } from '../../text/sentenceCase';
 import { fitsLimit, type TextSize } from '../../text/textLimit';
 import { createExcerpt } from '../excerpts';
-import { isAvailable, keepsPromise } from '../selection';
+import { createPassage } from '../passages';
+import { NEGATION_PATTERN } from '../scores';
+import { isAvailable, keepsPromise, type Selection } from '../selection';
 import { findTitleHooks } from '../titleHooks';
-import type { FormatBudget } from '../types';
-import { createPassage, type Passage } from './passages';
-import { NEGATION_PATTERN } from './scoreLink';
-import { hasTitleStem, type ScriptSource } from './scriptSource';
+import type { FormatBudget, Passage } from '../types';
 
 const SCORES = {
   whole: 1.2,
@@ -26,6 +25,8 @@ const QUESTION_PATTERN =
 
 const INTENSIFIER_PATTERN = /\b(?:exactly|even|really|actually|truly|absolutely) /gi;
 const DISPENSABLE_OPENING_PATTERN = /^(?:on(?= \w+ing)|some|the(?= \w+s of)) /i;
+/** "How to bake rye" and "Why rye is hard" stand as a command and a statement without it. */
+const FRAME_PATTERN = /^(?:how to|(?:how|why)(?= (?:I|we|you) )) /i;
 const PART_NUMBER_PATTERN = /,? \(?part \w+\)?(?::.*)?$/i;
 const OWN_SUBJECT_PATTERN = / (?:during|from|about|on) ((?:my|our) .+)$/i;
 const HOW_TO_PATTERN = /^(?:how|why) /i;
@@ -37,7 +38,7 @@ export function createTitlePassage(
   analysis: SourceAnalysis,
   titleUnit: Unit,
   text: string,
-  fields: Partial<Passage>
+  score: number
 ): Passage {
   const plain =
     text
@@ -48,7 +49,7 @@ export function createTitlePassage(
   const spoken = analysis.isEnglish
     ? toSentenceCase(plain, analysis) + (QUESTION_PATTERN.test(plain) ? '?' : '')
     : plain;
-  return createPassage(createExcerpt(titleUnit, spoken), { isClipped: false, ...fields });
+  return { ...createPassage(createExcerpt(titleUnit, spoken), score), isClipped: false };
 }
 
 /** The sentences of a title such as "Writing is easy. Editing is not.", which need each other. */
@@ -65,12 +66,16 @@ function condenseTitle(title: string): string[] {
     .replace(INTENSIFIER_PATTERN, '')
     .replace(DISPENSABLE_OPENING_PATTERN, '');
   const subject = OWN_SUBJECT_PATTERN.exec(title)?.[1];
-  return [condensed, ...(subject ? [subject] : [])].map(capitalize);
+  return [
+    condensed,
+    condensed.replace(FRAME_PATTERN, ''),
+    ...(subject ? [subject] : []),
+  ].map(capitalize);
 }
 
 /** The title and its parts as hooks. One that `needsNext` continues in the setup. */
 export function findSpokenTitles(
-  { selection, sentences }: ScriptSource,
+  selection: Selection,
   budget: FormatBudget,
   listedCount: number
 ): Passage[] {
@@ -83,13 +88,11 @@ export function findSpokenTitles(
     );
   const namesSubject =
     titleUnit.quality === 1 &&
-    (titleUnit.stems.length > 1 || titleUnit.size.wordCount > MAX_VAGUE_WORD_COUNT) &&
-    sentences.some((sentence) => hasTitleStem(selection, sentence));
-  const createHook = (text: string, score: number, needsNext = false): Passage =>
-    createTitlePassage(analysis, titleUnit, text, {
-      score: namesSubject ? score : SCORES.vague,
-      needsNext,
-    });
+    (titleUnit.stems.length > 1 || titleUnit.size.wordCount > MAX_VAGUE_WORD_COUNT);
+  const createHook = (text: string, score: number, needsNext = false): Passage => ({
+    ...createTitlePassage(analysis, titleUnit, text, namesSubject ? score : SCORES.vague),
+    needsNext,
+  });
 
   const [whole] = findTitles(budget.bodyLimit);
   if (!whole) return [];

@@ -1,9 +1,9 @@
-import { getPronounDependency, isFragment, isImperative } from '../../analyze/grammar';
-import type { Unit } from '../../analyze/types';
-import type { Token } from '../../analyze/vocabulary';
-import { countWords } from '../../text/countWords';
-import { capitalize, terminate } from '../../text/sentenceCase';
-import { hasMainClause } from '../shorten';
+import { getPronounDependency, isFragment, isImperative } from '../analyze/grammar';
+import type { Unit } from '../analyze/types';
+import type { Token } from '../analyze/vocabulary';
+import { countWords } from '../text/countWords';
+import { capitalize, terminate } from '../text/sentenceCase';
+import { hasMainClause } from './shorten';
 
 const MIN_CLAUSE_WORD_COUNT = 4;
 const BOUNDARY_PATTERN = /[;:] | ?— ?| [–-] |, (?=(?:and|but|so(?! that)|yet|because) )/g;

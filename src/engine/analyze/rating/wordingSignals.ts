@@ -1,0 +1,81 @@
+import {
+  isAddressed,
+  isFiller,
+  isIncomplete,
+  isRestart,
+  isSplice,
+} from '../speech/sentenceDefects';
+import type { Unit } from '../types';
+import { createScale } from './scale';
+
+const getLengthSignal = createScale('words', [4, 6, 9, 13, 19, 26, 34, 46]);
+const getKeywordSignal = createScale('keywords', [1, 2, 3, 5, 8]);
+const getDensitySignal = createScale('keywordPercent', [20, 30, 40, 50]);
+const getDependencySignal = createScale('dependencyPercent', [10, 20, 30, 90]);
+const getQualitySignal = createScale('qualityPercent', [1, 30, 50, 70, 90, 100]);
+const getCentralitySignal = createScale('centralityPercent', [30, 45, 60, 75]);
+const getReferenceSignal = createScale('references', [1, 2, 4]);
+const getNameSignal = createScale('names', [1, 2]);
+const MARK_PATTERN = /["“(:;!—…]/g;
+const SPOKEN_BREAK_PATTERN = / - |\.\.\.|-$|[a-z], [A-Z][a-z]+[.?]$/;
+
+function addSpeechSignals(unit: Unit, signals: string[]): void {
+  const { tokens, text } = unit;
+  for (let index = 0; index < tokens.length; index += 1) {
+    if (isRestart(tokens, index)) signals.push('speech:restart');
+    if (tokens[index].classes.subjectPronoun)
+      signals.push(isSplice(tokens, index) ? 'speech:splice' : 'speech:subject');
+    else if (tokens[index].stem === null && isFiller(tokens, index))
+      signals.push('speech:filler');
+  }
+  if (SPOKEN_BREAK_PATTERN.test(text)) signals.push('speech:break');
+  if (isIncomplete(unit)) signals.push('speech:incomplete');
+  if (tokens.length > 0 && isAddressed(unit)) signals.push('speech:addressed');
+}
+
+function addGrammarSignals(unit: Unit, signals: string[]): void {
+  const { cues, isNarrative, isFirstPerson, isSecondPerson } = unit;
+  if (unit.isImperative) signals.push('form:command');
+  else if (unit.isQuestion) signals.push('form:question');
+  else if (unit.isFragment) signals.push('form:fragment');
+  else if (isNarrative) signals.push(isFirstPerson ? 'form:ownAccount' : 'form:account');
+  else if (isFirstPerson) signals.push('form:ownStatement');
+  else signals.push(isSecondPerson ? 'form:address' : 'form:statement');
+  if (isSecondPerson) signals.push('has:you');
+  if (unit.hasNumber) signals.push('has:number');
+  if (unit.promisedCount !== null) signals.push('has:promise');
+  if (unit.namesSubject) signals.push('has:subject');
+  if (cues.has('contrast') && cues.has('problem')) signals.push('has:tension');
+  if (unit.isEnumerated) signals.push('opens:enumerator');
+  else if (unit.isReversal) signals.push('opens:reversal');
+  else if (unit.text !== unit.standaloneText) signals.push('opens:connective');
+  if (unit.tokens[0]?.stem) signals.push('opens:keyword');
+  if (unit.needsPrevious) signals.push('needs:previous');
+  if (unit.needsNext) signals.push('needs:next');
+  if (unit.isRepeated) signals.push('is:repeated');
+  for (const cue of cues) signals.push(`cue:${cue}`);
+}
+
+/** What the words of `unit` show. A word is its own signal: "^word" if first, "word$" if last. */
+export function listWordingSignals(unit: Unit, isSpeech: boolean): string[] {
+  const { tokens, stems, size } = unit;
+  const signals = tokens.map(({ word }) => word);
+  if (tokens.length > 0)
+    signals.push(`^${tokens[0].word}`, `${tokens[tokens.length - 1].word}$`);
+  signals.push(
+    `kind:${unit.kind}`,
+    getLengthSignal(size.wordCount),
+    getKeywordSignal(stems.length),
+    getDensitySignal((100 * stems.length) / (tokens.length + 1)),
+    getDependencySignal(100 * unit.dependency),
+    getQualitySignal(100 * unit.quality),
+    getCentralitySignal(100 * unit.centrality),
+    getReferenceSignal(unit.references.length),
+    getNameSignal(unit.nameStems.length)
+  );
+  for (const mark of unit.text.match(MARK_PATTERN) ?? [])
+    signals.push(mark === '“' ? 'mark:"' : `mark:${mark}`);
+  addGrammarSignals(unit, signals);
+  if (isSpeech) addSpeechSignals(unit, signals);
+  return signals;
+}

@@ -1,0 +1,181 @@
+import type { SourceAnalysis, Unit } from '../analyze/types';
+import { terminate } from '../text/sentenceCase';
+import { isWithinLimit } from '../text/textLimit';
+import { findClosingStatement } from './clauses';
+import { createExcerpt } from './excerpts';
+import { addScore, createPassage, findPassages, type FormOptions } from './passages';
+import {
+  getEntryCost,
+  getExitCost,
+  getFirstUnit,
+  getLastUnit,
+  NEUTRAL_RATING,
+  scoreExcerpt,
+  scoreFrame,
+} from './scores';
+import { isAvailable, isIncluded, selectBest, type Selection } from './selection';
+import type { Passage } from './types';
+import { getWeights } from './weights';
+
+/** The number of best-rated sentences that are tried. A recording has more that could serve. */
+const CANDIDATE_COUNTS = { written: 8, spoken: 20 };
+/** A takeaway is set apart, so it pays for its context even directly after the text that it needs. */
+const DETACHMENT_COST = 0.4;
+/** The cost of closing before the end of the author's paragraph. */
+const MID_PARAGRAPH_COST = 0.2;
+const DEPENDENCE_COST = 0.3;
+const PARAGRAPH_BONUS = 0.2;
+const MAX_USABLE_FLAW = 0.35;
+const MAX_OMITTED_COUNT = 7;
+const OMITTED_RATING_WEIGHT = 2;
+const SCANNED_UNIT_COUNT = 30;
+const MAX_SIGNATURE_WORD_COUNT = 6;
+const ADDRESS_BONUS = 0.25;
+const LONGER_PASSAGE_COST = 0.03;
+
+/** The cost of leaving out `units`, at one end of the source: by their number, and by the best of them for `role`. */
+function getOmissionCost(units: Unit[], role: 'opening' | 'closing'): number {
+  const usable = units.filter(
+    ({ kind, quality, ratings }) =>
+      kind === 'sentence' && quality > 0.5 && ratings.flaw < MAX_USABLE_FLAW
+  );
+  return (
+    Math.log(1 + Math.min(usable.length, MAX_OMITTED_COUNT)) +
+    OMITTED_RATING_WEIGHT * Math.max(0, ...usable.map(({ ratings }) => ratings[role]))
+  );
+}
+
+function selectCandidates(
+  selection: Selection,
+  pool: Unit[],
+  getRating: (unit: Unit) => number
+): Unit[] {
+  const candidates = pool
+    .filter((unit) => unit.kind !== 'heading' && isAvailable(selection, unit))
+    .map((unit) => ({ unit, score: getRating(unit) }));
+  const count = CANDIDATE_COUNTS[selection.analysis.isSpeech ? 'spoken' : 'written'];
+  return selectBest(candidates, count).map(({ unit }) => unit);
+}
+
+/**
+ * The passages of `pool` that can open the body, each with its score. `previous` is the hook,
+ * and null when the opening is itself the hook.
+ */
+export function findOpenings(
+  selection: Selection,
+  pool: Unit[],
+  options: FormOptions,
+  previous: Passage | null
+): Passage[] {
+  const { analysis } = selection;
+  const hookWeight = previous ? 0.3 : 1;
+  const followsHook = (unit: Unit): boolean =>
+    previous?.end === unit.index &&
+    !previous.isClipped &&
+    getLastUnit(previous).kind !== 'title';
+  const getRating = (unit: Unit): number => {
+    const rating = unit.ratings.opening + hookWeight * unit.ratings.hook;
+    if (followsHook(unit)) return rating + NEUTRAL_RATING;
+    return unit.needsPrevious ? -Infinity : rating;
+  };
+  const poolEnd = (pool[pool.length - 1]?.index ?? 0) + 1;
+  return selectCandidates(selection, pool, getRating).flatMap((unit) =>
+    findPassages(selection, unit, options)
+      .filter(({ start, end }) => start === unit.index && end <= poolEnd)
+      .map((opening) =>
+        addScore(
+          opening,
+          scoreFrame(selection.analysis, 'opening', getRating(unit)) -
+            (followsHook(unit)
+              ? 0
+              : getEntryCost(analysis, opening) +
+                getWeights(analysis).lateOpening *
+                  getOmissionCost(
+                    analysis.units.slice(0, Math.min(unit.index, SCANNED_UNIT_COUNT)),
+                    'opening'
+                  )) -
+            LONGER_PASSAGE_COST * (opening.excerpts.length - 1)
+        )
+      )
+  );
+}
+
+/** The lesson that ends `unit`, without its frame or its first clause. */
+function findStatements(
+  selection: Selection,
+  unit: Unit,
+  { limit, isSpoken }: FormOptions
+): Passage[] {
+  const isDivisible =
+    isSpoken && selection.analysis.isEnglish && !isIncluded(selection, unit);
+  const statement = isDivisible ? findClosingStatement(unit) : null;
+  if (!statement) return [];
+  const excerpt = createExcerpt(unit, terminate(statement));
+  const passage = {
+    ...createPassage(excerpt, scoreExcerpt(selection, excerpt)),
+    needsPrevious: false,
+  };
+  return isWithinLimit(passage.size, limit) ? [passage] : [];
+}
+
+/** The score of `passage` as the last text of the output, apart from its content. */
+export function scoreEnding(
+  analysis: SourceAnalysis,
+  passage: Passage,
+  rating: number
+): number {
+  const { index, isImperative, isSecondPerson } = getLastUnit(passage);
+  return (
+    scoreFrame(analysis, 'closing', rating) -
+    getWeights(analysis).earlyClosing *
+      getOmissionCost(
+        analysis.units.slice(index + 1, index + SCANNED_UNIT_COUNT),
+        'closing'
+      ) +
+    (isImperative || isSecondPerson ? ADDRESS_BONUS : 0)
+  );
+}
+
+function scoreClosing({ analysis }: Selection, closing: Passage): number {
+  if (
+    closing.excerpts.every(
+      ({ unit }) => unit.isFragment && unit.size.wordCount <= MAX_SIGNATURE_WORD_COUNT
+    )
+  )
+    return -Infinity;
+  const ratings = closing.excerpts.map(({ unit }) => unit.ratings.closing);
+  const rating = (Math.max(...ratings) + 2 * ratings[ratings.length - 1]) / 3;
+  return (
+    scoreEnding(analysis, closing, closing.isClipped ? rating / 2 : rating) -
+    DETACHMENT_COST * getFirstUnit(closing).ratings.context -
+    getExitCost(analysis, closing) -
+    (getFirstUnit(closing).isFragment || closing.needsPrevious ? DEPENDENCE_COST : 0) +
+    (getFirstUnit(closing).isBlockStart && getLastUnit(closing).isBlockEnd
+      ? PARAGRAPH_BONUS
+      : 0) -
+    (getLastUnit(closing).isBlockEnd || analysis.isSpeech ? 0 : MID_PARAGRAPH_COST) -
+    LONGER_PASSAGE_COST * (closing.excerpts.length - 1)
+  );
+}
+
+/** The passages of `pool` that can be the takeaway, each with its score. */
+export function findClosings(
+  selection: Selection,
+  pool: Unit[],
+  options: FormOptions
+): Passage[] {
+  const candidates = selectCandidates(selection, pool, ({ ratings }) => ratings.closing);
+  const poolUnits = new Set(pool);
+  const starts = new Set(
+    candidates.flatMap(({ index }) =>
+      selection.analysis.units.slice(Math.max(0, index - 2), index + 1)
+    )
+  );
+  return [
+    ...[...starts].flatMap((unit) => findPassages(selection, unit, options)),
+    ...candidates.flatMap((unit) => findStatements(selection, unit, options)),
+  ]
+    .filter(({ excerpts }) => excerpts.every(({ unit }) => poolUnits.has(unit)))
+    .map((closing) => addScore(closing, scoreClosing(selection, closing)))
+    .filter(({ score }) => score > -Infinity);
+}

@@ -1,0 +1,117 @@
+import type { Outline, Unit } from '../analyze/types';
+import { isWithinLimit } from '../text/textLimit';
+import { createExcerpt, measureHook } from './excerpts';
+import { createPassage, findPassages } from './passages';
+import { getExitCost, getFirstUnit, isStriking } from './scores';
+import { isAvailable, keepsPromise, selectBest, type Selection } from './selection';
+import { listUnits } from './selectOutline';
+import type { FormatBudget, Passage } from './types';
+
+const HEADLINE_PATTERN = /^(?:why|how|what)\b/i;
+const CANDIDATE_COUNT = 6;
+const MAX_SENTENCE_COUNT = 2;
+const IDEAL_WORD_COUNT = 16;
+/** On the scale of `titleHooks.ts`, where an informative title scores 1.25. */
+const SCORES = {
+  heading: 1.2,
+  base: 0.6,
+  rating: 0.7,
+  tension: 0.9,
+  context: -0.6,
+  flaw: -1,
+  excessWord: -0.03,
+  secondSentence: -0.1,
+  clipped: -0.15,
+  outsideIntroduction: -0.3,
+  spokenImportance: 1,
+  spokenAside: -0.3,
+};
+
+/** Notes often open with a heading such as "Why beginners quit". */
+export function findHeadingHooks(selection: Selection, outline: Outline): Passage[] {
+  const { units, isEnglish, titleUnit } = selection.analysis;
+  const [unit] = units;
+  const isHeadline =
+    unit.kind === 'heading' &&
+    unit !== outline.heading &&
+    unit !== outline.segments[0]?.lead &&
+    isAvailable(selection, unit) &&
+    (HEADLINE_PATTERN.test(unit.text) || !isEnglish);
+  const score = titleUnit?.quality === 1 ? SCORES.heading / 2 : SCORES.heading;
+  return isHeadline ? [createPassage(createExcerpt(unit, unit.text), score)] : [];
+}
+
+function scoreHook(
+  { analysis }: Selection,
+  hook: Passage,
+  isInIntroduction: boolean
+): number {
+  const { ratings, isQuestion, namesSubject } = getFirstUnit(hook);
+
+  return (
+    SCORES.base +
+    SCORES.rating * ratings.hook +
+    SCORES.context * ratings.context +
+    SCORES.flaw * ratings.flaw +
+    (isStriking(hook) ? SCORES.tension : 0) +
+    SCORES.excessWord * Math.max(0, hook.size.wordCount - IDEAL_WORD_COUNT) +
+    SCORES.secondSentence * (hook.excerpts.length - 1) +
+    (hook.isClipped ? SCORES.clipped : 0) +
+    (isInIntroduction || analysis.isSpeech ? 0 : SCORES.outsideIntroduction) +
+    (analysis.isSpeech
+      ? SCORES.spokenImportance * ratings.importance +
+        (namesSubject ? 0 : SCORES.spokenAside)
+      : 0) -
+    (isQuestion && !hook.needsNext ? 0 : getExitCost(analysis, hook))
+  );
+}
+
+/** The sentences that stand alone as the hook, best form first. A point's lead is never one. */
+export function findSentenceHooks(
+  selection: Selection,
+  outline: Outline,
+  { hookLimit, hookKind }: FormatBudget,
+  listedCount: number
+): Passage[] {
+  const introduction = new Set(outline.introduction);
+  const leads = new Set(
+    outline.segments.flatMap(({ lead }) => (lead ? [lead.index, lead.index + 1] : []))
+  );
+  // A hook of one sentence has no separator, so it may fill its limit exactly.
+  const options = {
+    limit: { ...hookLimit, characterCount: hookLimit.characterCount + 4 },
+    isSpoken: hookKind === 'spoken',
+  };
+  const isCandidate = (unit: Unit): boolean =>
+    unit.kind === 'sentence' &&
+    !unit.needsPrevious &&
+    !leads.has(unit.index) &&
+    unit.size.wordCount <= 2 * hookLimit.wordCount &&
+    keepsPromise(unit, listedCount);
+  const candidates = listUnits(outline)
+    .filter(isCandidate)
+    .map((unit) => ({
+      unit,
+      score:
+        unit.ratings.hook +
+        (isWithinLimit(unit.size, hookLimit) ? 1 : 0) +
+        (introduction.has(unit) ? 0.2 : 0),
+    }));
+  return selectBest(candidates, 2 * CANDIDATE_COUNT).flatMap(({ unit }) =>
+    selectBest(
+      findPassages(selection, unit, options)
+        .filter(
+          ({ excerpts, needsPrevious }) =>
+            !needsPrevious &&
+            excerpts.length <= (hookKind === 'headline' ? 1 : MAX_SENTENCE_COUNT) &&
+            excerpts.every((excerpt) => !leads.has(excerpt.unit.index)) &&
+            isWithinLimit(measureHook(excerpts), hookLimit)
+        )
+        .map((hook) => ({
+          ...hook,
+          score: scoreHook(selection, hook, introduction.has(unit)),
+        })),
+      1
+    )
+  );
+}

@@ -1,0 +1,77 @@
+import type { Unit } from '../analyze/types';
+import type { TextSize } from '../text/textLimit';
+import { findExtract, type Extract } from './findExtract';
+import { addScore, createPassage, getForms, type FormOptions } from './passages';
+import { getFirstUnit, isRestatement } from './scores';
+import type { Selection } from './selection';
+import type { Excerpt, Point } from './types';
+import { getWeights } from './weights';
+
+export interface SupportTarget extends FormOptions {
+  /** The limit of all sentences together. `limit` is that of one. */
+  totalLimit: TextSize;
+  minWordCount: number;
+  /** True when the lead does not make the point by itself. */
+  isRequired: boolean;
+}
+
+const SCORES = { sharedKeyword: 0.08, restatement: -0.5, ambiguousReference: -0.9 };
+
+/** Under a heading, these can only mean the heading's own tip. */
+const NAMES_HEADING_PATTERN = /\bthis (?:one|tip|rule|step|habit|lesson)\b/i;
+
+function scoreRelation(unit: Unit, lead: Unit): number {
+  // "This" under a heading may mean the text before the heading.
+  const isAmbiguous =
+    lead.kind === 'heading' &&
+    unit.index === lead.index + 1 &&
+    unit.dependency === 1 &&
+    !NAMES_HEADING_PATTERN.test(unit.text);
+  return (
+    (unit.stems.some((stem) => lead.stems.includes(stem)) ? SCORES.sharedKeyword : 0) +
+    (isRestatement(unit, lead) ? SCORES.restatement : 0) +
+    (isAmbiguous ? SCORES.ambiguousReference : 0)
+  );
+}
+
+function findSupportExtract(
+  selection: Selection,
+  { lead, pool }: Point,
+  target: SupportTarget
+): Extract | null {
+  const forms = pool.flatMap((unit) => getForms(selection, unit, target));
+  const opening = lead && {
+    ...createPassage(lead),
+    size: { wordCount: 0, characterCount: 0 },
+  };
+  return findExtract(selection.analysis, {
+    openings: opening
+      ? [{ ...opening, needsNext: opening.needsNext && lead.unit.kind === 'label' }]
+      : [],
+    steps: lead
+      ? forms.map((form) => addScore(form, scoreRelation(getFirstUnit(form), lead.unit)))
+      : forms,
+    closings: [],
+    scoreBareStart: () => (lead ? -Infinity : 0),
+    scoreBareEnd: () => 0,
+    bodyLimit: target.totalLimit,
+    minWordCount: target.minWordCount,
+    maxWordCount: target.totalLimit.wordCount,
+    shortfallCost: getWeights(selection.analysis).shortfall,
+    minStepCount: target.isRequired ? 1 : 0,
+  });
+}
+
+/** The sentences of `point.pool` that best follow its lead, and their score. */
+export function findSupport(
+  selection: Selection,
+  point: Point,
+  target: SupportTarget
+): { excerpts: Excerpt[]; score: number } {
+  const extract =
+    target.totalLimit.wordCount > 0 ? findSupportExtract(selection, point, target) : null;
+  return {
+    excerpts: extract?.steps.flatMap(({ excerpts }) => excerpts) ?? [],
+    score: extract?.score ?? -Infinity,
+  };
+}

@@ -1,0 +1,134 @@
+import type { Unit } from '../analyze/types';
+import { isWithinLimit } from '../text/textLimit';
+import { EXCERPT_OVERHEAD, sumSizes } from './excerpts';
+import { restoreConnectives } from './passages';
+import type { Excerpt, FormatBudget } from './types';
+
+const BREAK_COSTS = {
+  midParagraph: 0.15,
+  beforeDependent: 0.45,
+  afterLeadIn: 5,
+  insideList: 0.5,
+  spannedHeading: 1.2,
+  spannedGap: 0.6,
+  spannedLocalGap: 0.15,
+  lengthDeviation: 1.5,
+};
+const HEADING_BREAK_WEIGHT = 2.5;
+/** Each higher cost of a group gives fewer of them. */
+const GROUP_COSTS = [0, 0.6, 3];
+const MAX_HEADING_WORD_COUNT = 11;
+const MAX_HEADING_CONTEXT = 0.45;
+
+export function canBeHeading({
+  size,
+  stems,
+  needsPrevious,
+  needsNext,
+  isFragment,
+  ratings,
+}: Unit): boolean {
+  return (
+    size.wordCount <= MAX_HEADING_WORD_COUNT &&
+    stems.length >= 2 &&
+    !needsPrevious &&
+    !needsNext &&
+    !isFragment &&
+    ratings.context < MAX_HEADING_CONTEXT
+  );
+}
+
+function isAdjacent(left: Excerpt, right: Excerpt): boolean {
+  return left.unit.index + 1 === right.unit.index;
+}
+
+function getBreakCost(previous: Excerpt, next: Excerpt, budget: FormatBudget): number {
+  if (previous.unit.kind !== 'sentence') return BREAK_COSTS.afterLeadIn;
+  const headingBonus = canBeHeading(next.unit)
+    ? HEADING_BREAK_WEIGHT * budget.shortLeadBonus
+    : 0;
+  if (!isAdjacent(previous, next)) return -headingBonus;
+  return (
+    (previous.unit.needsNext || previous.unit.isQuestion ? BREAK_COSTS.afterLeadIn : 0) +
+    (next.unit.needsPrevious
+      ? BREAK_COSTS.beforeDependent * (next.unit.isFragment ? 3 : 1)
+      : 0) +
+    (next.unit.isBlockStart
+      ? 0
+      : BREAK_COSTS.midParagraph * (previous.unit.isBlockStart ? 3 : 1)) +
+    (previous.unit.isListItem && next.unit.isListItem && next.unit.isFragment
+      ? BREAK_COSTS.insideList
+      : 0) -
+    headingBonus
+  );
+}
+
+function getGapCost(left: Excerpt, right: Excerpt): number {
+  if (isAdjacent(left, right)) return 0;
+  if (left.unit.headingIndex !== right.unit.headingIndex)
+    return BREAK_COSTS.spannedHeading;
+  return left.unit.blockIndex === right.unit.blockIndex
+    ? BREAK_COSTS.spannedLocalGap
+    : BREAK_COSTS.spannedGap;
+}
+
+/** Optimal line breaking: divides `excerpts` into groups near the target length, within the limit. */
+function breakExcerpts(
+  excerpts: Excerpt[],
+  budget: FormatBudget,
+  targetWordCount: number,
+  groupCost: number
+): Excerpt[][] {
+  const costs = [0];
+  const starts = [0];
+  for (let end = 1; end <= excerpts.length; end += 1) {
+    const size = { wordCount: 0, characterCount: 0 };
+    let gapCost = 0;
+    costs[end] = Infinity;
+    for (let start = end - 1; start >= 0; start -= 1) {
+      const excerpt = excerpts[start];
+      size.wordCount += excerpt.size.wordCount;
+      size.characterCount += excerpt.size.characterCount + EXCERPT_OVERHEAD;
+      if (start < end - 1) {
+        if (!isWithinLimit(size, budget.pointLimit)) break;
+        gapCost += getGapCost(excerpt, excerpts[start + 1]);
+      }
+      const cost =
+        costs[start] +
+        groupCost +
+        gapCost +
+        (start > 0 ? getBreakCost(excerpts[start - 1], excerpt, budget) : 0) +
+        BREAK_COSTS.lengthDeviation * (size.wordCount / targetWordCount - 1) ** 2;
+      if (cost < costs[end]) [costs[end], starts[end]] = [cost, start];
+    }
+  }
+  const groups: Excerpt[][] = [];
+  for (let end = excerpts.length; end > 0; end = starts[end])
+    groups.unshift(excerpts.slice(starts[end], end));
+  return groups;
+}
+
+/**
+ * Divides `excerpts`, which follow `previous`, into groups of one point each. There are more than
+ * `maxCount` only when the point limit requires it.
+ */
+export function packPoints(
+  excerpts: Excerpt[],
+  previous: Excerpt | undefined,
+  budget: FormatBudget,
+  { minCount, maxCount }: { minCount: number; maxCount: number }
+): Excerpt[][] {
+  const { wordCount } = sumSizes(excerpts);
+  const targetWordCount = Math.max(
+    Math.min(budget.pointWordCount, wordCount / minCount),
+    wordCount / maxCount
+  );
+  let groups: Excerpt[][] = [];
+  for (const groupCost of GROUP_COSTS) {
+    groups = breakExcerpts(excerpts, budget, targetWordCount, groupCost);
+    if (groups.length <= maxCount) break;
+  }
+  return groups.map((group, position) =>
+    restoreConnectives(group, groups[position - 1]?.at(-1) ?? previous, budget.pointLimit)
+  );
+}

@@ -1,0 +1,181 @@
+import type { TextSize } from '../../text/textLimit';
+import type { Operation } from '../../types';
+import { createPoint, sumSizes } from '../excerpts';
+import { findExtract } from '../findExtract';
+import { findClosings, scoreEnding } from '../findFrames';
+import { addScore, getForms, restoreConnectives } from '../passages';
+import { selectTakeaway } from '../planTakeaway';
+import { getExitCost, getFirstUnit, getLastUnit, scoreFrame } from '../scores';
+import {
+  keepsPromise,
+  markUsed,
+  pickCandidate,
+  selectBest,
+  type Selection,
+} from '../selection';
+import { listUnits } from '../selectOutline';
+import type { Excerpt, FormatBudget, Passage, Plan, Point } from '../types';
+import { getWeights } from '../weights';
+import { findSetups } from './findSetups';
+import { getSpeakingCost } from './getSpeakingCost';
+import { addSupports } from './selectListItems';
+
+export interface BeatRequest {
+  selection: Selection;
+  budget: FormatBudget;
+  operation: Operation;
+  hook: Passage | null;
+  /** The rank of the candidate to select among the good ones. */
+  rotation: number;
+}
+
+/** The least length of the first four beats. The call to action brings Repurpose to 85 or more. */
+const MIN_WORD_COUNTS = { repurpose: 81, rewrite: 81, expand: 94, summarise: 26 };
+const MAX_SUMMARY_WORD_COUNT = 35;
+const SUMMARY_LIMITS = { frame: 11, listValue: 15 };
+const SHORTEST_PHRASE_WORD_COUNT = 3;
+const PAYOFF_PHRASE_WORD_COUNT = 7;
+/** A script must fill its time, so a missing word costs more than in a written format. */
+const SHORTFALL_SURCHARGE = 0.3;
+/** The costs of the tone's own phrases in place of the author's setup and payoff. */
+const PHRASE_COSTS = { setup: 0.9, payoff: 0.7 };
+const MIN_LIST_SETUP_SCORE = -2.2;
+const SETUP_COUNT = 4;
+const TOLERANCE = 0.3;
+
+function limitForOperation(
+  limit: TextSize,
+  operation: Operation,
+  summaryWordCount: number
+): TextSize {
+  return operation === 'summarise'
+    ? { ...limit, wordCount: Math.min(limit.wordCount, summaryWordCount) }
+    : limit;
+}
+
+export function getListLimit(
+  { bodyLimit }: FormatBudget,
+  operation: Operation
+): TextSize {
+  return limitForOperation(bodyLimit, operation, SUMMARY_LIMITS.listValue);
+}
+
+/** One point for each run of consecutive `excerpts`. */
+function groupRuns(excerpts: Excerpt[]): Point[] {
+  const points: Point[] = [];
+  excerpts.forEach((excerpt, position) => {
+    const isAdjacent =
+      position > 0 && excerpt.unit.index - excerpts[position - 1].unit.index <= 1;
+    if (isAdjacent) points[points.length - 1].support.push(excerpt);
+    else points.push(createPoint([excerpt]));
+  });
+  return points;
+}
+
+/** Fills `plan`, in place, with the setup, value and payoff of a story or an argument. */
+export function planProseBeats(
+  plan: Plan,
+  { selection, budget, operation, hook }: BeatRequest
+): void {
+  const pool = listUnits(plan.outline);
+  const { setupLimit, bodyLimit, takeawayLimit } = budget;
+  const addSpeakingCost = (passage: Passage): Passage =>
+    addScore(passage, -getSpeakingCost(passage));
+  // An included sentence may displace the value beat, and with it what another beat needs.
+  const isSafe = ({ needsPrevious, needsNext }: Passage): boolean =>
+    selection.includedIndexes.size === 0 || !(needsPrevious || needsNext);
+  const hookWordCount = hook?.size.wordCount ?? SHORTEST_PHRASE_WORD_COUNT;
+  const extract = findExtract(selection.analysis, {
+    openings: findSetups(selection, pool, hook, setupLimit).filter(isSafe),
+    steps: pool
+      .flatMap((unit) => getForms(selection, unit, { limit: bodyLimit, isSpoken: true }))
+      .map(addSpeakingCost),
+    closings: findClosings(selection, pool, { limit: takeawayLimit, isSpoken: true })
+      .filter(isSafe)
+      .map(addSpeakingCost),
+    // A first or last sentence that is too long for its own beat can still be part of the value.
+    scoreBareStart: (step) =>
+      hook?.needsNext
+        ? -Infinity
+        : scoreFrame(selection.analysis, 'opening', getFirstUnit(step).ratings.opening) -
+          PHRASE_COSTS.setup,
+    scoreBareEnd: (last) =>
+      scoreEnding(selection.analysis, last, getLastUnit(last).ratings.closing) -
+      PHRASE_COSTS.payoff,
+    bodyLimit,
+    minWordCount: MIN_WORD_COUNTS[operation] - hookWordCount,
+    maxWordCount:
+      operation === 'summarise'
+        ? MAX_SUMMARY_WORD_COUNT - hookWordCount
+        : setupLimit.wordCount + bodyLimit.wordCount + takeawayLimit.wordCount,
+    shortfallCost: getWeights(selection.analysis).shortfall + SHORTFALL_SURCHARGE,
+    minStepCount: 1,
+    closingPhraseWordCount: PAYOFF_PHRASE_WORD_COUNT,
+  });
+  if (!extract) return;
+  const { opening, steps, closing } = extract;
+  plan.setup = restoreConnectives(opening?.excerpts ?? [], plan.hook.at(-1), setupLimit);
+  const value = restoreConnectives(
+    steps.flatMap(({ excerpts }) => excerpts),
+    plan.setup.at(-1),
+    bodyLimit
+  );
+  plan.points = groupRuns(value);
+  plan.takeaway = restoreConnectives(
+    closing?.excerpts ?? [],
+    value.at(-1),
+    takeawayLimit
+  );
+}
+
+/** Fills `plan`, in place, with a setup from before its list, a payoff about it all, and support. */
+export function planListBeats(
+  plan: Plan,
+  { selection, budget, operation, hook, rotation }: BeatRequest
+): void {
+  const { outline, points } = plan;
+  const [setupLimit, takeawayLimit] = [budget.setupLimit, budget.takeawayLimit].map(
+    (limit) =>
+      limitForOperation(
+        limit,
+        operation,
+        hook?.needsNext ? Infinity : SUMMARY_LIMITS.frame
+      )
+  );
+  const listStart = outline.segments[0].lead?.index;
+  const pool = outline.introduction.filter((unit) => keepsPromise(unit, points.length));
+  const setups = findSetups(selection, pool, hook, setupLimit)
+    .map((setup) =>
+      addScore(
+        setup,
+        setup.end === listStart ? 0 : -getExitCost(selection.analysis, setup)
+      )
+    )
+    .filter(({ score }) => !selection.analysis.isEnglish || score > MIN_LIST_SETUP_SCORE);
+  const setup = pickCandidate(selectBest(setups, SETUP_COUNT), rotation, TOLERANCE);
+  plan.setup = markUsed(
+    selection,
+    restoreConnectives(setup?.excerpts ?? [], plan.hook.at(-1), setupLimit)
+  );
+  const payoff = selectTakeaway(
+    selection,
+    outline,
+    { limit: takeawayLimit, isSpoken: true },
+    rotation
+  );
+  plan.takeaway = markUsed(
+    selection,
+    restoreConnectives(payoff?.excerpts ?? [], undefined, takeawayLimit)
+  );
+
+  const frameWordCount = [plan.hook, plan.setup, plan.takeaway].reduce(
+    (count, beat) => count + (sumSizes(beat).wordCount || SHORTEST_PHRASE_WORD_COUNT),
+    0
+  );
+  const valueLimit = limitForOperation(
+    budget.bodyLimit,
+    operation,
+    Math.max(SUMMARY_LIMITS.listValue, MAX_SUMMARY_WORD_COUNT - frameWordCount)
+  );
+  addSupports(selection, points, valueLimit, MIN_WORD_COUNTS[operation] - frameWordCount);
+}

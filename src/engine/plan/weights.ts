@@ -1,0 +1,43 @@
+import type { SourceAnalysis } from '../analyze/types';
+
+/** The weight of each term in an extract's score. A score of -3 is about one fault that the creator would mend. */
+export const WRITTEN_WEIGHTS = {
+  importance: 1.2,
+  flaw: 1.6,
+  context: 1,
+  distantContext: 0.4,
+  sequel: 0.8,
+  missingReference: 0.3,
+  /** By the logarithm of the number of omitted units. */
+  gap: 0.3,
+  /** Per omitted unit, so that an extract keeps to one topic. */
+  distance: 0,
+  opening: 0.35,
+  closing: 0.4,
+  /** By the logarithm of the number of sentences before the opening or after the closing. */
+  lateOpening: 0.2,
+  earlyClosing: 0.45,
+  /** The least cost of each word by which an output falls short of its length. */
+  shortfall: 0.035,
+};
+
+/** A recording offers more text than any format needs, so its extract can afford to be strict. */
+export const SPEECH_WEIGHTS: typeof WRITTEN_WEIGHTS = {
+  importance: 1.3,
+  flaw: 2,
+  context: 1.6,
+  distantContext: 0.8,
+  sequel: 1.2,
+  missingReference: 0.3,
+  gap: 0.35,
+  distance: 0.004,
+  opening: 0.55,
+  closing: 0.6,
+  lateOpening: 0,
+  earlyClosing: 0,
+  shortfall: 0.14,
+};
+
+export function getWeights({ isSpeech }: SourceAnalysis): typeof WRITTEN_WEIGHTS {
+  return isSpeech ? SPEECH_WEIGHTS : WRITTEN_WEIGHTS;
+}
