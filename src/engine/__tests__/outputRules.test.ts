@@ -74,7 +74,7 @@ test("a title of two sentences gives its first as a script's hook", () => {
 
 test("a conclusion too long for a script's payoff ends the value beat", () => {
   const conclusion =
-    'The best thing that you can do for your shop is to count what is waiting.';
+    'Every shop owner should count the jobs that are waiting before hiring more hands.';
   const source = STORY.replace(/A queue.*$/, conclusion);
   expect(generateTexts(source, { format: 'video_script' })[2].endsWith(conclusion)).toBe(
     true

@@ -1,8 +1,74 @@
+import type { Block } from '../parse/types';
 import type { Unit } from './types';
 
 const ENCLOSURE_PATTERN = /["“”()]/g;
 const SIGN_OFF_START_RATIO = 0.85;
 const MAX_SIGN_OFF_UNIT_COUNT = 20;
+
+const MAX_ATTRIBUTION_WORD_COUNT = 16;
+const MAX_EPIGRAPH_UNIT_COUNT = 4;
+const QUALITY_FACTORS = { attribution: 0.1, epigraph: 0.3 };
+const DASH_PATTERN = /^[—–~-]/;
+
+/** A name on a line of its own, or a short line after a dash, which parses as a list of one item. */
+function isAttribution(unit: Unit, units: Unit[]): boolean {
+  const { index, isListItem, tokens } = unit;
+  if (
+    unit.kind !== 'sentence' ||
+    !unit.isBlockStart ||
+    !unit.isBlockEnd ||
+    unit.size.wordCount > MAX_ATTRIBUTION_WORD_COUNT
+  )
+    return false;
+  const previous: Unit | undefined = units[index - 1];
+  if (isListItem)
+    return (
+      previous?.kind === 'sentence' &&
+      !previous.isListItem &&
+      !previous.needsNext &&
+      !units[index + 1]?.isListItem &&
+      !unit.isImperative
+    );
+  const isName =
+    unit.isFragment &&
+    tokens.length > 1 &&
+    tokens.every((token) => token.isCapitalized || token.isPunctuation || token.isNumber);
+  return isName || (DASH_PATTERN.test(unit.text) && tokens[0]?.isCapitalized);
+}
+
+/** Demotes each attribution or signature, and the epigraph that one attributes. */
+export function demoteAttributions(units: Unit[]): void {
+  for (const unit of units) {
+    if (!isAttribution(unit, units)) continue;
+    unit.quality *= QUALITY_FACTORS.attribution;
+    const paragraph = units
+      .slice(Math.max(0, unit.index - MAX_EPIGRAPH_UNIT_COUNT), unit.index)
+      .filter(({ blockIndex }) => blockIndex === unit.blockIndex - 1);
+    const [first] = paragraph;
+    if (!first?.isBlockStart || (first.index > 0 && !/^["“]/.test(first.text))) continue;
+    for (const quoted of paragraph)
+      Object.assign(quoted, {
+        isQuoted: true,
+        quality: Math.min(quoted.quality, QUALITY_FACTORS.epigraph),
+      });
+  }
+}
+
+/** Sets each list item's `parent`. */
+export function linkListItems(units: Unit[], blocks: Block[]): void {
+  // By depth: the unit that introduces the items of that depth.
+  let parents: (Unit | null)[] = [];
+  for (const unit of units) {
+    if (!unit.isListItem) {
+      parents = [unit.needsNext ? unit : null];
+      continue;
+    }
+    const { depth } = blocks[unit.blockIndex];
+    unit.parent = parents[depth] ?? null;
+    parents = parents.slice(0, depth + 1);
+    parents[depth + 1] = unit;
+  }
+}
 
 /** Keeps the sentences of one quotation or parenthesis together. */
 export function linkEnclosures(units: Unit[]): void {

@@ -1,6 +1,11 @@
 import type { Block } from '../parse/types';
 import { terminate, trimSeparator } from '../text/sentenceCase';
-import { demoteSignOff, linkEnclosures } from './assessParagraphs';
+import {
+  demoteAttributions,
+  demoteSignOff,
+  linkEnclosures,
+  linkListItems,
+} from './assessParagraphs';
 
 import {
   BACK_MATTER_HEADING_PATTERN,
@@ -86,24 +91,6 @@ function getLinkRatio(unit: Unit, block: Block): number {
   return links.join('').length / unit.text.length;
 }
 
-/** A line that is only a name, as under a quotation or a title. */
-function isAttribution({
-  isBlockStart,
-  isBlockEnd,
-  isListItem,
-  isFragment,
-  tokens,
-}: Unit): boolean {
-  return (
-    isBlockStart &&
-    isBlockEnd &&
-    !isListItem &&
-    isFragment &&
-    tokens.length > 1 &&
-    tokens.every((token) => token.isCapitalized || token.isPunctuation || token.isNumber)
-  );
-}
-
 function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   const { text, cues, size } = unit;
   if (unit.role === 'boilerplate' || (unit.stems.length === 0 && !hasWords(text)))
@@ -122,7 +109,7 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
   if (FAQ_ENTRY_PATTERN.test(text)) quality *= 0.2;
   if (cues.has('signpost') && block.precedesRemovedContent) quality *= 0.3;
-  if (isAttribution(unit)) quality *= 0.1;
+
   if (FOOTNOTE_PATTERN.test(text)) quality *= 0.2;
   else if (ASIDE_PATTERN.test(text)) quality *= 0.75;
 
@@ -268,5 +255,8 @@ export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): 
     unit.needsNext = needsNext(unit, next);
   });
   linkEnclosures(units);
-  if (!isSpeech) demoteSignOff(units);
+  linkListItems(units, blocks);
+  if (isSpeech) return;
+  demoteAttributions(units);
+  demoteSignOff(units);
 }

@@ -54,6 +54,18 @@ function findTitleTopic(
   return phrase ?? null;
 }
 
+/** True when the title has `stems` in a row, and not as the first part of a longer name. */
+function isWholePhrase([first, second]: string[], { tokens }: Unit): boolean {
+  return tokens.some(({ stem }, index) => {
+    const after: Token | undefined = tokens[index + 2];
+    return (
+      stem === first &&
+      tokens[index + 1]?.stem === second &&
+      (!after?.stem || after.isVerb)
+    );
+  });
+}
+
 /** A topic is certain when the title or the speaker names it, or the source repeats it. */
 export function findTopic(
   titleUnit: Unit | null,
@@ -82,7 +94,7 @@ export function findTopic(
   const phrase = findKeyPhrase(tokenLists, MIN_PHRASE_FREQUENCY, ({ stems }) =>
     titleUnit ? stems.every(namesSubject) : stems.includes([...subjectStems][0])
   );
-  const isInTitle = phrase?.stems.every((stem) => titleUnit?.stems.includes(stem));
+  const isInTitle = phrase && titleUnit && isWholePhrase(phrase.stems, titleUnit);
   if (phrase && (isInTitle || titleUnit?.quality !== 1)) return phrase.text;
 
   // A frequent noun is not what the source is about when the title omits it or says much more.

@@ -34,7 +34,7 @@ const COUNT_BY_WORD = new Map(
     .split(' ')
     .map((word, index) => [word, index + 2])
 );
-const MAX_PROMISED_COUNT = 30;
+const MAX_PROMISED_COUNT = 101;
 /** A pronoun this far into a sentence probably refers to something within it. */
 const LATE_TOKEN_INDEX = 9;
 const MIN_PREDICATE_LENGTH = 3;

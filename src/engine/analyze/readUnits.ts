@@ -13,9 +13,9 @@ import { splitUnits } from './splitUnits';
 import type { Unit, UnitList, UnitSource } from './types';
 import { createVocabulary } from './vocabulary';
 
-/** An issue number before the title, or the name of an author or a site after it. */
+/** A tag or an issue number before the title, or the name of an author or a site after it. */
 const TITLE_AFFIX_PATTERN =
-  /^(?:[A-Z]*#\d+:?|(?:Ep(?:isode|\.)? )?\d+:) | \| [^|]*$| \((?:Week|Ep(?:isode|\.)?) \d+\)$/g;
+  /^\[[^\]]{1,20}\] |^(?:[A-Z]*#\d+:?|(?:Ep(?:isode|\.)? )?\d+:) | \| [^|]*$| \((?:Week|Ep(?:isode|\.)?) \d+\)$/g;
 /** A guest's name after the title of a recording. */
 const GUEST_PATTERN =
   / (?:[–—-] |\(|(?:with|ft\.|feat\.) )(?:Dr\. )?[A-Z][a-z]+ [A-Z][a-z]+\)?$/;
@@ -65,6 +65,7 @@ export function readUnits(sourceText: string): UnitList {
         needsNext: false,
         isRepeated: false,
         isQuoted: false,
+        parent: null,
         references: [],
         quality: 1,
         centrality: 0,

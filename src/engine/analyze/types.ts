@@ -73,6 +73,8 @@ export interface Unit extends UnitSource, UnitFeatures {
   needsNext: boolean;
   /** True when an earlier unit has the same words. */
   isRepeated: boolean;
+  /** For a list item: the lead-in of its list, or the item that it is nested in. */
+  parent: Unit | null;
   /** True in a block quotation, marked or not. */
   isQuoted: boolean;
   /** For each word that needs an introduction, the indexes of the first and the nearest earlier unit that has it. */

@@ -54,3 +54,14 @@ export function collapseWhitespace(text: string): string {
 export function removeShortcodes(text: string): string {
   return text.includes(':') ? text.replace(SHORTCODE_PATTERN, '') : text;
 }
+
+/** A citation or an asterisk after punctuation: "in 1998.[4]", "for free.*". */
+const FOOTNOTE_MARK_PATTERN =
+  /([.,;:!?"”])(?:(?:\[(?:\d{1,3}|citation needed)\])+|[*†‡]{1,3}(?= |$))/g;
+const OPEN_EMPHASIS_PATTERN = /(?:^| )\*+\S/;
+
+export function removeFootnoteMarks(text: string): string {
+  return /[[*†‡]/.test(text) && !OPEN_EMPHASIS_PATTERN.test(text)
+    ? text.replace(FOOTNOTE_MARK_PATTERN, '$1')
+    : text;
+}

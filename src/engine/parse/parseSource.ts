@@ -2,7 +2,12 @@ import { MAX_SOURCE_LENGTH } from '../limit/sourceLength';
 import { splitSentences } from '../sentences/splitSentences';
 import type { Draft, DraftBlock, SourceParser } from './draft';
 import { isEnglishText } from './language';
-import { collapseWhitespace, normalizeLineEndings, normalizeText } from './normalizeText';
+import {
+  collapseWhitespace,
+  removeFootnoteMarks,
+  normalizeLineEndings,
+  normalizeText,
+} from './normalizeText';
 import { parseDocument } from './parseDocument';
 import { parseEarlierPost } from './post/parseEarlierPost';
 import { parseTimedTranscript, parseUntimedTranscript } from './speech/parseTranscript';
@@ -35,7 +40,7 @@ function parseDraft(text: string): Draft {
 }
 
 function splitBlock({ text, boldPrefix, ...fields }: DraftBlock): Block {
-  const cleanText = collapseWhitespace(text);
+  const cleanText = collapseWhitespace(removeFootnoteMarks(text));
   const sentences = fields.kind === 'heading' ? [cleanText] : splitSentences(cleanText);
   const block: Block = Object.assign(fields, {
     sentences: sentences.filter((sentence) => WORD_CHARACTER_PATTERN.test(sentence)),

@@ -24,8 +24,9 @@ interface HeadedText {
 }
 
 const MAX_LEAD_WORD_COUNT = 12;
-/** How often each word of a phrase must occur in a section for the phrase to head it. */
-const MIN_PHRASE_STEM_FREQUENCY = 2;
+/** How often a phrase must occur in a section to head it. */
+const MIN_PHRASE_FREQUENCY = 2;
+const POSSESSIVE_PATTERN = /['’]s$/;
 
 const KEYWORD_LIMIT = { wordCount: 4, characterCount: 40 };
 
@@ -70,15 +71,11 @@ function findPhraseHeading(
   usedHeadings: Set<string>,
   { topic, titleUnit }: SourceAnalysis
 ): string | undefined {
-  const stems = units.flatMap((unit) => unit.stems);
   const phrase = findKeyPhrase(
     units.map(({ tokens }) => tokens),
-    1,
+    MIN_PHRASE_FREQUENCY,
     (candidate) =>
-      candidate.stems.every(
-        (stem) =>
-          stems.filter((other) => other === stem).length >= MIN_PHRASE_STEM_FREQUENCY
-      ) &&
+      !POSSESSIVE_PATTERN.test(candidate.text) &&
       candidate.text !== topic &&
       !candidate.stems.every((stem) => titleUnit?.stems.includes(stem)) &&
       !usedHeadings.has(capitalize(candidate.text))

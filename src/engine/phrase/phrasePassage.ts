@@ -5,12 +5,13 @@ import { isTerminated, terminate, trimSeparator } from '../text/sentenceCase';
 import type { TextSize } from '../text/textLimit';
 import type { Span } from '../types';
 import { rewriteText } from './rewriteText';
-import { createSourceSpan, markLead } from './spans';
+import { createGeneratedSpan, createSourceSpan, markLead } from './spans';
 import { findFitting, type Voice } from './voice';
 
 /** `lines`: list items one to a line. `inline`: one line. `paragraphs`: a gap in the source starts a line. */
 export type Layout = 'lines' | 'inline' | 'paragraphs';
 
+const BULLET = '- ';
 const MAX_LEAD_WORD_COUNT = 20;
 /** The share by which a sentence of a professional post may grow within the post's limit. */
 const PRO_POST_GROWTH_RATE = 0.05;
@@ -98,6 +99,10 @@ function getSeparator(previous: Excerpt, current: Excerpt, layout: Layout): stri
   return hasCjk(previous.text.slice(-2)) ? '' : ' ';
 }
 
+function isSubordinateItem({ unit }: Excerpt): boolean {
+  return unit.parent !== null && unit.isBlockStart;
+}
+
 /** Joins `excerpts` as sentences. The first `leadCount` of them are marked as the lead. */
 export function phrasePassage(
   voice: Voice,
@@ -105,6 +110,11 @@ export function phrasePassage(
   layout: Layout,
   leadCount = 0
 ): Span[] {
+  // In a carousel, a bullet would count as a word.
+  const hasBullets =
+    layout !== 'inline' &&
+    voice.request.format !== 'carousel' &&
+    excerpts.filter(isSubordinateItem).length > 1;
   return excerpts.flatMap((excerpt, index) => {
     const spans = phraseText(
       voice,
@@ -115,6 +125,7 @@ export function phrasePassage(
       ...(index > 0
         ? [createSourceSpan(getSeparator(excerpts[index - 1], excerpt, layout))]
         : []),
+      ...(hasBullets && isSubordinateItem(excerpt) ? [createGeneratedSpan(BULLET)] : []),
       ...(index < leadCount ? markLead(spans) : spans),
     ];
   });

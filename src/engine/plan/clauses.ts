@@ -16,7 +16,7 @@ const ANAPHORIC_PATTERN =
   /\b(?:also|too|instead|then|there|either|else|same|ones)\b|\bone[.!]?$/;
 /** The author's frame around a lesson: "I've learned that", "The truth is,". */
 const LESSON_FRAME_PATTERN =
-  /^(?:(?:[\w ]+, )?(?:I|we)(?:['’]ve| have)? (?:\w+ly |also |now )?(?:learn(?:ed|t)|reali[sz]ed?|come to (?:reali[sz]e|believe)|know|believe) that|(?:just |always )?remember(?: that|[,:])|keep in mind that|it turns out(?: that|,)|(?:the|my) (?:\w+ ){0,2}(?:truth|point|lesson|takeaway|reality|key|moral|advice)(?: here| of the story)? is(?: that|[,:])|at the end of the day,) (.+)$/i;
+  /^(?:(?:[\w ]+, )?(?:I|we)(?:['’]ve| have)? (?:\w+ly |also |now )?(?:learn(?:ed|t)|reali[sz]ed?|come to (?:reali[sz]e|believe)|know|believe) that|(?:just |always )?remember(?: that|[,:])|keep in mind that|it turns out(?: that|,)|(?:the|my) (?:\w+ ){0,2}(?:truth|point|lesson|takeaway|reality|key|moral|advice)(?: here| of the story)? is(?: that|[,:])|at the end of the day,|(?:the|my) (?:\w+ ){0,2}(?:advice|lesson|takeaway|thing(?: that)? (?:you|we) can do(?: for (?:\w+ ){0,1}\w+)?) is to) (.+)$/i;
 
 /** The tokens of `suffix`, which ends the text of `unit`. */
 function getSuffixTokens({ tokens, standaloneText }: Unit, suffix: string): Token[] {

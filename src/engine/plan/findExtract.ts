@@ -1,6 +1,12 @@
 import type { SourceAnalysis } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
-import { getEntryCost, getExitCost, getReferenceCost, isContinuation } from './scores';
+import {
+  countContentUnits,
+  getEntryCost,
+  getExitCost,
+  getReferenceCost,
+  isContinuation,
+} from './scores';
 import type { Passage } from './types';
 import { getWeights } from './weights';
 
@@ -122,6 +128,7 @@ export function findExtract(
   const openingsByEnd = groupByPosition(request.openings, ({ end }) => end);
   const stepsByStart = groupByPosition(request.steps, ({ start }) => start);
   const closingsByStart = groupByPosition(request.closings, ({ start }) => start);
+  const contentCounts = countContentUnits(analysis);
   const pathsByEnd: Path[][] = [];
   const exitLists: Exit[][] = EXIT_SLOPES.map(() => []);
   const endTerms = new Map<Passage, { exitCost: number; endScore: number }>();
@@ -191,7 +198,10 @@ export function findExtract(
     exitLists.forEach((exits) =>
       exits.forEach(({ path, position, score }) => {
         const cost =
-          gapCost * Math.log(1 + start - position) +
+          gapCost *
+            Math.log(
+              1 + contentCounts[Math.ceil(start)] - contentCounts[Math.floor(position)]
+            ) +
           distanceCost * (start - position) +
           getReferenceCost(analysis, passage, path.introductionEnd, start);
         add(path, passage, score + entryScore - cost, start);
@@ -210,7 +220,10 @@ export function findExtract(
 
   function addFirstStep(step: Passage): void {
     const score =
-      step.score - getEntryCost(analysis, step) + request.scoreBareStart(step);
+      step.score -
+      getEntryCost(analysis, step) -
+      getReferenceCost(analysis, step, 0, getRunStart(step)) +
+      request.scoreBareStart(step);
     if (score > -Infinity) addStep(EMPTY_PATH, step, score, getRunStart(step));
   }
 

@@ -2,7 +2,7 @@ import type { Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
 import { findExtract, type Extract } from './findExtract';
 import { addScore, createPassage, getForms, type FormOptions } from './passages';
-import { getFirstUnit, isRestatement } from './scores';
+import { getFirstUnit, getLastUnit, isRestatement } from './scores';
 import type { Selection } from './selection';
 import type { Excerpt, Point } from './types';
 import { getWeights } from './weights';
@@ -15,7 +15,18 @@ export interface SupportTarget extends FormOptions {
   isRequired: boolean;
 }
 
-const SCORES = { sharedKeyword: 0.08, restatement: -0.5, ambiguousReference: -0.9 };
+const SCORES = {
+  sharedKeyword: 0.08,
+  restatement: -0.5,
+  ambiguousReference: -0.9,
+  importance: 2,
+  /** For starting after the first sentence, which under a lead leaves no visible gap. */
+  lateStart: -0.1,
+  /** For ending inside an account, before its outcome. */
+  unfinishedAccount: -0.5,
+  advice: 0.3,
+};
+const NEUTRAL_IMPORTANCE = 0.24;
 
 /** Under a heading, these can only mean the heading's own tip. */
 const NAMES_HEADING_PATTERN = /\bthis (?:one|tip|rule|step|habit|lesson)\b/i;
@@ -28,9 +39,25 @@ function scoreRelation(unit: Unit, lead: Unit): number {
     unit.dependency === 1 &&
     !NAMES_HEADING_PATTERN.test(unit.text);
   return (
+    SCORES.importance * (unit.ratings.importance - NEUTRAL_IMPORTANCE) +
     (unit.stems.some((stem) => lead.stems.includes(stem)) ? SCORES.sharedKeyword : 0) +
     (isRestatement(unit, lead) ? SCORES.restatement : 0) +
     (isAmbiguous ? SCORES.ambiguousReference : 0)
+  );
+}
+
+function canSkipAfter(lead: Unit): boolean {
+  return lead.kind === 'heading' || (!lead.needsNext && !lead.isQuestion);
+}
+
+/** A section often opens with an anecdote or a problem, and makes its point later. */
+function scoreLastUnit(unit: Unit, lead: Unit, pool: Unit[]): number {
+  if (unit === lead) return 0;
+  const later = pool.filter(({ index }) => index > unit.index);
+  const isUnfinished = unit.isNarrative && later.some(({ isNarrative }) => !isNarrative);
+  return (
+    (isUnfinished ? SCORES.unfinishedAccount : 0) +
+    (unit.role === 'advice' || unit.role === 'conclusion' ? SCORES.advice : 0)
   );
 }
 
@@ -52,8 +79,10 @@ function findSupportExtract(
       ? forms.map((form) => addScore(form, scoreRelation(getFirstUnit(form), lead.unit)))
       : forms,
     closings: [],
-    scoreBareStart: () => (lead ? -Infinity : 0),
-    scoreBareEnd: () => 0,
+    scoreBareStart: () =>
+      !lead ? 0 : canSkipAfter(lead.unit) ? SCORES.lateStart : -Infinity,
+    scoreBareEnd: (last) =>
+      lead ? scoreLastUnit(getLastUnit(last), lead.unit, pool) : 0,
     bodyLimit: target.totalLimit,
     minWordCount: target.minWordCount,
     maxWordCount: target.totalLimit.wordCount,

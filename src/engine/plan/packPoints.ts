@@ -6,9 +6,12 @@ import type { Excerpt, FormatBudget } from './types';
 
 const BREAK_COSTS = {
   midParagraph: 0.15,
+  afterTopicSentence: 1.2,
   beforeDependent: 0.45,
   afterLeadIn: 5,
-  insideList: 0.5,
+  insideList: 1.2,
+  /** By the context rating of a sentence that a heading would separate from the one before it. */
+  headedContext: 1.5,
   spannedHeading: 1.2,
   spannedGap: 0.6,
   spannedLocalGap: 0.15,
@@ -55,9 +58,10 @@ function getBreakCost(previous: Excerpt, next: Excerpt, budget: FormatBudget): n
       : 0) +
     (next.unit.isBlockStart
       ? 0
-      : BREAK_COSTS.midParagraph * (previous.unit.isBlockStart ? 3 : 1)) +
-    (previous.unit.isListItem && next.unit.isListItem && next.unit.isFragment
-      ? BREAK_COSTS.insideList
+      : BREAK_COSTS[previous.unit.isBlockStart ? 'afterTopicSentence' : 'midParagraph']) +
+    (next.unit.parent ? BREAK_COSTS.insideList : 0) +
+    (budget.hasHeadedSections
+      ? BREAK_COSTS.headedContext * next.unit.ratings.context
       : 0) -
     headingBonus
   );

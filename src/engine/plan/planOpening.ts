@@ -4,12 +4,13 @@ import { isWithinLimit } from '../text/textLimit';
 import { sumSizes } from './excerpts';
 import { findExtract } from './findExtract';
 import { findOpenings } from './findFrames';
-import { getForms, restoreConnectives } from './passages';
-import { isRestatement } from './scores';
+import { addScore, getForms, restoreConnectives } from './passages';
+import { getFirstUnit, isRestatement } from './scores';
 import {
   isAvailable,
   keepsPromise,
   markUsed,
+  selectBest,
   toExcerpt,
   type Selection,
 } from './selection';
@@ -21,9 +22,11 @@ const MIN_SUBTITLE_STEM_COUNT = 2;
 const SUBTITLE_WORD_COUNT = 14;
 const LENGTH_RATIOS = { min: 0.6, max: 1.25 };
 const MIN_MAX_WORD_COUNT = 20;
+const EARLY_SEGMENT_COUNT = 2;
+const MIN_SPARE_UNIT_COUNT = 3;
 const SHORTFALL_COST = 0.02;
 /** The least score of a setup, by whether the format can omit it. */
-const MIN_SCORES = { optional: -2, required: -2.8 };
+const MIN_SCORES = { optional: -2, required: -3.4, statement: 0 };
 
 /** True when `hook` is a title under which `excerpts` fit and add to it. */
 export function canFollowTitle(
@@ -98,6 +101,32 @@ function findSetup(
     : [];
 }
 
+/** For a source with no usable introduction: a sentence on its subject that a point can spare. */
+function findGeneralStatement(
+  selection: Selection,
+  { segments }: Outline,
+  { setupLimit }: FormatBudget
+): Excerpt[] {
+  const statements = segments
+    .slice(0, EARLY_SEGMENT_COUNT)
+    .flatMap(({ units }) => (units.length >= MIN_SPARE_UNIT_COUNT ? units : []))
+    .filter(
+      (unit) =>
+        unit.namesSubject &&
+        !unit.needsPrevious &&
+        !unit.needsNext &&
+        !unit.isImperative &&
+        !unit.isFragment
+    )
+    .flatMap((unit) => getForms(selection, unit, { limit: setupLimit }))
+    .map((statement) => {
+      const { hook, opening, context, sequel } = getFirstUnit(statement).ratings;
+      return addScore(statement, hook + opening - context - sequel);
+    })
+    .filter(({ score }) => score > MIN_SCORES.statement);
+  return selectBest(statements, 1)[0]?.excerpts ?? [];
+}
+
 /** `excerpts` without as many of its last sentences as exceed the setup's limit. */
 function fitSetup(excerpts: Excerpt[], budget: FormatBudget): Excerpt[] {
   const isComplete =
@@ -115,6 +144,8 @@ export function planOpening(
   listedCount: number
 ): void {
   const excerpts = findSetup(selection, plan.outline, budget, hook, listedCount);
+  if (excerpts.length === 0 && !budget.isSetupOptional)
+    excerpts.push(...findGeneralStatement(selection, plan.outline, budget));
   const [first, second] = excerpts;
   const isSubtitle =
     first &&

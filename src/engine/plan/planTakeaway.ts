@@ -11,7 +11,7 @@ const TAKEAWAY_TOLERANCE = 0.25;
 const CANDIDATE_COUNT = 6;
 const FURTHER_SENTENCE_COST = 0.35;
 /** Below these scores, the tone's own line closes better than the author's sentence does. */
-const MIN_SCORES = { adviceList: -1.3, other: -1.7 };
+const MIN_SCORES = { adviceList: -1.6, other: -2 };
 /** The cost of using a sentence from under one point for all of them. */
 const DETAIL_COSTS = { last: 0.3, other: 0.5 };
 

@@ -5,8 +5,10 @@ import { getWeights } from './weights';
 
 const COSTS = {
   clipping: 0.2,
-  promise: 0.4,
+  promise: 0.9,
   insideList: 0.3,
+  afterFirstItem: 1.3,
+  insideCountedList: 1.3,
   beforeReversal: 0.2,
   insideAccount: 0.3,
   insideParagraph: 0.1,
@@ -20,11 +22,28 @@ export const NEUTRAL_RATING = 0.2;
 const STRIKING_LIMITS = { wordCount: 13, index: 4, hookRating: 0.15 };
 const MIN_RATING = 0.005;
 const OPEN_QUESTION_RATING = 0.8;
+const HOUSEKEEPING_RATING = 0.35;
 const TYPICAL_WORD_COUNT = 16;
 const REPETITION_RATIO = 0.7;
 export const NEGATION_PATTERN = /\b(?:not|never)\b|n['’]t/i;
 const CORRECTION_PATTERN =
   /^(?:It|They|That|You|We|I)(?:['’](?:s|re|m)| is| are| was| will)\b/;
+
+const contentCountsByAnalysis = new WeakMap<SourceAnalysis, number[]>();
+
+/** By unit index: the number of earlier units whose omission leaves a gap. Housekeeping leaves none. */
+export function countContentUnits(analysis: SourceAnalysis): number[] {
+  let counts = contentCountsByAnalysis.get(analysis);
+  if (!counts) {
+    counts = [0];
+    for (const { index, ratings } of analysis.units)
+      counts.push(
+        counts[index] + (analysis.isSpeech || ratings.flaw < HOUSEKEEPING_RATING ? 1 : 0)
+      );
+    contentCountsByAnalysis.set(analysis, counts);
+  }
+  return counts;
+}
 
 export function getFirstUnit({ excerpts }: Passage): Unit {
   return excerpts[0].unit;
@@ -40,12 +59,12 @@ export function scoreExcerpt(
   { unit, size, isClipped }: Excerpt
 ): number {
   const { wordCount } = unit.size;
+  const { importance, flaw, certainFlaw } = getWeights(analysis);
   const lengthFactor = Math.sqrt(wordCount / TYPICAL_WORD_COUNT);
-  const worth =
-    getWeights(analysis).importance * (values[unit.index] - NEUTRAL_VALUE) * lengthFactor;
+  const worth = importance * (values[unit.index] - NEUTRAL_VALUE) * lengthFactor;
   return (
     (isClipped ? (worth * size.wordCount) / wordCount - COSTS.clipping : worth) -
-    getWeights(analysis).flaw *
+    (flaw + certainFlaw * unit.ratings.flaw) *
       unit.ratings.flaw *
       (analysis.isSpeech ? lengthFactor ** 2 : 1) -
     (unit.promisedCount === null ? 0 : COSTS.promise)
@@ -72,14 +91,27 @@ function getUnfinishedCost({
   );
 }
 
+/** The cost of omitting the items after `unit`, of a list that a lead-in has announced. */
+function getListExitCost(
+  { units }: SourceAnalysis,
+  { parent, index, blockIndex }: Unit
+): number {
+  if (!parent) return 0;
+  let nextIndex = index + 1;
+  while (units[nextIndex]?.blockIndex === blockIndex) nextIndex += 1;
+  if (units[nextIndex]?.parent !== parent) return 0;
+  if (parent.hasNumber) return COSTS.insideCountedList;
+  const isFirstItem = blockIndex === parent.blockIndex + 1;
+  return isFirstItem && parent.needsNext ? COSTS.afterFirstItem : COSTS.insideList;
+}
+
 /** The cost of showing `passage` without the text after it. */
 export function getExitCost(analysis: SourceAnalysis, passage: Passage): number {
   if (passage.needsNext) return Infinity;
   const unit = getLastUnit(passage);
   const next = analysis.units[unit.index + 1];
   if (unit.kind !== 'sentence' || !next) return 0;
-  const isInsideList =
-    unit.isListItem && next.isListItem && next.needsPrevious && next.isBlockStart;
+
   // "It isn't X." before "It's Y." says only half.
   const isDenial = CORRECTION_PATTERN.test(next.text) && NEGATION_PATTERN.test(unit.text);
   return (
@@ -88,7 +120,7 @@ export function getExitCost(analysis: SourceAnalysis, passage: Passage): number 
         unit.ratings.sequel,
         unit.isQuestion && !unit.isBlockEnd ? OPEN_QUESTION_RATING : 0
       ) +
-    (isInsideList ? COSTS.insideList : 0) +
+    getListExitCost(analysis, unit) +
     (unit.isBlockEnd ? 0 : getUnfinishedCost(unit)) +
     (next.isReversal || isDenial ? COSTS.beforeReversal : 0)
   );

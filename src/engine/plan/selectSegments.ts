@@ -14,6 +14,7 @@ const MAX_LIST_LENGTH_RATIO = 1.4;
 const MIN_HEADED_COUNT = 3;
 const MAX_BRIEF_SECTION_WORD_COUNT = 110;
 const MIN_CLAIM_RATIO = 0.5;
+const MIN_ADVICE_RATIO = 0.3;
 
 /** True for a lead that makes its point with no support: a command or a claim. */
 export function isSelfSufficient(lead: Unit | null): boolean {
@@ -51,13 +52,20 @@ export function hasClaimLeads(segments: Segment[]): boolean {
   return getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6;
 }
 
-/** One excerpt stands for a section only when the section is short or its heading makes the point. */
+/** One excerpt stands for a section only when the section is short, collects advice or has its point as its heading. */
 function hasSelfContainedSections({ segments, isSequential }: Outline): boolean {
   const wordCount = sumWords(segments.flatMap(({ units }) => units));
   const isBrief =
     !isSequential && wordCount <= MAX_BRIEF_SECTION_WORD_COUNT * segments.length;
+  const collectsAdvice =
+    getRatio(
+      segments.flatMap(({ units }) => units),
+      ({ role }) => role === 'advice'
+    ) >= MIN_ADVICE_RATIO;
   return (
-    isBrief || getRatio(segments, ({ lead }) => isSelfSufficient(lead)) >= MIN_CLAIM_RATIO
+    isBrief ||
+    collectsAdvice ||
+    getRatio(segments, ({ lead }) => isSelfSufficient(lead)) >= MIN_CLAIM_RATIO
   );
 }
 

@@ -31,6 +31,10 @@ const INTRODUCTORY_PATTERN =
 /** "For six years I worked": a short prepositional phrase needs no comma before the subject. */
 const ADVERBIAL_OPENING_PATTERN =
   /^(?:for|in|by|after|with) (?!I |we |you )(?:\w+ ){1,3}(?:I|we) /i;
+const DATE =
+  '(?:in (?:19|20)\\d\\d|last (?:year|month|week|summer|winter)|(?:a few|a couple of|\\w+) (?:year|month|week|day)s? ago)';
+const DATE_PATTERN = new RegExp(`^${DATE},? (?=I |we )| ${DATE}(?=[.!]$)`, 'i');
+const MAX_DATED_WORD_COUNT = 11;
 const shortFormsByUnit = new WeakMap<Unit, Excerpt[]>();
 
 function hasOpenEnclosure(text: string): boolean {
@@ -102,6 +106,21 @@ function dropIntroduction(text: string, { tokens }: Unit): string[] {
     : [];
 }
 
+/** A short account of the author's without its date: "I left my job in 2021." */
+function dropDate(text: string, { isNarrative, isFirstPerson, size }: Unit): string[] {
+  if (
+    !isNarrative ||
+    !isFirstPerson ||
+    size.wordCount > MAX_DATED_WORD_COUNT ||
+    QUALIFIER_PATTERN.test(text)
+  )
+    return [];
+  const undated = text.replace(DATE_PATTERN, '');
+  return undated !== text && countWords(undated) >= MIN_CLAUSE_WORD_COUNT
+    ? [capitalize(undated)]
+    : [];
+}
+
 function createShortForms(unit: Unit, isEnglish: boolean): string[] {
   const { standaloneText } = unit;
   if (unit.isQuestion || unit.needsNext || standaloneText.length > MAX_SHORTENED_LENGTH)
@@ -129,7 +148,9 @@ function createShortForms(unit: Unit, isEnglish: boolean): string[] {
       !tail.startsWith(' and') &&
       / (?:is|are) (?:an?|the) |, .*, /.test(head);
     const endsSeries =
-      tail.startsWith(', and') && head.includes(', ') && !INTRODUCTORY_PATTERN.test(head);
+      tail.startsWith(', and') &&
+      head.includes(', ') &&
+      (!INTRODUCTORY_PATTERN.test(head) || /, .*, /.test(head));
     if (
       isRestrictive ||
       endsSeries ||
@@ -149,7 +170,8 @@ function createShortForms(unit: Unit, isEnglish: boolean): string[] {
           ...[text, ...heads].flatMap((form) => dropIntroduction(form, unit)),
         ]
       : [];
-  return [...(text === standaloneText ? [] : [text]), ...heads, ...tails];
+  const undated = isEnglish && !hasQuotation ? dropDate(text, unit) : [];
+  return [...(text === standaloneText ? [] : [text]), ...undated, ...heads, ...tails];
 }
 
 /** Shorter complete sentences with the meaning of `unit`. */

@@ -4,6 +4,7 @@ import { capitalize, toHeadline } from '../text/sentenceCase';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt } from './excerpts';
 import { createPassage } from './passages';
+import { NEGATION_PATTERN } from './scores';
 import { isAvailable, keepsPromise, type Selection } from './selection';
 
 import { isSelfSufficient } from './selectSegments';
@@ -13,7 +14,7 @@ const PART_SEPARATOR_PATTERN = /[:：] ?| [–—|-] |—| \(|(?<=\w{3}[.?!]) (?
 const LEADING_COUNT_PATTERN =
   /^(?:(?:the|my|our|top) )*(?:\d+|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve) /i;
 const TAIL_PATTERN =
-  /, not |, (?=[^,]+,? and )| (?:to|for|with|in|into|on|about|after|before|when|that|at|from|while|by|without|using|as) /gi;
+  /, not |, (?=[^,]+,? and )| (?:to|for|with|in|into|on|about|after|before|when|that|at|from|while|by|without|using|as) | & (?=\w+ \w)|,? and (?=how|why|what)/gi;
 const OPEN_ENDING_PATTERN =
   /, |[:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|and|the|an?|\w+ing)$/i;
 const DEPENDENT_PART_PATTERN = /[()"“”]|^(?:it|this|that|they|but|and|or)\b/i;
@@ -26,6 +27,7 @@ const MEASURE_PATTERN =
   /^(?:second|minute|hour|day|night|week|month|year|decade|mile|dollar)s$/;
 const MIN_PART_WORD_COUNT = 3;
 const MIN_PREFIX_WORD_COUNT = 4;
+
 const MAX_LABEL_WORD_COUNT = 2;
 const SCORES = {
   informative: 1.25,
@@ -35,7 +37,7 @@ const SCORES = {
   part: -0.15,
 };
 
-/** The title without a trailing phrase, longest first. Each keeps at least half of its words. */
+/** The title without a trailing phrase, longest first. Each keeps at least half of its words.  */
 function getPrefixes(title: string, isStatement: boolean): string[] {
   const minWordCount = Math.max(MIN_PREFIX_WORD_COUNT, countWords(title) / 2);
   return [...title.matchAll(TAIL_PATTERN)]
@@ -74,17 +76,13 @@ export function findTitleHooks(
     if (!LEADING_COUNT_PATTERN.test(title)) return [];
     title = capitalize(title.replace(LEADING_COUNT_PATTERN, ''));
   }
-  // "Challah bread" is a fine title, but a speaker would put it in a sentence.
+
   const isLabel =
     (!isSelfSufficient(titleUnit) || titleUnit.size.wordCount === 1) &&
     !titleUnit.isQuestion &&
     titleUnit.size.wordCount <= MAX_LABEL_WORD_COUNT;
-  if (
-    hookKind === 'spoken' &&
-    isLabel &&
-    !titleUnit.tokens[0]?.classes.interrogative &&
-    topic !== null
-  )
+  // "Hummus" is a fine title, but a speaker would put it in a sentence.
+  if (hookKind === 'spoken' && titleUnit.size.wordCount === 1 && topic !== null)
     return [];
 
   const namesContent =
@@ -116,8 +114,10 @@ export function findTitleHooks(
     ...parts,
     ...(isEnglish
       ? getPrefixes(
-          title,
-          isSelfSufficient(titleUnit) && !QUESTION_WORD_PATTERN.test(title)
+          parts[0] && title.startsWith(parts[0]) ? parts[0] : title,
+          isSelfSufficient(titleUnit) &&
+            !QUESTION_WORD_PATTERN.test(title) &&
+            !(titleUnit.isImperative && !NEGATION_PATTERN.test(title))
         )
       : []),
   ].map((part, position) =>

@@ -4,6 +4,8 @@ import type { SourceAnalysis } from '../analyze/types';
 export const WRITTEN_WEIGHTS = {
   importance: 1.2,
   flaw: 1.6,
+  /** By the square of the flaw rating. */
+  certainFlaw: 4,
   context: 1,
   distantContext: 0.4,
   sequel: 0.8,
@@ -25,6 +27,7 @@ export const WRITTEN_WEIGHTS = {
 export const SPEECH_WEIGHTS: typeof WRITTEN_WEIGHTS = {
   importance: 1.3,
   flaw: 2,
+  certainFlaw: 0,
   context: 1.6,
   distantContext: 0.8,
   sequel: 1.2,

@@ -28,6 +28,7 @@ const SUBJECT_LABEL = 'Subject';
 const SIGN_OFF_LABEL = 'Sign-off';
 const SUBJECT_LIMIT = { wordCount: 14, characterCount: 60 };
 const SETUP_LIMIT = limitWords(130);
+const MIN_SECTION_COUNT = 3;
 const MAX_SECTION_COUNT = 5;
 const NO_LIMIT = limitWords(Infinity);
 
@@ -171,8 +172,20 @@ function createOpeningSection(plan: Plan, voice: Voice): Section {
   );
 }
 
-/** The takeaway has its own section, or ends the last one when there is no space for another. */
+/** The takeaway has its own section, or ends the last one when it refers to it or there is no space for another. */
 function addClosing(plan: Plan, voice: Voice, body: Section[]): Section[] {
+  const [first] = plan.takeaway;
+  const continuesBody = first?.unit.needsPrevious && body.length >= MIN_SECTION_COUNT;
+  if (continuesBody) {
+    const last = appendParagraph(
+      body[body.length - 1],
+      phraseBareTakeaway(voice, plan, 'paragraphs')
+    );
+    return [
+      ...body.slice(0, -1),
+      appendParagraph(last, addCallToAction(voice, [], NO_LIMIT) ?? []),
+    ];
+  }
   if (body.length === MAX_SECTION_COUNT) {
     return [
       ...body.slice(0, -1),
@@ -211,7 +224,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 
 export const NEWSLETTER: FormatDefinition = {
   getBudget: () => ({
-    wordCount: 440,
+    wordCount: 560,
     hookKind: 'headline',
     hookLimit: SUBJECT_LIMIT,
     requiredHookLimit: SETUP_LIMIT,
@@ -219,8 +232,8 @@ export const NEWSLETTER: FormatDefinition = {
     pointLimit: limitWords(240),
     bodyLimit: NO_LIMIT,
     takeawayLimit: limitWords(70),
-    setupWordCount: 58,
-    pointWordCount: 105,
+    setupWordCount: 70,
+    pointWordCount: 135,
     takeawayWordCount: 40,
     hasHeadedSections: true,
     shortLeadBonus: 0.25,

@@ -75,7 +75,22 @@ export const CUE_PHRASES = {
     let's dive, let's explore, let's take a look, i'll explain, i'll show, we'll look,
     we'll explore, i'll walk, i'll get into, watch the entire, watch the full, you can see the, my post, our post, this list, this newsletter,
     i was talking about, i talked about, diagram,
-    read here, see part, see also`,
+    read here, see part, see also, on the left, on the right, click the, illustration,
+    photo blog, a picture of, this tip is, the last tip, the previous tip, i mentioned,
+    brings me to, brings us to, as promised, minute mark, ^today i'm going to,
+    ^today i want to, ^what follows, in the picture, in the photo, in the video,
+    this summary, this excerpt, this writeup, this write up, this story, this entry,
+    this update, ^heads up, ^trigger warning, ^content warning, ^spoiler, i digress,
+    a tangent, ^sorry, ^quote by, ^quote from, my last blog, my previous, stay with me,
+    bear with me, ^side note, ^sidenote, ^n b, ^fyi`,
+  /** Words about writing, which often mark a remark on the text and not on its subject. */
+  writing: `write, wrote, written, writing, post, posts, article, articles, blog, blogging,
+    essay, publish, published, share, sharing, newsletter, series, cover, covered, discuss,
+    mention, mentioned, explain, read, reader, readers, link, issue, update, updates, notes,
+    talked, topic, summary, episode, podcast`,
+  /** Words about something that the reader is meant to see. */
+  visual: `image, images, photo, photos, picture, pictures, slide, slides, video, chart,
+    graph, figure, table, top, bottom, shown, see, look, click, page, above, below`,
   /** A speaker's management of the talk or the room. */
   stageDirection: `let me, let's see, let's go, let's get, let's talk, let's take,
     let's look, let's move, let's start, let's dive, you can see, you'll see, you see,
@@ -190,7 +205,7 @@ export const CUE_PHRASES = {
     one day, we launched, i launched`,
   /** Plans, wishes and announcements, which end many posts and make poor takeaways. */
   announcement: `look forward, looking forward, we're excited, we are excited,
-    i'm excited, we're thrilled, we're proud, we hope, i hope you, i hope this, i hope that,
+    i'm excited, we're thrilled, we're proud, we hope, i hope you, i hope this, i hope that, i hope i, i just hope,
     ^let us begin, ^let's begin, about that later, we plan, we'll be,
     we will be, can't wait, coming soon, coming weeks, coming months, next week,
     feel free, sign up, good luck, i intend to, i plan to, in the near future,

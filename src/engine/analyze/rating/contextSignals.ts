@@ -12,6 +12,8 @@ const getEndSignal = createScale('fromEnd', [1, 2, 3, 5, 8, 14]);
 const getProgressSignal = createScale('progressPercent', [10, 25, 50, 75, 90]);
 const getSizeSignal = createScale('sourceUnits', [25, 45, 80, 140]);
 const getTitleSignal = createScale('titleKeywords', [1, 2, 3]);
+const getHeadingSignal = createScale('headingKeywords', [1, 2]);
+const getSectionSignal = createScale('fromHeading', [2, 3, 5, 9]);
 const getBackwardSignal = createScale('backwardLinks', [1, 2, 4]);
 const getForwardSignal = createScale('forwardLinks', [1, 2, 4]);
 const getNoveltySignal = createScale('newKeywordPercent', [20, 40, 60]);
@@ -27,6 +29,10 @@ const MAX_SHORT_WORD_COUNT = 6;
 
 function isContent({ kind, quality }: Unit): boolean {
   return kind === 'sentence' && quality >= MIN_CONTENT_QUALITY;
+}
+
+function countSharedStems(unit: Unit, stems: string[]): number {
+  return stems.filter((stem) => unit.stems.includes(stem)).length;
 }
 
 function addLayoutSignals(unit: Unit, blocks: Block[], signals: string[]): void {
@@ -57,6 +63,8 @@ function addPreviousSignals(unit: Unit, previous: Unit, signals: string[]): void
   if (previous.isBlockStart && !unit.isBlockStart) signals.push('after:blockStart');
   if (!isContent(previous)) signals.push('after:housekeeping');
   if (previous.speaker !== unit.speaker) signals.push('after:otherSpeaker');
+  if (previous.cues.has('writing')) signals.push('after:writing');
+  if (previous.cues.has('visual')) signals.push('after:visual');
   if (unit.stems.some((stem) => previous.stems.includes(stem)))
     signals.push('after:sameKeyword');
 }
@@ -70,6 +78,7 @@ function addNextSignals(unit: Unit, next: Unit, signals: string[]): void {
   if (next.isQuestion) signals.push('before:question');
   if (next.isListItem && !unit.isListItem) signals.push('before:list');
   if (next.size.wordCount <= MAX_SHORT_WORD_COUNT) signals.push('before:short');
+  if (next.cues.has('writing')) signals.push('before:writing');
   if (!isContent(next)) signals.push('before:housekeeping');
   if (next.speaker !== unit.speaker) signals.push('before:otherSpeaker');
 }
@@ -145,7 +154,7 @@ export function listContextSignals({
       getStartSignal(position),
       getEndSignal(contentCount - position - 1),
       getProgressSignal((100 * index) / units.length),
-      getTitleSignal(titleStems.filter((stem) => unit.stems.includes(stem)).length),
+      getTitleSignal(countSharedStems(unit, titleStems)),
       getHousekeepingSignal(housekeepingCounts[index]),
       getNarrativeSignal(accountCounts[index]),
       getSpeakerSignal((100 * (speakerCounts.get(unit.speaker) ?? 0)) / units.length),
@@ -153,6 +162,11 @@ export function listContextSignals({
     if (isContent(unit)) position += 1;
     if (isUnderConclusion) signals.push('at:conclusion');
     else if (index > lastSectionStart) signals.push('at:lastTopic');
+    if (unit.headingIndex >= 0 && unit.kind !== 'heading')
+      signals.push(
+        getSectionSignal(index - unit.headingIndex),
+        getHeadingSignal(countSharedStems(unit, units[unit.headingIndex].stems))
+      );
     if (isStory && unit.isNarrative) signals.push('at:storyEvent');
     if (titleUnit?.promisedCount && unit.kind !== 'sentence')
       signals.push('at:promisedHeading');

@@ -33,14 +33,23 @@ function addSpeechSignals(unit: Unit, signals: string[]): void {
   if (tokens.length > 0 && isAddressed(unit)) signals.push('speech:addressed');
 }
 
+function getForm(unit: Unit): string {
+  if (unit.isImperative) return 'command';
+  if (unit.isQuestion) return 'question';
+  if (unit.isFragment) return 'fragment';
+  if (unit.isNarrative) return unit.isFirstPerson ? 'ownAccount' : 'account';
+  if (unit.isFirstPerson) return 'ownStatement';
+  return unit.isSecondPerson ? 'address' : 'statement';
+}
+
 function addGrammarSignals(unit: Unit, signals: string[]): void {
-  const { cues, isNarrative, isFirstPerson, isSecondPerson } = unit;
-  if (unit.isImperative) signals.push('form:command');
-  else if (unit.isQuestion) signals.push('form:question');
-  else if (unit.isFragment) signals.push('form:fragment');
-  else if (isNarrative) signals.push(isFirstPerson ? 'form:ownAccount' : 'form:account');
-  else if (isFirstPerson) signals.push('form:ownStatement');
-  else signals.push(isSecondPerson ? 'form:address' : 'form:statement');
+  const { cues, isSecondPerson } = unit;
+  const form = getForm(unit);
+  signals.push(`form:${form}`);
+  if (cues.has('writing')) signals.push(`writing:${form}`);
+  if (cues.has('visual')) signals.push(`visual:${form}`);
+  if (unit.isBlockStart && unit.isBlockEnd && !unit.isListItem)
+    signals.push(`alone:${form}`);
   if (isSecondPerson) signals.push('has:you');
   if (unit.hasNumber) signals.push('has:number');
   if (unit.promisedCount !== null) signals.push('has:promise');

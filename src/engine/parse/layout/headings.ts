@@ -7,8 +7,11 @@ const MAX_TITLE_LENGTH = 110;
 const MAX_HEADING_LENGTH = 70;
 /** A longer line that ends with a colon is a sentence that introduces its list. */
 const MAX_LABEL_WORD_COUNT = 3;
+/** A longer first line is the title, even above a list. */
+const MAX_SECTION_NAME_WORD_COUNT = 5;
 const MIN_BODY_LENGTH = 60;
 const MIN_INFERRED_DEPTH = 2;
+const QUOTATION_PATTERN = /^["“][^"“”]{20,}["”]$/;
 
 /** Converts `block` to a heading without its number or final colon. */
 export function createHeading(block: DraftBlock, depth: number): DraftBlock {
@@ -86,6 +89,14 @@ function canBeHeading(
   );
 }
 
+/** True for an image or a quotation, under which a short line is a caption or an attribution. */
+function isCaptioned(block: DraftBlock | undefined): boolean {
+  return (
+    block?.precedesRemovedContent === true ||
+    (block?.kind === 'paragraph' && QUOTATION_PATTERN.test(block.text))
+  );
+}
+
 /** An inferred heading is one level below the marked heading above it. */
 function markHeadings(blocks: DraftBlock[]): DraftBlock[] {
   const lineFlags = blocks.map((block, index) => isHeadingLine(block, blocks[index + 1]));
@@ -97,7 +108,7 @@ function markHeadings(blocks: DraftBlock[]): DraftBlock[] {
   return blocks.map((block, index) => {
     if (block.kind === 'heading')
       depth = hasMarkedHeadings ? block.depth + 1 : block.depth;
-    const isCaption = blocks[index - 1]?.precedesRemovedContent && !block.boldPrefix;
+    const isCaption = !block.boldPrefix && isCaptioned(blocks[index - 1]);
     const isHeading =
       isNumberedHeading(blocks, index) ||
       (lineFlags[index] &&
@@ -141,7 +152,9 @@ export function inferHeadings(draft: Draft): Draft {
     blocks[index].kind === 'heading' && blocks[index + 1]?.kind === 'list_item';
   const isFirstOfSeveralHeadings =
     blocks[0].isOrdered ||
-    (isListHeading(0) && blocks.some((_, index) => index > 0 && isListHeading(index)));
+    (isListHeading(0) &&
+      countWords(blocks[0].text) <= MAX_SECTION_NAME_WORD_COUNT &&
+      blocks.some((_, index) => index > 0 && isListHeading(index)));
   if (isFirstOfSeveralHeadings) return { ...draft, blocks };
   return { ...draft, title: blocks[0].text.replace(/:$/, ''), blocks: blocks.slice(1) };
 }

@@ -17,8 +17,6 @@ import { markUnbulletedItems } from './unbulletedLists';
 
 /** With a smaller share of list items, the text is an article that contains a list. */
 const MIN_NOTES_ITEM_RATIO = 0.35;
-/** A Wikipedia-style citation after punctuation: "in 1998.[4]". */
-const CITATION_PATTERN = /([.,;:!?"”])(?:\[(?:\d{1,3}|citation needed)\])+/g;
 
 function isWrappedLine(line: Line, nextLine: Line, wrapWidth: number): boolean {
   if (continuesSentence(line, nextLine)) return true;
@@ -72,9 +70,7 @@ function getSourceKind(lines: Line[], isWrapped: boolean): SourceKind {
 
 /** Reads prose, bullet notes and hard-wrapped text. Each unwrapped line is one block. */
 export function parsePlainText(text: string): Draft {
-  const lines = readLines(
-    removeShortcodes(text.includes('[') ? text.replace(CITATION_PATTERN, '$1') : text)
-  );
+  const lines = readLines(removeShortcodes(text));
   // An emoji before the first line decorates a title, unless more bullets follow.
   if (lines[0]?.marker === 'bullet' && lines[1]?.followsBlankLine && !lines[1].marker)
     lines[0].marker = null;

@@ -1,5 +1,3 @@
-import { lowercaseTitle } from '../../analyze/titleCase';
-import { isAdviceList } from '../../plan/planTakeaway';
 import { getPointExcerpts, subtractSize, sumSizes } from '../../plan/excerpts';
 import type { Plan } from '../../plan/types';
 import { countWords } from '../../text/countWords';
@@ -8,21 +6,17 @@ import type { Span } from '../../types';
 import { phraseBareTakeaway, phraseTemplateHook } from '../phraseFrame';
 import { phrasePassage } from '../phrasePassage';
 import { phrasePoint } from '../phrasePoints';
-import { createGeneratedSpan, createSourceSpan, joinSpans } from '../spans';
+import { createGeneratedSpan, joinSpans } from '../spans';
 import { getSpanText } from '../../text/spanText';
 import {
   addCallToAction,
   addLeadIn,
-  findFitting,
   getCyclePhrases,
   rotatePhrases,
   type Voice,
 } from '../voice';
 import { SPOKEN_PHRASES } from './spokenPhrases';
 
-/** A title that can follow "That's", which a question cannot. */
-const CLAUSE_TITLE_PATTERN =
-  /^(?:how (?:to|I|we|my|our|people) |(?:why|what) (?!is |are |do |does |did |can |should |will |exactly |if |about ))[\w'’$%, -]+$/;
 /** A command among this many last units of the ending is the author's lesson. */
 const CLOSING_UNIT_COUNT = 3;
 
@@ -65,49 +59,18 @@ export function phraseValue(voice: Voice, { points }: Plan, limit: TextSize): Sp
   return joinSpans(parts, '\n');
 }
 
-/** What the script was about, as a closing line. Undefined when the title does not say. */
-function phraseRecap(
-  { request, analysis, excludedKeys }: Voice,
-  limit: TextSize
-): Span[] | undefined {
-  const { titleUnit, topic } = analysis;
-  if (titleUnit?.quality !== 1 || excludedKeys.has(titleUnit.key)) return undefined;
-  const { titleRecap, topicRecap } = SPOKEN_PHRASES[request.tone];
-  const fillTemplate = (template: string, subject: string): Span[] => {
-    const [before, after] = template.split('{subject}');
-    return [
-      createGeneratedSpan(before),
-      createSourceSpan(subject),
-      createGeneratedSpan(after),
-    ];
-  };
-  const title = lowercaseTitle(titleUnit.text, analysis);
-  const isTitleTopic =
-    topic && /^(?:[a-z]+ing|how) /.test(topic) && title.includes(topic);
-  return findFitting(
-    [
-      ...(CLAUSE_TITLE_PATTERN.test(title) ? [fillTemplate(titleRecap, title)] : []),
-      ...(topic && isTitleTopic ? [fillTemplate(topicRecap, topic)] : []),
-    ],
-    limit
-  );
-}
-
 /** The payoff of a source that has no sentence for it. */
-function phraseStockPayoff(voice: Voice, plan: Plan, limit: TextSize): Span[] {
+function phraseStockPayoff(voice: Voice, plan: Plan): Span[] {
   const { outline, points } = plan;
-  if (outline.isProcedure && points.length < outline.segments.length)
-    return [createGeneratedSpan(SPOKEN_PHRASES[voice.request.tone].partialSteps)];
-  const listsAdvice =
-    isAdviceList(outline) && !outline.isProcedure && points[0]?.isListed;
-  const recap = listsAdvice ? undefined : phraseRecap(voice, limit);
-  return recap ?? phraseBareTakeaway(voice, plan, 'inline');
+  return outline.isProcedure && points.length < outline.segments.length
+    ? [createGeneratedSpan(SPOKEN_PHRASES[voice.request.tone].partialSteps)]
+    : phraseBareTakeaway(voice, plan, 'inline');
 }
 
 /** A lesson that does not read on from the value beat gets the tone's lead-in, where it fits. */
 export function phrasePayoff(voice: Voice, plan: Plan, limit: TextSize): Span[] {
   const { takeaway, points, outline } = plan;
-  if (takeaway.length === 0) return phraseStockPayoff(voice, plan, limit);
+  if (takeaway.length === 0) return phraseStockPayoff(voice, plan);
   const spans = phrasePassage(voice, takeaway, 'inline');
   const [{ unit }] = takeaway;
   const previousIndex = points.flatMap(getPointExcerpts).pop()?.unit.index ?? -Infinity;

@@ -1,4 +1,4 @@
-import type { TextSize } from '../../text/textLimit';
+import { isWithinLimit, type TextSize } from '../../text/textLimit';
 import type { Operation } from '../../types';
 import { createPoint, sumSizes } from '../excerpts';
 import { findExtract } from '../findExtract';
@@ -38,7 +38,7 @@ const PAYOFF_PHRASE_WORD_COUNT = 7;
 /** A script must fill its time, so a missing word costs more than in a written format. */
 const SHORTFALL_SURCHARGE = 0.3;
 /** The costs of the tone's own phrases in place of the author's setup and payoff. */
-const PHRASE_COSTS = { setup: 0.9, payoff: 0.7 };
+const PHRASE_COSTS = { setup: 0.9, payoff: 1.5 };
 const MIN_LIST_SETUP_SCORE = -2.2;
 const SETUP_COUNT = 4;
 const TOLERANCE = 0.3;
@@ -113,7 +113,15 @@ export function planProseBeats(
     closingPhraseWordCount: PAYOFF_PHRASE_WORD_COUNT,
   });
   if (!extract) return;
-  const { opening, steps, closing } = extract;
+  const { opening, steps } = extract;
+  // A last sentence that fits the payoff closes better there than a phrase does after it.
+  const last = steps[steps.length - 1];
+  const movesLast =
+    !extract.closing &&
+    steps.length > 1 &&
+    isSafe(last) &&
+    isWithinLimit(last.size, takeawayLimit);
+  const closing = movesLast ? steps.pop() : extract.closing;
   plan.setup = restoreConnectives(opening?.excerpts ?? [], plan.hook.at(-1), setupLimit);
   const value = restoreConnectives(
     steps.flatMap(({ excerpts }) => excerpts),

@@ -9,20 +9,26 @@ import { findSpokenTitles } from './titles';
 const HOOK_TOLERANCE = 0.45;
 /** Admits every hook of the author, and not the English template. */
 const OTHER_LANGUAGE_TOLERANCE = 100;
-const TEMPLATE_SCORES = { topicPhrase: 0.85, topicNoun: 0.65, noTopic: 0.2 };
+const TEMPLATE_SCORES = {
+  topicPhrase: 0.85,
+  topicNoun: 0.65,
+  beforeTitle: 0.2,
+  noTopic: -0.5,
+};
 const MAX_SENTENCE_SCORE = 1;
 const MIN_WORD_COUNT = 3;
 /** The cost of a hook that does not say what the script is about. */
 const VAGUENESS_COST = 0.3;
 
 function getTemplateScore({
-  analysis: { topic, isEnglish, isSpeech },
+  analysis: { topic, titleUnit, isEnglish, isSpeech },
 }: Selection): number {
   // Another language gets the English template only when the source has no hook.
   if (!isEnglish) return -Number.MAX_VALUE;
   // The topic of a recording is that of its extract, which is not yet known.
   if (isSpeech) return TEMPLATE_SCORES.topicPhrase;
-  if (!topic) return TEMPLATE_SCORES.noTopic;
+  // A title that is too long for the hook follows the template, as the setup.
+  if (!topic) return TEMPLATE_SCORES[titleUnit ? 'beforeTitle' : 'noTopic'];
   return topic.includes(' ') ? TEMPLATE_SCORES.topicPhrase : TEMPLATE_SCORES.topicNoun;
 }
 

@@ -24,10 +24,13 @@ const QUESTION_PATTERN =
   /^(?:(?:what|why|how|when|where|who) )?(?:is|are|do(?= (?:I|we|you) )|does|did|can|should|will) [\w'’ -]+$/i;
 
 const INTENSIFIER_PATTERN = /\b(?:exactly|even|really|actually|truly|absolutely) /gi;
-const DISPENSABLE_OPENING_PATTERN = /^(?:on(?= \w+ing)|some|the(?= \w+s of)) /i;
+const DISPENSABLE_OPENING_PATTERN =
+  /^(?:on(?= \w+ing)|some|the(?= \w+s of| most | \w+est )|(?:\d+ )?tips (?:for|on)(?= how)) /i;
 /** "How to bake rye" and "Why rye is hard" stand as a command and a statement without it. */
 const FRAME_PATTERN = /^(?:how to|(?:how|why)(?= (?:I|we|you) )) /i;
 const PART_NUMBER_PATTERN = /,? \(?part \w+\)?(?::.*)?$/i;
+/** An aside in brackets, or the author of a book. */
+const SUFFIX_PATTERN = / \([^()]+\)$| by [A-Z][a-z]+ [A-Z][a-z]+$/;
 const OWN_SUBJECT_PATTERN = / (?:during|from|about|on) ((?:my|our) .+)$/i;
 const HOW_TO_PATTERN = /^(?:how|why) /i;
 const TWO_SENTENCE_PATTERN = /^([^.?!]+ [^.?!]*\w{2}[.?!]) ([A-Z].+)$/;
@@ -60,9 +63,10 @@ export function splitTitle({ text }: Unit): [string, string] | null {
 
 /** `title` without the words that add nothing to it, and its subject alone, such as "My first year". */
 function condenseTitle(title: string): string[] {
-  if (NEGATION_PATTERN.test(title)) return [];
+  if (NEGATION_PATTERN.test(title)) return [title.replace(SUFFIX_PATTERN, '')];
   const condensed = title
     .replace(PART_NUMBER_PATTERN, '')
+    .replace(SUFFIX_PATTERN, '')
     .replace(INTENSIFIER_PATTERN, '')
     .replace(DISPENSABLE_OPENING_PATTERN, '');
   const subject = OWN_SUBJECT_PATTERN.exec(title)?.[1];
