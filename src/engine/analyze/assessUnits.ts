@@ -21,7 +21,7 @@ const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
 const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
 /** Quoted markup, which a publishing tool would interpret, or the gap of a removed element. */
 const MARKUP_PATTERN =
-  /<\/?[A-Za-z][^>]{0,80}>|\][([]|\{\w+\}|\*\*|```|\{[{%]|=[{"]|\/>|<[A-Z][a-z]|↩|&#\d+;|^#+ | \.$/;
+  /<\/?[A-Za-z][^>]{0,80}>|\][([]|\{\w+\}|; ?\}|\) ?\{|\*\*|```|\{[{%]|=[{"]|\/>|<[A-Z][a-z]|↩|&#\d+;|^#+ | \.$/;
 const EMAIL_PATTERN = /\w@\w+\.\w/;
 const HESITATION_PATTERN = /\b(?:[Uu]h|[Uu]mm)\b/;
 const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,):]/;

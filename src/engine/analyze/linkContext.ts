@@ -1,8 +1,12 @@
+import { getPronounDependency } from './grammar';
 import type { Unit } from './types';
+import type { Token } from './vocabulary';
 
 const MAX_DEFINITE_DISTANCE = 40;
 /** A word introduced this recently is still the previous sentence's topic. */
 const MAX_RECENT_DISTANCE = 2;
+const TITLE_DEPENDENCY = 0.4;
+
 function refersBack(
   { definiteStems, nameStems }: Unit,
   stem: string,
@@ -13,6 +17,22 @@ function refersBack(
     distance < MAX_DEFINITE_DISTANCE &&
     (definiteStems.includes(stem) || nameStems.includes(stem))
   );
+}
+
+/** "This workshop" needs no earlier sentence when the title names the workshop. Changes `units` in place. */
+export function resolveTitleReferences(units: Unit[], titleUnit: Unit): void {
+  for (const unit of units) {
+    if (unit.dependency < 1 || unit.cues.has('backReference')) continue;
+    const index = unit.tokens.findIndex(({ classes }) => classes.demonstrative);
+    const noun: Token | undefined = unit.tokens[index + 1];
+    if (index < 0 || !noun?.stem || noun.isVerb || !titleUnit.stems.includes(noun.stem))
+      continue;
+    const otherTokens = unit.tokens.filter((_, position) => position !== index);
+    unit.dependency = Math.max(
+      TITLE_DEPENDENCY,
+      getPronounDependency(otherTokens, unit.standaloneText)
+    );
+  }
 }
 
 /** Sets, in place, which words of each unit the text before it introduces. */

@@ -4,7 +4,7 @@ import { assessSpeech } from './assessSpeech';
 import { assessUnits, hasWords } from './assessUnits';
 import { extractFeatures } from './extractFeatures';
 import { INTRODUCTION_HEADING_PATTERN, WORKING_TITLE_PATTERN } from './lexicon/patterns';
-import { linkContext } from './linkContext';
+import { linkContext, resolveTitleReferences } from './linkContext';
 import { NO_RATINGS } from './rating/rateUnits';
 import { scoreUnits } from './scoreUnits';
 import { isSpeechSource } from './speech/detectSpeech';
@@ -90,6 +90,7 @@ export function readUnits(sourceText: string): UnitList {
     titleUnit.size.wordCount <= MAX_WORKING_TITLE_WORD_COUNT
   )
     titleUnit.quality = WORKING_TITLE_QUALITY;
+  if (titleUnit) resolveTitleReferences(units, titleUnit);
   assessUnits(units, blocks, isSpeech);
   if (isSpeech) assessSpeech(units);
   const subjectStems = scoreUnits(units, titleUnit);

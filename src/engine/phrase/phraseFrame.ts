@@ -1,3 +1,4 @@
+import { isMaxim } from '../analyze/isMaxim';
 import { subtractSize } from '../plan/excerpts';
 import { isAdviceList } from '../plan/planTakeaway';
 
@@ -6,7 +7,7 @@ import { capitalize, toHeadline } from '../text/sentenceCase';
 import type { TextSize } from '../text/textLimit';
 import type { Span } from '../types';
 import { getPlanTopic } from './getPlanTopic';
-import { isMaxim } from './isMaxim';
+
 import { phrasePassage, type Layout } from './phrasePassage';
 import { createGeneratedSpan, createSourceSpan, joinSpans, markLead } from './spans';
 import {

@@ -32,6 +32,7 @@ const MIN_TAKEAWAY_WORD_COUNT = 18;
 const MAX_SHORT_SOURCE_WORD_COUNT = 600;
 const MIN_WORD_COUNTS = { shortSource: 100, longSource: 160 };
 const TYPICAL_HOOK_WORD_COUNT = 10;
+const MIN_DEPENDENT_RATING = 0.6;
 const MIN_POINT_WORD_COUNT = 12;
 
 function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {
@@ -159,10 +160,14 @@ function buildPlan(
     requiredHook && budget.hookKind !== 'headline'
       ? requiredHook
       : selectHook(selection, plan.outline, budget, segments.length, rotation);
-  plan.hook = markUsed(
-    selection,
-    restoreConnectives(hook?.excerpts ?? [], undefined, budget.hookLimit)
-  );
+  plan.hook = restoreConnectives(hook?.excerpts ?? [], undefined, budget.hookLimit);
+  // The body is read without its headline, so it repeats one that its next sentence needs.
+  const isRepeated =
+    budget.hookKind === 'headline' &&
+    hook?.start === 0 &&
+    hook.excerpts[0].unit.kind === 'sentence' &&
+    preferences.analysis.units[hook.end]?.ratings.context > MIN_DEPENDENT_RATING;
+  if (!isRepeated) markUsed(selection, plan.hook);
 
   if (segments.length > 0) planSegments(selection, plan, budget, hook, segments);
   else planProse(selection, plan, budget, hook);

@@ -1,12 +1,7 @@
 import type { SourceAnalysis } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
-import {
-  countContentUnits,
-  getEntryCost,
-  getExitCost,
-  getReferenceCost,
-  isContinuation,
-} from './scores';
+import { getOmissionTable } from './omissions';
+import { getEntryCost, getExitCost, getReferenceCost, isContinuation } from './scores';
 import type { Passage } from './types';
 import { getWeights } from './weights';
 
@@ -122,13 +117,13 @@ export function findExtract(
   request: ExtractRequest
 ): Extract | null {
   const { bodyLimit, minWordCount, maxWordCount } = request;
-  const { gap: gapCost, distance: distanceCost } = getWeights(analysis);
+  const { gap: gapCost, distance: distanceCost, omittedShare } = getWeights(analysis);
   const getRange = (wordCount: number): number =>
     Math.floor((RANGE_COUNT * wordCount) / (maxWordCount + 1));
   const openingsByEnd = groupByPosition(request.openings, ({ end }) => end);
   const stepsByStart = groupByPosition(request.steps, ({ start }) => start);
   const closingsByStart = groupByPosition(request.closings, ({ start }) => start);
-  const contentCounts = countContentUnits(analysis);
+  const { contentCounts } = getOmissionTable(analysis);
   const pathsByEnd: Path[][] = [];
   const exitLists: Exit[][] = EXIT_SLOPES.map(() => []);
   const endTerms = new Map<Passage, { exitCost: number; endScore: number }>();
@@ -203,6 +198,7 @@ export function findExtract(
               1 + contentCounts[Math.ceil(start)] - contentCounts[Math.floor(position)]
             ) +
           distanceCost * (start - position) +
+          omittedShare * ((start - position) / analysis.units.length) ** 2 +
           getReferenceCost(analysis, passage, path.introductionEnd, start);
         add(path, passage, score + entryScore - cost, start);
       })

@@ -3,6 +3,11 @@ import { terminate } from '../text/sentenceCase';
 import { isWithinLimit } from '../text/textLimit';
 import { findClosingStatement } from './clauses';
 import { createExcerpt } from './excerpts';
+import {
+  getAfterthoughtCost,
+  getEarlyClosingCost,
+  getLateOpeningCost,
+} from './omissions';
 import { addScore, createPassage, findPassages, type FormOptions } from './passages';
 import {
   getEntryCost,
@@ -24,31 +29,11 @@ const DETACHMENT_COST = 0.4;
 /** The cost of closing before the end of the author's paragraph. */
 const MID_PARAGRAPH_COST = 0.2;
 const DEPENDENCE_COST = 0.3;
-const AFTERTHOUGHT_COSTS = { listItem: 1.2, announcement: 0.6 };
 const PARAGRAPH_BONUS = 0.2;
-const MAX_USABLE_FLAW = 0.35;
-const MAX_OMITTED_COUNT = 7;
-const OMITTED_RATING_WEIGHTS = { opening: 3, closing: 4.5 };
 const SCANNED_UNIT_COUNT = 30;
 const MAX_SIGNATURE_WORD_COUNT = 6;
 const ADDRESS_BONUS = 0.25;
 const LONGER_PASSAGE_COST = 0.03;
-
-/** The cost of leaving out `units`, at one end of the source: by their number, and by the best of them for `role`. */
-function getOmissionCost(units: Unit[], role: 'opening' | 'closing'): number {
-  const usable = units.filter(
-    (unit) =>
-      unit.kind === 'sentence' &&
-      unit.quality > 0.5 &&
-      unit.ratings.flaw < MAX_USABLE_FLAW &&
-      (role === 'opening' || getAfterthoughtCost(unit) === 0)
-  );
-  return (
-    Math.log(1 + Math.min(usable.length, MAX_OMITTED_COUNT)) +
-    OMITTED_RATING_WEIGHTS[role] *
-      Math.max(0, ...usable.map(({ ratings }) => ratings[role])) ** 2
-  );
-}
 
 function selectCandidates(
   selection: Selection,
@@ -95,11 +80,10 @@ export function findOpenings(
               ? 0
               : getEntryCost(analysis, opening) +
                 getWeights(analysis).lateOpening *
-                  getOmissionCost(
+                  getLateOpeningCost(
                     analysis.units
                       .slice(0, Math.min(unit.index, SCANNED_UNIT_COUNT))
-                      .filter((earlier) => isAvailable(selection, earlier)),
-                    'opening'
+                      .filter((earlier) => isAvailable(selection, earlier))
                   )) -
             LONGER_PASSAGE_COST * (opening.excerpts.length - 1)
         )
@@ -131,24 +115,12 @@ export function scoreEnding(
   passage: Passage,
   rating: number
 ): number {
-  const { index, isImperative, isSecondPerson } = getLastUnit(passage);
+  const unit = getLastUnit(passage);
   return (
     scoreFrame(analysis, 'closing', rating) -
-    getWeights(analysis).earlyClosing *
-      getOmissionCost(
-        analysis.units.slice(index + 1, index + SCANNED_UNIT_COUNT),
-        'closing'
-      ) +
-    (isImperative || isSecondPerson ? ADDRESS_BONUS : 0) -
-    getAfterthoughtCost(getLastUnit(passage))
-  );
-}
-
-/** The last item of a list and a wish end many texts, and conclude none. */
-function getAfterthoughtCost({ isListItem, role, cues }: Unit): number {
-  return (
-    (isListItem && role !== 'conclusion' ? AFTERTHOUGHT_COSTS.listItem : 0) +
-    (cues.has('announcement') ? AFTERTHOUGHT_COSTS.announcement : 0)
+    getWeights(analysis).earlyClosing * getEarlyClosingCost(analysis, unit) +
+    (unit.isImperative || unit.isSecondPerson ? ADDRESS_BONUS : 0) -
+    getAfterthoughtCost(unit)
   );
 }
 

@@ -23,6 +23,8 @@ const SCORES = {
   secondSentence: -0.1,
   clipped: -0.15,
   outsideIntroduction: -0.3,
+  /** A likely takeaway is needed at the end. */
+  closing: -1,
   spokenImportance: 1,
   spokenAside: -0.3,
 };
@@ -52,7 +54,8 @@ function scoreHook(
     SCORES.base +
     SCORES.rating * ratings.hook +
     SCORES.context * ratings.context +
-    SCORES.flaw * ratings.flaw +
+    SCORES.flaw * Math.max(...hook.excerpts.map(({ unit }) => unit.ratings.flaw)) +
+    (analysis.isSpeech ? 0 : SCORES.closing * ratings.closing) +
     (isStriking(hook) ? SCORES.tension : 0) +
     SCORES.excessWord * Math.max(0, hook.size.wordCount - IDEAL_WORD_COUNT) +
     SCORES.secondSentence * (hook.excerpts.length - 1) +

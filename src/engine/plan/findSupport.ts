@@ -66,7 +66,9 @@ function findSupportExtract(
   { lead, pool }: Point,
   target: SupportTarget
 ): Extract | null {
-  const forms = pool.flatMap((unit) => getForms(selection, unit, target));
+  const forms = pool
+    .flatMap((unit) => getForms(selection, unit, target))
+    .filter(({ start, end }) => end - start === 1);
   const opening = lead && {
     ...createPassage(lead),
     size: { wordCount: 0, characterCount: 0 },

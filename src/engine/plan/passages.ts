@@ -15,6 +15,8 @@ export interface FormOptions {
 }
 
 const CLAUSE_OFFSET = 0.5;
+/** Keeps a sentence whole unless its halves go into two beats. */
+const CLAUSE_COST = 0.1;
 /** A shorter sentence is never replaced by a part of it. */
 const MIN_DIVISIBLE_WORD_COUNT = 8;
 /** The rules give a lower quality to a pointer, a quotation or a footnote. */
@@ -69,7 +71,7 @@ function getClauses(selection: Selection, unit: Unit): Passage[] {
   clausesByUnit.set(unit, clauses);
   if (clauses.length === 0) return [];
   const [head, tail] = clauses.map((clause) =>
-    createPassage(clause, scoreExcerpt(selection, clause))
+    createPassage(clause, scoreExcerpt(selection, clause) - CLAUSE_COST)
   );
   const boundary = unit.index + CLAUSE_OFFSET;
   return [

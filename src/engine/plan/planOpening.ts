@@ -95,7 +95,8 @@ function findSetup(
     shortfallCost: SHORTFALL_COST,
     minStepCount: 0,
   });
-  const minScore = MIN_SCORES[budget.isSetupOptional ? 'optional' : 'required'];
+  const requiredScore = selection.analysis.isEnglish ? MIN_SCORES.required : -Infinity;
+  const minScore = budget.isSetupOptional ? MIN_SCORES.optional : requiredScore;
   return extract?.opening && extract.score > minScore
     ? [extract.opening, ...extract.steps].flatMap(({ excerpts }) => excerpts)
     : [];

@@ -10,7 +10,11 @@ import { listUnits } from './selectOutline';
 import type { Excerpt, FormatBudget, Passage, Plan } from './types';
 import { getWeights } from './weights';
 
-const ABSENCE_SCORES = { opening: -4, closing: -3.2 };
+/** The scores of the tone's phrase in place of the author's opening and closing, by the source's language. */
+const ABSENCE_SCORES = {
+  english: { opening: -4, closing: -3.6 },
+  other: { opening: -50, closing: -50 },
+};
 const LENGTH_RATIOS = { min: 0.85, max: 1.08 };
 
 const MIN_SENTENCE_LIMIT = 18;
@@ -50,6 +54,8 @@ function findProseExtract(
     Math.max(MIN_SENTENCE_LIMIT, MAX_FRAME_RATIO * budget.takeawayWordCount)
   );
   const hasSetup = plan.setup.length > 0;
+  const absenceScores =
+    ABSENCE_SCORES[selection.analysis.isEnglish ? 'english' : 'other'];
   return findExtract(selection.analysis, {
     openings: hasSetup
       ? []
@@ -61,8 +67,8 @@ function findProseExtract(
         ),
     steps: pool.flatMap((unit) => getForms(selection, unit, stepOptions)),
     closings: findClosings(selection, pool, { limit: closingLimit }),
-    scoreBareStart: () => ABSENCE_SCORES.opening,
-    scoreBareEnd: () => ABSENCE_SCORES.closing,
+    scoreBareStart: () => absenceScores.opening,
+    scoreBareEnd: () => absenceScores.closing,
     bodyLimit: getSmallerLimit(bodyLimit, {
       wordCount: FILL_RATIO * (maxPointCount + 1) * pointLimit.wordCount,
       characterCount: FILL_RATIO * (maxPointCount + 1) * pointLimit.characterCount,

@@ -1,4 +1,5 @@
 import { getRatio } from '../analyze/outline/segments';
+import { isMaxim } from '../analyze/isMaxim';
 import type { Outline, Unit } from '../analyze/types';
 import { findClosings } from './findFrames';
 import { addScore, type FormOptions } from './passages';
@@ -12,8 +13,8 @@ const CANDIDATE_COUNT = 6;
 const FURTHER_SENTENCE_COST = 0.35;
 /** Below these scores, the tone's own line closes better than the author's sentence does. */
 const MIN_SCORES = { adviceList: -1.6, other: -2 };
-/** The cost of using a sentence from under one point for all of them. */
-const DETAIL_COSTS = { last: 0.3, other: 0.5 };
+/** The cost of using a sentence from under one point for all of them, and more when it is no maxim. */
+const DETAIL_COSTS = { last: 0.3, other: 0.5, particular: 1 };
 
 export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean {
   return (
@@ -29,7 +30,8 @@ function getDetailCost({ segments, kind }: Outline, unit: Unit): number {
   if (position < 0) return 0;
   return (
     (position === segments.length - 1 ? DETAIL_COSTS.last : DETAIL_COSTS.other) *
-    (kind === 'list' ? 2 : 1)
+      (kind === 'list' ? 2 : 1) +
+    (isMaxim(unit) ? 0 : DETAIL_COSTS.particular)
   );
 }
 

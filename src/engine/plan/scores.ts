@@ -22,28 +22,13 @@ export const NEUTRAL_RATING = 0.2;
 const STRIKING_LIMITS = { wordCount: 13, index: 4, hookRating: 0.15 };
 const MIN_RATING = 0.005;
 const OPEN_QUESTION_RATING = 0.8;
-const HOUSEKEEPING_RATING = 0.35;
+
+const MAX_BARE_WORD_COUNT = 5;
 const TYPICAL_WORD_COUNT = 16;
 const REPETITION_RATIO = 0.7;
 export const NEGATION_PATTERN = /\b(?:not|never)\b|n['’]t/i;
 const CORRECTION_PATTERN =
   /^(?:It|They|That|You|We|I)(?:['’](?:s|re|m)| is| are| was| will)\b/;
-
-const contentCountsByAnalysis = new WeakMap<SourceAnalysis, number[]>();
-
-/** By unit index: the number of earlier units whose omission leaves a gap. Housekeeping leaves none. */
-export function countContentUnits(analysis: SourceAnalysis): number[] {
-  let counts = contentCountsByAnalysis.get(analysis);
-  if (!counts) {
-    counts = [0];
-    for (const { index, ratings } of analysis.units)
-      counts.push(
-        counts[index] + (analysis.isSpeech || ratings.flaw < HOUSEKEEPING_RATING ? 1 : 0)
-      );
-    contentCountsByAnalysis.set(analysis, counts);
-  }
-  return counts;
-}
 
 export function getFirstUnit({ excerpts }: Passage): Unit {
   return excerpts[0].unit;
@@ -91,11 +76,16 @@ function getUnfinishedCost({
   );
 }
 
+/** An item such as "Fail2Ban", which means little without the others of its list. */
+function isBareItem({ isListItem, isFragment, size }: Unit): boolean {
+  return isListItem && isFragment && size.wordCount <= MAX_BARE_WORD_COUNT;
+}
+
 /** The cost of omitting the items after `unit`, of a list that a lead-in has announced. */
-function getListExitCost(
-  { units }: SourceAnalysis,
-  { parent, index, blockIndex }: Unit
-): number {
+function getListExitCost({ units }: SourceAnalysis, unit: Unit): number {
+  const { parent, index, blockIndex } = unit;
+  if (isBareItem(unit) && isBareItem(units[index + 1]) && !units[index - 1]?.isListItem)
+    return COSTS.afterFirstItem;
   if (!parent) return 0;
   let nextIndex = index + 1;
   while (units[nextIndex]?.blockIndex === blockIndex) nextIndex += 1;

@@ -16,6 +16,10 @@ const MAX_BRIEF_SECTION_WORD_COUNT = 110;
 const MIN_CLAIM_RATIO = 0.5;
 const MIN_ADVICE_RATIO = 0.3;
 
+function isStatement({ isFragment, size }: Unit): boolean {
+  return !isFragment && size.wordCount > MIN_CLAIM_WORD_COUNT.sentence;
+}
+
 /** True for a lead that makes its point with no support: a command or a claim. */
 export function isSelfSufficient(lead: Unit | null): boolean {
   if (!lead || lead.isQuestion || lead.isFragment) return false;
@@ -180,7 +184,10 @@ export function selectSegments(
       : selectStrongest(selection, segments, listedCount);
   }
   const headed = segments.filter(
-    ({ lead }) => lead && !STRUCTURAL_HEADING_PATTERN.test(lead.standaloneText)
+    ({ lead, units }) =>
+      lead &&
+      !STRUCTURAL_HEADING_PATTERN.test(lead.standaloneText) &&
+      (isSelfSufficient(lead) || units.some(isStatement))
   );
   const count = clamp(
     Math.round((MAX_SECTION_RATIO * wordCount) / budget.pointWordCount),

@@ -14,6 +14,8 @@ export const WRITTEN_WEIGHTS = {
   gap: 0.3,
   /** Per omitted unit, so that an extract keeps to one topic. */
   distance: 0,
+  /** By the square of the omitted share of the source, so that an extract touches its middle. */
+  omittedShare: 0,
   opening: 0.35,
   closing: 0.4,
   /** By the logarithm of the number of sentences before the opening or after the closing. */
@@ -34,6 +36,7 @@ export const SPEECH_WEIGHTS: typeof WRITTEN_WEIGHTS = {
   missingReference: 0.3,
   gap: 0.35,
   distance: 0.004,
+  omittedShare: 0,
   opening: 0.55,
   closing: 0.6,
   lateOpening: 0,

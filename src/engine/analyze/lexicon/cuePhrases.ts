@@ -9,7 +9,7 @@ export const CUE_PHRASES = {
     ^bye, ^goodbye, ^best regards, ^sincerely, ^happy coding, thanks for watching,
     thanks for reading, thanks for listening, thanks for having, thank you for,
     thank you to, thank you all, thank you so, many thanks, special thanks, big thanks,
-    huge thanks, like to thank, want to thank, shout out, shoutout, ^subscribe,
+    huge thanks, like to thank, want to acknowledge, like to acknowledge, want to thank, shout out, shoutout, ^subscribe,
     and subscribe, to subscribe, please subscribe, hit subscribe, button subscribe,
     hit the bell, smash that, follow me, follow us, repost, retweet, link in bio,
     in the comments, comment below, leave a comment, in the description, show notes,
@@ -80,7 +80,7 @@ export const CUE_PHRASES = {
     brings me to, brings us to, as promised, minute mark, ^today i'm going to,
     ^today i want to, ^what follows, in the picture, in the photo, in the video,
     this summary, this excerpt, this writeup, this write up, this story, this entry,
-    this update, ^heads up, ^trigger warning, ^content warning, ^spoiler, i digress,
+    this update, ^heads up, code example, code sample, video footage, you might be asking, you may be asking, i hear you, ^trigger warning, ^content warning, ^spoiler, i digress,
     a tangent, ^sorry, ^quote by, ^quote from, my last blog, my previous, stay with me,
     bear with me, ^side note, ^sidenote, ^n b, ^fyi`,
   /** Words about writing, which often mark a remark on the text and not on its subject. */

@@ -11,8 +11,7 @@ const BARE_CONNECTIVES = toAlternation(`and so, and then, and yet, but then, and
   in the end(?!-| of), ultimately`);
 /** Connectives that are also ordinary words, so that a comma is required. */
 const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, last,
-  first off, first of all, first, firstly, second, secondly, third, thirdly, fourth, fifth,
-  last but not least, in addition, that said, that being said, after all, indeed, besides,
+  first off, first of all, first, firstly, second, secondly, third, thirdly, fourth, fourthly, fifth, fifthly, sixth, sixthly, seventh, seventhly, eighth, eighthly, ninth, ninthly, tenth, tenthly, seriously, last but not least, in addition, that said, that being said, after all, indeed, besides,
   nevertheless, nonetheless, actually, honestly, all right, right, look, oh, again,
   you know, i mean, in short, in summary, in conclusion, to sum up, overall, all in all,
   at the same time, on top of that, more importantly, most importantly, naturally,
@@ -30,7 +29,8 @@ export const REVERSAL_PATTERN =
   /\b(?:but|yet|however|instead|that said|unfortunately)\b/i;
 export const CONCLUSION_CONNECTIVE_PATTERN =
   /main point|bottom line|takeaway|lesson|tl;?dr|crux|remember|ultimately|in the end|in short|summary|conclusion|sum up|overall|all in all|most importantly/i;
-export const ORDINAL_PATTERN = /\b(?:first|second|third|fourth|fifth|finally|last)/i;
+export const ORDINAL_PATTERN =
+  /\b(?:first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|finally|last)/i;
 
 const ORDINALS = 'first|second|third|fourth|fifth|sixth|seventh|next|last|final';
 const ITEM_NOUNS = 'thing|tip|step|rule|lesson|habit|point|one';
@@ -48,7 +48,7 @@ export const EXPLETIVE_IT_PATTERN =
 export const INTRODUCTION_HEADING_PATTERN =
   /^(?:intro(?:duction)?|background|overview|context|summary|abstract|preface|tl;?dr|the problem|motivation|some (?:background|context))\W*$/i;
 export const CONCLUSION_HEADING_PATTERN =
-  /^(?:(?:in )?(?:conclusions?|summary|closing)|in short|(?:some |a few |a )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks)|lessons? learn(?:ed|t)$|what (?:i|we) learn(?:ed|t)$|wrap(?:ping)?[ -](?:it )?up|(?:\w+ ){0,2}(?:takeaways?|verdict)|(?:now|so) what\W*$|what (?:this|it all) means|(?:the )?bottom line|what['’]?s next|what is next|next steps|(?:looking|moving|going) (?:ahead|forward)|to sum up|recap|conclusi[oó]n|conclusão)\b/i;
+  /^(?:(?:in )?(?:conclusions?|summary|closing)|in short|(?:some |a few |a )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks)|lessons? learn(?:ed|t)$|what (?:i|we) learn(?:ed|t)$|wrap(?:ping)?[ -](?:it )?up|(?:\w+ ){0,2}(?:takeaways?|verdict)|(?:now|so) what\W*$|what (?:this|it all) means|(?:the )?bottom line|what['’]?s next|what is next|next steps|(?:looking|moving|going) (?:ahead|forward)|to sum up|the end\W*$|fin\W*$|summing (?:it )?up|recap|conclusi[oó]n|conclusão)\b/i;
 /** Near the end, a heading like this starts an addition to a finished text. */
 export const POSTSCRIPT_HEADING_PATTERN =
   /^(?:updates?|edit|side ?note|aside|timeline|gallery|troubleshooting|changelog|addendum|postscript|p\.?s\.?|appendix \w+)(?:$|:| \(| \d)/i;
@@ -65,7 +65,7 @@ export const PROGRESS_PATTERN =
 export const PROCEDURE_PATTERN = /\b(?:steps?|recipe|directions|instructions)\b/i;
 /** A heading that names a part of the document and says nothing about its content. */
 export const STRUCTURAL_HEADING_PATTERN =
-  /^(?:(?:an?|the|my|our|some) )?(?:(?:short|quick|little|brief|personal) )?(?:story|backstory|overview|background|context|intro(?:duction)?|summary|conclusion|examples?|notes?|details|discussion|update|aside|misc(?:ellaneous)?|other|bonus|thoughts|(?:part|chapter|section) \w+|\d+|[IVX]+|\S*\/\S+\.\w{1,4})\W*$/i;
+  /^(?:(?:an?|the|my|our|some) )?(?:(?:short|quick|little|brief|personal) )?(?:story|backstory|overview|background|context|intro(?:duction)?|summary|conclusion|examples?|notes?|details|discussion|update|aside|misc(?:ellaneous)?|random|general|other|bonus|thoughts|(?:part|chapter|section) \w+|\d+|[IVX]+|\S*\/\S+\.\w{1,4})\W*$/i;
 /** A file or a diary entry is named for its author, not for a reader. */
 export const WORKING_TITLE_PATTERN =
   /\b(?:ideas|draft|notes|untitled|stuff|weekly|updates?)\b\W*\d*$|\bstuff for\b|#\d+\W*$|\d{4}-\d\d/i;

@@ -11,6 +11,9 @@ const MAX_LABEL_WORD_COUNT = 3;
 const MAX_SECTION_NAME_WORD_COUNT = 5;
 const MIN_BODY_LENGTH = 60;
 const MIN_INFERRED_DEPTH = 2;
+const MIN_ARTICLE_PARAGRAPH_COUNT = 5;
+const EXCLAIMED_TITLE_PATTERN =
+  /^(?!(?:Hi|Hey|Hello|Welcome|Good|Happy|Dear|I|We)\b)[^.!?]{10,60}!$/;
 const QUOTATION_PATTERN = /^["“][^"“”]{20,}["”]$/;
 
 /** Converts `block` to a heading without its number or final colon. */
@@ -118,11 +121,19 @@ function markHeadings(blocks: DraftBlock[]): DraftBlock[] {
   });
 }
 
+/** "Keep a backup!" above an article. A greeting or the first line of a post is no title. */
+function isExclaimedTitle({ text }: DraftBlock, blocks: DraftBlock[]): boolean {
+  return (
+    EXCLAIMED_TITLE_PATTERN.test(text) &&
+    blocks.filter(isBodyParagraph).length >= MIN_ARTICLE_PARAGRAPH_COUNT
+  );
+}
+
 /** True when the first block is a standalone line above structured or punctuated text. */
 function hasTitleLine([firstBlock, ...blocks]: DraftBlock[]): boolean {
   if (
     firstBlock?.kind !== 'paragraph' ||
-    !isLabel(firstBlock, MAX_TITLE_LENGTH) ||
+    !(isLabel(firstBlock, MAX_TITLE_LENGTH) || isExclaimedTitle(firstBlock, blocks)) ||
     blocks.length === 0
   )
     return false;

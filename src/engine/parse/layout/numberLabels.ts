@@ -5,7 +5,7 @@ const NOUN =
 const NUMBER = String.raw`(?:\d{1,2}(?: of \d{1,2})?|one|two|three|four|five|six|seven|eight|nine|ten)`;
 /** "2. ", "#3 ", "Tip 4: " or "Step five – ", but not the count in "10 ways". */
 const NUMBER_LABEL_PATTERN = new RegExp(
-  String.raw`^(?:#?\d{1,2}(?:[.):]| [-–—](?! ?\d)) +|#\d{1,2} +|\d\.\d\. |\d\ufe0f?\u20e3 *|(?:${NOUN}) #?${NUMBER}(?:[.:)]| ?[-–—]) +)`,
+  String.raw`^(?:#?\d{1,2}(?:[.):]| [-–—](?! ?\d)) +|#\d{1,2} +|\d\.\d\. |\d\ufe0f?\u20e3 *|(?:${NOUN})s? #?${NUMBER}(?: (?:and|&) ${NUMBER})?(?:[.:)]| ?[-–—]) +)`,
   'i'
 );
 

@@ -37,8 +37,11 @@ const SHORTEST_PHRASE_WORD_COUNT = 3;
 const PAYOFF_PHRASE_WORD_COUNT = 7;
 /** A script must fill its time, so a missing word costs more than in a written format. */
 const SHORTFALL_SURCHARGE = 0.3;
-/** The costs of the tone's own phrases in place of the author's setup and payoff. */
-const PHRASE_COSTS = { setup: 0.9, payoff: 1.5 };
+/** The costs of the tone's own phrases in place of the author's setup and payoff, by the source's language. */
+const PHRASE_COSTS = {
+  english: { setup: 0.9, payoff: 1.5 },
+  other: { setup: 50, payoff: 50 },
+};
 const MIN_LIST_SETUP_SCORE = -2.2;
 const SETUP_COUNT = 4;
 const TOLERANCE = 0.3;
@@ -84,6 +87,7 @@ export function planProseBeats(
   // An included sentence may displace the value beat, and with it what another beat needs.
   const isSafe = ({ needsPrevious, needsNext }: Passage): boolean =>
     selection.includedIndexes.size === 0 || !(needsPrevious || needsNext);
+  const phraseCosts = PHRASE_COSTS[selection.analysis.isEnglish ? 'english' : 'other'];
   const hookWordCount = hook?.size.wordCount ?? SHORTEST_PHRASE_WORD_COUNT;
   const extract = findExtract(selection.analysis, {
     openings: findSetups(selection, pool, hook, setupLimit).filter(isSafe),
@@ -98,10 +102,10 @@ export function planProseBeats(
       hook?.needsNext
         ? -Infinity
         : scoreFrame(selection.analysis, 'opening', getFirstUnit(step).ratings.opening) -
-          PHRASE_COSTS.setup,
+          phraseCosts.setup,
     scoreBareEnd: (last) =>
       scoreEnding(selection.analysis, last, getLastUnit(last).ratings.closing) -
-      PHRASE_COSTS.payoff,
+      phraseCosts.payoff,
     bodyLimit,
     minWordCount: MIN_WORD_COUNTS[operation] - hookWordCount,
     maxWordCount:

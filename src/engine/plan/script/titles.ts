@@ -29,8 +29,8 @@ const DISPENSABLE_OPENING_PATTERN =
 /** "How to bake rye" and "Why rye is hard" stand as a command and a statement without it. */
 const FRAME_PATTERN = /^(?:how to|(?:how|why)(?= (?:I|we|you) )) /i;
 const PART_NUMBER_PATTERN = /,? \(?part \w+\)?(?::.*)?$/i;
-/** An aside in brackets, or the author of a book. */
-const SUFFIX_PATTERN = / \([^()]+\)$| by [A-Z][a-z]+ [A-Z][a-z]+$/;
+/** An aside in brackets, a year or the author of a book. */
+const SUFFIX_PATTERN = / \([^()]+\)$| in 20\d\d$| by [A-Z][a-z]+ [A-Z][a-z]+$/;
 const OWN_SUBJECT_PATTERN = / (?:during|from|about|on) ((?:my|our) .+)$/i;
 const HOW_TO_PATTERN = /^(?:how|why) /i;
 const TWO_SENTENCE_PATTERN = /^([^.?!]+ [^.?!]*\w{2}[.?!]) ([A-Z].+)$/;
@@ -92,7 +92,9 @@ export function findSpokenTitles(
     );
   const namesSubject =
     titleUnit.quality === 1 &&
-    (titleUnit.stems.length > 1 || titleUnit.size.wordCount > MAX_VAGUE_WORD_COUNT);
+    (titleUnit.stems.length > 1 ||
+      titleUnit.isImperative ||
+      titleUnit.size.wordCount > MAX_VAGUE_WORD_COUNT);
   const createHook = (text: string, score: number, needsNext = false): Passage => ({
     ...createTitlePassage(analysis, titleUnit, text, namesSubject ? score : SCORES.vague),
     needsNext,

@@ -1,4 +1,4 @@
-import type { Unit } from '../analyze/types';
+import type { Unit } from './types';
 
 const PERSONAL_PRONOUN_PATTERN = /\b(?:I|[Mm]y|me|[Ss]?[Hh]e|[Hh]is|[Hh]er)\b/;
 const SPECIFIC_MARK_PATTERN = /^["“]|[(\d/]| [-–] |\bfirst (?:thing|step)\b/;
