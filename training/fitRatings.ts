@@ -27,6 +27,8 @@ const HOLDOUT_INTERVAL = 5;
 /** A word that few sources use says more about their subject than about its sentence. */
 const MIN_SOURCE_COUNT = 25;
 const PENALTIES = { word: 12, other: 3 };
+/** A row with no weight of this size, in hundredths, costs time and changes little. */
+const MIN_WEIGHT = 16;
 const IMPORTANCE_BY_VALUE = [0, 0.03, 0.25, 0.7];
 
 function getTargets(code: string, isSpeech: boolean): Ratings {
@@ -111,7 +113,7 @@ function fitTables(
             Math.round(100 * (weights[3 * index] + weights[3 * index + columnOffset]))
           ),
         ])
-        .filter(([, row]) => row.some((weight) => Math.abs(weight) >= 8))
+        .filter(([, row]) => row.some((weight) => Math.abs(weight) >= MIN_WEIGHT))
         .sort(
           ([left], [right]) =>
             Number(isWord(left)) - Number(isWord(right)) ||

@@ -2,6 +2,7 @@ import type { Block } from '../parse/types';
 import type { Unit } from './types';
 
 const ENCLOSURE_PATTERN = /["“”()]/g;
+const MAX_ENCLOSURE_UNIT_COUNT = 8;
 const SIGN_OFF_START_RATIO = 0.85;
 const MAX_SIGN_OFF_UNIT_COUNT = 20;
 
@@ -70,24 +71,31 @@ export function linkListItems(units: Unit[], blocks: Block[]): void {
   }
 }
 
-/** Keeps the sentences of one quotation or parenthesis together. */
-export function linkEnclosures(units: Unit[]): void {
+/** The index of the unit that closes what `units[start]` opens, or -1 when none does soon in its paragraph. */
+function findEnclosureEnd(units: Unit[], start: number): number {
   let depth = 0;
   let isInStraightQuote = false;
-  let opener: Unit | undefined;
-  for (const unit of units) {
-    if (opener) unit.needsPrevious = true;
-    for (const mark of unit.text.match(ENCLOSURE_PATTERN) ?? []) {
+  for (let index = start; index < start + MAX_ENCLOSURE_UNIT_COUNT; index += 1) {
+    for (const mark of units[index].text.match(ENCLOSURE_PATTERN) ?? []) {
       if (mark === '"') isInStraightQuote = !isInStraightQuote;
       else depth = Math.max(0, depth + (mark === '(' || mark === '“' ? 1 : -1));
     }
-    opener = depth > 0 || isInStraightQuote ? (opener ?? unit) : undefined;
-    if (!opener) continue;
-    unit.needsNext = true;
-    if (!unit.isBlockEnd) continue;
-    // The paragraph ends with the enclosure still open, so no excerpt of it would be balanced.
-    opener.quality = 0;
-    [depth, isInStraightQuote, opener] = [0, false, undefined];
+    if (depth === 0 && !isInStraightQuote) return index;
+    if (units[index].isBlockEnd) break;
+  }
+  return -1;
+}
+
+/** Keeps the sentences of one quotation or parenthesis together. */
+export function linkEnclosures(units: Unit[]): void {
+  for (let index = 0; index < units.length; index += 1) {
+    const end = findEnclosureEnd(units, index);
+    // No excerpt with an enclosure that never closes would be balanced.
+    if (end < 0) units[index].quality = 0;
+    for (; index < end; index += 1) {
+      units[index].needsNext = true;
+      units[index + 1].needsPrevious = true;
+    }
   }
 }
 

@@ -105,7 +105,7 @@ function getQuality(unit: Unit, block: Block, isSpeech: boolean): number {
   if (cues.has('announcement')) quality *= 0.7;
   if (TECHNICAL_TOKEN_PATTERN.test(text))
     quality *= hasWords(text) && !EMAIL_PATTERN.test(text) ? 0.45 : 0;
-  if (TRAILING_OFF_PATTERN.test(text)) quality *= 0.45;
+  if (TRAILING_OFF_PATTERN.test(text)) quality *= isSpeech ? 0.3 : 0.45;
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
   if (FAQ_ENTRY_PATTERN.test(text)) quality *= 0.2;
   if (cues.has('signpost') && block.precedesRemovedContent) quality *= 0.3;

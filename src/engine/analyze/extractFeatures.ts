@@ -56,7 +56,7 @@ function splitOpening(text: string): {
 
 function toKey(text: string): string {
   const hasFinalMark = text.length > 1 && FINAL_MARKS.includes(text[text.length - 1]);
-  return (hasFinalMark ? text.slice(0, -1) : text).toLowerCase();
+  return (hasFinalMark ? text.slice(0, -1) : text).toLowerCase().replaceAll('’', "'");
 }
 
 /** The features that one pass over the words gives. */

@@ -16,6 +16,7 @@ const MAX_LEAD_WORD_COUNT = 20;
 /** The share by which a sentence of a professional post may grow within the post's limit. */
 const PRO_POST_GROWTH_RATE = 0.05;
 
+const TRAILING_OFF_PATTERN = /(?:\.\.\.|…)$/;
 const DOUBLE_QUOTE_PATTERN = /["“”]/g;
 
 export function isHeadline({ unit }: Excerpt): boolean {
@@ -58,6 +59,7 @@ export function phraseText(voice: Voice, excerpt: Excerpt, text: string): Span[]
     voice.analysis.isEnglish &&
     !excerpt.isRequired &&
     !isHeadline(excerpt) &&
+    !TRAILING_OFF_PATTERN.test(text) &&
     !isInsideQuotation(voice.analysis, excerpt.unit);
   return isRewritten
     ? rewriteText(text, tone, getMaxGrowth(voice, text))

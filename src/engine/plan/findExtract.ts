@@ -1,7 +1,13 @@
 import type { SourceAnalysis } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
 import { getOmissionTable } from './omissions';
-import { getEntryCost, getExitCost, getReferenceCost, isContinuation } from './scores';
+import {
+  getEntryCost,
+  getExitCost,
+  getFirstUnit,
+  getReferenceCost,
+  isContinuation,
+} from './scores';
 import type { Passage } from './types';
 import { getWeights } from './weights';
 
@@ -53,16 +59,19 @@ interface Path {
 interface Exit {
   path: Path;
   position: number;
+  /** See `OmissionTable.contentCounts`. */
+  contentCount: number;
   score: number;
 }
 
 /** Only the best path is kept in each of this many ranges of length. */
-const RANGE_COUNT = 20;
-const MISSING_STEP_COST = 1.5;
+const RANGE_COUNT = 18;
+const MIN_RANGE_WORD_COUNT = 5;
+const MISSING_STEP_COST = 4;
 /** Nothing is missing before the first sentences of a source. */
 const MAX_INITIAL_INDEX = 1;
-/** One exit is kept for a short gap and one for a long gap: the best after this cost per unit. */
-const EXIT_SLOPES = [0.1, 0.008];
+/** One exit is kept in each range: the best after this cost for each unit since it. */
+const EXIT_SLOPE = 0.025;
 const EMPTY_PATH: Path = {
   passage: null,
   previous: null,
@@ -117,51 +126,53 @@ export function findExtract(
   request: ExtractRequest
 ): Extract | null {
   const { bodyLimit, minWordCount, maxWordCount } = request;
-  const { gap: gapCost, distance: distanceCost, omittedShare } = getWeights(analysis);
-  const getRange = (wordCount: number): number =>
-    Math.floor((RANGE_COUNT * wordCount) / (maxWordCount + 1));
+  const weights = getWeights(analysis);
+  const rangeRatio = Math.min(RANGE_COUNT / (maxWordCount + 1), 1 / MIN_RANGE_WORD_COUNT);
   const openingsByEnd = groupByPosition(request.openings, ({ end }) => end);
   const stepsByStart = groupByPosition(request.steps, ({ start }) => start);
   const closingsByStart = groupByPosition(request.closings, ({ start }) => start);
   const { contentCounts } = getOmissionTable(analysis);
   const pathsByEnd: Path[][] = [];
-  const exitLists: Exit[][] = EXIT_SLOPES.map(() => []);
-  const endTerms = new Map<Passage, { exitCost: number; endScore: number }>();
+  const exits: Exit[] = [];
+
   let best: Extract | null = null;
 
-  function addPath(path: Path, end: number): void {
-    const paths = (pathsByEnd[2 * end] ??= []);
-    const range = getRange(path.wordCount);
-    if (!(paths[range]?.score >= path.score)) paths[range] = path;
+  /** The paths that end at `end`, by range of length. */
+  function getPaths(end: number): Path[] {
+    return (pathsByEnd[2 * end] ??= []);
+  }
+
+  function addOpening(opening: Passage): void {
+    const paths = getPaths(opening.end);
+    const range = Math.floor(rangeRatio * opening.size.wordCount);
+    if (!(paths[range]?.score >= opening.score))
+      paths[range] = createInitialPath(opening);
   }
 
   function addStep(path: Path, step: Passage, score: number, runStart: number): void {
-    const wordCount = path.wordCount + step.size.wordCount;
-    const bodyWordCount = path.bodyWordCount + step.size.wordCount;
-    const bodyCharacterCount = path.bodyCharacterCount + step.size.characterCount;
+    const { size, end } = step;
+    const wordCount = path.wordCount + size.wordCount;
+    const paths = getPaths(end);
+    const range = Math.floor(rangeRatio * wordCount);
+    if (wordCount > maxWordCount || score <= (paths[range]?.score ?? -Infinity)) return;
+    const bodyWordCount = path.bodyWordCount + size.wordCount;
+    const bodyCharacterCount = path.bodyCharacterCount + size.characterCount;
     if (
-      wordCount > maxWordCount ||
       bodyWordCount > bodyLimit.wordCount ||
       bodyCharacterCount > bodyLimit.characterCount
     )
       return;
-    const stepCount = path.stepCount + 1;
-    const introductionEnd =
-      path.introductionEnd === step.start ? step.end : path.introductionEnd;
-    addPath(
-      {
-        passage: step,
-        previous: path,
-        score,
-        wordCount,
-        bodyWordCount,
-        bodyCharacterCount,
-        stepCount,
-        introductionEnd,
-        runStart,
-      },
-      step.end
-    );
+    paths[range] = {
+      passage: step,
+      previous: path,
+      score,
+      wordCount,
+      bodyWordCount,
+      bodyCharacterCount,
+      stepCount: path.stepCount + 1,
+      introductionEnd: path.introductionEnd === step.start ? end : path.introductionEnd,
+      runStart,
+    };
   }
 
   function addClosing(path: Path, closing: Passage | null, score: number): void {
@@ -178,72 +189,64 @@ export function findExtract(
   /** Calls `add` for each path that `passage` can follow, directly or after a gap. */
   function follow(passage: Passage, add: typeof addStep): void {
     const { start } = passage;
+    const unit = getFirstUnit(passage);
     pathsByEnd[2 * start]?.forEach((path) => {
       if (!path.passage || !isContinuation(path.passage, passage)) return;
-      const cost = getReferenceCost(
-        analysis,
-        passage,
-        path.introductionEnd,
-        path.runStart
-      );
+      const cost = getReferenceCost(weights, unit, path.introductionEnd, path.runStart);
       add(path, passage, path.score + passage.score - cost, path.runStart);
     });
     const entryScore = passage.score - getEntryCost(analysis, passage);
     if (entryScore === -Infinity) return;
-    exitLists.forEach((exits) =>
-      exits.forEach(({ path, position, score }) => {
-        const cost =
-          gapCost *
-            Math.log(
-              1 + contentCounts[Math.ceil(start)] - contentCounts[Math.floor(position)]
-            ) +
-          distanceCost * (start - position) +
-          omittedShare * ((start - position) / analysis.units.length) ** 2 +
-          getReferenceCost(analysis, passage, path.introductionEnd, start);
-        add(path, passage, score + entryScore - cost, start);
-      })
-    );
-  }
-
-  function getEndTerms(passage: Passage): { exitCost: number; endScore: number } {
-    const terms = endTerms.get(passage) ?? {
-      exitCost: getExitCost(analysis, passage),
-      endScore: request.scoreBareEnd(passage),
-    };
-    endTerms.set(passage, terms);
-    return terms;
-  }
-
-  function addFirstStep(step: Passage): void {
-    const score =
-      step.score -
-      getEntryCost(analysis, step) -
-      getReferenceCost(analysis, step, 0, getRunStart(step)) +
-      request.scoreBareStart(step);
-    if (score > -Infinity) addStep(EMPTY_PATH, step, score, getRunStart(step));
-  }
-
-  function addExit(path: Path, position: number): void {
-    if (!path.passage || path.passage.needsNext) return;
-    const { exitCost, endScore } = getEndTerms(path.passage);
-    const score = path.score - exitCost;
-    addClosing(path, null, score + endScore);
-    const range = getRange(path.wordCount);
-    exitLists.forEach((exits, index) => {
-      const exit = exits[range];
-      if (!exit || score > exit.score - EXIT_SLOPES[index] * (position - exit.position))
-        exits[range] = { path, position, score };
+    const contentCount = contentCounts[Math.ceil(start)];
+    exits.forEach((exit) => {
+      const cost =
+        weights.gap * Math.log(1 + contentCount - exit.contentCount) +
+        weights.distance * (start - exit.position) +
+        getReferenceCost(weights, unit, exit.path.introductionEnd, start);
+      add(exit.path, passage, exit.score + entryScore - cost, start);
     });
   }
 
-  for (let slot = 0; slot <= 2 * analysis.units.length; slot += 1) {
-    openingsByEnd[slot]?.forEach((opening) =>
-      addPath(createInitialPath(opening), opening.end)
-    );
+  function addFirstStep(step: Passage): void {
+    if (step.needsPrevious) return;
+    const runStart = getRunStart(step);
+    const score =
+      step.score -
+      getEntryCost(analysis, step) -
+      getReferenceCost(weights, getFirstUnit(step), 0, runStart) +
+      request.scoreBareStart(step);
+    if (score > -Infinity) addStep(EMPTY_PATH, step, score, runStart);
+  }
+
+  /** Lets each of `paths`, which end at `position`, end the extract or precede a gap. */
+  function addExits(paths: Path[], position: number): void {
+    const contentCount = contentCounts[Math.floor(position)];
+    let last: Passage | null = null;
+    let [exitCost, endScore] = [0, 0];
+    paths.forEach((path, range) => {
+      if (!path.passage || path.passage.needsNext) return;
+      if (path.passage !== last) {
+        last = path.passage;
+        exitCost = getExitCost(analysis, last);
+        endScore = request.scoreBareEnd(last);
+      }
+      const score = path.score - exitCost;
+      addClosing(path, null, score + endScore);
+      const exit: Exit | undefined = exits[range];
+      if (!exit || score > exit.score - EXIT_SLOPE * (position - exit.position))
+        exits[range] = { path, position, contentCount, score };
+    });
+  }
+
+  const passages = [...request.openings, ...request.steps, ...request.closings];
+  const lastSlot = 2 * Math.max(...passages.map(({ end }) => end));
+  const firstSlot = 2 * Math.max(0, Math.min(...passages.map(({ start }) => start)));
+  for (let slot = firstSlot; slot <= lastSlot; slot += 1) {
+    openingsByEnd[slot]?.forEach(addOpening);
     stepsByStart[slot]?.forEach(addFirstStep);
     stepsByStart[slot]?.forEach((step) => follow(step, addStep));
     closingsByStart[slot]?.forEach((closing) => follow(closing, addClosing));
-    pathsByEnd[slot]?.forEach((path) => addExit(path, slot / 2));
+    if (pathsByEnd[slot]) addExits(pathsByEnd[slot], slot / 2);
   }
   return best;
 }

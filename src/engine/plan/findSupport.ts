@@ -1,6 +1,7 @@
 import type { Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
 import { findExtract, type Extract } from './findExtract';
+import { narrowPool } from './narrowPool';
 import { addScore, createPassage, getForms, type FormOptions } from './passages';
 import { getFirstUnit, getLastUnit, isRestatement } from './scores';
 import type { Selection } from './selection';
@@ -28,8 +29,14 @@ const SCORES = {
 };
 const NEUTRAL_IMPORTANCE = 0.24;
 
+const BACKWARD_OPENING_PATTERN =
+  /^(?:This|That|These|Those|He|She|For example|For instance)\b/;
 /** Under a heading, these can only mean the heading's own tip. */
 const NAMES_HEADING_PATTERN = /\bthis (?:one|tip|rule|step|habit|lesson)\b/i;
+
+function getAmbiguityScore({ text }: Unit): number {
+  return BACKWARD_OPENING_PATTERN.test(text) ? -Infinity : SCORES.ambiguousReference;
+}
 
 function scoreRelation(unit: Unit, lead: Unit): number {
   // "This" under a heading may mean the text before the heading.
@@ -42,7 +49,7 @@ function scoreRelation(unit: Unit, lead: Unit): number {
     SCORES.importance * (unit.ratings.importance - NEUTRAL_IMPORTANCE) +
     (unit.stems.some((stem) => lead.stems.includes(stem)) ? SCORES.sharedKeyword : 0) +
     (isRestatement(unit, lead) ? SCORES.restatement : 0) +
-    (isAmbiguous ? SCORES.ambiguousReference : 0)
+    (isAmbiguous ? getAmbiguityScore(unit) : 0)
   );
 }
 
@@ -53,8 +60,9 @@ function canSkipAfter(lead: Unit): boolean {
 /** A section often opens with an anecdote or a problem, and makes its point later. */
 function scoreLastUnit(unit: Unit, lead: Unit, pool: Unit[]): number {
   if (unit === lead) return 0;
-  const later = pool.filter(({ index }) => index > unit.index);
-  const isUnfinished = unit.isNarrative && later.some(({ isNarrative }) => !isNarrative);
+  const isUnfinished =
+    unit.isNarrative &&
+    pool.some(({ index, isNarrative }) => index > unit.index && !isNarrative);
   return (
     (isUnfinished ? SCORES.unfinishedAccount : 0) +
     (unit.role === 'advice' || unit.role === 'conclusion' ? SCORES.advice : 0)
@@ -66,9 +74,10 @@ function findSupportExtract(
   { lead, pool }: Point,
   target: SupportTarget
 ): Extract | null {
-  const forms = pool
-    .flatMap((unit) => getForms(selection, unit, target))
-    .filter(({ start, end }) => end - start === 1);
+  const options = { ...target, dividesClauses: false };
+  const forms = narrowPool(selection, pool, target.minWordCount).flatMap((unit) =>
+    getForms(selection, unit, options)
+  );
   const opening = lead && {
     ...createPassage(lead),
     size: { wordCount: 0, characterCount: 0 },

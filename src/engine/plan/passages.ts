@@ -12,6 +12,8 @@ export interface FormOptions {
   limit: TextSize;
   /** True in a script, where a sentence that fits may be shortened, or run into the next beat. */
   isSpoken?: boolean;
+  /** False where a spoken sentence has no next beat to run into. */
+  dividesClauses?: boolean;
 }
 
 const CLAUSE_OFFSET = 0.5;
@@ -84,7 +86,7 @@ function getClauses(selection: Selection, unit: Unit): Passage[] {
 export function getForms(
   selection: Selection,
   unit: Unit,
-  { limit, isSpoken }: FormOptions
+  { limit, isSpoken, dividesClauses = isSpoken }: FormOptions
 ): Passage[] {
   if (unit.kind === 'heading' || !isAvailable(selection, unit)) return [];
   const { units, isEnglish } = selection.analysis;
@@ -103,7 +105,7 @@ export function getForms(
   if (unit.size.wordCount >= MIN_DIVISIBLE_WORD_COUNT && (isSpoken || !fits(forms[0])))
     forms.push(
       ...getShortForms(unit, isEnglish).map(createForm),
-      ...(isSpoken && isEnglish ? getClauses(selection, unit) : [])
+      ...(dividesClauses && isEnglish ? getClauses(selection, unit) : [])
     );
   return forms.filter(fits);
 }

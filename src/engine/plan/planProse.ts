@@ -2,6 +2,7 @@ import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { createPoint, getSmallerLimit, subtractSize, sumSizes } from './excerpts';
 import { findExtract, type Extract } from './findExtract';
 import { findClosings, findOpenings } from './findFrames';
+import { narrowPool } from './narrowPool';
 import { packPoints } from './packPoints';
 import { getForms, restoreConnectives } from './passages';
 import { canFollowTitle } from './planOpening';
@@ -36,7 +37,7 @@ function findProseExtract(
   hook: Passage | null,
   wordCount: number
 ): Extract | null {
-  const pool = listUnits(plan.outline);
+  const pool = narrowPool(selection, listUnits(plan.outline), wordCount);
   const { pointLimit, bodyLimit, minPointCount, maxPointCount } = budget;
   const opensWithHook = !hook && budget.hookKind === 'sentence';
   // A few long sentences would use up a small budget before it has its required points.

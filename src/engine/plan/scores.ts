@@ -1,7 +1,7 @@
 import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { Selection } from './selection';
 import type { Excerpt, Passage } from './types';
-import { getWeights } from './weights';
+import { getWeights, type Weights } from './weights';
 
 const COSTS = {
   clipping: 0.2,
@@ -121,24 +121,30 @@ export function isContinuation(previous: Passage, next: Passage): boolean {
 }
 
 /**
- * The cost of what `passage` refers to, for a reader who has seen the units before
+ * The cost of what `unit` refers to, for a reader who has seen the units before
  * `introductionEnd` and those from `runStart` on.
  */
 export function getReferenceCost(
-  analysis: SourceAnalysis,
-  passage: Passage,
+  weights: Weights,
+  unit: Unit,
   introductionEnd: number,
   runStart: number
 ): number {
-  const { references, ratings, index } = getFirstUnit(passage);
-  const { missingReference, distantContext } = getWeights(analysis);
   if (runStart <= 0) return 0;
   let missingCount = 0;
-  for (const { firstIndex, lastIndex } of references)
+  const { references } = unit;
+  for (
+    let position = 0;
+    position < references.length && missingCount < MAX_MISSING_COUNT;
+    position += 1
+  ) {
+    const { firstIndex, lastIndex } = references[position];
     if (firstIndex >= introductionEnd && lastIndex < runStart) missingCount += 1;
+  }
   return (
-    missingReference * Math.min(MAX_MISSING_COUNT, missingCount) +
-    (distantContext * ratings.distantContext) / Math.max(1, index - runStart)
+    weights.missingReference * missingCount +
+    (weights.distantContext * unit.ratings.distantContext) /
+      Math.max(1, unit.index - runStart)
   );
 }
 

@@ -14,19 +14,20 @@ export const WRITTEN_WEIGHTS = {
   gap: 0.3,
   /** Per omitted unit, so that an extract keeps to one topic. */
   distance: 0,
-  /** By the square of the omitted share of the source, so that an extract touches its middle. */
-  omittedShare: 0,
+
   opening: 0.35,
   closing: 0.4,
   /** By the logarithm of the number of sentences before the opening or after the closing. */
-  lateOpening: 0.2,
+  lateOpening: 0.3,
   earlyClosing: 0.45,
   /** The least cost of each word by which an output falls short of its length. */
   shortfall: 0.035,
 };
 
+export type Weights = typeof WRITTEN_WEIGHTS;
+
 /** A recording offers more text than any format needs, so its extract can afford to be strict. */
-export const SPEECH_WEIGHTS: typeof WRITTEN_WEIGHTS = {
+export const SPEECH_WEIGHTS: Weights = {
   importance: 1.3,
   flaw: 2,
   certainFlaw: 0,
@@ -36,7 +37,7 @@ export const SPEECH_WEIGHTS: typeof WRITTEN_WEIGHTS = {
   missingReference: 0.3,
   gap: 0.35,
   distance: 0.004,
-  omittedShare: 0,
+
   opening: 0.55,
   closing: 0.6,
   lateOpening: 0,
@@ -44,6 +45,6 @@ export const SPEECH_WEIGHTS: typeof WRITTEN_WEIGHTS = {
   shortfall: 0.14,
 };
 
-export function getWeights({ isSpeech }: SourceAnalysis): typeof WRITTEN_WEIGHTS {
+export function getWeights({ isSpeech }: SourceAnalysis): Weights {
   return isSpeech ? SPEECH_WEIGHTS : WRITTEN_WEIGHTS;
 }

@@ -8,6 +8,7 @@ const BARE_CONNECTIVES = toAlternation(`and so, and then, and yet, but then, and
   also, then, finally, lastly, additionally, furthermore, moreover, of course, in fact,
   okay, ok, anyway, yeah, alright, basically, fortunately, unfortunately, luckily,
   instead(?! of), because(?= in the end| at the end| ultimately),
+  however(?= (?:I|we|you|it|they|the|this|there|if|when|using)\\b),
   in the end(?!-| of), ultimately`);
 /** Connectives that are also ordinary words, so that a comma is required. */
 const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, last,

@@ -13,7 +13,7 @@ import { createTitlePassage, splitTitle } from './titles';
 const TITLE_SCORES = { remainder: 0, whole: -0.8, afterVagueHook: 1.2 };
 const MIN_TITLE_WORD_COUNT = 5;
 const MAX_VAGUE_TOPIC_WORD_COUNT = 2;
-const SCORES = { tension: 1.6, restatement: -0.6, missingWord: -0.03 };
+const SCORES = { tension: 2.2, restatement: -0.6, missingWord: -0.03 };
 const MIN_FULL_WORD_COUNT = 9;
 
 function scoreSetup(setup: Passage, hook: Passage | null): number {

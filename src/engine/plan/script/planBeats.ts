@@ -3,6 +3,7 @@ import type { Operation } from '../../types';
 import { createPoint, sumSizes } from '../excerpts';
 import { findExtract } from '../findExtract';
 import { findClosings, scoreEnding } from '../findFrames';
+import { narrowPool } from '../narrowPool';
 import { addScore, getForms, restoreConnectives } from '../passages';
 import { selectTakeaway } from '../planTakeaway';
 import { getExitCost, getFirstUnit, getLastUnit, scoreFrame } from '../scores';
@@ -31,6 +32,8 @@ export interface BeatRequest {
 
 /** The least length of the first four beats. The call to action brings Repurpose to 85 or more. */
 const MIN_WORD_COUNTS = { repurpose: 81, rewrite: 81, expand: 94, summarise: 26 };
+/** Few sentences fit a beat, so a script searches more text than its length suggests. */
+const SEARCHED_WORD_COUNT = 160;
 const MAX_SUMMARY_WORD_COUNT = 35;
 const SUMMARY_LIMITS = { frame: 11, listValue: 15 };
 const SHORTEST_PHRASE_WORD_COUNT = 3;
@@ -39,8 +42,8 @@ const PAYOFF_PHRASE_WORD_COUNT = 7;
 const SHORTFALL_SURCHARGE = 0.3;
 /** The costs of the tone's own phrases in place of the author's setup and payoff, by the source's language. */
 const PHRASE_COSTS = {
-  english: { setup: 0.9, payoff: 1.5 },
-  other: { setup: 50, payoff: 50 },
+  english: { setup: 0.9, payoff: 2.2 },
+  other: { setup: 50, payoff: 1000 },
 };
 const MIN_LIST_SETUP_SCORE = -2.2;
 const SETUP_COUNT = 4;
@@ -80,7 +83,7 @@ export function planProseBeats(
   plan: Plan,
   { selection, budget, operation, hook }: BeatRequest
 ): void {
-  const pool = listUnits(plan.outline);
+  const pool = narrowPool(selection, listUnits(plan.outline), SEARCHED_WORD_COUNT);
   const { setupLimit, bodyLimit, takeawayLimit } = budget;
   const addSpeakingCost = (passage: Passage): Passage =>
     addScore(passage, -getSpeakingCost(passage));
@@ -103,9 +106,14 @@ export function planProseBeats(
         ? -Infinity
         : scoreFrame(selection.analysis, 'opening', getFirstUnit(step).ratings.opening) -
           phraseCosts.setup,
-    scoreBareEnd: (last) =>
-      scoreEnding(selection.analysis, last, getLastUnit(last).ratings.closing) -
-      phraseCosts.payoff,
+    // A phrase does little harm after the author's own conclusion.
+    scoreBareEnd: (last) => {
+      const { closing } = getLastUnit(last).ratings;
+      return (
+        scoreEnding(selection.analysis, last, closing) -
+        phraseCosts.payoff * (1 - closing)
+      );
+    },
     bodyLimit,
     minWordCount: MIN_WORD_COUNTS[operation] - hookWordCount,
     maxWordCount:

@@ -1,0 +1,51 @@
+import { sumWords } from '../analyze/outline/segments';
+import type { Unit } from '../analyze/types';
+import { isIncluded, type Selection } from './selection';
+
+/** The number of neighbours on each side whose merit counts for a unit. A recording is used in longer runs. */
+const RADII = { written: 2, spoken: 5 };
+const MERIT_WEIGHTS = { flaw: 1, context: 0.15, frame: 1.5 };
+/** The words that are kept for each word of the extract, and at least. */
+const KEPT_WORD_RATIO = 2.5;
+const MIN_KEPT_WORD_COUNT = 130;
+
+function getMerit({ values }: Selection, { index, ratings }: Unit): number {
+  return (
+    values[index] -
+    MERIT_WEIGHTS.flaw * ratings.flaw -
+    MERIT_WEIGHTS.context * ratings.context +
+    MERIT_WEIGHTS.frame * (ratings.opening + ratings.closing)
+  );
+}
+
+/**
+ * The stretches of `pool` from which an extract of `wordCount` words probably comes, and its first
+ * unit. The time of `findExtract` grows with their length.
+ */
+export function narrowPool(
+  selection: Selection,
+  pool: Unit[],
+  wordCount: number
+): Unit[] {
+  let remainingWordCount = MIN_KEPT_WORD_COUNT + KEPT_WORD_RATIO * wordCount;
+  if (sumWords(pool) <= remainingWordCount) return pool;
+  const radius = RADII[selection.analysis.isSpeech ? 'spoken' : 'written'];
+  const totals = [0];
+  pool.forEach((unit, position) =>
+    totals.push(totals[position] + getMerit(selection, unit))
+  );
+  const ranked = pool
+    .map((unit, position) => {
+      const start = Math.max(0, position - radius);
+      const end = Math.min(pool.length, position + radius + 1);
+      return { unit, merit: (totals[end] - totals[start]) / (end - start) };
+    })
+    .sort((left, right) => right.merit - left.merit);
+  const kept = new Set([pool[0]]);
+  for (const { unit } of ranked) {
+    if (remainingWordCount <= 0) break;
+    kept.add(unit);
+    remainingWordCount -= unit.size.wordCount;
+  }
+  return pool.filter((unit) => kept.has(unit) || isIncluded(selection, unit));
+}
