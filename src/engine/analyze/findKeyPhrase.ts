@@ -20,6 +20,7 @@ const SENTENCE_START: Pick<Token, 'stem' | 'word' | 'classes'> = {
 const GENERAL_NOUN_PATTERN =
   /^(?:people|person|time|days?|weeks?|months?|years?|hours?|minutes?|parts?|examples?|points?|users?|chapters?|conversations?|questions?|life|world|others?)$/;
 
+const MIN_PLURAL_RATIO = 0.3;
 const ARTICLES = new Set(['a', 'an', 'the', 'your', 'our', 'my']);
 
 function toKeyPhrase({ tokens, count, articleCount }: PhraseCount): KeyPhrase {
@@ -94,12 +95,13 @@ export function findKeyNoun(
   stem: string,
   minFrequency: number
 ): string | null {
-  let frequency = 0;
+  let [frequency, pluralCount] = [0, 0];
   const bareCounts = new Map<string, number>();
   for (const tokens of tokenLists) {
     tokens.forEach((token, index) => {
       if (token.stem !== stem) return;
       frequency += 1;
+      if (token.word.endsWith('s')) pluralCount += 1;
       const before = tokens[index - 1] ?? SENTENCE_START;
       const endsPhrase = !tokens[index + 1]?.stem;
       const isPlural =
@@ -122,5 +124,8 @@ export function findKeyNoun(
     });
   }
   const [best] = [...bareCounts].sort((left, right) => right[1] - left[1]);
-  return best && frequency >= minFrequency ? best[0] : null;
+  // A rare plural is not how the author names the subject.
+  const isUsual =
+    best && (!best[0].endsWith('s') || pluralCount >= MIN_PLURAL_RATIO * frequency);
+  return isUsual && frequency >= minFrequency ? best[0] : null;
 }

@@ -24,6 +24,7 @@ interface HeadedText {
 }
 
 const MAX_LEAD_WORD_COUNT = 12;
+const MAX_HEADING_DISTANCE = 5;
 /** How often a phrase must occur in a section to head it. */
 const MIN_PHRASE_FREQUENCY = 2;
 const POSSESSIVE_PATTERN = /['’]s$/;
@@ -91,8 +92,13 @@ function findSourceHeading(
 ): Unit | undefined {
   const heading: Unit | undefined =
     analysis.units[units[(units.length - 1) >> 1].headingIndex];
+  // A heading may not describe a sentence from deep in its section.
   const isUsable =
     heading !== undefined &&
+    units.some(
+      ({ index }) =>
+        index > heading.index && index <= heading.index + MAX_HEADING_DISTANCE
+    ) &&
     heading.quality > 0 &&
     heading.promisedCount === null &&
     !shownKeys.has(heading.key) &&

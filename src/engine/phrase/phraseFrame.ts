@@ -211,8 +211,8 @@ function needsClosingLine(voice: Voice, { takeaway, points }: Plan): boolean {
 }
 
 /**
- * The takeaway with the tone's lead-in, and the user's call to action where it fits. In a
- * section of its own, the first variant leaves a takeaway bare unless it is a lesson.
+ * The takeaway with the tone's lead-in, and the user's call to action where it fits. The
+ * first variant leaves a takeaway bare unless it is a lesson.
  */
 export function phraseTakeaway(
   voice: Voice,
@@ -223,9 +223,8 @@ export function phraseTakeaway(
   const bare = phraseBareTakeaway(voice, plan, 'inline');
   const takesLeadIn =
     plan.takeaway.length > 0 &&
-    (!hasOwnSection ||
-      voice.request.variantIndex > 0 ||
-      (hasLesson(plan) && !opensPlainly(voice)));
+    (voice.request.variantIndex > 0 ||
+      (hasLesson(plan) && !(hasOwnSection && opensPlainly(voice))));
   const spans = takesLeadIn
     ? addLeadIn(voice, getTakeawayLeadIns(voice, plan), bare, limit)
     : bare;

@@ -1,5 +1,6 @@
 import { sumWords } from '../analyze/outline/segments';
 import type { Outline, Segment } from '../analyze/types';
+import { isWithinLimit } from '../text/textLimit';
 import type { Operation } from '../types';
 import { addPoints } from './addPoints';
 import { applyInclusions } from './applyInclusions';
@@ -17,6 +18,7 @@ import { selectHook } from './selectHook';
 import { createSelection, markUsed, type Preferences, type Selection } from './selection';
 import { listUnits, selectOutline } from './selectOutline';
 import { hasClaimLeads, selectSegments } from './selectSegments';
+import { findTitleHooks } from './titleHooks';
 import type { FormatBudget, Passage, Plan } from './types';
 
 /** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
@@ -26,7 +28,8 @@ const SHORT_SOURCE_RATIO = 0.9;
 
 const MAX_USABLE_FLAW = 0.5;
 /** Few stretches of a recording stay fluent and on one topic for longer. */
-const RECORDING_RATIO = 0.5;
+const RECORDING_RATIO = 0.55;
+const MAX_RECORDING_WORD_COUNT = 190;
 const MAX_TAKEAWAY_RATIO = 1.4;
 const MIN_TAKEAWAY_WORD_COUNT = 18;
 const MAX_SHORT_SOURCE_WORD_COUNT = 600;
@@ -171,6 +174,12 @@ function buildPlan(
 
   if (segments.length > 0) planSegments(selection, plan, budget, hook, segments);
   else planProse(selection, plan, budget, hook);
+  // An extract that was to supply the hook may have no opening.
+  if (plan.hook.length === 0 && budget.hookKind === 'sentence')
+    plan.hook =
+      findTitleHooks(selection, budget, 0).find(({ size }) =>
+        isWithinLimit(size, budget.hookLimit)
+      )?.excerpts ?? [];
   completePlan(selection, plan, budget);
   if (operation === 'expand') {
     const shortfall = budget.wordCount - sumSizes(getPlanExcerpts(plan)).wordCount;
@@ -196,7 +205,9 @@ export function createPlan(
   const budget = scaleBudget(
     formatBudget,
     Math.min(
-      formatBudget.wordCount * (preferences.analysis.isSpeech ? RECORDING_RATIO : 1),
+      preferences.analysis.isSpeech
+        ? Math.min(RECORDING_RATIO * formatBudget.wordCount, MAX_RECORDING_WORD_COUNT)
+        : formatBudget.wordCount,
       getAvailableWordCount(preferences)
     )
   );

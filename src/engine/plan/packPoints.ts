@@ -41,6 +41,11 @@ export function canBeHeading({
   );
 }
 
+/** A short statement on a line of its own, which may be a heading that its author punctuated. */
+function isHeadingLine(unit: Unit): boolean {
+  return unit.isBlockStart && unit.isBlockEnd && !unit.isListItem && canBeHeading(unit);
+}
+
 function isAdjacent(left: Excerpt, right: Excerpt): boolean {
   return left.unit.index + 1 === right.unit.index;
 }
@@ -60,6 +65,9 @@ function getBreakCost(previous: Excerpt, next: Excerpt, budget: FormatBudget): n
       ? 0
       : BREAK_COSTS[previous.unit.isBlockStart ? 'afterTopicSentence' : 'midParagraph']) +
     (next.unit.parent ? BREAK_COSTS.insideList : 0) +
+    (budget.hasHeadedSections && isHeadingLine(previous.unit)
+      ? BREAK_COSTS.afterTopicSentence
+      : 0) +
     (budget.hasHeadedSections
       ? BREAK_COSTS.headedContext * next.unit.ratings.context
       : 0) -

@@ -103,6 +103,23 @@ function divideExtract(
     : [hookExcerpts, [...openingExcerpts, ...stepExcerpts]];
 }
 
+/** Removes the setup from the start of `groups`: the first group, or as much of it as fits. */
+function takeSetup(groups: Excerpt[][], budget: FormatBudget): Excerpt[] {
+  const [first = []] = groups;
+  if (groups.length > 1 && isWithinLimit(sumSizes(first), budget.setupLimit))
+    return groups.shift() ?? [];
+  if (first.length < 2 || budget.isSetupOptional) return [];
+  const [setup] = packPoints(
+    first,
+    undefined,
+    { ...budget, pointLimit: budget.setupLimit },
+    { minCount: 2, maxCount: Infinity }
+  );
+  if (setup.length === first.length || !isWithinLimit(sumSizes(setup), budget.setupLimit))
+    return [];
+  return first.splice(0, setup.length);
+}
+
 /** Fills `plan`, in place, from one extract of a story, an argument or a recording. */
 export function planProse(
   selection: Selection,
@@ -131,11 +148,7 @@ export function planProse(
     if (groups.length > counts.maxCount && retryCount < MAX_RETRY_COUNT) continue;
 
     const { closing } = extract;
-    const hasSetupGroup =
-      setupCount > 0 &&
-      groups.length > 1 &&
-      isWithinLimit(sumSizes(groups[0]), budget.setupLimit);
-    if (hasSetupGroup) plan.setup = groups.shift() ?? [];
+    if (setupCount > 0) plan.setup = takeSetup(groups, budget);
     plan.hook = hookExcerpts;
     plan.points = groups.slice(0, budget.maxPointCount).map(createPoint);
     plan.takeaway = restoreConnectives(

@@ -20,6 +20,7 @@ const SENTENCE_LENGTH_RATIOS = [1.6, 1.2];
 
 /** Added to the value of each sentence when a plan is too short, so that lower-ranked ones are used. */
 const SHORTFALL_BONUS = 0.7;
+const SUMMARY_VALUE_RATIO = 2;
 
 /** The output has the tone's phrases beside the plan's words. */
 function estimateWordCount(plan: Plan): number {
@@ -40,6 +41,14 @@ function omitLongSentences(preferences: Preferences, maxWordCount: number): Pref
   };
 }
 
+/** A summary is the key sentences, even at the cost of more gaps between them. */
+function favourKeySentences(preferences: Preferences): Preferences {
+  return {
+    ...preferences,
+    values: preferences.values.map((value) => value * SUMMARY_VALUE_RATIO),
+  };
+}
+
 function favourMoreSentences(preferences: Preferences): Preferences {
   return {
     ...preferences,
@@ -50,11 +59,13 @@ function favourMoreSentences(preferences: Preferences): Preferences {
 /** The plan whose length is nearest to the ratio of `operation` to `basePlan`. */
 export function resizePlan(
   basePlan: Plan,
-  preferences: Preferences,
+  basePreferences: Preferences,
   operation: keyof typeof LENGTH_RATIOS,
   buildPlan: PlanBuilder
 ): Plan {
   const { target, min, max } = LENGTH_RATIOS[operation];
+  const preferences =
+    operation === 'summarise' ? favourKeySentences(basePreferences) : basePreferences;
   const baseWordCount = estimateWordCount(basePlan);
   const getRatio = (plan: Plan): number => estimateWordCount(plan) / baseWordCount;
   const targetWordCount = Math.max(

@@ -162,7 +162,7 @@ export const CUE_PHRASES = {
     a couple of reasons, below are, some other things, i want to say, i want to tell,
     i want to share, let us be, let's be honest, let's be real, let me be`,
   /** Introduces a view that the next sentence rejects. */
-  concession: `^sure, ^at first, ^initially, you might think, you may think, you'd think,
+  concession: `^it's easy to, ^it is easy to, ^sure, ^at first, ^initially, you might think, you may think, you'd think,
     people think, people assume, people believe, used to think, tempting to, might seem,
     may seem, might sound, may sound, at first glance, on the surface, in theory,
     on paper, conventional wisdom, i thought, we thought, i assumed, we assumed,

@@ -44,7 +44,7 @@ export const ENUMERATOR_PATTERN = new RegExp(
 
 /** "It" with no referent: "it is easy to", "it turns out", "it takes time to". */
 export const EXPLETIVE_IT_PATTERN =
-  /\bit(?:(?:['’]s| is| was| (?:can|may|might|would|will)(?: \w+)? (?:be|feel|seem|take)| (?:becomes?|became|feels|takes|helps|pays))(?: (?!\w+ed\b)[\w-]+){0,3} (?:to|that|how|when|whether)\b| (?:all |really )?(?:comes|boils) down| turns out| turned out| seems| doesn['’]t matter|['’]s been (?:\w+ ){1,3}since)|what it takes|\b(?:makes?|made|making|finds?|found) it \w+ (?:to|for)\b/i;
+  /\bit(?:(?:['’]s| is| was| (?:can|may|might|would|will)(?: \w+)? (?:be|feel|seem|take)| (?:becomes?|became|feels|takes|helps|pays))(?: (?!\w+ed\b|going\b|about\b)[\w-]+){0,3} (?:to|that|how|when|whether)\b| (?:all |really )?(?:comes|boils) down| turns out| turned out| seems| doesn['’]t matter|['’]s been (?:\w+ ){1,3}since)|what it takes|\b(?:makes?|made|making|finds?|found) it \w+ (?:to|for)\b/i;
 
 export const INTRODUCTION_HEADING_PATTERN =
   /^(?:intro(?:duction)?|background|overview|context|summary|abstract|preface|tl;?dr|the problem|motivation|some (?:background|context))\W*$/i;

@@ -13,16 +13,16 @@ export function getRatio<Item>(
   return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
 }
 
-/** Splits `units` before every unit for which `isBoundary` is true. */
-export function splitBefore(
-  units: Unit[],
-  isBoundary: (unit: Unit, group: Unit[]) => boolean
-): Unit[][] {
-  const groups: Unit[][] = [];
-  for (const unit of units) {
+/** Splits `items` before every item for which `isBoundary` is true. */
+export function splitBefore<Item>(
+  items: Item[],
+  isBoundary: (item: Item, group: Item[]) => boolean
+): Item[][] {
+  const groups: Item[][] = [];
+  for (const item of items) {
     const group = groups[groups.length - 1];
-    if (!group || isBoundary(unit, group)) groups.push([unit]);
-    else group.push(unit);
+    if (!group || isBoundary(item, group)) groups.push([item]);
+    else group.push(item);
   }
   return groups;
 }

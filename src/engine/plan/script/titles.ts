@@ -50,7 +50,8 @@ export function createTitlePassage(
       .replace(/^(how to):/i, '$1')
       .trim() || text;
   const spoken = analysis.isEnglish
-    ? toSentenceCase(plain, analysis) + (QUESTION_PATTERN.test(plain) ? '?' : '')
+    ? toSentenceCase(capitalize(plain), analysis) +
+      (QUESTION_PATTERN.test(plain) ? '?' : '')
     : plain;
   return { ...createPassage(createExcerpt(titleUnit, spoken), score), isClipped: false };
 }
@@ -107,7 +108,8 @@ export function findSpokenTitles(
   if (halves) {
     const fits =
       fitsLimit(halves[1], budget.setupLimit) && keepsPromise(titleUnit, listedCount);
-    return fits ? [createHook(halves[0], SCORES.firstSentence, true)] : [];
+    const standsAlone = halves[0].endsWith('?');
+    return fits || standsAlone ? [createHook(halves[0], SCORES.firstSentence, fits)] : [];
   }
   const topicWord = topic?.split(' ').pop()?.toLowerCase() ?? '';
   const condensed = analysis.isEnglish ? condenseTitle(whole) : [];
