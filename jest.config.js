@@ -38,7 +38,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/{src,test,dev,plugins}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,test,dev,plugins,training}/**/*.test.ts'],
       moduleNameMapper,
       transformIgnorePatterns,
     },

@@ -152,3 +152,21 @@ describe('call to action', () => {
     ).toEqual(generateResult(BAKERY, options));
   });
 });
+
+describe('an included sentence over the limit of one section', () => {
+  const sentence = `We weighed ${'the flour and the butter and '.repeat(10)}the salt.`;
+  const source = BAKERY.replace('Last March', `${sentence} Last March`);
+  const includedIndexes = [findSentenceIndex(source, 'We weighed')];
+
+  test('continues in the next post of a thread', () => {
+    expect(
+      generateWithOverrides(source, 'thread', { includedIndexes }).unmetOverrideIndexes
+    ).toEqual([]);
+  });
+
+  test('is reported in a carousel', () => {
+    expect(
+      generateWithOverrides(source, 'carousel', { includedIndexes }).unmetOverrideIndexes
+    ).toEqual(includedIndexes);
+  });
+});

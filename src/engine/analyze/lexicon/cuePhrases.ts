@@ -56,6 +56,7 @@ export const CUE_PHRASES = {
     this example, this screenshot, this chart, this graph, this diagram, this picture,
     this photo, this image, this table, this code, this window,
     this screen, ^look at this, that post, previous post, last post, next post,
+    another post, another article, separate post, future article, write more,
     future post, earlier post, blog post, next section, previous section, next slide,
     shown below, see below, listed below, described below, ^below, example below,
     list below, image below, table below, ones below, steps below, shown above, see above,
