@@ -1,4 +1,4 @@
-import { hasWords } from './assessUnits';
+import { hasWords } from './quality';
 import { findTopic } from './findTopic';
 import { findOutlines } from './outline/findOutlines';
 import { rateUnits } from './rating/rateUnits';

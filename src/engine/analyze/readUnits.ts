@@ -1,7 +1,8 @@
 import { parseSource } from '../parse/parseSource';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import { assessSpeech } from './assessSpeech';
-import { assessUnits, hasWords } from './assessUnits';
+import { assessUnits } from './assessUnits';
+import { hasWords } from './quality';
 import { extractFeatures } from './extractFeatures';
 import { INTRODUCTION_HEADING_PATTERN, WORKING_TITLE_PATTERN } from './lexicon/patterns';
 import { linkContext, resolveTitleReferences } from './linkContext';

@@ -60,10 +60,6 @@ export function addScore(passage: Passage, score: number): Passage {
   return { ...passage, score: passage.score + score };
 }
 
-export function hasOverlap(left: Passage, right: Passage): boolean {
-  return left.start < right.end && right.start < left.end;
-}
-
 /** The two halves of `unit`, either of which needs the other beside it. */
 function getClauses(selection: Selection, unit: Unit): Passage[] {
   const clauses =

@@ -1,6 +1,6 @@
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { mersenne } from 'pure-rand/generator/mersenne';
-import { hasWords } from '../analyze/assessUnits';
+import { hasWords } from '../analyze/quality';
 import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { SentenceOverrides } from '../types';
 import { createExcerpt } from './excerpts';
