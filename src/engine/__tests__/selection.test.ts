@@ -1,4 +1,4 @@
-import { analyzeSource, FORMATS } from '..';
+import { analyzeSource, FORMATS, TONES } from '..';
 import {
   BAKERY,
   GARDEN,
@@ -105,6 +105,11 @@ test('"This" before a noun of the title needs no earlier sentence', () => {
   expect(units.at(-1).needsPrevious).toBe(false);
 });
 
+test('a pronoun after a gerund needs the sentence before it', () => {
+  const { units } = analyzeSource('I held a limiting belief. Changing it is hard work.');
+  expect(units[1].needsPrevious).toBe(true);
+});
+
 test('a quotation mark that never closes binds no later sentence', () => {
   const sentences = Array.from(
     { length: 12 },
@@ -146,6 +151,19 @@ describe("a script's hook", () => {
       'Saving my bike shop.'
     );
   });
+});
+
+test("tones differ in a newsletter whose headings are all the author's", () => {
+  const source = GARDEN.replace(
+    'Hey everyone, welcome back to the blog!',
+    '## Why gardens fail'
+  )
+    .replace(/## Keep a notebook[^]*(?=## Final)/, '')
+    .replace('Eight tips', 'Tips');
+  expect(
+    new Set(TONES.map((tone) => generateBody(source, { format: 'newsletter', tone })))
+      .size
+  ).toBe(TONES.length);
 });
 
 test('a script in another language has no English setup or payoff', () => {

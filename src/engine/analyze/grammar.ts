@@ -176,8 +176,11 @@ export function getPronounDependency(tokens: Token[], text: string): number {
       const previous = tokens[index - 1];
       const isPlural =
         token.word.endsWith('s') || token.word === 'people' || previous?.word === 'and';
+      // In "Changing it is hard" the pronoun is the object of the word before it.
+      const governsPronoun = token.word.endsWith('ing') && tokens[index + 1].isAnaphor;
       if (
         !token.isModifier &&
+        !governsPronoun &&
         (!token.isVerb || previous?.classes.determiner || (index > 0 && isPlural))
       ) {
         nounCount += 1;

@@ -9,7 +9,7 @@ const MARKUP_PATTERN =
   /<\/?[A-Za-z][^>]{0,80}>|\][([]|\{\w+\}|; ?\}|\) ?\{|\*\*|```|\{[{%]|=[{"]|\/>|<[A-Z][a-z]|↩|&#\d+;|^#+ | \.$/;
 const EMAIL_PATTERN = /\w@\w+\.\w/;
 const HESITATION_PATTERN = /\b(?:[Uu]h|[Uu]mm)\b/;
-const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,):]/;
+const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,):]|\((?:\w+, )?see /;
 /** "Let's look at the data" only announces the content. */
 const PREVIEW_PATTERN =
   /^(?:Let(?:['’]s| us) (?!say|face|not|be )|This is an? (?:post|story|article) about )/;

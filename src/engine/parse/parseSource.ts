@@ -17,6 +17,8 @@ import type { Block, ParsedSource } from './types';
 /** A line such as "[Time 0:03:32]" in a transcript that is laid out as a document. */
 const TIME_MARKER_PATTERN = /^[[(](?:time(?:stamp)?:? )?\d{1,2}:\d\d(?::\d\d)?[\])]$/i;
 
+const FINAL_CHECKBOX_PATTERN = / [☐☑☒]$/;
+
 /** Most specific first. `parseDocument` reads any text that these decline. */
 const PARSERS: SourceParser[] = [
   parseTimedTranscript,
@@ -40,7 +42,9 @@ function parseDraft(text: string): Draft {
 }
 
 function splitBlock({ text, boldPrefix, ...fields }: DraftBlock): Block {
-  const cleanText = collapseWhitespace(removeFootnoteMarks(text));
+  const cleanText = collapseWhitespace(
+    removeFootnoteMarks(text.replace(FINAL_CHECKBOX_PATTERN, ''))
+  );
   const sentences = fields.kind === 'heading' ? [cleanText] : splitSentences(cleanText);
   const block: Block = Object.assign(fields, {
     sentences: sentences.filter((sentence) => WORD_CHARACTER_PATTERN.test(sentence)),

@@ -161,7 +161,8 @@ export function findHeading(
     getRatio(units, entry.matches) >= entry.minRatio ? entry.headings : []
   );
   const heading = [...headings, ...toneHeadings].find(
-    (candidate) => !usedHeadings.has(candidate)
+    (candidate) =>
+      ![...usedHeadings].some((used) => used.toLowerCase() === candidate.toLowerCase())
   );
   return { heading: heading ?? toneHeadings[0], origin: 'generated', excerpts };
 }

@@ -9,7 +9,8 @@ const COSTS = {
   insideList: 0.3,
   afterFirstItem: 1.3,
   insideCountedList: 1.3,
-  beforeReversal: 0.2,
+  beforeReversal: 0.3,
+  beforeCorrection: 0.7,
   insideAccount: 0.3,
   insideParagraph: 0.1,
   afterTopicSentence: 0.18,
@@ -102,8 +103,11 @@ export function getExitCost(analysis: SourceAnalysis, passage: Passage): number 
   const next = analysis.units[unit.index + 1];
   if (unit.kind !== 'sentence' || !next) return 0;
 
-  // "It isn't X." before "It's Y." says only half.
-  const isDenial = CORRECTION_PATTERN.test(next.text) && NEGATION_PATTERN.test(unit.text);
+  // "It isn't X." before "It's Y." says only half, and so does "Don't X." before "Do Y."
+  const isCorrected =
+    CORRECTION_PATTERN.test(next.text) ||
+    (unit.isImperative && next.isImperative && !next.isBlockStart);
+  const isDenial = isCorrected && NEGATION_PATTERN.test(unit.text);
   return (
     getWeights(analysis).sequel *
       Math.max(
@@ -112,7 +116,8 @@ export function getExitCost(analysis: SourceAnalysis, passage: Passage): number 
       ) +
     getListExitCost(analysis, unit) +
     (unit.isBlockEnd ? 0 : getUnfinishedCost(unit)) +
-    (next.isReversal || isDenial ? COSTS.beforeReversal : 0)
+    (isDenial ? COSTS.beforeCorrection : 0) +
+    (next.isReversal ? COSTS.beforeReversal : 0)
   );
 }
 

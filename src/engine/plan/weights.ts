@@ -6,7 +6,7 @@ export const WRITTEN_WEIGHTS = {
   flaw: 1.6,
   /** By the square of the flaw rating. */
   certainFlaw: 4,
-  context: 1,
+  context: 1.25,
   distantContext: 0.4,
   sequel: 0.8,
   missingReference: 0.3,

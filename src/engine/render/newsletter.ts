@@ -1,21 +1,9 @@
-import { findHeading, getShownKeys, isHeadingFree } from '../phrase/findHeading';
-import {
-  getOpeningLeadIns,
-  getTakeawayLeadIns,
-  phraseBareTakeaway,
-  phraseHeadline,
-  phraseSetup,
-  phraseTakeaway,
-} from '../phrase/phraseFrame';
-import { phrasePassage } from '../phrase/phrasePassage';
-import { canElaborate, phrasePoint } from '../phrase/phrasePoints';
-import { createGeneratedSpan, createSourceSpan, joinSpans } from '../phrase/spans';
-import { addCallToAction, addLeadIn, rotatePhrases, type Voice } from '../phrase/voice';
-import { createPoint } from '../plan/excerpts';
-import { canBeHeading } from '../plan/packPoints';
-import type { Excerpt, Plan, Point } from '../plan/types';
-import { toHeadline } from '../text/sentenceCase';
-import type { Section, Span, SpanOrigin } from '../types';
+import { phraseHeadline } from '../phrase/phraseFrame';
+import { createGeneratedSpan, createSourceSpan } from '../phrase/spans';
+import type { Voice } from '../phrase/voice';
+import type { Plan } from '../plan/types';
+import type { Section } from '../types';
+import { createBody, MAX_SECTION_COUNT, NO_LIMIT } from './newsletterBody';
 import {
   createSection,
   limitWords,
@@ -28,189 +16,14 @@ const SUBJECT_LABEL = 'Subject';
 const SIGN_OFF_LABEL = 'Sign-off';
 const SUBJECT_LIMIT = { wordCount: 14, characterCount: 60 };
 const SETUP_LIMIT = limitWords(130);
-const MIN_SECTION_COUNT = 3;
-const MAX_SECTION_COUNT = 5;
-const NO_LIMIT = limitWords(Infinity);
-
-function createHeadedSection(
-  heading: string,
-  labelOrigin: SpanOrigin,
-  spans: Span[]
-): Section {
-  return { ...createSection(heading, spans), labelOrigin };
-}
-
-function appendParagraph(section: Section, spans: Span[]): Section {
-  return {
-    ...section,
-    ...createSection(section.label, joinSpans([section.spans, spans], '\n')),
-  };
-}
 
 /** A heading that reads "Subject" or "Sign-off" is still content. */
 function hasRole(section: Section, label: string): boolean {
   return section.label === label && section.labelOrigin === undefined;
 }
 
-function createPointSections(
-  plan: Plan,
-  voice: Voice,
-  openingHeading: string
-): Section[] {
-  const { headings } = voice.phrases;
-  const usedHeadings = new Set([openingHeading]);
-  const shownKeys = getShownKeys(plan, voice);
-  const pointSections = plan.points.map((point, position) => {
-    const { heading, origin, excerpts } = findHeading(
-      voice,
-      point,
-      usedHeadings,
-      shownKeys
-    );
-    usedHeadings.add(heading);
-    const spans = phrasePassage(voice, excerpts, 'paragraphs');
-    const isElaboration =
-      voice.request.operation === 'expand' &&
-      point.lead !== null &&
-      position % 2 === 0 &&
-      canElaborate(point.lead, excerpts[0]);
-    return createHeadedSection(
-      heading,
-      origin,
-      isElaboration
-        ? addLeadIn(voice, voice.phrases.elaborations, spans, NO_LIMIT, {
-            offset: position / 2,
-          })
-        : spans
-    );
-  });
-  // A section that has only a general heading continues the one before it.
-  const sections: Section[] = [];
-  for (const section of pointSections) {
-    const previous = headings.points.includes(section.label) ? sections.pop() : undefined;
-    sections.push(previous ? appendParagraph(previous, section.spans) : section);
-  }
-  const isBare = ({ isListed, support }: Point): boolean =>
-    isListed && support.length === 0;
-  if (plan.points.length < MAX_SECTION_COUNT && !plan.points.some(isBare))
-    return sections;
-
-  // A long list is one section, so that none of its items is lost.
-  const items = joinSpans(
-    plan.points.map((point, position) => [
-      createGeneratedSpan(point.isListed ? `${position + 1}. ` : ''),
-      ...phrasePoint(voice, point, position, 'inline', NO_LIMIT),
-    ]),
-    '\n'
-  );
-  const { heading } = plan.outline;
-  if (heading && isHeadingFree(plan, voice, heading))
-    return [createHeadedSection(heading.text, 'source', items)];
-  return [
-    voice.analysis.isEnglish
-      ? createHeadedSection(headings.list, 'generated', items)
-      : { ...sections[0], ...createSection(sections[0].label, items) },
-  ];
-}
-
-/** The opening or the closing section. In another language, its heading is the author's words. */
-function createFrameSection(
-  voice: Voice,
-  excerpts: Excerpt[],
-  heading: string,
-  spans: Span[]
-): Section {
-  if (voice.analysis.isEnglish || excerpts.length === 0)
-    return createHeadedSection(heading, 'generated', spans);
-  const headed = findHeading(voice, createPoint(excerpts), new Set(), new Set());
-  return createHeadedSection(
-    headed.heading,
-    headed.origin,
-    phrasePassage(voice, headed.excerpts, 'paragraphs')
-  );
-}
-
-function createOpeningSection(plan: Plan, voice: Voice): Section {
-  const { headings, alwaysLeadsIn } = voice.phrases;
-  const setup = phraseSetup(voice, plan, 'paragraphs');
-  const spans =
-    alwaysLeadsIn && plan.setup.length > 0
-      ? addLeadIn(voice, getOpeningLeadIns(voice, plan.setup[0]), setup, NO_LIMIT)
-      : setup;
-  const heading = plan.outline.introduction
-    .filter(
-      ({ kind, index }) => kind === 'heading' && index < (plan.setup[0]?.unit.index ?? 0)
-    )
-    .pop();
-  // Later variants use the tone's headings, so that they differ here too.
-  if (
-    heading &&
-    voice.request.variantIndex === 0 &&
-    heading !== plan.outline.heading &&
-    isHeadingFree(plan, voice, heading)
-  )
-    return createHeadedSection(heading.text, 'source', spans);
-  // A short first sentence is the best heading, unless a lead-in has to precede it.
-  const [first, ...rest] = plan.setup;
-  if (
-    voice.request.variantIndex === 0 &&
-    !alwaysLeadsIn &&
-    rest.length > 0 &&
-    !first.isRequired &&
-    canBeHeading(first.unit)
-  )
-    return createHeadedSection(
-      toHeadline(first.text),
-      'source',
-      phrasePassage(voice, rest, 'paragraphs')
-    );
-  return createFrameSection(
-    voice,
-    plan.setup,
-    rotatePhrases(voice, headings.opening)[0],
-    spans
-  );
-}
-
-/** The takeaway has its own section, or ends the last one when it refers to it or there is no space for another. */
-function addClosing(plan: Plan, voice: Voice, body: Section[]): Section[] {
-  const [first] = plan.takeaway;
-  const continuesBody = first?.unit.needsPrevious && body.length >= MIN_SECTION_COUNT;
-  if (continuesBody) {
-    const last = appendParagraph(
-      body[body.length - 1],
-      phraseBareTakeaway(voice, plan, 'paragraphs')
-    );
-    return [
-      ...body.slice(0, -1),
-      appendParagraph(last, addCallToAction(voice, [], NO_LIMIT) ?? []),
-    ];
-  }
-  if (body.length === MAX_SECTION_COUNT) {
-    return [
-      ...body.slice(0, -1),
-      appendParagraph(
-        body[body.length - 1],
-        phraseTakeaway(voice, plan, NO_LIMIT, false)
-      ),
-    ];
-  }
-  const heading = toHeadline(rotatePhrases(voice, getTakeawayLeadIns(voice, plan))[0]);
-  const closing = createFrameSection(
-    voice,
-    plan.takeaway,
-    heading,
-    phraseBareTakeaway(voice, plan, 'paragraphs')
-  );
-  return [...body, appendParagraph(closing, addCallToAction(voice, [], NO_LIMIT) ?? [])];
-}
-
 function createSections(plan: Plan, voice: Voice): Section[] {
-  const opening = createOpeningSection(plan, voice);
-  const body = addClosing(plan, voice, [
-    opening,
-    ...createPointSections(plan, voice, opening.label),
-  ]);
+  const body = createBody(plan, voice);
   const name = voice.request.signOff.trim();
   const signOff = name
     ? [createGeneratedSpan('Thanks for reading,\n'), createSourceSpan(name)]

@@ -53,7 +53,7 @@ function measureCharacters(text: string, limit: number | null): SectionMeasure {
 export const PRO_POST: FormatDefinition = {
   // The character limits sum to less than MAX_LENGTH, with space for numbers and connectors.
   getBudget: () => ({
-    wordCount: 320,
+    wordCount: 305,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 200 },
     titledHookLimit: { wordCount: 40, characterCount: 260 },

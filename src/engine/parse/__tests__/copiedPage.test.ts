@@ -60,6 +60,7 @@ test('tightly spaced lines under a spaced lead-in are a list', () => {
 test.each([
   ['an emoji name', 'The edge is sharp :tada:.'],
   ['an asterisk', 'The edge is sharp.*'],
+  ['a final checkbox', 'The edge is sharp. ☑'],
   ['a citation', 'The edge is sharp.[3]'],
 ])('removes %s', (_, text) => {
   expect(parseSentences(text)).toEqual(['The edge is sharp.']);

@@ -104,8 +104,8 @@ export const CASUAL_PHRASES: TonePhrases = {
     'Which one surprised you?',
   ],
   plainTakeaways: [
-    'What’s your take?',
-    'Sound familiar?',
+    'So, what’s your take on all this?',
+    'Does any of this sound familiar?',
     'Curious what you make of it.',
     'Would you see it differently?',
     'How does that land with you?',

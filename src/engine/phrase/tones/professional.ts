@@ -77,8 +77,8 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'Save this for future reference.',
   ],
   outlineTakeaways: [
-    'Consider which of these points applies to your own work.',
     'Weigh these points against your own experience.',
+    'Consider which of these points applies to your own situation.',
     'Use these points as a basis for your next discussion.',
     'Identify the point that is most relevant to you.',
     'Keep these points at hand for future reference.',
