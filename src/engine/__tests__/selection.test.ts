@@ -94,6 +94,17 @@ test('the last item of a trailing list is not the takeaway', () => {
   expect(generateTexts(source).at(-1)).not.toMatch(/go for a walk/i);
 });
 
+test('a numbered list of goals does not close as a procedure', () => {
+  const goals = [
+    'Run a marathon',
+    'Read six books',
+    'Write six stories',
+    'Learn to swim',
+  ];
+  const source = `# My resolutions\n\nLast year taught me to set goals.\n\n${goals.map((goal, index) => `${index + 1}. ${goal} before December.`).join('\n')}`;
+  expect(generateBody(source)).not.toContain('steps');
+});
+
 test('the takeaway is not taken for the hook', () => {
   expect(
     generateTexts(BAKERY.replace(/^.*\n\n/, ''), { format: 'carousel' }).at(-1)

@@ -26,7 +26,10 @@ const SCORES = {
   /** For ending inside an account, before its outcome. */
   unfinishedAccount: -0.5,
   advice: 0.3,
+  /** For ending on the problem, before the section's "But". */
+  beforeReversal: -0.5,
 };
+const MAX_REVERSAL_DISTANCE = 3;
 const NEUTRAL_IMPORTANCE = 0.24;
 
 const BACKWARD_OPENING_PATTERN =
@@ -63,9 +66,14 @@ function scoreLastUnit(unit: Unit, lead: Unit, pool: Unit[]): number {
   const isUnfinished =
     unit.isNarrative &&
     pool.some(({ index, isNarrative }) => index > unit.index && !isNarrative);
+  if (unit.role === 'advice' || unit.role === 'conclusion') return SCORES.advice;
+  const isReversed = pool.some(
+    ({ index, isReversal }) =>
+      isReversal && index > unit.index && index <= unit.index + MAX_REVERSAL_DISTANCE
+  );
   return (
     (isUnfinished ? SCORES.unfinishedAccount : 0) +
-    (unit.role === 'advice' || unit.role === 'conclusion' ? SCORES.advice : 0)
+    (isReversed ? SCORES.beforeReversal : 0)
   );
 }
 

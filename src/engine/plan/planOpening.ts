@@ -59,7 +59,9 @@ function findBridge(
   const unit = introduction[introduction.length - 1];
   if (kind !== 'list' || unit?.kind !== 'sentence') return null;
   const isUsable =
-    (unit.cues.has('signpost') || unit.promisedCount === listedCount) &&
+    (unit.cues.has('signpost') ||
+      endsWithColon(unit) ||
+      unit.promisedCount === listedCount) &&
     keepsPromise(unit, listedCount) &&
     unit.quality >= MIN_BRIDGE_QUALITY &&
     isAvailable(selection, unit) &&

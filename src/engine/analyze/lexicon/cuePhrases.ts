@@ -150,7 +150,8 @@ export const CUE_PHRASES = {
     ^no wonder, ^same goes, ^even more, ^more surprisingly, the other aspects,
     ^suddenly, ^don't get me wrong, ^the problem is, ^to do that, ^on a side note,
     ^on the side note, ^i then, ^we then, even harder, even easier, the second most,
-    ^with another, in the interim, in the meantime`,
+    ^with another, ^the disadvantage, ^the advantage, ^a better plan, ^a better way,
+    ^a better approach, in the interim, in the meantime`,
   /** Suggests an earlier statement without requiring it. */
   continuation: `also, as well, again, another, the other, the same, ^because, either,
     here, instead, further, additional, similar, then, though, however, therefore, else,

@@ -12,7 +12,7 @@ const BARE_CONNECTIVES = toAlternation(`and so, and then, and yet, but then, and
   in the end(?!-| of), ultimately`);
 /** Connectives that are also ordinary words, so that a comma is required. */
 const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, last,
-  first off, first of all, first, firstly, second, secondly, third, thirdly, fourth, fourthly, fifth, fifthly, sixth, sixthly, seventh, seventhly, eighth, eighthly, ninth, ninthly, tenth, tenthly, seriously, last but not least, in addition, that said, that being said, after all, indeed, besides,
+  first off, first of all, first, firstly, second off, second of all, second, secondly, third, thirdly, fourth, fourthly, fifth, fifthly, sixth, sixthly, seventh, seventhly, eighth, eighthly, ninth, ninthly, tenth, tenthly, seriously, last but not least, in addition, that said, that being said, after all, indeed, besides,
   nevertheless, nonetheless, actually, honestly, all right, right, look, oh, again,
   you know, i mean, in short, in summary, in conclusion, to sum up, overall, all in all,
   at the same time, on top of that, more importantly, most importantly, naturally,

@@ -15,6 +15,7 @@ interface ScoredOutline {
 }
 
 const MIN_LEAD_COUNT = 3;
+const MIN_COLLECTION_COUNT = 7;
 const MAX_LEAD_WORD_COUNT = 30;
 const MAX_COMFORTABLE_LEAD_COUNT = 10;
 /** A title's count may be exceeded by this many trailing headings, which are then not points. */
@@ -126,7 +127,10 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
     !keepsPromise &&
     !group.leads[0].isImperative &&
     getRatio(group.leads, (lead) => lead.isImperative) > 0.5;
-  if (!hasIntroduction && (!isList || opensWithStatement)) segments = segments.slice(1);
+  // The first of a few sections introduces the others. The first of many is one more of them.
+  const opensWithTopic = !isList && segments.length < MIN_COLLECTION_COUNT;
+  if (!hasIntroduction && (opensWithTopic || opensWithStatement))
+    segments = segments.slice(1);
   const leads = segments.flatMap(({ lead }) => lead ?? []);
   if (leads.length < (hasHeadings ? 2 : MIN_LEAD_COUNT)) return null;
   if (getRatio(leads, (lead) => lead.size.wordCount > MAX_LEAD_WORD_COUNT) > 0.4)
@@ -178,7 +182,8 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
         isSequential &&
         (namesSteps ||
           tracksProgress ||
-          ((isNumbered || !hasHeadings) &&
+          (hasSteps &&
+            (isNumbered || !hasHeadings) &&
             getRatio(leads, (lead) => lead.isImperative) > 0.4 &&
             getRatio(leads, (lead) => lead.isFirstPerson) < 0.25)),
       heading,

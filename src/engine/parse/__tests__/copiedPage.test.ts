@@ -46,6 +46,24 @@ test('a numbered sentence between paragraphs is a heading', () => {
   expect(getKinds(text).filter((kind) => kind === 'heading')).toHaveLength(2);
 });
 
+test('a recurring "Or:" between examples names no speaker', () => {
+  const text = [
+    'Asking for help: a guide',
+    ...Array.from({ length: 3 }, () => `${BODY}\n\nOr:`),
+    BODY,
+  ].join('\n\n');
+  expect(parseSource(text).sourceKind).toBe('prose');
+});
+
+test('unpunctuated bullets with one long item are not dictation', () => {
+  const items = Array.from(
+    { length: 40 },
+    (_, index) => `- Oil chisel ${index} before winter`
+  );
+  const text = `# Workshop notes\n\n${items.join('\n')}\n- ${'keep the stone wet and flat '.repeat(24)}`;
+  expect(parseSource(text).sourceKind).toBe('markdown');
+});
+
 test('a heading loses a label with two numbers', () => {
   expect(
     parseSource(`${BODY}\n\n## Rules 2 and 3: The stone\n\n${BODY}`).blocks[1].sentences

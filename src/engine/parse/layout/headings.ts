@@ -14,6 +14,8 @@ const MIN_INFERRED_DEPTH = 2;
 const MIN_ARTICLE_PARAGRAPH_COUNT = 5;
 const EXCLAIMED_TITLE_PATTERN =
   /^(?!(?:Hi|Hey|Hello|Welcome|Good|Happy|Dear|I|We)\b)[^.!?]{10,60}!$/;
+/** A line that joins two examples. */
+const CONNECTOR_PATTERN = /^(?:or|and|but|also|like|versus|vs\.?|for example):$/i;
 const QUOTATION_PATTERN = /^["“][^"“”]{20,}["”]$/;
 
 /** Converts `block` to a heading without its number or final colon. */
@@ -31,7 +33,8 @@ export function createHeading(block: DraftBlock, depth: number): DraftBlock {
 /** A short line with no sentence punctuation, other than a final question mark. */
 function isLabel({ text }: DraftBlock, maxLength: number): boolean {
   if (text.length > maxLength || endsMidPhrase(text)) return false;
-  if (/[:：]$/.test(text)) return countWords(text) <= MAX_LABEL_WORD_COUNT;
+  if (/[:：]$/.test(text))
+    return countWords(text) <= MAX_LABEL_WORD_COUNT && !CONNECTOR_PATTERN.test(text);
   if (/^(?:\d+:\d\d |[—–"“(@]|Note:|P\.?S\b)|https?:|[a-z]{4}[.!?] |[;。]/.test(text))
     return false;
   return text.endsWith('?') || !endsWithTerminator(text);
@@ -162,7 +165,7 @@ export function inferHeadings(draft: Draft): Draft {
   const isListHeading = (index: number): boolean =>
     blocks[index].kind === 'heading' && blocks[index + 1]?.kind === 'list_item';
   const isFirstOfSeveralHeadings =
-    blocks[0].isOrdered ||
+    (blocks[0].isOrdered && blocks.slice(1).some(({ isOrdered }) => isOrdered)) ||
     (isListHeading(0) &&
       countWords(blocks[0].text) <= MAX_SECTION_NAME_WORD_COUNT &&
       blocks.some((_, index) => index > 0 && isListHeading(index)));

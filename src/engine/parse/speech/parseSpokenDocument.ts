@@ -5,7 +5,7 @@ import { cleanSpeech, isUnpunctuated } from './cleanSpeech';
 
 const MIN_CAPTION_COUNT = 20;
 /** Notes in lowercase also continue without a period, but they seldom break inside a phrase. */
-const MIN_RATIOS = { continued: 0.25, midPhrase: 0.1 };
+const MIN_RATIOS = { continued: 0.25, midPhrase: 0.1, dictated: 0.5 };
 /** No written paragraph of this length lacks periods. */
 const MIN_DICTATION_LENGTH = 600;
 
@@ -33,9 +33,13 @@ function joinItems(blocks: DraftBlock[]): DraftBlock[] {
 }
 
 function hasDictation(blocks: DraftBlock[]): boolean {
+  const joinTexts = (selected: DraftBlock[]): string =>
+    selected.map(({ text }) => text).join(' ');
+  const longBlocks = blocks.filter(({ text }) => text.length >= MIN_DICTATION_LENGTH);
+  const text = joinTexts(blocks);
   return (
-    blocks.some(({ text }) => text.length >= MIN_DICTATION_LENGTH) &&
-    isUnpunctuated(blocks.map(({ text }) => text).join(' '))
+    joinTexts(longBlocks).length > text.length * MIN_RATIOS.dictated &&
+    isUnpunctuated(text)
   );
 }
 

@@ -17,6 +17,7 @@ const NON_SPEAKER_WORDS = createWordSet(`
   ingredients method input output subject re ps p.s. title link image photo figure table
   monday tuesday wednesday thursday friday saturday sunday first second third next then
   finally key idea benefit risk cause effect impact verdict hint use usage best avoid no yes
+  or and but also so like plus versus alternatively hence namely
 `);
 
 export interface SpeakerLabel {
