@@ -55,7 +55,7 @@ function createExamples(
   const list = readUnits(limitSourceText('', sourceText).text);
   return listSignals(list).flatMap((signals, index) => {
     const code = codes.get(hashText(list.units[index].text));
-    if (!code) return [];
+    if (!code || list.units[index].isRepeated) return [];
     return {
       tableName: list.isSpeech ? 'speech' : 'written',
       signals,

@@ -4,6 +4,7 @@ import { isWithinLimit } from '../text/textLimit';
 import { sumSizes } from './excerpts';
 import { findExtract } from './findExtract';
 import { findOpenings } from './findFrames';
+import { narrowPool } from './narrowPool';
 import { addScore, getForms, restoreConnectives } from './passages';
 import { getFirstUnit, isRestatement } from './scores';
 import {
@@ -79,7 +80,11 @@ function findSetup(
   hook: Passage | null,
   listedCount: number
 ): Excerpt[] {
-  const pool = introduction.filter((unit) => keepsPromise(unit, listedCount));
+  const pool = narrowPool(
+    selection,
+    introduction.filter((unit) => keepsPromise(unit, listedCount)),
+    budget.setupWordCount
+  );
   const options = { limit: budget.setupLimit };
   const hasSubtitle = budget.titledHookLimit && hook?.excerpts[0].unit.kind === 'title';
   const wordCount = budget.setupWordCount + (hasSubtitle ? SUBTITLE_WORD_COUNT : 0);

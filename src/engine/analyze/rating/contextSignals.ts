@@ -137,7 +137,7 @@ export function listContextSignals({
     (unit) => unit.kind === 'sentence' && !isContent(unit)
   );
   const accountCounts = countNearby(units, ({ isNarrative }) => isNarrative);
-  const contentCount = units.filter(isContent).length;
+  const contentCount = units.filter((unit) => isContent(unit) && !unit.isRepeated).length;
   const titleStems = titleUnit?.stems ?? [];
   const isStory = getRatio(units, ({ isNarrative }) => isNarrative) > 0.3;
   let position = 0;
@@ -149,16 +149,16 @@ export function listContextSignals({
   const signalLists = units.map((unit, index) => {
     if (unit.kind === 'heading')
       isUnderConclusion = CONCLUSION_HEADING_PATTERN.test(unit.text);
-    const signals = [
-      ...sourceSignals,
+    if (unit.isRepeated) return [];
+    const signals = sourceSignals.concat(
       getStartSignal(position),
       getEndSignal(contentCount - position - 1),
       getProgressSignal((100 * index) / units.length),
       getTitleSignal(countSharedStems(unit, titleStems)),
       getHousekeepingSignal(housekeepingCounts[index]),
       getNarrativeSignal(accountCounts[index]),
-      getSpeakerSignal((100 * (speakerCounts.get(unit.speaker) ?? 0)) / units.length),
-    ];
+      getSpeakerSignal((100 * (speakerCounts.get(unit.speaker) ?? 0)) / units.length)
+    );
     if (isContent(unit)) position += 1;
     if (isUnderConclusion) signals.push('at:conclusion');
     else if (index > lastSectionStart) signals.push('at:lastTopic');

@@ -2,7 +2,7 @@ import type { UnitList } from '../types';
 import { listContextSignals } from './contextSignals';
 import SPEECH_WEIGHTS from './speechWeights.json';
 import type { Ratings, WeightTable } from './types';
-import { listWordingSignals } from './wordingSignals';
+import { addWordingSignals } from './wordingSignals';
 import WRITTEN_WEIGHTS from './writtenWeights.json';
 
 export const NO_RATINGS: Ratings = computeRatings([], new Map());
@@ -18,7 +18,7 @@ function toProbability(hundredths: number): number {
   return 1 / (1 + Math.exp(-hundredths / 100));
 }
 
-/** The sums are unrolled because an inner loop doubles the time of this stage. */
+/** The sums are unrolled because, with no JIT, an inner loop or an iterator doubles the time of this stage. */
 function computeRatings(signals: string[], weights: Map<string, number[]>): Ratings {
   let flaw = 0,
     importance = 0,
@@ -29,8 +29,8 @@ function computeRatings(signals: string[], weights: Map<string, number[]>): Rati
     opening = 0,
     closing = 0,
     lead = 0;
-  for (const signal of signals) {
-    const row = weights.get(signal);
+  for (let index = 0; index < signals.length; index += 1) {
+    const row = weights.get(signals[index]);
     if (!row) continue;
     flaw += row[0];
     importance += row[1];
@@ -55,17 +55,21 @@ function computeRatings(signals: string[], weights: Map<string, number[]>): Rati
   };
 }
 
-/** By unit index: the names of the rows of the weight table that apply to the unit. */
+/** By unit index: the names of the rows of the weight table that apply to the unit. Incomplete for a repeated unit. */
 export function listSignals(list: UnitList): string[][] {
-  return listContextSignals(list).map((signals, index) =>
-    signals.concat(listWordingSignals(list.units[index], list.isSpeech))
-  );
+  const signalLists = listContextSignals(list);
+  for (const unit of list.units)
+    if (!unit.isRepeated) addWordingSignals(unit, list.isSpeech, signalLists[unit.index]);
+  return signalLists;
 }
 
-/** Sets each unit's `ratings`, in place. */
+/** Sets each unit's `ratings`, in place. A repeated unit is never selected, and shares those of its original. */
 export function rateUnits(list: UnitList): void {
   const weights = list.isSpeech ? WEIGHTS.speech : WEIGHTS.written;
+  const ratingsByKey = new Map<string, Ratings>();
   listSignals(list).forEach((signals, index) => {
-    list.units[index].ratings = computeRatings(signals, weights);
+    const unit = list.units[index];
+    unit.ratings = ratingsByKey.get(unit.key) ?? computeRatings(signals, weights);
+    ratingsByKey.set(unit.key, unit.ratings);
   });
 }

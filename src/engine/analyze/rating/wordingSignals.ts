@@ -61,14 +61,18 @@ function addGrammarSignals(unit: Unit, signals: string[]): void {
   if (unit.tokens[0]?.stem) signals.push('opens:keyword');
   if (unit.needsPrevious) signals.push('needs:previous');
   if (unit.needsNext) signals.push('needs:next');
-  if (unit.isRepeated) signals.push('is:repeated');
+
   for (const cue of cues) signals.push(`cue:${cue}`);
 }
 
-/** What the words of `unit` show. A word is its own signal: "^word" if first, "word$" if last. */
-export function listWordingSignals(unit: Unit, isSpeech: boolean): string[] {
+/** Adds what the words of `unit` show. A word is its own signal: "^word" if first, "word$" if last. */
+export function addWordingSignals(
+  unit: Unit,
+  isSpeech: boolean,
+  signals: string[]
+): void {
   const { tokens, stems, size } = unit;
-  const signals = tokens.map(({ word }) => word);
+  for (let index = 0; index < tokens.length; index += 1) signals.push(tokens[index].word);
   if (tokens.length > 0)
     signals.push(`^${tokens[0].word}`, `${tokens[tokens.length - 1].word}$`);
   signals.push(
@@ -86,5 +90,4 @@ export function listWordingSignals(unit: Unit, isSpeech: boolean): string[] {
     signals.push(mark === '“' ? 'mark:"' : `mark:${mark}`);
   addGrammarSignals(unit, signals);
   if (isSpeech) addSpeechSignals(unit, signals);
-  return signals;
 }
