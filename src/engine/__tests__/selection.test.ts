@@ -105,6 +105,13 @@ test('a numbered list of goals does not close as a procedure', () => {
   expect(generateBody(source)).not.toContain('steps');
 });
 
+test('the single bullet of a short note is not an attribution', () => {
+  const { units } = analyzeSource(
+    'We raised our prices in March.\n- the regulars all stayed'
+  );
+  expect(units.map(({ quality }) => quality)).toEqual([1, 1]);
+});
+
 test('the takeaway is not taken for the hook', () => {
   expect(
     generateTexts(BAKERY.replace(/^.*\n\n/, ''), { format: 'carousel' }).at(-1)

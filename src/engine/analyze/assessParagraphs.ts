@@ -7,6 +7,8 @@ const SIGN_OFF_START_RATIO = 0.85;
 const MAX_SIGN_OFF_UNIT_COUNT = 20;
 
 const MAX_ATTRIBUTION_WORD_COUNT = 16;
+/** In a shorter note, a single bullet is content. */
+const MIN_ARTICLE_UNIT_COUNT = 12;
 const MAX_EPIGRAPH_UNIT_COUNT = 4;
 const QUALITY_FACTORS = { attribution: 0.1, epigraph: 0.3 };
 const DASH_PATTERN = /^[—–~-]/;
@@ -24,6 +26,7 @@ function isAttribution(unit: Unit, units: Unit[]): boolean {
   const previous: Unit | undefined = units[index - 1];
   if (isListItem)
     return (
+      units.length >= MIN_ARTICLE_UNIT_COUNT &&
       previous?.kind === 'sentence' &&
       !previous.isListItem &&
       !previous.needsNext &&
@@ -46,7 +49,8 @@ export function demoteAttributions(units: Unit[]): void {
       .slice(Math.max(0, unit.index - MAX_EPIGRAPH_UNIT_COUNT), unit.index)
       .filter(({ blockIndex }) => blockIndex === unit.blockIndex - 1);
     const [first] = paragraph;
-    if (!first?.isBlockStart || (first.index > 0 && !/^["“]/.test(first.text))) continue;
+    const isMotto = first?.index === 0 && paragraph.length === 1;
+    if (!first?.isBlockStart || !(isMotto || /^["“]/.test(first.text))) continue;
     for (const quoted of paragraph)
       Object.assign(quoted, {
         isQuoted: true,

@@ -1,13 +1,11 @@
 import { isMaxim } from '../analyze/isMaxim';
 import { subtractSize } from '../plan/excerpts';
 import { isAdviceList } from '../plan/planTakeaway';
-
 import type { Excerpt, Plan } from '../plan/types';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import type { TextSize } from '../text/textLimit';
 import type { Span } from '../types';
 import { getPlanTopic } from './getPlanTopic';
-
 import { phrasePassage, type Layout } from './phrasePassage';
 import { createGeneratedSpan, createSourceSpan, joinSpans, markLead } from './spans';
 import {

@@ -4,6 +4,7 @@ import { isWithinLimit } from '../text/textLimit';
 import type { Operation } from '../types';
 import { addPoints } from './addPoints';
 import { applyInclusions } from './applyInclusions';
+import { fitBudget, scaleBudget } from './budget';
 import { completePlan, countMissingPoints } from './completePlan';
 import { createEmptyPlan, getPlanExcerpts, getSmallerLimit, sumSizes } from './excerpts';
 import { restoreConnectives } from './passages';
@@ -21,52 +22,10 @@ import { hasClaimLeads, selectSegments } from './selectSegments';
 import { findTitleHooks } from './titleHooks';
 import type { FormatBudget, Passage, Plan } from './types';
 
-/** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
-const MAX_SOURCE_RATIO = 0.68;
-/** A short source is used almost whole, since every gap in it shows. */
-const SHORT_SOURCE_RATIO = 0.9;
-
-const MAX_USABLE_FLAW = 0.5;
-/** Few stretches of a recording stay fluent and on one topic for longer. */
-const RECORDING_RATIO = 0.55;
-const MAX_RECORDING_WORD_COUNT = 190;
 const MAX_TAKEAWAY_RATIO = 1.4;
 const MIN_TAKEAWAY_WORD_COUNT = 18;
-const MAX_SHORT_SOURCE_WORD_COUNT = 600;
-const MIN_WORD_COUNTS = { shortSource: 100, longSource: 160 };
 const TYPICAL_HOOK_WORD_COUNT = 10;
 const MIN_DEPENDENT_RATING = 0.6;
-const MIN_POINT_WORD_COUNT = 12;
-
-function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {
-  const ratio = wordCount / budget.wordCount;
-  return {
-    ...budget,
-    wordCount,
-    setupWordCount: Math.min(
-      budget.setupLimit.wordCount,
-      budget.setupWordCount * ratio ** 0.8
-    ),
-    pointWordCount: Math.max(
-      MIN_POINT_WORD_COUNT,
-      budget.pointWordCount * Math.sqrt(ratio)
-    ),
-    takeawayWordCount: budget.takeawayWordCount * ratio ** 0.6,
-  };
-}
-
-/** The number of the source's words that Repurpose may use. */
-function getAvailableWordCount({ analysis: { units } }: Preferences): number {
-  const usableWordCount = sumWords(
-    units.filter(({ quality, ratings }) => quality > 0 && ratings.flaw < MAX_USABLE_FLAW)
-  );
-  const isShort = sumWords(units) <= MAX_SHORT_SOURCE_WORD_COUNT;
-  return Math.max(
-    isShort ? MIN_WORD_COUNTS.shortSource : MIN_WORD_COUNTS.longSource,
-    isShort ? usableWordCount * SHORT_SOURCE_RATIO : 0,
-    usableWordCount * MAX_SOURCE_RATIO
-  );
-}
 
 function toProse(outline: Outline): Outline {
   if (outline.kind === 'passages') return outline;
@@ -169,6 +128,7 @@ function buildPlan(
     budget.hookKind === 'headline' &&
     hook?.start === 0 &&
     hook.excerpts[0].unit.kind === 'sentence' &&
+    !hook.excerpts[0].isRequired &&
     preferences.analysis.units[hook.end]?.ratings.context > MIN_DEPENDENT_RATING;
   if (!isRepeated) markUsed(selection, plan.hook);
 
@@ -202,15 +162,7 @@ export function createPlan(
   formatBudget: FormatBudget,
   operation: Operation
 ): Plan {
-  const budget = scaleBudget(
-    formatBudget,
-    Math.min(
-      preferences.analysis.isSpeech
-        ? Math.min(RECORDING_RATIO * formatBudget.wordCount, MAX_RECORDING_WORD_COUNT)
-        : formatBudget.wordCount,
-      getAvailableWordCount(preferences)
-    )
-  );
+  const budget = fitBudget(formatBudget, preferences.analysis);
   const plan = buildPlan(
     preferences,
     budget,

@@ -6,7 +6,6 @@ import { createExcerpt } from './excerpts';
 import { createPassage } from './passages';
 import { NEGATION_PATTERN } from './scores';
 import { isAvailable, keepsPromise, type Selection } from './selection';
-
 import { isSelfSufficient } from './selectSegments';
 import type { FormatBudget, Passage } from './types';
 

@@ -2,7 +2,6 @@ import { startsWithLowercase } from '../../sentences/letterCase';
 import type { Draft } from '../draft';
 import { hasMarkdownSyntax } from '../markdown/detectMarkdown';
 import { parseDocument } from '../parseDocument';
-
 import type { SourceKind } from '../types';
 import { cleanSpeech } from './cleanSpeech';
 import { removeTiming, TRANSCRIPT_HEADER } from './removeTiming';

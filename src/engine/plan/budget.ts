@@ -1,0 +1,54 @@
+import { sumWords } from '../analyze/outline/segments';
+import type { SourceAnalysis } from '../analyze/types';
+import type { FormatBudget } from './types';
+
+/** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
+const MAX_SOURCE_RATIO = 0.68;
+/** A short source is used almost whole, since every gap in it shows. */
+const SHORT_SOURCE_RATIO = 0.9;
+const MAX_SHORT_SOURCE_WORD_COUNT = 600;
+const MIN_WORD_COUNTS = { shortSource: 100, longSource: 160 };
+const MAX_USABLE_FLAW = 0.5;
+/** Few stretches of a recording stay fluent and on one topic for longer. */
+const RECORDING_RATIO = 0.55;
+const MAX_RECORDING_WORD_COUNT = 190;
+const MIN_POINT_WORD_COUNT = 12;
+
+/** `budget` with the targets of an output of `wordCount` words. Its limits are unchanged. */
+export function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {
+  const ratio = wordCount / budget.wordCount;
+  return {
+    ...budget,
+    wordCount,
+    setupWordCount: Math.min(
+      budget.setupLimit.wordCount,
+      budget.setupWordCount * ratio ** 0.8
+    ),
+    pointWordCount: Math.max(
+      MIN_POINT_WORD_COUNT,
+      budget.pointWordCount * Math.sqrt(ratio)
+    ),
+    takeawayWordCount: budget.takeawayWordCount * ratio ** 0.6,
+  };
+}
+
+/** The number of the source's words that Repurpose may use. */
+function getAvailableWordCount({ units }: SourceAnalysis): number {
+  const usableWordCount = sumWords(
+    units.filter(({ quality, ratings }) => quality > 0 && ratings.flaw < MAX_USABLE_FLAW)
+  );
+  const isShort = sumWords(units) <= MAX_SHORT_SOURCE_WORD_COUNT;
+  return Math.max(
+    isShort ? MIN_WORD_COUNTS.shortSource : MIN_WORD_COUNTS.longSource,
+    isShort ? usableWordCount * SHORT_SOURCE_RATIO : 0,
+    usableWordCount * MAX_SOURCE_RATIO
+  );
+}
+
+/** `budget` at the length that Repurpose has for this source. */
+export function fitBudget(budget: FormatBudget, analysis: SourceAnalysis): FormatBudget {
+  const wordCount = analysis.isSpeech
+    ? Math.min(RECORDING_RATIO * budget.wordCount, MAX_RECORDING_WORD_COUNT)
+    : budget.wordCount;
+  return scaleBudget(budget, Math.min(wordCount, getAvailableWordCount(analysis)));
+}
