@@ -1,10 +1,10 @@
+import { WEAK_DEPENDENCY } from './grammar';
 import { removeAdvertisements } from './speech/removeAdvertisements';
 import { isRestart } from './speech/sentenceDefects';
 import type { Unit } from './types';
 
 const MIN_CLAIM_STEM_COUNT = 5;
 const LATE_PRONOUN_INDEX = 6;
-const WEAK_DEPENDENCY = 0.4;
 /** Below the quality that a plan requires, so that the sentence is only a last resort. */
 const RESTART_QUALITY = 0.3;
 

@@ -1,5 +1,6 @@
 import { countWords } from '../text/countWords';
 import { findKeyNoun, findKeyPhrase } from './findKeyPhrase';
+import { POSSESSIVE_PATTERN } from './lexicon/patterns';
 import { lowercaseTitle } from './titleCase';
 import type { Unit } from './types';
 import type { Token, Vocabulary } from './vocabulary';
@@ -13,7 +14,6 @@ const MAX_NOUN_TITLE_STEM_COUNT = 2;
 const INTRODUCTION_UNIT_COUNT = 6;
 const TITLE_PART_PATTERN = /[:.!] | [–—|-] /;
 const PLAIN_PHRASE_PATTERN = /^[a-z\d'’ -]+$/i;
-const POSSESSIVE_PATTERN = /['’]s$/;
 /** Title forms whose first group names the subject. */
 const TITLE_PATTERNS = [
   /^((?:how to|why \S+|how (?:we|i)) .+)$/i,

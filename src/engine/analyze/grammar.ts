@@ -39,7 +39,8 @@ const MAX_PROMISED_COUNT = 101;
 const LATE_TOKEN_INDEX = 9;
 const MIN_PREDICATE_LENGTH = 3;
 const INFLECTED_ENDING_PATTERN = /(?:ing|ly|s)$/;
-const WEAK_DEPENDENCY = 0.4;
+/** The dependency of a reference that probably needs no earlier sentence. */
+export const WEAK_DEPENDENCY = 0.4;
 
 function opensWithCommand(tokens: Token[], start: number): boolean {
   const offset = IMPERATIVE_PREFIXES.has(tokens[start]?.word) ? start + 1 : start;
@@ -211,6 +212,11 @@ export function getPronounDependency(tokens: Token[], text: string): number {
   return dependency;
 }
 
+/** The value of "7" or "seven". NaN for any other `word`. */
+export function parseCount(word: string): number {
+  return COUNT_BY_WORD.get(word) ?? Number(word);
+}
+
 /** The number in "seven tips" or "5 common mistakes". */
 export function getPromisedCount(tokens: Token[]): number | null {
   const nounIndex = tokens.findIndex((token) => token.classes.listNoun);
@@ -218,7 +224,7 @@ export function getPromisedCount(tokens: Token[]): number | null {
     const { word, isNumber, classes } = tokens[index];
     if (classes.preposition) return null;
     if (!isNumber) continue;
-    const count = COUNT_BY_WORD.get(word) ?? Number(word);
+    const count = parseCount(word);
     return count >= 2 && count <= MAX_PROMISED_COUNT ? count : null;
   }
   return null;

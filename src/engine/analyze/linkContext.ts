@@ -1,11 +1,10 @@
-import { getPronounDependency } from './grammar';
+import { getPronounDependency, WEAK_DEPENDENCY } from './grammar';
 import type { Unit } from './types';
 import type { Token } from './vocabulary';
 
 const MAX_DEFINITE_DISTANCE = 40;
 /** A word introduced this recently is still the previous sentence's topic. */
 const MAX_RECENT_DISTANCE = 2;
-const TITLE_DEPENDENCY = 0.4;
 
 function refersBack(
   { definiteStems, nameStems }: Unit,
@@ -29,7 +28,7 @@ export function resolveTitleReferences(units: Unit[], titleUnit: Unit): void {
       continue;
     const otherTokens = unit.tokens.filter((_, position) => position !== index);
     unit.dependency = Math.max(
-      TITLE_DEPENDENCY,
+      WEAK_DEPENDENCY,
       getPronounDependency(otherTokens, unit.standaloneText)
     );
   }

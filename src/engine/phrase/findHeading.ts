@@ -2,6 +2,7 @@ import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
 import { findKeyPhrase } from '../analyze/findKeyPhrase';
 import {
   CONCLUSION_HEADING_PATTERN,
+  POSSESSIVE_PATTERN,
   STRUCTURAL_HEADING_PATTERN,
 } from '../analyze/lexicon/patterns';
 import { getRatio } from '../analyze/outline/segments';
@@ -27,8 +28,6 @@ const MAX_LEAD_WORD_COUNT = 12;
 const MAX_HEADING_DISTANCE = 5;
 /** How often a phrase must occur in a section to head it. */
 const MIN_PHRASE_FREQUENCY = 2;
-const POSSESSIVE_PATTERN = /['’]s$/;
-
 const KEYWORD_LIMIT = { wordCount: 4, characterCount: 40 };
 
 /** Headings that describe a section in which at least `minRatio` of the sentences match. */
@@ -59,12 +58,8 @@ export function getShownKeys(plan: Plan, { excludedKeys }: Voice): Set<string> {
   return new Set([...excludedKeys, ...getPlanExcerpts(plan).map(({ unit }) => unit.key)]);
 }
 
-export function isHeadingFree(plan: Plan, voice: Voice, unit: Unit): boolean {
-  return (
-    unit.quality > 0 &&
-    unit.promisedCount === null &&
-    !getShownKeys(plan, voice).has(unit.key)
-  );
+export function isHeadingFree(unit: Unit, shownKeys: Set<string>): boolean {
+  return unit.quality > 0 && unit.promisedCount === null && !shownKeys.has(unit.key);
 }
 
 function findPhraseHeading(
@@ -99,9 +94,7 @@ function findSourceHeading(
       ({ index }) =>
         index > heading.index && index <= heading.index + MAX_HEADING_DISTANCE
     ) &&
-    heading.quality > 0 &&
-    heading.promisedCount === null &&
-    !shownKeys.has(heading.key) &&
+    isHeadingFree(heading, shownKeys) &&
     !STRUCTURAL_HEADING_PATTERN.test(heading.text) &&
     !CONCLUSION_HEADING_PATTERN.test(heading.text);
   return isUsable ? heading : undefined;

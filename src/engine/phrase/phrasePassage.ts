@@ -2,7 +2,7 @@ import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { Excerpt, Point } from '../plan/types';
 import { hasCjk } from '../text/countWords';
 import { isTerminated, terminate, trimSeparator } from '../text/sentenceCase';
-import type { TextSize } from '../text/textLimit';
+import { NO_LIMIT, type TextSize } from '../text/textLimit';
 import type { Span } from '../types';
 import { rewriteText } from './rewriteText';
 import { createGeneratedSpan, createSourceSpan, markLead } from './spans';
@@ -42,14 +42,13 @@ function getMaxGrowth(
   { request: { format }, hasSpareLength }: Voice,
   text: string
 ): TextSize {
-  const growth = { wordCount: Infinity, characterCount: Infinity };
   if (format === 'pro_post')
-    return { ...growth, characterCount: text.length * PRO_POST_GROWTH_RATE };
+    return { ...NO_LIMIT, characterCount: text.length * PRO_POST_GROWTH_RATE };
   if (hasSpareLength || format === 'newsletter' || format === 'blog_outline')
-    return growth;
+    return NO_LIMIT;
   return format === 'thread'
-    ? { ...growth, characterCount: 0 }
-    : { ...growth, wordCount: 0 };
+    ? { ...NO_LIMIT, characterCount: 0 }
+    : { ...NO_LIMIT, wordCount: 0 };
 }
 
 export function phraseText(voice: Voice, excerpt: Excerpt, text: string): Span[] {

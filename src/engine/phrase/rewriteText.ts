@@ -1,6 +1,6 @@
 import { countWords } from '../text/countWords';
 import { capitalize } from '../text/sentenceCase';
-import { isWithinLimit, type TextSize } from '../text/textLimit';
+import { isWithinLimit, NO_LIMIT, type TextSize } from '../text/textLimit';
 import type { Span, Tone } from '../types';
 import { createGeneratedSpan, createSourceSpan } from './spans';
 import { TONE_SUBSTITUTIONS } from './substitutions';
@@ -18,7 +18,6 @@ const VOWEL_PATTERN = /^[aeiou]/i;
 /** Only a space or final punctuation ends a phrase, so none matches part of a URL. */
 const PHRASE_END_PATTERN = /^(?: |[,.!?](?: |$))/;
 const TRAILING_MARK_PATTERN = /[,.!?]$/;
-const UNLIMITED_GROWTH = { wordCount: Infinity, characterCount: Infinity };
 const indexesByTone = new Map<Tone, Map<string, Substitution[]>>();
 
 function normalizePhrase(text: string): string {
@@ -37,14 +36,10 @@ function getSubstitutionIndex(tone: Tone): Map<string, Substitution[]> {
       group,
     }))
   );
+  substitutions.sort((left, right) => right.phrase.length - left.phrase.length);
   for (const substitution of substitutions) {
     const [firstWord] = substitution.phrase.split(/[ ,]/);
-    const entries = index.get(firstWord) ?? [];
-    const position = entries.filter(
-      ({ phrase }) => phrase.length >= substitution.phrase.length
-    ).length;
-    entries.splice(position, 0, substitution);
-    index.set(firstWord, entries);
+    index.set(firstWord, [...(index.get(firstWord) ?? []), substitution]);
   }
   indexesByTone.set(tone, index);
   return index;
@@ -83,7 +78,7 @@ function canReplace(
 export function rewriteText(
   text: string,
   tone: Tone,
-  maxGrowth: TextSize = UNLIMITED_GROWTH
+  maxGrowth: TextSize = NO_LIMIT
 ): Span[] {
   if (QUOTATION_PATTERN.test(text)) return [createSourceSpan(text)];
   const index = getSubstitutionIndex(tone);

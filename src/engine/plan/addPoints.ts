@@ -4,8 +4,8 @@ import {
   createPoint,
   getPlanExcerpts,
   getRemainingLimit,
-  getSmallerLimit,
   insertPoint,
+  limitWordCount,
   sumSizes,
 } from './excerpts';
 import { findSupport } from './findSupport';
@@ -53,10 +53,7 @@ export function addPoints(
     const maxWordCount = Number.isFinite(wordCount)
       ? remainingWordCount
       : budget.pointWordCount * 2;
-    const limit = getSmallerLimit(getRemainingLimit(plan, budget), {
-      wordCount: maxWordCount,
-      characterCount: Infinity,
-    });
+    const limit = limitWordCount(getRemainingLimit(plan, budget), maxWordCount);
     const minWordCount =
       MIN_LENGTH_RATIO *
       Math.min(

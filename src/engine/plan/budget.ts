@@ -1,5 +1,7 @@
 import { sumWords } from '../analyze/outline/segments';
 import type { SourceAnalysis } from '../analyze/types';
+import type { TextSize } from '../text/textLimit';
+import { limitWordCount } from './excerpts';
 import type { FormatBudget } from './types';
 
 /** Repurpose leaves part of a source unused, so that Expand has sentences to add. */
@@ -13,6 +15,8 @@ const MAX_USABLE_FLAW = 0.5;
 const RECORDING_RATIO = 0.55;
 const MAX_RECORDING_WORD_COUNT = 190;
 const MIN_POINT_WORD_COUNT = 12;
+const MAX_TAKEAWAY_RATIO = 1.4;
+const MIN_TAKEAWAY_WORD_COUNT = 18;
 
 /** `budget` with the targets of an output of `wordCount` words. Its limits are unchanged. */
 export function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {
@@ -30,6 +34,14 @@ export function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudg
     ),
     takeawayWordCount: budget.takeawayWordCount * ratio ** 0.6,
   };
+}
+
+/** The limit of a takeaway's candidates, which follows the target length of `budget`. */
+export function getClosingLimit(budget: FormatBudget): TextSize {
+  return limitWordCount(
+    budget.takeawayLimit,
+    Math.max(MIN_TAKEAWAY_WORD_COUNT, MAX_TAKEAWAY_RATIO * budget.takeawayWordCount)
+  );
 }
 
 /** The number of the source's words that Repurpose may use. */

@@ -4,9 +4,9 @@ import { isWithinLimit } from '../text/textLimit';
 import type { Operation } from '../types';
 import { addPoints } from './addPoints';
 import { applyInclusions } from './applyInclusions';
-import { fitBudget, scaleBudget } from './budget';
+import { fitBudget, getClosingLimit, scaleBudget } from './budget';
 import { completePlan, countMissingPoints } from './completePlan';
-import { createEmptyPlan, getPlanExcerpts, getSmallerLimit, sumSizes } from './excerpts';
+import { createEmptyPlan, getPlanExcerpts, sumSizes } from './excerpts';
 import { restoreConnectives } from './passages';
 import { planOpening } from './planOpening';
 import { MIN_SHARE_WORD_COUNT, planPoints } from './planPoints';
@@ -16,14 +16,18 @@ import { reorderPoints } from './reorderPoints';
 import { findRequiredHook } from './requiredHook';
 import { resizePlan } from './resizePlan';
 import { selectHook } from './selectHook';
-import { createSelection, markUsed, type Preferences, type Selection } from './selection';
+import {
+  createSelection,
+  getHookRotation,
+  markUsed,
+  type Preferences,
+  type Selection,
+} from './selection';
 import { listUnits, selectOutline } from './selectOutline';
 import { hasClaimLeads, selectSegments } from './selectSegments';
 import { findTitleHooks } from './titleHooks';
 import type { FormatBudget, Passage, Plan } from './types';
 
-const MAX_TAKEAWAY_RATIO = 1.4;
-const MIN_TAKEAWAY_WORD_COUNT = 18;
 const TYPICAL_HOOK_WORD_COUNT = 10;
 const MIN_DEPENDENT_RATING = 0.6;
 
@@ -68,17 +72,10 @@ function planSegments(
       hook,
       segments.length
     );
-  const limit = getSmallerLimit(budget.takeawayLimit, {
-    wordCount: Math.max(
-      MIN_TAKEAWAY_WORD_COUNT,
-      MAX_TAKEAWAY_RATIO * budget.takeawayWordCount
-    ),
-    characterCount: Infinity,
-  });
   const takeaway = selectTakeaway(
     selection,
     plan.outline,
-    { limit },
+    { limit: getClosingLimit(budget) },
     selection.variantIndex
   );
   plan.takeaway = markUsed(
@@ -117,7 +114,7 @@ function buildPlan(
   const requiredHook = findRequiredHook(selection, budget);
   markUsed(selection, requiredHook?.excerpts ?? []);
   if (requiredHook && budget.hookKind === 'headline') plan.setup = requiredHook.excerpts;
-  const rotation = preferences.variantIndex + (operation === 'rewrite' ? 1 : 0);
+  const rotation = getHookRotation(preferences, operation);
   const hook =
     requiredHook && budget.hookKind !== 'headline'
       ? requiredHook

@@ -46,6 +46,10 @@ export function getSmallerLimit(left: TextSize, right: TextSize): TextSize {
   };
 }
 
+export function limitWordCount(limit: TextSize, wordCount: number): TextSize {
+  return { ...limit, wordCount: Math.min(limit.wordCount, wordCount) };
+}
+
 export function getPointExcerpts({ lead, support }: Point): Excerpt[] {
   return lead ? [lead, ...support] : support;
 }

@@ -69,26 +69,26 @@ export function findOpenings(
     return unit.needsPrevious ? -Infinity : rating;
   };
   const poolEnd = (pool[pool.length - 1]?.index ?? 0) + 1;
-  return selectCandidates(selection, pool, getRating).flatMap((unit) =>
-    findPassages(selection, unit, options)
+  return selectCandidates(selection, pool, getRating).flatMap((unit) => {
+    const frameScore = scoreFrame(analysis, 'opening', getRating(unit));
+    const lateCost =
+      getWeights(analysis).lateOpening *
+      getLateOpeningCost(
+        analysis.units
+          .slice(0, Math.min(unit.index, SCANNED_UNIT_COUNT))
+          .filter((earlier) => isAvailable(selection, earlier))
+      );
+    return findPassages(selection, unit, options)
       .filter(({ start, end }) => start === unit.index && end <= poolEnd)
       .map((opening) =>
         addScore(
           opening,
-          scoreFrame(selection.analysis, 'opening', getRating(unit)) -
-            (followsHook(unit)
-              ? 0
-              : getEntryCost(analysis, opening) +
-                getWeights(analysis).lateOpening *
-                  getLateOpeningCost(
-                    analysis.units
-                      .slice(0, Math.min(unit.index, SCANNED_UNIT_COUNT))
-                      .filter((earlier) => isAvailable(selection, earlier))
-                  )) -
+          frameScore -
+            (followsHook(unit) ? 0 : getEntryCost(analysis, opening) + lateCost) -
             LONGER_PASSAGE_COST * (opening.excerpts.length - 1)
         )
-      )
-  );
+      );
+  });
 }
 
 /** The lesson that ends `unit`, without its frame or its first clause. */

@@ -1,6 +1,6 @@
 import type { Outline, Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
-import { createExcerpt, measureHook } from './excerpts';
+import { createExcerpt, EXCERPT_OVERHEAD, measureHook } from './excerpts';
 import { createPassage, findPassages } from './passages';
 import { getExitCost, getFirstUnit, isStriking } from './scores';
 import { isAvailable, keepsPromise, selectBest, type Selection } from './selection';
@@ -8,7 +8,7 @@ import { listUnits } from './selectOutline';
 import type { FormatBudget, Passage } from './types';
 
 const HEADLINE_PATTERN = /^(?:why|how|what)\b/i;
-const CANDIDATE_COUNT = 6;
+const CANDIDATE_COUNT = 12;
 const MAX_SENTENCE_COUNT = 2;
 const IDEAL_WORD_COUNT = 16;
 /** On the scale of `titleHooks.ts`, where an informative title scores 1.25. */
@@ -82,7 +82,7 @@ export function findSentenceHooks(
   );
   // A hook of one sentence has no separator, so it may fill its limit exactly.
   const options = {
-    limit: { ...hookLimit, characterCount: hookLimit.characterCount + 4 },
+    limit: { ...hookLimit, characterCount: hookLimit.characterCount + EXCERPT_OVERHEAD },
     isSpoken: hookKind === 'spoken',
   };
   const isCandidate = (unit: Unit): boolean =>
@@ -100,7 +100,7 @@ export function findSentenceHooks(
         (isWithinLimit(unit.size, hookLimit) ? 1 : 0) +
         (introduction.has(unit) ? 0.2 : 0),
     }));
-  return selectBest(candidates, 2 * CANDIDATE_COUNT).flatMap(({ unit }) =>
+  return selectBest(candidates, CANDIDATE_COUNT).flatMap(({ unit }) =>
     selectBest(
       findPassages(selection, unit, options)
         .filter(

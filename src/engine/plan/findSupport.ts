@@ -63,10 +63,10 @@ function canSkipAfter(lead: Unit): boolean {
 /** A section often opens with an anecdote or a problem, and makes its point later. */
 function scoreLastUnit(unit: Unit, lead: Unit, pool: Unit[]): number {
   if (unit === lead) return 0;
+  if (unit.role === 'advice' || unit.role === 'conclusion') return SCORES.advice;
   const isUnfinished =
     unit.isNarrative &&
     pool.some(({ index, isNarrative }) => index > unit.index && !isNarrative);
-  if (unit.role === 'advice' || unit.role === 'conclusion') return SCORES.advice;
   const isReversed = pool.some(
     ({ index, isReversal }) =>
       isReversal && index > unit.index && index <= unit.index + MAX_REVERSAL_DISTANCE

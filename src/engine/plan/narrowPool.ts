@@ -5,9 +5,9 @@ import { isIncluded, type Selection } from './selection';
 /** The number of neighbours on each side whose merit counts for a unit. A recording is used in longer runs. */
 const RADII = { written: 2, spoken: 5 };
 const MERIT_WEIGHTS = { flaw: 1, context: 0.15, frame: 1.5 };
-/** The words that are kept for each word of the extract, and at least. */
-const KEPT_WORD_RATIO = 2.5;
-const MIN_KEPT_WORD_COUNT = 130;
+/** The words that are retained for each word of the extract, and at least. */
+const RETAINED_WORD_RATIO = 2.5;
+const MIN_RETAINED_WORD_COUNT = 130;
 
 function getMerit({ values }: Selection, { index, ratings }: Unit): number {
   return (
@@ -27,7 +27,7 @@ export function narrowPool(
   pool: Unit[],
   wordCount: number
 ): Unit[] {
-  let remainingWordCount = MIN_KEPT_WORD_COUNT + KEPT_WORD_RATIO * wordCount;
+  let remainingWordCount = MIN_RETAINED_WORD_COUNT + RETAINED_WORD_RATIO * wordCount;
   if (sumWords(pool) <= remainingWordCount) return pool;
   const radius = RADII[selection.analysis.isSpeech ? 'spoken' : 'written'];
   const totals = [0];
@@ -41,11 +41,11 @@ export function narrowPool(
       return { unit, merit: (totals[end] - totals[start]) / (end - start) };
     })
     .sort((left, right) => right.merit - left.merit);
-  const kept = new Set([pool[0]]);
+  const retainedUnits = new Set([pool[0]]);
   for (const { unit } of ranked) {
     if (remainingWordCount <= 0) break;
-    kept.add(unit);
+    retainedUnits.add(unit);
     remainingWordCount -= unit.size.wordCount;
   }
-  return pool.filter((unit) => kept.has(unit) || isIncluded(selection, unit));
+  return pool.filter((unit) => retainedUnits.has(unit) || isIncluded(selection, unit));
 }

@@ -7,6 +7,7 @@ import {
   getPointExcerpts,
   getRemainingLimit,
   getSmallerLimit,
+  limitWordCount,
   subtractSize,
   sumSizes,
 } from './excerpts';
@@ -101,10 +102,7 @@ function addSupport(
     SHARE_RATIOS.max * wordCount,
     isRequired ? MIN_REQUIRED_WORD_COUNT : 0
   );
-  const totalLimit = getSmallerLimit(capacity, {
-    wordCount: maxWordCount,
-    characterCount: Infinity,
-  });
+  const totalLimit = limitWordCount(capacity, maxWordCount);
   const { excerpts } = findSupport(selection, point, {
     limit: getSmallerLimit(limit, totalLimit),
     totalLimit,

@@ -1,5 +1,12 @@
-import { isWithinLimit, type TextSize } from '../text/textLimit';
-import { createPoint, getSmallerLimit, subtractSize, sumSizes } from './excerpts';
+import { isWithinLimit } from '../text/textLimit';
+import { getClosingLimit } from './budget';
+import {
+  createPoint,
+  getSmallerLimit,
+  limitWordCount,
+  subtractSize,
+  sumSizes,
+} from './excerpts';
 import { findExtract, type Extract } from './findExtract';
 import { findClosings, findOpenings } from './findFrames';
 import { narrowPool } from './narrowPool';
@@ -20,15 +27,10 @@ const LENGTH_RATIOS = { min: 0.85, max: 1.08 };
 
 const MIN_SENTENCE_LIMIT = 18;
 const MAX_SHARE_RATIO = 1.5;
-const MAX_FRAME_RATIO = 1.4;
 /** Packing leaves a part of each point unused. */
 const FILL_RATIO = 0.78;
 const MAX_RETRY_COUNT = 3;
 const RETRY_RATIO = 0.9;
-
-function limitWordCount(limit: TextSize, wordCount: number): TextSize {
-  return getSmallerLimit(limit, { wordCount, characterCount: Infinity });
-}
 
 function findProseExtract(
   selection: Selection,
@@ -50,24 +52,15 @@ function findProseExtract(
     stepOptions.limit,
     opensWithHook ? budget.hookLimit : budget.setupLimit
   );
-  const closingLimit = limitWordCount(
-    budget.takeawayLimit,
-    Math.max(MIN_SENTENCE_LIMIT, MAX_FRAME_RATIO * budget.takeawayWordCount)
-  );
   const hasSetup = plan.setup.length > 0;
   const absenceScores =
     ABSENCE_SCORES[selection.analysis.isEnglish ? 'english' : 'other'];
   return findExtract(selection.analysis, {
     openings: hasSetup
       ? []
-      : findOpenings(
-          selection,
-          pool,
-          { limit: openingLimit },
-          opensWithHook ? null : hook
-        ),
+      : findOpenings(selection, pool, { limit: openingLimit }, hook),
     steps: pool.flatMap((unit) => getForms(selection, unit, stepOptions)),
-    closings: findClosings(selection, pool, { limit: closingLimit }),
+    closings: findClosings(selection, pool, { limit: getClosingLimit(budget) }),
     scoreBareStart: () => absenceScores.opening,
     scoreBareEnd: () => absenceScores.closing,
     bodyLimit: getSmallerLimit(bodyLimit, {

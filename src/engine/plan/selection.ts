@@ -2,7 +2,7 @@ import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { mersenne } from 'pure-rand/generator/mersenne';
 import { hasWords } from '../analyze/quality';
 import type { SourceAnalysis, Unit } from '../analyze/types';
-import type { SentenceOverrides } from '../types';
+import type { Operation, SentenceOverrides } from '../types';
 import { createExcerpt } from './excerpts';
 import type { Excerpt } from './types';
 
@@ -116,6 +116,14 @@ export function selectBest<Item extends { score: number }>(
     .filter(({ score }) => score > -Infinity)
     .sort((left, right) => right.score - left.score)
     .slice(0, count);
+}
+
+/** Rewrite takes the next-best hook. */
+export function getHookRotation(
+  { variantIndex }: Preferences,
+  operation: Operation
+): number {
+  return variantIndex + (operation === 'rewrite' ? 1 : 0);
 }
 
 /** Rotates through the candidates whose score is within `tolerance` of the best. */

@@ -1,3 +1,4 @@
+import { parseCount } from '../analyze/grammar';
 import type { Unit } from '../analyze/types';
 import { countWords } from '../text/countWords';
 import { capitalize, toHeadline } from '../text/sentenceCase';
@@ -19,9 +20,6 @@ const OPEN_ENDING_PATTERN =
 const DEPENDENT_PART_PATTERN = /[()"“”]|^(?:it|this|that|they|but|and|or)\b/i;
 /** A statement that opens otherwise may change its meaning without its last phrase. */
 const QUESTION_WORD_PATTERN = /^(?:how|why|what|\d+) /i;
-const COUNT_WORDS = 'two three four five six seven eight nine ten eleven twelve'.split(
-  ' '
-);
 const MEASURE_PATTERN =
   /^(?:second|minute|hour|day|night|week|month|year|decade|mile|dollar)s$/;
 const MIN_PART_WORD_COUNT = 3;
@@ -36,7 +34,7 @@ const SCORES = {
   part: -0.15,
 };
 
-/** The title without a trailing phrase, longest first. Each keeps at least half of its words.  */
+/** The title without a trailing phrase, longest first. Each keeps at least half of its words. */
 function getPrefixes(title: string, isStatement: boolean): string[] {
   const minWordCount = Math.max(MIN_PREFIX_WORD_COUNT, countWords(title) / 2);
   return [...title.matchAll(TAIL_PATTERN)]
@@ -52,9 +50,7 @@ function getPrefixes(title: string, isStatement: boolean): string[] {
 function getLeadingCount({ tokens: [first, ...rest] }: Unit): number | null {
   const noun = rest.slice(0, 2).find(({ word }) => word.endsWith('s'));
   if (!first?.isNumber || !noun || MEASURE_PATTERN.test(noun.word)) return null;
-  return COUNT_WORDS.includes(first.word)
-    ? COUNT_WORDS.indexOf(first.word) + 2
-    : Number(first.word);
+  return parseCount(first.word);
 }
 
 /** The title as a hook, or its parts when it is too long. A count that the output breaks is removed. */

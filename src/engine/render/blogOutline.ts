@@ -7,6 +7,7 @@ import {
 import { phrasePoint } from '../phrase/phrasePoints';
 import { addFollowUp, addLeadIn, getCyclePhrases, type Voice } from '../phrase/voice';
 import type { Plan } from '../plan/types';
+import { NO_LIMIT } from '../text/textLimit';
 import type { Section, Span } from '../types';
 import {
   createSection,
@@ -20,7 +21,6 @@ const TITLE_LABEL = 'Title';
 const POINT_LABEL = 'Point';
 const TITLE_LIMIT = { wordCount: 16, characterCount: 110 };
 const SETUP_LIMIT = limitWords(100);
-const NO_LIMIT = limitWords(Infinity);
 
 function phraseContext(plan: Plan, voice: Voice): Span[] {
   const setup = phraseSetup(voice, plan, 'inline');

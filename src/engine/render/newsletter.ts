@@ -2,8 +2,9 @@ import { phraseHeadline } from '../phrase/phraseFrame';
 import { createGeneratedSpan, createSourceSpan } from '../phrase/spans';
 import type { Voice } from '../phrase/voice';
 import type { Plan } from '../plan/types';
+import { NO_LIMIT } from '../text/textLimit';
 import type { Section } from '../types';
-import { createBody, MAX_SECTION_COUNT, NO_LIMIT } from './newsletterBody';
+import { createBody, MAX_SECTION_COUNT } from './newsletterBody';
 import {
   createSection,
   limitWords,

@@ -14,12 +14,12 @@ import { createPoint } from '../plan/excerpts';
 import { canBeHeading } from '../plan/packPoints';
 import type { Excerpt, Plan, Point } from '../plan/types';
 import { toHeadline } from '../text/sentenceCase';
+import { NO_LIMIT } from '../text/textLimit';
 import type { Section, Span, SpanOrigin } from '../types';
-import { createSection, limitWords } from './section';
+import { createSection } from './section';
 
 const MIN_SECTION_COUNT = 3;
 export const MAX_SECTION_COUNT = 5;
-export const NO_LIMIT = limitWords(Infinity);
 
 function createHeadedSection(
   heading: string,
@@ -88,7 +88,7 @@ function createPointSections(
     '\n'
   );
   const { heading } = plan.outline;
-  if (heading && isHeadingFree(plan, voice, heading))
+  if (heading && isHeadingFree(heading, shownKeys))
     return [createHeadedSection(heading.text, 'source', items)];
   return [
     voice.analysis.isEnglish
@@ -135,7 +135,7 @@ function createOpeningSection(
     heading &&
     prefersSourceHeading &&
     heading !== plan.outline.heading &&
-    isHeadingFree(plan, voice, heading)
+    isHeadingFree(heading, getShownKeys(plan, voice))
   )
     return createHeadedSection(heading.text, 'source', spans);
   // A short first sentence is the best heading, unless a lead-in has to precede it.

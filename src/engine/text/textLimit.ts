@@ -9,6 +9,8 @@ export interface TextSize {
   characterCount: number;
 }
 
+export const NO_LIMIT: TextSize = { wordCount: Infinity, characterCount: Infinity };
+
 const LATIN_TEXT_PATTERN = /^[!-~’“”–—][ -~’“”–—]*$/;
 const POSSIBLE_URL_PATTERN = /\.[a-zA-Z]/;
 

@@ -80,3 +80,5 @@ export const PAGE_REFERENCE_PATTERN = /^(?:pg?|page)\.? ?\d+(?:[-–]\d+)?: (?=\
 /** Connectives and demonstratives of Spanish, Portuguese, French, German and Chinese. */
 export const FOREIGN_DEPENDENT_OPENING_PATTERN =
   /^(?:(?:sin embargo|pero|por lo tanto|por eso|por ejemplo|además|esto|eso|estas?|estos|mas|porém|no entanto|por isso|por exemplo|além disso|isso|isto|mais|cependant|donc|cela|par exemple|aber|jedoch|deshalb|dies|außerdem)[ ,]|但是?|所以|因此|由此|那么|而且?|也|这|例如|比如)/i;
+
+export const POSSESSIVE_PATTERN = /['’]s$/;

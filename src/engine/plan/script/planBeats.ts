@@ -1,6 +1,7 @@
+import { splitBefore } from '../../analyze/outline/segments';
 import { isWithinLimit, type TextSize } from '../../text/textLimit';
 import type { Operation } from '../../types';
-import { createPoint, sumSizes } from '../excerpts';
+import { createPoint, limitWordCount, sumSizes } from '../excerpts';
 import { findExtract } from '../findExtract';
 import { findClosings, scoreEnding } from '../findFrames';
 import { narrowPool } from '../narrowPool';
@@ -54,9 +55,7 @@ function limitForOperation(
   operation: Operation,
   summaryWordCount: number
 ): TextSize {
-  return operation === 'summarise'
-    ? { ...limit, wordCount: Math.min(limit.wordCount, summaryWordCount) }
-    : limit;
+  return operation === 'summarise' ? limitWordCount(limit, summaryWordCount) : limit;
 }
 
 export function getListLimit(
@@ -68,14 +67,10 @@ export function getListLimit(
 
 /** One point for each run of consecutive `excerpts`. */
 function groupRuns(excerpts: Excerpt[]): Point[] {
-  const points: Point[] = [];
-  excerpts.forEach((excerpt, position) => {
-    const isAdjacent =
-      position > 0 && excerpt.unit.index - excerpts[position - 1].unit.index <= 1;
-    if (isAdjacent) points[points.length - 1].support.push(excerpt);
-    else points.push(createPoint([excerpt]));
-  });
-  return points;
+  return splitBefore(
+    excerpts,
+    ({ unit }, run) => unit.index - run[run.length - 1].unit.index > 1
+  ).map(createPoint);
 }
 
 /** Fills `plan`, in place, with the setup, value and payoff of a story or an argument. */

@@ -8,6 +8,7 @@ import { reorderPoints } from '../reorderPoints';
 import { findRequiredHook } from '../requiredHook';
 import {
   createSelection,
+  getHookRotation,
   markUsed,
   selectBest,
   type Preferences,
@@ -40,7 +41,7 @@ export function planScript(
 ): Plan {
   const selection = createSelection(preferences);
   const plan = createEmptyPlan(selectOutline(preferences));
-  const rotation = preferences.variantIndex + (operation === 'rewrite' ? 1 : 0);
+  const rotation = getHookRotation(preferences, operation);
   const requiredHook = findRequiredHook(selection, budget);
   markUsed(selection, requiredHook?.excerpts ?? []);
   plan.points = selectListItems(selection, plan.outline, getListLimit(budget, operation));
