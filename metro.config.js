@@ -9,4 +9,10 @@ config.resolver.blockList = [
   /[\\/]react-native-vector-icons[\\/]/,
 ].flat();
 
+// Babel's CommonJS transform, React Native's default, assigns each export. Expo's default
+// defines a getter for each, which adds 130 kB of Hermes bytecode.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 module.exports = config;

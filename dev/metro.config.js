@@ -2,6 +2,8 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const releaseConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders.push(
@@ -10,5 +12,6 @@ config.watchFolders.push(
 );
 // expo-sqlite loads SQLite as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 
 module.exports = config;
