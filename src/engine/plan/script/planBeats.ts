@@ -1,26 +1,18 @@
 import { splitBefore } from '../../analyze/outline/segments';
-import { isWithinLimit, type TextSize } from '../../text/textLimit';
+import { isWithinLimit } from '../../text/textLimit';
 import type { Operation } from '../../types';
-import { createPoint, limitWordCount, sumSizes } from '../excerpts';
+import { createPoint } from '../excerpts';
 import { findExtract } from '../findExtract';
 import { findClosings, scoreEnding } from '../findFrames';
 import { narrowPool } from '../narrowPool';
 import { addScore, getForms, restoreConnectives } from '../passages';
-import { selectTakeaway } from '../planTakeaway';
-import { getExitCost, getFirstUnit, getLastUnit, scoreFrame } from '../scores';
-import {
-  keepsPromise,
-  markUsed,
-  pickCandidate,
-  selectBest,
-  type Selection,
-} from '../selection';
+import { getFirstUnit, getLastUnit, scoreFrame } from '../scores';
+import type { Selection } from '../selection';
 import { listUnits } from '../selectOutline';
 import type { Excerpt, FormatBudget, Passage, Plan, Point } from '../types';
 import { getWeights } from '../weights';
 import { findSetups } from './findSetups';
 import { getSpeakingCost } from './getSpeakingCost';
-import { addSupports } from './selectListItems';
 
 export interface BeatRequest {
   selection: Selection;
@@ -32,12 +24,11 @@ export interface BeatRequest {
 }
 
 /** The least length of the first four beats. The call to action brings Repurpose to 85 or more. */
-const MIN_WORD_COUNTS = { repurpose: 81, rewrite: 81, expand: 94, summarise: 26 };
+export const MIN_WORD_COUNTS = { repurpose: 81, rewrite: 81, expand: 94, summarise: 26 };
 /** Few sentences fit a beat, so a script searches more text than its length suggests. */
 const SEARCHED_WORD_COUNT = 160;
-const MAX_SUMMARY_WORD_COUNT = 35;
-const SUMMARY_LIMITS = { frame: 11, listValue: 15 };
-const SHORTEST_PHRASE_WORD_COUNT = 3;
+export const MAX_SUMMARY_WORD_COUNT = 35;
+export const SHORTEST_PHRASE_WORD_COUNT = 3;
 const PAYOFF_PHRASE_WORD_COUNT = 7;
 /** A script must fill its time, so a missing word costs more than in a written format. */
 const SHORTFALL_SURCHARGE = 0.3;
@@ -46,24 +37,6 @@ const PHRASE_COSTS = {
   english: { setup: 0.9, payoff: 2.2 },
   other: { setup: 50, payoff: 1000 },
 };
-const MIN_LIST_SETUP_SCORE = -2.2;
-const SETUP_COUNT = 4;
-const TOLERANCE = 0.3;
-
-function limitForOperation(
-  limit: TextSize,
-  operation: Operation,
-  summaryWordCount: number
-): TextSize {
-  return operation === 'summarise' ? limitWordCount(limit, summaryWordCount) : limit;
-}
-
-export function getListLimit(
-  { bodyLimit }: FormatBudget,
-  operation: Operation
-): TextSize {
-  return limitForOperation(bodyLimit, operation, SUMMARY_LIMITS.listValue);
-}
 
 /** One point for each run of consecutive `excerpts`. */
 function groupRuns(excerpts: Excerpt[]): Point[] {
@@ -141,56 +114,4 @@ export function planProseBeats(
     value.at(-1),
     takeawayLimit
   );
-}
-
-/** Fills `plan`, in place, with a setup from before its list, a payoff about it all, and support. */
-export function planListBeats(
-  plan: Plan,
-  { selection, budget, operation, hook, rotation }: BeatRequest
-): void {
-  const { outline, points } = plan;
-  const [setupLimit, takeawayLimit] = [budget.setupLimit, budget.takeawayLimit].map(
-    (limit) =>
-      limitForOperation(
-        limit,
-        operation,
-        hook?.needsNext ? Infinity : SUMMARY_LIMITS.frame
-      )
-  );
-  const listStart = outline.segments[0].lead?.index;
-  const pool = outline.introduction.filter((unit) => keepsPromise(unit, points.length));
-  const setups = findSetups(selection, pool, hook, setupLimit)
-    .map((setup) =>
-      addScore(
-        setup,
-        setup.end === listStart ? 0 : -getExitCost(selection.analysis, setup)
-      )
-    )
-    .filter(({ score }) => !selection.analysis.isEnglish || score > MIN_LIST_SETUP_SCORE);
-  const setup = pickCandidate(selectBest(setups, SETUP_COUNT), rotation, TOLERANCE);
-  plan.setup = markUsed(
-    selection,
-    restoreConnectives(setup?.excerpts ?? [], plan.hook.at(-1), setupLimit)
-  );
-  const payoff = selectTakeaway(
-    selection,
-    outline,
-    { limit: takeawayLimit, isSpoken: true },
-    rotation
-  );
-  plan.takeaway = markUsed(
-    selection,
-    restoreConnectives(payoff?.excerpts ?? [], undefined, takeawayLimit)
-  );
-
-  const frameWordCount = [plan.hook, plan.setup, plan.takeaway].reduce(
-    (count, beat) => count + (sumSizes(beat).wordCount || SHORTEST_PHRASE_WORD_COUNT),
-    0
-  );
-  const valueLimit = limitForOperation(
-    budget.bodyLimit,
-    operation,
-    Math.max(SUMMARY_LIMITS.listValue, MAX_SUMMARY_WORD_COUNT - frameWordCount)
-  );
-  addSupports(selection, points, valueLimit, MIN_WORD_COUNTS[operation] - frameWordCount);
 }

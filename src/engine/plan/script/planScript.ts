@@ -16,7 +16,8 @@ import {
 } from '../selection';
 import { selectOutline } from '../selectOutline';
 import type { Excerpt, FormatBudget, Plan } from '../types';
-import { getListLimit, planListBeats, planProseBeats } from './planBeats';
+import { planProseBeats } from './planBeats';
+import { getListLimit, planListBeats } from './planListBeats';
 import { selectListItems } from './selectListItems';
 import { selectSpokenHook } from './selectSpokenHook';
 
