@@ -32,7 +32,10 @@ function isContent({ kind, quality }: Unit): boolean {
 }
 
 function countSharedStems(unit: Unit, stems: string[]): number {
-  return stems.filter((stem) => unit.stems.includes(stem)).length;
+  let count = 0;
+  for (let index = 0; index < stems.length; index += 1)
+    if (unit.stems.includes(stems[index])) count += 1;
+  return count;
 }
 
 function addLayoutSignals(unit: Unit, blocks: Block[], signals: string[]): void {
@@ -88,7 +91,8 @@ function addCohesionSignals(units: Unit[], signalLists: string[][]): void {
   const lastIndexByStem = new Map<string, number>();
   const forwardCounts = units.map(() => 0);
   for (const { index, stems } of units) {
-    let [backwardCount, newCount] = [0, 0];
+    let backwardCount = 0;
+    let newCount = 0;
     for (const stem of stems) {
       const lastIndex = lastIndexByStem.get(stem);
       if (lastIndex === undefined) newCount += 1;
@@ -150,7 +154,8 @@ export function listContextSignals({
     if (unit.kind === 'heading')
       isUnderConclusion = CONCLUSION_HEADING_PATTERN.test(unit.text);
     if (unit.isRepeated) return [];
-    const signals = sourceSignals.concat(
+    const signals = sourceSignals.slice();
+    signals.push(
       getStartSignal(position),
       getEndSignal(contentCount - position - 1),
       getProgressSignal((100 * index) / units.length),

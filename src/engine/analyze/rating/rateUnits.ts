@@ -7,12 +7,14 @@ import WRITTEN_WEIGHTS from './writtenWeights.json';
 
 export const NO_RATINGS: Ratings = computeRatings([], new Map());
 
-const createWeightMap = (table: WeightTable): Map<string, number[]> =>
-  new Map(Object.entries(table));
-const WEIGHTS = {
-  written: createWeightMap(WRITTEN_WEIGHTS),
-  speech: createWeightMap(SPEECH_WEIGHTS),
-};
+const weightMapsByTable = new Map<WeightTable, Map<string, number[]>>();
+
+/** Builds the map on first use, since a source needs only one of the tables. */
+function getWeightMap(table: WeightTable): Map<string, number[]> {
+  const weights = weightMapsByTable.get(table) ?? new Map(Object.entries(table));
+  weightMapsByTable.set(table, weights);
+  return weights;
+}
 
 function toProbability(hundredths: number): number {
   return 1 / (1 + Math.exp(-hundredths / 100));
@@ -29,7 +31,8 @@ function computeRatings(signals: string[], weights: Map<string, number[]>): Rati
     opening = 0,
     closing = 0,
     lead = 0;
-  for (let index = 0; index < signals.length; index += 1) {
+  const signalCount = signals.length;
+  for (let index = 0; index < signalCount; index += 1) {
     const row = weights.get(signals[index]);
     if (!row) continue;
     flaw += row[0];
@@ -65,7 +68,7 @@ export function listSignals(list: UnitList): string[][] {
 
 /** Sets each unit's `ratings`, in place. A repeated unit is never selected, and shares those of its original. */
 export function rateUnits(list: UnitList): void {
-  const weights = list.isSpeech ? WEIGHTS.speech : WEIGHTS.written;
+  const weights = getWeightMap(list.isSpeech ? SPEECH_WEIGHTS : WRITTEN_WEIGHTS);
   const ratingsByKey = new Map<string, Ratings>();
   listSignals(list).forEach((signals, index) => {
     const unit = list.units[index];

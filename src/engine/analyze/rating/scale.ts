@@ -1,12 +1,20 @@
-/** Returns a function that names the range of a value: "words:9" is from 9 to the next threshold. */
+/**
+ * Returns a function that names the range of a value: "words:9" is from 9 to the next
+ * threshold. `thresholds` are ascending positive integers.
+ */
 export function createScale(
   name: string,
   thresholds: number[]
 ): (value: number) => string {
-  const signals = [0, ...thresholds].map((threshold) => `${name}:${threshold}`);
+  const signalsByValue = [`${name}:0`];
+  for (const threshold of thresholds) {
+    const previousSignal = signalsByValue[signalsByValue.length - 1];
+    while (signalsByValue.length < threshold) signalsByValue.push(previousSignal);
+    signalsByValue.push(`${name}:${threshold}`);
+  }
+  const maxValue = signalsByValue.length - 1;
   return (value) => {
-    let index = 0;
-    while (value >= thresholds[index]) index += 1;
-    return signals[index];
+    if (value >= maxValue) return signalsByValue[maxValue];
+    return signalsByValue[value > 0 ? Math.floor(value) : 0];
   };
 }

@@ -21,13 +21,13 @@ const SPOKEN_BREAK_PATTERN = / - |\.\.\.|-$|[a-z], [A-Z][a-z]+[.?]$/;
 
 function addSpeechSignals(unit: Unit, signals: string[]): void {
   const { tokens, text } = unit;
-  for (let index = 0; index < tokens.length; index += 1) {
+  tokens.forEach((token, index) => {
     if (isRestart(tokens, index)) signals.push('speech:restart');
-    if (tokens[index].classes.subjectPronoun)
+    if (token.classes.subjectPronoun)
       signals.push(isSplice(tokens, index) ? 'speech:splice' : 'speech:subject');
-    else if (tokens[index].stem === null && isFiller(tokens, index))
+    else if (token.stem === null && isFiller(tokens, index))
       signals.push('speech:filler');
-  }
+  });
   if (SPOKEN_BREAK_PATTERN.test(text)) signals.push('speech:break');
   if (isIncomplete(unit)) signals.push('speech:incomplete');
   if (tokens.length > 0 && isAddressed(unit)) signals.push('speech:addressed');
@@ -62,7 +62,7 @@ function addGrammarSignals(unit: Unit, signals: string[]): void {
   if (unit.needsPrevious) signals.push('needs:previous');
   if (unit.needsNext) signals.push('needs:next');
 
-  for (const cue of cues) signals.push(`cue:${cue}`);
+  cues.forEach((cue) => signals.push(`cue:${cue}`));
 }
 
 /** Adds what the words of `unit` show. A word is its own signal: "^word" if first, "word$" if last. */
@@ -72,7 +72,7 @@ export function addWordingSignals(
   signals: string[]
 ): void {
   const { tokens, stems, size } = unit;
-  for (let index = 0; index < tokens.length; index += 1) signals.push(tokens[index].word);
+  tokens.forEach((token) => signals.push(token.word));
   if (tokens.length > 0)
     signals.push(`^${tokens[0].word}`, `${tokens[tokens.length - 1].word}$`);
   signals.push(
@@ -86,8 +86,9 @@ export function addWordingSignals(
     getReferenceSignal(unit.references.length),
     getNameSignal(unit.nameStems.length)
   );
-  for (const mark of unit.text.match(MARK_PATTERN) ?? [])
-    signals.push(mark === '“' ? 'mark:"' : `mark:${mark}`);
+  unit.text
+    .match(MARK_PATTERN)
+    ?.forEach((mark) => signals.push(mark === '“' ? 'mark:"' : `mark:${mark}`));
   addGrammarSignals(unit, signals);
   if (isSpeech) addSpeechSignals(unit, signals);
 }

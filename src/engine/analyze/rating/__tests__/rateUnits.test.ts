@@ -46,10 +46,12 @@ test("a word that names an object's property has no weight", () => {
 });
 
 test.each([
+  [-1, 'words:0'],
   [0, 'words:0'],
+  [3.9, 'words:0'],
   [4, 'words:4'],
   [8, 'words:4'],
   [90, 'words:9'],
-])('a scale names the range of %i', (value, expected) => {
+])('a scale names the range of %d', (value, expected) => {
   expect(createScale('words', [4, 9])(value)).toBe(expected);
 });
