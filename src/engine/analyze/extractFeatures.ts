@@ -49,7 +49,7 @@ function splitOpening(text: string): {
   const connective = CONNECTIVE_PATTERN.exec(text)?.[0] ?? '';
   const enumerator = ENUMERATOR_PATTERN.exec(text.slice(connective.length))?.[0] ?? '';
   const remainder = text.slice(connective.length + enumerator.length);
-  return /^["“]?\w/.test(remainder)
+  return remainder !== text && /^["“]?\w/.test(remainder)
     ? { connective, enumerator, remainder }
     : { connective: '', enumerator: '', remainder: text };
 }
@@ -73,43 +73,52 @@ type WordFeatures = Pick<
 >;
 
 function scanTokens(tokens: Token[], isBodyText: boolean): WordFeatures {
-  const features: WordFeatures = {
-    stems: [],
-    definiteStems: [],
-    nameStems: [],
-    cues: new Set(),
-    isFirstPerson: false,
-    isSecondPerson: false,
-    hasNumber: false,
-    isNarrative: false,
-  };
+  const stems: string[] = [];
+  const definiteStems: string[] = [];
+  const nameStems: string[] = [];
+  const cues = new Set<Cue>();
+  let isFirstPerson = false;
+  let isSecondPerson = false;
+  let hasNumber = false;
+  let isNarrative = false;
   let hasTense = false;
-  for (let index = 0; index < tokens.length; index += 1) {
+  const tokenCount = tokens.length;
+  for (let index = 0; index < tokenCount; index += 1) {
     const token = tokens[index];
-    const { stem, classes } = token;
-    if (token.cueNode) collectCues(token.cueNode, tokens, index, features.cues);
-    if (!hasTense && (token.isPastTense || classes.auxiliary)) {
+    const { stem, cueNode } = token;
+    if (cueNode) collectCues(cueNode, tokens, index, cues);
+    if (!hasTense && (token.isPastTense || token.classes.auxiliary)) {
       hasTense = true;
-      features.isNarrative = token.isPastTense;
+      isNarrative = token.isPastTense;
     }
     if (stem === null) {
-      if (classes.firstPerson) features.isFirstPerson = true;
-      else if (classes.secondPerson) features.isSecondPerson = true;
-      else if (token.isNumber) features.hasNumber = true;
+      const { classes } = token;
+      if (classes.firstPerson) isFirstPerson = true;
+      else if (classes.secondPerson) isSecondPerson = true;
+      else if (token.isNumber) hasNumber = true;
       continue;
     }
-    features.stems.push(stem);
+    stems.push(stem);
     if (index === 0) continue;
     const previous = tokens[index - 1];
     if (token.isCapitalized) {
       const isInLongerName = previous.isCapitalized || tokens[index + 1]?.isCapitalized;
       if (isBodyText && !previous.isPunctuation && !isInLongerName) token.isName = true;
-      if (!previous.isCapitalized) features.nameStems.push(stem);
+      if (!previous.isCapitalized) nameStems.push(stem);
     } else if (previous.word === 'the' && tokens[index + 1]?.word !== 'of') {
-      features.definiteStems.push(stem);
+      definiteStems.push(stem);
     }
   }
-  return features;
+  return {
+    stems,
+    definiteStems,
+    nameStems,
+    cues,
+    isFirstPerson,
+    isSecondPerson,
+    hasNumber,
+    isNarrative,
+  };
 }
 
 export function extractFeatures(

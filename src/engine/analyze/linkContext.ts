@@ -47,17 +47,20 @@ export function linkContext(
     const { index } = unit;
     unit.isRepeated = keys.has(unit.key);
     keys.add(unit.key);
-    for (const stem of unit.stems) {
+    unit.stems.forEach((stem) => {
       const mentions = mentionsByStem.get(stem);
       if (subjectStems.has(stem)) unit.namesSubject = true;
       else if (!mentions)
         mentionsByStem.set(stem, { firstIndex: index, lastIndex: index });
       else if (mentions.lastIndex < index) {
-        if (!titleStems.has(stem) && refersBack(unit, stem, index - mentions.firstIndex))
-          unit.references.push({ ...mentions });
+        if (refersBack(unit, stem, index - mentions.firstIndex) && !titleStems.has(stem))
+          unit.references.push({
+            firstIndex: mentions.firstIndex,
+            lastIndex: mentions.lastIndex,
+          });
         mentions.lastIndex = index;
       }
-    }
+    });
     unit.nameStems = unit.nameStems.filter((stem) => !subjectStems.has(stem));
   }
 }
