@@ -16,6 +16,13 @@ describe('Markdown titles', () => {
       'Seeds for spring',
     ],
     ['TOML', '+++\ntitle = "Seeds"\n+++', 'Seeds'],
+    ['a title with emphasis', '---\ntitle: Seeds in *May*\n---', 'Seeds in May'],
+    ['a title with an operator', '---\ntitle: A bed of 2 * 3\n---', 'A bed of 2 * 3'],
+    [
+      'an MDX export',
+      "export const meta = {\n  views: 4,\n  title: 'A gardener\\'s year',\n}",
+      "A gardener's year",
+    ],
     ['a first-level heading', '# Seeds', 'Seeds'],
     ['a Notion export', '# Seeds\n\nCreated: March 3, 2024\nTags: garden', 'Seeds'],
     [
@@ -47,6 +54,23 @@ describe('Markdown text', () => {
     ],
     ['inline HTML', '<p>Sow <a href="/b">the <b>beans</b></a> in May.</p>'],
     ['an MDX component', '<Intro>\n\nSow the beans in <Month>May</Month>.\n\n</Intro>'],
+    ['an MDX comment', 'Sow the *beans* in May.\n\n{/* more */}'],
+    [
+      'an MDX import of several lines',
+      "import {\n  Bed,\n} from './bed'\n\nSow the *beans* in May.",
+    ],
+    [
+      'an empty component of several lines',
+      'Sow the *beans* in May.\n\n<Photo\n  alt="Beans. Tall ones."\n  size={{ width: 4 }}\n/>',
+    ],
+    [
+      'a tag with an expression',
+      '<span\n  style={{ margin: 0 }}\n>Sow the beans in May.</span>',
+    ],
+    ['a custom element', '<tip-box>\n\tSow the *beans* in May.\n</tip-box>'],
+    ['a footnote component', 'Sow the beans<Footnote>Runner beans.</Footnote> in May.'],
+    ['Pandoc attributes', 'Sow the beans in May.\n\n![](a.png){width="40%"}'],
+    ['a WordPress shortcode', '[pullquote side="a"]Sow the *beans* in May.[/pullquote]'],
     ['a comment', 'Sow the beans <!-- not\n\npeas --> in May.'],
     ['entities', 'Sow&nbsp;the b&#101;ans in May.'],
     ['a footnote', 'Sow the beans[^1] in May.\n\n[^1]: Runner beans.'],
@@ -65,6 +89,8 @@ describe('Markdown text', () => {
     ['arithmetic', 'The bed is 2*3*4 feet.'],
     ['approximate numbers', 'Wait ~5 days (or~6).'],
     ['a bare URL', 'See https://example.org/a_b_c?x=1&y=2 today.'],
+    ['comparisons', 'Sow when soil <ten degrees warms to air >ten degrees.'],
+    ['a line that opens with "export"', 'export default rates fell in May.'],
     ['a generic type', 'It returns List<String> values.'],
   ])('keeps %s', (_, sentence) => {
     expect(parseSentences(`# Seeds\n\n${sentence}`)).toEqual([sentence]);
@@ -92,6 +118,20 @@ describe('Markdown structure', () => {
     expect(parseSource('# Seeds\n\n### Tip 2: Water less').blocks).toEqual([
       { kind: 'heading', depth: 3, isOrdered: true, sentences: ['Water less'] },
     ]);
+  });
+
+  test.each([
+    ['4. Dig and 5. Rake', 'Dig and Rake'],
+    ['Myth #2: Seeds need feeding', 'Myth: Seeds need feeding'],
+    ['...most seeds are sown too deep', 'most seeds are sown too deep'],
+  ])('reads the heading "%s" as "%s"', (heading, expected) => {
+    expect(describeBlocks(`# Seeds\n\n## ${heading}`)).toEqual([`heading: ${expected}`]);
+  });
+
+  test('keeps the text after an export in a code block', () => {
+    expect(
+      parseSentences(`# Seeds\n\n\`\`\`\nexport const a = 1\n\`\`\`\n${BODY}`)
+    ).toEqual([BODY]);
   });
 
   test('keeps a count in a heading', () => {

@@ -5,6 +5,8 @@ import { parseSentences } from './helpers';
 
 const SEED = 20_000;
 const TOKENS = [
+  '<Photo a={',
+  'export const a = {\n',
   'word ',
   'Word ',
   'so we ',

@@ -17,15 +17,17 @@ const EXCLAIMED_TITLE_PATTERN =
 /** A line that joins two examples. */
 const CONNECTOR_PATTERN = /^(?:or|and|but|also|like|versus|vs\.?|for example):$/i;
 const QUOTATION_PATTERN = /^["“][^"“”]{20,}["”]$/;
+/** An ellipsis that continues the text before a heading, and a final colon. */
+const HEADING_AFFIX_PATTERN = /^(?:\.{3,}|…) ?| ?[:：]$/g;
 
-/** Converts `block` to a heading without its number or final colon. */
+/** Converts `block` to a heading without its number, opening ellipsis or final colon. */
 export function createHeading(block: DraftBlock, depth: number): DraftBlock {
   const text = removeNumberLabel(block.text);
   const isOrdered = block.isOrdered || text !== block.text;
   return {
     kind: 'heading',
     depth,
-    text: text.replace(/ ?[:：]$/, ''),
+    text: text.replace(HEADING_AFFIX_PATTERN, ''),
     ...(isOrdered && { isOrdered }),
   };
 }

@@ -7,7 +7,6 @@ import { createHeading } from '../layout/headings';
 import { readLines, type Line } from '../layout/lines';
 import { collapseWhitespace } from '../normalizeText';
 import { endsWithTerminator } from '../textShape';
-import { createLexer } from './createLexer';
 import { readInline } from './inline';
 
 /** A longer line that ends a sentence is a paragraph typed with a single newline. */
@@ -148,12 +147,8 @@ function readTokens(tokens: Token[], container: Container, reader: Reader): void
 }
 
 /** Lexes block structure first; `readInline` lexes only the blocks that contain markup. */
-export function readBlocks(markdown: string): DraftBlock[] {
-  const reader: Reader = { lexer: createLexer(), blocks: [], followsImage: false };
-  readTokens(
-    reader.lexer.blockTokens(markdown, []),
-    { kind: 'paragraph', depth: 0 },
-    reader
-  );
+export function readBlocks(markdown: string, lexer: Lexer): DraftBlock[] {
+  const reader: Reader = { lexer, blocks: [], followsImage: false };
+  readTokens(lexer.blockTokens(markdown, []), { kind: 'paragraph', depth: 0 }, reader);
   return reader.blocks;
 }

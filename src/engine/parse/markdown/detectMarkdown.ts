@@ -21,6 +21,7 @@ const SYNTAX_PATTERNS: [trigger: string, pattern: RegExp][] = [
   ['</', /<\/(?:p|div|a|b|i|em|strong|span|li|h[1-6]|aside|blockquote|[A-Z]\w+)>/],
   ['<br', /<br ?\/?>/],
   ['<!--', /-->/],
+  ['export const ', /^export const \w+ = \{/m],
   ['{%', /\{%[^{}]*%\}/],
   ['{#', /\]\{#/],
   ['{{', /\{\{[<%]/],

@@ -1,5 +1,6 @@
 import { BULLET_SYMBOLS } from '../layout/lines';
 import { convertHtmlBlocks, REMOVED_CONTENT } from './html';
+import { removeMdxSyntax } from './mdx';
 
 interface Rewrite {
   /** `pattern` runs only on text that contains this substring. */
@@ -20,17 +21,22 @@ const REWRITES: Rewrite[] = [
     replacement: REMOVED_CONTENT,
   },
   { trigger: '$$', pattern: /^\$\$\n[^$]*\$\$$/gm, replacement: REMOVED_CONTENT },
-  // Liquid and Hugo tags, and Kramdown attributes
+  // Liquid and Hugo tags, and Kramdown and Pandoc attributes
   {
     trigger: '{',
     pattern:
-      /\{%[^{}]*(?:\{\{[^{}]*\}\}[^{}]*)*%\}|\{\{[^{}]*\}\}|\{(?::|#|\.[a-z])[^{}\n]*\}/g,
+      /\{%[^{}]*(?:\{\{[^{}]*\}\}[^{}]*)*%\}|\{\{[^{}]*\}\}|\{(?:[:#]|\.[a-z]|[a-z]+=)[^{}\n]*\}/g,
     replacement: '',
   },
   // Directives: ":quote[text]"
   { trigger: '[', pattern: /(?<!\S):{1,3}[a-z]+\[([^[\]]*)\]/g, replacement: '$1' },
-  // MDX imports and admonition fences
-  { trigger: 'import ', pattern: /^import .* from ['"].*$/gm, replacement: '' },
+  // WordPress shortcodes that enclose text
+  {
+    trigger: '[/',
+    pattern: /\\?\[([a-z_]+)(?: [^[\]\n]*)?\]([^[\n]*?)\\?\[\/\1\\?\]/g,
+    replacement: '$2',
+  },
+  // Admonition fences
   { trigger: ':::', pattern: /^:::.*$/gm, replacement: '' },
   { trigger: '!!! ', pattern: /^!!! \w+(?: ".*")?$/gm, replacement: '' },
   // Callout headers
@@ -79,7 +85,7 @@ export function rewriteExtensions(text: string): string {
   const standardText = REWRITES.reduce(
     (result, { trigger, pattern, replacement }) =>
       result.includes(trigger) ? result.replace(pattern, replacement) : result,
-    escapedText
+    removeMdxSyntax(escapedText)
   );
   return convertHtmlBlocks(standardText)
     .replace(SYMBOL_BULLET_PATTERN, '$1- ')

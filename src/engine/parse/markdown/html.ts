@@ -17,6 +17,7 @@ function createElementPattern(tags: string): RegExp {
 const NON_PROSE_PATTERN = createElementPattern(
   'script|style|pre|table|figure|figcaption|iframe|svg|video|audio|form|nav|head'
 );
+const FOOTNOTE_PATTERN = createElementPattern('footnote|fntext|sidenote|marginnote');
 const QUOTATION_PATTERN = createElementPattern('blockquote|aside');
 const HEADING_PATTERN = createElementPattern('h[1-6]');
 const BLOCK_TAG_PATTERN = new RegExp(
@@ -38,20 +39,23 @@ function convertQuotation(content: string): string {
   return `\n\n${lines.map((line) => `> ${line.trim()}`).join('\n')}\n\n`;
 }
 
-/** Removes the tags of MDX components, which are capitalised and, unlike "<T>", closed. */
+/** Removes the tags of components, which are capitalised or hyphenated and, unlike "<T>", closed. */
 function removeComponentTags(text: string): string {
-  const closingTags = new Set(text.match(/<\/[A-Z]\w*>/g));
+  const closingTags = new Set(text.match(/<\/(?:[A-Z]|[a-z]+-)[\w-]*>/g));
   if (closingTags.size === 0) return text;
-  return text.replace(/<\/?([A-Z]\w*)(?:\s[^<>]*)?>/g, (tag, name: string) =>
-    closingTags.has(`</${name}>`) ? '' : tag
+  return text.replace(
+    /<\/?([\w-]+)(?:\s[^<>]*)?>(?:(\n)[ \t]+)?/g,
+    (tag, name: string, newline = '') => (closingTags.has(`</${name}>`) ? newline : tag)
   );
 }
 
 /** Rewrites block-level HTML as Markdown. Inline tags are left to the lexer. */
 export function convertHtmlBlocks(text: string): string {
   if (!text.includes('</') && !text.includes('<hr')) return text;
-  return removeComponentTags(text)
+  const proseText = text
     .replace(NON_PROSE_PATTERN, REMOVED_CONTENT)
+    .replace(FOOTNOTE_PATTERN, '');
+  return removeComponentTags(proseText)
     .replace(
       HEADING_PATTERN,
       (_, tag: string, content: string) =>

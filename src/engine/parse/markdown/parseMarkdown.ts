@@ -1,9 +1,11 @@
 import type { Draft, DraftBlock } from '../draft';
 import { readBlocks } from './blocks';
+import { createLexer } from './createLexer';
 import { hasMarkdownSyntax } from './detectMarkdown';
-import { decodeEntities } from './entities';
 import { rewriteExtensions } from './extensions';
 import { extractFrontMatter } from './frontMatter';
+import { readInline } from './inline';
+import { findExportedTitle } from './mdx';
 
 /** An opening heading is the title unless it is the first of several equal sections. */
 function hasTitleHeading(
@@ -22,11 +24,9 @@ function hasTitleHeading(
 export function parseMarkdown(text: string): Draft | null {
   if (!hasMarkdownSyntax(text)) return null;
   const { title, body } = extractFrontMatter(text);
-  const frontMatterTitle = decodeEntities(title).replace(
-    /`|\*\*|<\/?(?:em|i|b|code|br)>/g,
-    ''
-  );
-  const blocks = readBlocks(rewriteExtensions(body));
+  const lexer = createLexer();
+  const frontMatterTitle = readInline(title || findExportedTitle(body), lexer).text;
+  const blocks = readBlocks(rewriteExtensions(body), lexer);
   return hasTitleHeading(blocks, frontMatterTitle)
     ? { title: blocks[0].text, sourceKind: 'markdown', blocks: blocks.slice(1) }
     : { title: frontMatterTitle || null, sourceKind: 'markdown', blocks };
