@@ -50,9 +50,16 @@ const REWRITES: Rewrite[] = [
   },
   {
     trigger: '<sup',
-    pattern: /<sup[^<>]*>(?:<a [^<>]*>\[?\d+\]?<\/a>|\[\d+\](?:\([^()]*\))?)<\/sup>/g,
+    pattern:
+      /<sup[^<>]*>(?:<a [^<>]*>\[?[\d*]+\]?<\/a>|(?:\[\d+\](?:\([^()]*\))?,?)+)<\/sup>/g,
     replacement: '',
   },
+  {
+    trigger: '<sup',
+    pattern: / ?\[<sup>\d+<\/sup>\]\([^()]*\)|(?<=[.,!?”])<sup>\d+<\/sup>/g,
+    replacement: '',
+  },
+  { trigger: '](#', pattern: /(?<=\S)\[\[?\d{1,2}\]?\]\(#[^()]*\)/g, replacement: '' },
   // Embeds, wiki links, highlights and block identifiers
   { trigger: '![[', pattern: /!\[\[[^[\]\n]+\]\]/g, replacement: '![]()' },
   {
