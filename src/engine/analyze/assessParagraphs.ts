@@ -49,7 +49,7 @@ export function demoteAttributions(units: Unit[]): void {
       .slice(Math.max(0, unit.index - MAX_EPIGRAPH_UNIT_COUNT), unit.index)
       .filter(({ blockIndex }) => blockIndex === unit.blockIndex - 1);
     const [first] = paragraph;
-    const isMotto = first?.index === 0 && paragraph.length === 1;
+    const isMotto = first?.index === 0 && paragraph.length === 1 && !first.needsNext;
     if (!first?.isBlockStart || !(isMotto || /^["“]/.test(first.text))) continue;
     for (const quoted of paragraph)
       Object.assign(quoted, {

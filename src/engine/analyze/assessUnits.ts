@@ -1,45 +1,30 @@
 import type { Block } from '../parse/types';
-import { terminate, trimSeparator } from '../text/sentenceCase';
+import { isTerminated, terminate, trimSeparator } from '../text/sentenceCase';
 import {
   demoteAttributions,
   demoteSignOff,
   linkEnclosures,
   linkListItems,
 } from './assessParagraphs';
+import { assessQuotations } from './assessQuotations';
+import { hasOpenEnding } from './hasOpenEnding';
 import {
   BACK_MATTER_HEADING_PATTERN,
-  EXPLETIVE_IT_PATTERN,
   POSTSCRIPT_HEADING_PATTERN,
 } from './lexicon/patterns';
 import { isProhibitedItem } from './isProhibitedItem';
-import { getRatio } from './outline/segments';
+import { needsPrevious } from './needsPrevious';
 import { getLinkRatio, getQuality } from './quality';
 import type { SentenceRole, Unit } from './types';
 
-/** A lead-in that ends with one of these words is not a sentence without its list. */
-const OPEN_ENDING_PATTERN =
-  /\b(?:is|are|was|were|be|to|by|of|for|with|as|like|that|will|can|should|must|may|including|includes?|included|following|follows|this|these|example|say|says|said|wrote|writes|it|we|you|they|and|or|on|in|about|if|when|because|have|has|need|from|below|here)$/i;
 /** A line that the next one completes, with no colon between them. */
 const UNFINISHED_PATTERN = /,$| (?:as|like|is|are|that|the|an?|including|says?|said)$/;
-/** A lead-in after which the next paragraph is someone else's words. */
-const ATTRIBUTION_PATTERN =
-  /\b(?:quot\w+|says|said|writes|wrote|puts? it|according to|excerpt|tweet\w*|words of)\b[^.]*:$/i;
 const POINTING_PATTERN =
   /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|look(?:s|ed)? like.{0,30}):$/;
 const BACK_MATTER_START_RATIO = 0.7;
 const CLOSING_START_RATIO = 0.92;
-/** "Once you do," omits the verb phrase of the sentence before it. */
-const ELLIPTICAL_OPENING_PATTERN =
-  /^(?:Once|If|When|Until|Unless) (?:not|(?:you|we|I|they) (?:do|don['’]t|did|can|can['’]t|have|are)),/;
-/** "Who never documents anything." continues a noun of the sentence before it. */
-const RELATIVE_CLAUSE_PATTERN = /^(?:Who [^?]*|Where the [^,?]*)$/;
-/** "Honesty is." omits the predicate of the sentence before it. */
-const ELLIPTICAL_ENDING_PATTERN =
-  /^(?!.*\b(?:what|how|who|where|why|as|than|whatever)\b).* (?:is|are|does|isn['’]t|aren['’]t)\.$/i;
-const MODAL_ENDING_PATTERN = /\b(?:will|would|could|to|you):$/;
-const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
-const MAX_FRAGMENT_WORD_COUNT = 8;
-const MAX_BARE_ITEM_WORD_COUNT = 3;
+const ELLIPSIS_ENDING_PATTERN = /(?:\.\.\.|…)$/;
+const MAX_TRAILING_WORD_COUNT = 8;
 const MAX_SIGNPOST_WORD_COUNT = 26;
 
 export function endsWithColon({ text }: Unit): boolean {
@@ -49,7 +34,14 @@ export function endsWithColon({ text }: Unit): boolean {
 /** The text of a colon's lead-in as a sentence, or null when it needs its list. */
 export function closeLeadIn(text: string): string | null {
   const clause = trimSeparator(text);
-  return OPEN_ENDING_PATTERN.test(clause.slice(-12)) ? null : terminate(clause);
+  return hasOpenEnding(clause) ? null : terminate(clause);
+}
+
+/** "Thanks to the rain, we saved water" gives a cause and thanks nobody. */
+function isCausalThanks({ tokens }: Unit): boolean {
+  if (tokens[0]?.word !== 'thanks' || tokens[1]?.word !== 'to') return false;
+  const commaIndex = tokens.findIndex(({ word }) => word === ',');
+  return commaIndex > 0 && tokens[commaIndex + 1]?.classes.subjectPronoun === true;
 }
 
 function getRole({ cues, isImperative, isNarrative, hasNumber }: Unit): SentenceRole {
@@ -80,36 +72,6 @@ function hasLostSequel(unit: Unit, next: Unit | undefined, blocks: Block[]): boo
   return pointsAtObject || blocks[unit.blockIndex].precedesRemovedContent === true;
 }
 
-function needsPrevious(
-  unit: Unit,
-  previous: Unit,
-  block: Block,
-  leadIn: Unit | null
-): boolean {
-  if (unit.dependency === 1 || previous.kind === 'label') return true;
-  if (ELLIPTICAL_OPENING_PATTERN.test(unit.standaloneText)) return true;
-  if (unit.tokens.at(-1)?.classes.auxiliary && ELLIPTICAL_ENDING_PATTERN.test(unit.text))
-    return true;
-  if (RELATIVE_CLAUSE_PATTERN.test(unit.standaloneText)) return true;
-  // A later "it is easy to" does not make an opening "It" impersonal.
-  if (
-    /^It\b/.test(unit.standaloneText) &&
-    EXPLETIVE_IT_PATTERN.exec(unit.standaloneText)?.index !== 0 &&
-    previous.kind === 'sentence'
-  )
-    return true;
-  // After "Participants will:", an item that looks like a command completes the lead-in.
-  if (leadIn && unit.isBlockStart && MODAL_ENDING_PATTERN.test(leadIn.text)) return true;
-  // In "Selling food? Keep it fresh." the question is the answer's condition.
-  if (previous.isQuestion && previous.isFragment && !unit.isBlockStart) return true;
-  if (unit.isImperative || unit.isEnumerated) return false;
-  if (!unit.isListItem || !unit.isBlockStart)
-    return unit.isFragment && unit.size.wordCount <= MAX_FRAGMENT_WORD_COUNT;
-  if (leadIn)
-    return unit.isFragment || LIST_CONTINUATION_PATTERN.test(block.sentences[0]);
-  return unit.isFragment && unit.size.wordCount <= MAX_BARE_ITEM_WORD_COUNT;
-}
-
 function needsNext(unit: Unit, next: Unit | undefined): boolean {
   if (
     unit.kind === 'label' ||
@@ -124,8 +86,8 @@ function needsNext(unit: Unit, next: Unit | undefined): boolean {
     unit.size.wordCount <= MAX_SIGNPOST_WORD_COUNT;
   const trailsIntoNext =
     unit.isBlockEnd &&
-    /(?:\.\.\.|…)$/.test(unit.text) &&
-    (next.isListItem || unit.size.wordCount <= MAX_FRAGMENT_WORD_COUNT);
+    ELLIPSIS_ENDING_PATTERN.test(unit.text.slice(-3)) &&
+    (next.isListItem || unit.size.wordCount <= MAX_TRAILING_WORD_COUNT);
   return (
     isSignpost ||
     trailsIntoNext ||
@@ -133,71 +95,77 @@ function needsNext(unit: Unit, next: Unit | undefined): boolean {
   );
 }
 
+function isBackMatterHeading({ text, key, cues }: Unit, isInTail: boolean): boolean {
+  return (
+    BACK_MATTER_HEADING_PATTERN.test(text) ||
+    (isInTail &&
+      (cues.has('boilerplate') ||
+        key === 'notes' ||
+        POSTSCRIPT_HEADING_PATTERN.test(text)))
+  );
+}
+
+/** Sets each unit's `role`. Everything under a heading of references or credits is boilerplate. */
+function assignRoles(units: Unit[], blocks: Block[]): void {
+  let backMatterDepth = Infinity;
+  for (const unit of units) {
+    const { depth } = blocks[unit.blockIndex];
+    // A table of contents near the start may be the parent of the real sections.
+    const isInTail = unit.index > units.length * BACK_MATTER_START_RATIO;
+    if (unit.kind === 'heading' && (depth <= backMatterDepth || !isInTail))
+      backMatterDepth = isBackMatterHeading(unit, isInTail) ? depth : Infinity;
+    if (isCausalThanks(unit)) unit.cues.delete('boilerplate');
+    unit.role = backMatterDepth < Infinity ? 'boilerplate' : getRole(unit);
+  }
+}
+
+/** True for a caption of removed content, a remark on it, or a lead-in to it with no colon. */
+function belongsToRemovedContent(unit: Unit, blocks: Block[]): boolean {
+  const isParagraphEnd = unit.isBlockEnd && !unit.isListItem && unit.kind === 'sentence';
+  const followsContent =
+    unit.isBlockStart && blocks[unit.blockIndex - 1]?.precedesRemovedContent;
+  if (followsContent && (unit.dependency === 1 || (isParagraphEnd && unit.isFragment)))
+    return true;
+  return (
+    isParagraphEnd &&
+    blocks[unit.blockIndex].precedesRemovedContent === true &&
+    !isTerminated(unit.text)
+  );
+}
+
+/** Sets the `quality` and `needsNext` of a sentence or a label from what surrounds it. */
+function assessContext(unit: Unit, units: Unit[], blocks: Block[]): void {
+  const next: Unit | undefined = units[unit.index + 1];
+  // A link in the last lines is mostly a promotion.
+  if (
+    unit.index >= units.length * CLOSING_START_RATIO &&
+    getLinkRatio(unit, blocks[unit.blockIndex]) > 0
+  )
+    unit.quality *= 0.5;
+  const trailsIntoHeading =
+    next?.kind === 'heading' && ELLIPSIS_ENDING_PATTERN.test(unit.text);
+  if (trailsIntoHeading || belongsToRemovedContent(unit, blocks)) unit.quality *= 0.2;
+  if (endsWithColon(unit) && hasLostSequel(unit, next, blocks)) detachLeadIn(unit);
+  unit.needsNext = needsNext(unit, next);
+}
+
 /** Sets each unit's role, quality and links to its neighbours, in place. */
 export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): void {
-  // The depth of the heading of the references or credits that the unit is under.
-  let backMatterDepth = Infinity;
-  let leadIn: Unit | null = null;
-  let heading: Unit | null = null;
-  let isQuoted = false;
-  // Some authors indent their own text as a block quotation.
-  const isMostlyQuotation =
-    getRatio(units, ({ blockIndex }) => blocks[blockIndex].kind === 'quotation') > 0.5;
-  units.forEach((unit, index) => {
-    const block = blocks[unit.blockIndex];
-    const previous = units[index - 1];
-    const next = units[index + 1];
-    // A table of contents near the start may be the parent of the real sections.
-    const isInTail = index > units.length * BACK_MATTER_START_RATIO;
-    if (unit.kind === 'heading' && (block.depth <= backMatterDepth || !isInTail)) {
-      backMatterDepth =
-        BACK_MATTER_HEADING_PATTERN.test(unit.text) ||
-        (isInTail &&
-          (unit.cues.has('boilerplate') ||
-            unit.key === 'notes' ||
-            POSTSCRIPT_HEADING_PATTERN.test(unit.text)))
-          ? block.depth
-          : Infinity;
-    }
-    unit.role = backMatterDepth < Infinity ? 'boilerplate' : getRole(unit);
-    unit.quality = getQuality(unit, block, isSpeech);
-    if (unit.kind === 'heading') {
-      heading = unit;
-      return;
-    }
-    // A link in the last lines is mostly a promotion.
-    if (index >= units.length * CLOSING_START_RATIO && getLinkRatio(unit, block) > 0)
-      unit.quality *= 0.5;
-
-    if (!unit.isListItem) leadIn = null;
-    else if (previous && !previous.isListItem)
-      leadIn = endsWithColon(previous) ? previous : null;
-    if (unit.isBlockStart)
-      isQuoted =
-        (block.kind === 'quotation' && !isMostlyQuotation) ||
-        (block.kind === 'paragraph' &&
-          previous?.kind === 'sentence' &&
-          endsWithColon(previous) &&
-          ATTRIBUTION_PATTERN.test(previous.text));
-    unit.isQuoted = isQuoted || block.kind === 'quotation';
-    if (isQuoted) unit.quality *= 0.3;
-    const followsRemovedContent =
-      unit.isBlockStart && blocks[unit.blockIndex - 1]?.precedesRemovedContent;
-    const isCaption =
-      unit.isFragment && unit.isBlockEnd && !unit.isListItem && unit.kind === 'sentence';
-    if (followsRemovedContent && (unit.dependency === 1 || isCaption))
-      unit.quality *= 0.2;
-    unit.needsPrevious =
-      index > 0 &&
-      unit.kind === 'sentence' &&
-      (isQuoted ||
-        needsPrevious(unit, previous, block, leadIn) ||
-        isProhibitedItem(unit, leadIn ?? heading));
-    if (endsWithColon(unit) && hasLostSequel(unit, next, blocks)) detachLeadIn(unit);
-    unit.needsNext = needsNext(unit, next);
-  });
-  linkEnclosures(units);
+  assignRoles(units, blocks);
+  for (const unit of units) {
+    unit.quality = getQuality(unit, blocks[unit.blockIndex], isSpeech);
+    if (unit.kind !== 'heading') assessContext(unit, units, blocks);
+  }
   linkListItems(units, blocks);
+  for (const unit of units) {
+    if (unit.index === 0 || unit.kind !== 'sentence') continue;
+    const leadIn = unit.parent && endsWithColon(unit.parent) ? unit.parent : null;
+    unit.needsPrevious =
+      needsPrevious(unit, units[unit.index - 1], blocks[unit.blockIndex], leadIn) ||
+      isProhibitedItem(unit, units[unit.headingIndex] ?? null);
+  }
+  linkEnclosures(units);
+  assessQuotations(units, blocks);
   if (isSpeech) return;
   demoteAttributions(units);
   demoteSignOff(units);

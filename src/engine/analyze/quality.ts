@@ -1,6 +1,8 @@
 import type { Block } from '../parse/types';
-import { TECHNICAL_TOKEN_PATTERN } from './lexicon/patterns';
+import { parsePhrases } from '../text/wordList';
+import { SUMMARY_LABEL_PATTERN, TECHNICAL_TOKEN_PATTERN } from './lexicon/patterns';
 import type { Unit } from './types';
+import type { Token } from './vocabulary';
 
 const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
 const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
@@ -9,17 +11,28 @@ const MARKUP_PATTERN =
   /<\/?[A-Za-z][^>]{0,80}>|\][([]|\{\w+\}|; ?\}|\) ?\{|\*\*|```|\{[{%]|=[{"]|\/>|<[A-Z][a-z]|↩|&#\d+;|^#+ | \.$/;
 const EMAIL_PATTERN = /\w@\w+\.\w/;
 const HESITATION_PATTERN = /\b(?:[Uu]h|[Uu]mm)\b/;
-const DIRECTION_PATTERN = /(?<!\b(?:and|or|from)) (?:above|below)[,):]|\((?:\w+, )?see /;
-/** "Let's look at the data" only announces the content. */
-const PREVIEW_PATTERN =
-  /^(?:Let(?:['’]s| us) (?!say|face|not|be )|This is an? (?:post|story|article) about )/;
-const FOOTNOTE_PATTERN = /^(?:[(*†]|\d: )/;
+const CROSS_REFERENCE_PATTERN = /\((?:\w+, )?see /;
+const INTENTIONS = String.raw`Let(?:['’]s| us| me)|(?:I|We)(?:['’]ll| will| want(?:ed)? to|['’]d like to|(?:['’]m| am|['’]re) going to)`;
+const PRESENTATION_VERBS = parsePhrases(`talk, write about, discuss, describe, cover,
+  explain, show you, tell you, explore, examine, dissect, outline, highlight, go over,
+  go through, walk through, break (?:\\w+ )?down, dive, dig, look at, have a look, recap`);
+/** "Let's look at the data" and "I'll describe the method" only announce the content. */
+const PREVIEW_PATTERN = new RegExp(
+  `^(?:(?:${INTENTIONS}) (?:\\w+ )?(?:${PRESENTATION_VERBS.join('|')})\\b` +
+    `|Let['’]s (?:see|start|begin|get started)\\b|This is an? (?:post|story|article) about )`
+);
+/** A link on "here" or "this guide" points at something that the output does not have. */
+const POINTING_LINK_PATTERN = /^(?:here|this|these)\b|\b(?:here|this|these)$/i;
+/** Before "above" or "below", these words show a position: "over and above", "from below". */
+const POSITION_MARKERS = new Set(['and', 'or', 'from', 'far', 'well']);
+const FOOTNOTE_PATTERN = /^(?:[(*†]|\d: |\[\d+\])/;
 /** A parenthesis of four or more words. */
 const ASIDE_PATTERN = /\((?:[^\s)]+ ){3}/;
 const FAQ_ENTRY_PATTERN = /^[QA]\d?: /;
-const TRAILING_OFF_PATTERN = /\.\.\.|…|--|[—–-]$/;
+const TRAILING_OFF_PATTERN = /\.\.\.|…|[—–-]$/;
 /** "Repeat step 4" needs the author's numbering, which the output does not keep. */
-const NUMBERED_REFERENCE_PATTERN = /. (?:step|option|tip|point|item|rule)s? #?\d\b(?!:)/i;
+const NUMBERED_REFERENCE_PATTERN =
+  /. (?:step|option|tip|point|item|rule)s? #?\d\d?\b(?!:)|\b(?:figure|table|equation|section) \(?\d/i;
 const COMFORTABLE_WORD_COUNT = 26;
 
 /** False for text that is only emoji, symbols, URLs, handles or hashtags. */
@@ -29,8 +42,37 @@ export function hasWords(text: string): boolean {
 
 export function getLinkRatio(unit: Unit, block: Block): number {
   const links = block.linkTexts?.filter((linkText) => unit.text.includes(linkText)) ?? [];
-  if (links.some((linkText) => /^(?:here|this)\b/i.test(linkText))) return 1;
   return links.join('').length / unit.text.length;
+}
+
+/** A sentence that exists for its link says little once the URL is removed. */
+function getLinkFactor(unit: Unit, block: Block): number {
+  const { text, isFragment, isListItem } = unit;
+  const linkRatio = getLinkRatio(unit, block);
+  if (linkRatio === 0) return 1;
+  const isPointing = block.linkTexts?.some(
+    (linkText) => text.includes(linkText) && POINTING_LINK_PATTERN.test(linkText)
+  );
+  if (isPointing) return 0.2;
+  if (isFragment && !isListItem) return 0.3;
+  return linkRatio > 0.7 ? 0.35 : 1;
+}
+
+/** "The gif below shows" points into the document. "Below the surface" and "above all" do not. */
+function isDirection(token: Token, index: number, tokens: Token[]): boolean {
+  if (token.word !== 'above' && token.word !== 'below') return false;
+  if (POSITION_MARKERS.has(tokens[index - 1]?.word)) return false;
+  const next: Token | undefined = tokens[index + 1];
+  if (!next || next.isPunctuation || next.classes.preposition) return true;
+  return next.isVerb && !next.classes.nounOrVerb;
+}
+
+function isPointer({ cues, tokens, text }: Unit): boolean {
+  return (
+    cues.has('pointer') ||
+    (cues.has('visual') &&
+      (tokens.some(isDirection) || CROSS_REFERENCE_PATTERN.test(text)))
+  );
 }
 
 /** See `Unit.quality`. `unit.role` must be set. */
@@ -39,16 +81,19 @@ export function getQuality(unit: Unit, block: Block, isSpeech: boolean): number 
   if (unit.role === 'boilerplate' || (unit.stems.length === 0 && !hasWords(text)))
     return 0;
   if (MARKUP_PATTERN.test(text) || HESITATION_PATTERN.test(text)) return 0;
+  if (unit.kind === 'label' && SUMMARY_LABEL_PATTERN.test(text)) return 0;
   if (unit.kind !== 'sentence') return 1;
   let quality = Math.min(1, COMFORTABLE_WORD_COUNT / size.wordCount);
-  if (cues.has('pointer') || DIRECTION_PATTERN.test(text)) quality *= 0.2;
-  if (!isSpeech && PREVIEW_PATTERN.test(unit.standaloneText)) quality *= 0.34;
+  if (isPointer(unit)) quality *= 0.2;
+  if (!isSpeech && PREVIEW_PATTERN.test(unit.standaloneText)) quality *= 0.3;
   if (cues.has('stageDirection')) quality *= isSpeech ? 0.3 : 0.7;
   if (cues.has('disfluency')) quality *= isSpeech ? 0.5 : 0.9;
   if (cues.has('announcement')) quality *= 0.7;
   if (TECHNICAL_TOKEN_PATTERN.test(text))
     quality *= hasWords(text) && !EMAIL_PATTERN.test(text) ? 0.45 : 0;
-  if (TRAILING_OFF_PATTERN.test(text)) quality *= isSpeech ? 0.3 : 0.45;
+  // In writing, "--" is a dash.
+  if (TRAILING_OFF_PATTERN.test(text) || (isSpeech && text.includes('--')))
+    quality *= isSpeech ? 0.3 : 0.45;
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
   if (FAQ_ENTRY_PATTERN.test(text)) quality *= 0.2;
   if (cues.has('signpost') && block.precedesRemovedContent) quality *= 0.3;
@@ -57,6 +102,5 @@ export function getQuality(unit: Unit, block: Block, isSpeech: boolean): number 
   else if (ASIDE_PATTERN.test(text)) quality *= 0.75;
 
   if (unit.hasNumber && NUMBERED_REFERENCE_PATTERN.test(text)) quality *= 0.3;
-  if (block.linkTexts && getLinkRatio(unit, block) > 0.7) quality *= 0.35;
-  return quality;
+  return block.linkTexts ? quality * getLinkFactor(unit, block) : quality;
 }

@@ -1,6 +1,7 @@
 import { parsePhrases } from '../../text/wordList';
 
 const toAlternation = (list: string): string => parsePhrases(list).join('|');
+const createUnion = (sources: string[]): RegExp => new RegExp(sources.join('|'), 'i');
 
 /** Connectives that can be removed with or without a following comma. */
 const BARE_CONNECTIVES = toAlternation(`and so, and then, and yet, but then, and, but,
@@ -12,11 +13,15 @@ const BARE_CONNECTIVES = toAlternation(`and so, and then, and yet, but then, and
   in the end(?!-| of), ultimately`);
 /** Connectives that are also ordinary words, so that a comma is required. */
 const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, last,
-  first off, first of all, first, firstly, second off, second of all, second, secondly, third, thirdly, fourth, fourthly, fifth, fifthly, sixth, sixthly, seventh, seventhly, eighth, eighthly, ninth, ninthly, tenth, tenthly, seriously, last but not least, in addition, that said, that being said, after all, indeed, besides,
-  nevertheless, nonetheless, actually, honestly, all right, right, look, oh, again,
-  you know, i mean, in short, in summary, in conclusion, to sum up, overall, all in all,
-  at the same time, on top of that, more importantly, most importantly, naturally,
-  thankfully, obviously, importantly, interestingly, what['’]s more, remember, sadly, personally, for starters, as such, in any case, either way, by the way, to be clear`);
+  first off, first of all, first, firstly, second off, second of all, second, secondly,
+  third, thirdly, fourth, fourthly, fifth, fifthly, sixth, sixthly, seventh, seventhly,
+  eighth, eighthly, ninth, ninthly, tenth, tenthly, seriously, last but not least,
+  in addition, that said, that being said, after all, indeed, besides, nevertheless,
+  nonetheless, actually, honestly, all right, right, look, oh, again, you know, i mean,
+  in short, in summary, in conclusion, to sum up, overall, all in all, at the same time,
+  on top of that, more importantly, most importantly, naturally, thankfully, obviously,
+  importantly, interestingly, what['’]s more, remember, sadly, personally, for starters,
+  as such, in any case, either way, by the way, to be clear`);
 const SUMMARY_LABELS = toAlternation(`main point, (?:the )?bottom line, (?:key )?takeaway,
   (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip`);
 
@@ -25,6 +30,8 @@ export const CONNECTIVE_PATTERN = new RegExp(
   `^(?:(?:${COMMA_CONNECTIVES}), |(?:${BARE_CONNECTIVES}),? |(?:${SUMMARY_LABELS})(?::| ->| →) )+`,
   'i'
 );
+/** The label of a summary or a callout, alone or before its colon. */
+export const SUMMARY_LABEL_PATTERN = new RegExp(`^(?:${SUMMARY_LABELS})(?::|$)`, 'i');
 /** Connectives that qualify or reverse the preceding sentence. */
 export const REVERSAL_PATTERN =
   /\b(?:but|yet|however|instead|that said|unfortunately)\b/i;
@@ -34,30 +41,70 @@ export const ORDINAL_PATTERN =
   /\b(?:first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|finally|last)/i;
 
 const ORDINALS = 'first|second|third|fourth|fifth|sixth|seventh|next|last|final';
-const ITEM_NOUNS = 'thing|tip|step|rule|lesson|habit|point|one';
-/** "The second thing is", "Tip number two:", "Number three,". */
+const ITEM_NOUNS = 'thing|tip|step|rule|lesson|habit|point|one|way(?= is to )';
+/**
+ * "The second thing is", "Tip number two:", "Number three,". "The last thing you want to do
+ * is" is a warning.
+ */
 export const ENUMERATOR_PATTERN = new RegExp(
-  `^(?:(?:the|my|our) (?:${ORDINALS}) (?:${ITEM_NOUNS})(?: (?:to do|you (?:need to|should|can|want to) do))? is(?: to| that)?[,:]? ` +
+  `^(?!the last thing you )(?:(?:the|my|our) (?:${ORDINALS}) (?:${ITEM_NOUNS})(?: (?:to do|you (?:need to|should|can|want to) do))? is(?: to| that)?[,:]? ` +
     `|(?:(?:${ITEM_NOUNS}|mistake|reason)(?: number)?|number) #?(?:one|two|three|four|five|six|seven|\\d{1,2})(?:[:,.]| is(?: to| that)?) )`,
   'i'
 );
 
+/** Up to three words before the clause that an impersonal "it" stands for. */
+const COMPLEMENT = String.raw`(?: (?!\w+ed\b|going\b|about\b)[\w-]+){0,3} (?:to|that|how|when|whether)\b`;
 /** "It" with no referent: "it is easy to", "it turns out", "it takes time to". */
-export const EXPLETIVE_IT_PATTERN =
-  /\bit(?:(?:['’]s| is| was| (?:can|may|might|would|will)(?: \w+)? (?:be|feel|seem|take)| (?:becomes?|became|feels|takes|helps|pays))(?: (?!\w+ed\b|going\b|about\b)[\w-]+){0,3} (?:to|that|how|when|whether)\b| (?:all |really )?(?:comes|boils) down| turns out| turned out| seems| doesn['’]t matter|['’]s been (?:\w+ ){1,3}since)|what it takes|\b(?:makes?|made|making|finds?|found) it \w+ (?:to|for)\b/i;
+export const EXPLETIVE_IT_PATTERN = createUnion([
+  // "It's a trap that works" and "It's how we work" have a referent.
+  String.raw`\bit(?:['’]s| is| was)(?! (?:an?(?! good idea)|the|to|how|when|that) )${COMPLEMENT}`,
+  String.raw`\bit (?:(?:can|may|might|would|will)(?: \w+)? (?:be|feel|seem|take)|becomes?|became|feels|takes|helps|pays)${COMPLEMENT}`,
+  String.raw`\bit (?:(?:all |really )?(?:comes|boils) down|turns out|turned out|seems)`,
+  String.raw`\bit doesn['’]t matter (?:if|whether|how|what|who|where)`,
+  String.raw`\bit['’]s been (?:\w+ ){1,3}since|when it comes to|what it takes`,
+  String.raw`\b(?:makes?|made|making|finds?|found) it \w+ (?:to|for)\b`,
+]);
 
-export const INTRODUCTION_HEADING_PATTERN =
-  /^(?:intro(?:duction)?|background|overview|context|summary|abstract|preface|tl;?dr|the problem|motivation|some (?:background|context))\W*$/i;
-export const CONCLUSION_HEADING_PATTERN =
-  /^(?:(?:in )?(?:conclusions?|summary|closing)|in short|(?:some |a few |a )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks)|lessons? learn(?:ed|t)$|what (?:i|we) learn(?:ed|t)$|wrap(?:ping)?[ -](?:it )?up|(?:\w+ ){0,2}(?:takeaways?|verdict)|(?:now|so) what\W*$|what (?:this|it all) means|(?:the )?bottom line|what['’]?s next|what is next|next steps|(?:looking|moving|going) (?:ahead|forward)|to sum up|the end\W*$|fin\W*$|summing (?:it )?up|recap|conclusi[oó]n|conclusão)\b/i;
+const INTRODUCTION_HEADINGS = toAlternation(`intro(?:duction)?, background, overview,
+  context, summary, abstract, preface, tl;?dr, the problem, motivation,
+  some (?:background|context)`);
+export const INTRODUCTION_HEADING_PATTERN = new RegExp(
+  `^(?:${INTRODUCTION_HEADINGS})\\W*$`,
+  'i'
+);
+const CONCLUSION_HEADINGS = toAlternation(`(?:in )?(?:conclusions?|summary|closing),
+  in short,
+  (?:some |a few |a )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks),
+  lessons? learn(?:ed|t)$, what (?:i|we) learn(?:ed|t)$, wrap(?:ping)?[ -](?:it )?up,
+  (?:\\w+ )?(?:\\w+ )?(?:takeaways?|verdict), (?:now|so) what\\W*$,
+  what (?:this|it all) means, (?:the )?bottom line, what['’]?s next, what is next,
+  next steps, (?:looking|moving|going) (?:ahead|forward), to sum up, the end\\W*$,
+  fin\\W*$, summing (?:it )?up, recap, conclusi[oó]n, conclusão`);
+export const CONCLUSION_HEADING_PATTERN = new RegExp(
+  `^(?:${CONCLUSION_HEADINGS})\\b`,
+  'i'
+);
+const POSTSCRIPT_HEADINGS = toAlternation(`updates?, edit, side ?note, aside, timeline,
+  gallery, troubleshooting, changelog, addendum, postscript, p\\.?s\\.?, appendix \\w+`);
 /** Near the end, a heading like this starts an addition to a finished text. */
-export const POSTSCRIPT_HEADING_PATTERN =
-  /^(?:updates?|edit|side ?note|aside|timeline|gallery|troubleshooting|changelog|addendum|postscript|p\.?s\.?|appendix \w+)(?:$|:| \(| \d)/i;
-export const BACK_MATTER_HEADING_PATTERN =
-  /^(?:(?:additional |more |other |further |related |useful )?(?:resources|reading|links|posts|articles)|references?|footnotes|sources|acknowledge?ments?|credits|thanks|thank you|contributors|about (?:the authors?|me|us)|attendees|participants|(?:table of )?contents|see also|learn more|get involved|get in touch|contact(?: us)?|join us|comments|disclaimer|appendix|agenda|faqs?|frequently asked questions)\W*$/i;
+export const POSTSCRIPT_HEADING_PATTERN = new RegExp(
+  `^(?:${POSTSCRIPT_HEADINGS})(?:$|:| \\(| \\d)`,
+  'i'
+);
+const QUALIFIER = '(?:additional |more |other |further |related |useful )?';
+const BACK_MATTER_HEADINGS = toAlternation(`${QUALIFIER}(?:resources|reading|links),
+  ${QUALIFIER}(?:posts|articles), references?, footnotes, sources, acknowledge?ments?,
+  credits, thanks, thank you, contributors, about (?:the authors?|me|us), attendees,
+  participants, (?:table of )?contents, see also, learn more, get involved, get in touch,
+  contact(?: us)?, join us, comments, disclaimer, appendix, agenda, faqs?,
+  frequently asked questions`);
+export const BACK_MATTER_HEADING_PATTERN = new RegExp(
+  `^(?:${BACK_MATTER_HEADINGS})\\W*$`,
+  'i'
+);
 
 /** Code, paths, URLs and handles, which read poorly out of context. */
-export const TECHNICAL_TOKEN_PATTERN = /:\/\/|[_={}<>|\\@`]|\(\)|\[|--/;
+export const TECHNICAL_TOKEN_PATTERN = /:\/\/|[_={}<>|\\@`]|\(\)|\[| --\w/;
 export const STEP_PATTERN =
   /\b(?:steps?|how to|stages?|phases?|recipe|directions|instructions|method|routine|day \d|week \d)\b/i;
 /** In the text under a list's leads, a sign that the items are steps. */
