@@ -1,12 +1,32 @@
+import type { Block } from '../parse/types';
 import { WEAK_DEPENDENCY } from './grammar';
 import { removeAdvertisements } from './speech/removeAdvertisements';
-import { isRestart } from './speech/sentenceDefects';
+import { isIncomplete, isRestart } from './speech/sentenceDefects';
 import type { Unit } from './types';
 
 const MIN_CLAIM_STEM_COUNT = 5;
 const LATE_PRONOUN_INDEX = 6;
 /** Below the quality that a plan requires, so that the sentence is only a last resort. */
-const RESTART_QUALITY = 0.3;
+const LAST_RESORT_QUALITY = 0.3;
+/** The range of `Block.boundaryConfidences` over which quality rises from a last resort to 1. */
+const CONFIDENCE_RANGE = { min: 0.25, max: 0.6 };
+/** A shorter dictation has no sentences to spare. */
+const MIN_SELECTIVE_UNIT_COUNT = 20;
+
+/** Lowers the quality of each sentence whose inferred breaks may be wrong. */
+function demoteUncertainSentences(units: Unit[], blocks: Block[]): void {
+  const { min, max } = CONFIDENCE_RANGE;
+  for (const unit of units) {
+    const confidence = blocks[unit.blockIndex].boundaryConfidences?.get(unit.text);
+    if (confidence === undefined) continue;
+    const ratio =
+      confidence <= min || isIncomplete(unit) ? 0 : (confidence - min) / (max - min);
+    unit.quality = Math.min(
+      unit.quality,
+      LAST_RESORT_QUALITY + ratio * (1 - LAST_RESORT_QUALITY)
+    );
+  }
+}
 
 /** A speaker uses pronouns loosely, so one that follows the sentence's own subject is only a risk. */
 function relaxDependencies(units: Unit[]): void {
@@ -32,10 +52,11 @@ function relaxDependencies(units: Unit[]): void {
 }
 
 /** Adjusts, in place, the qualities and dependencies of a recording's units. */
-export function assessSpeech(units: Unit[]): void {
+export function assessSpeech(units: Unit[], blocks: Block[]): void {
   removeAdvertisements(units);
+  if (units.length >= MIN_SELECTIVE_UNIT_COUNT) demoteUncertainSentences(units, blocks);
   for (const unit of units)
     if (unit.tokens.some((_, index) => isRestart(unit.tokens, index)))
-      unit.quality = Math.min(unit.quality, RESTART_QUALITY);
+      unit.quality = Math.min(unit.quality, LAST_RESORT_QUALITY);
   relaxDependencies(units);
 }

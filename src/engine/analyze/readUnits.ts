@@ -93,7 +93,7 @@ export function readUnits(sourceText: string): UnitList {
     titleUnit.quality = WORKING_TITLE_QUALITY;
   if (titleUnit) resolveTitleReferences(units, titleUnit);
   assessUnits(units, blocks, isSpeech);
-  if (isSpeech) assessSpeech(units);
+  if (isSpeech) assessSpeech(units, blocks);
   const subjectStems = scoreUnits(units, titleUnit);
   linkContext(units, subjectStems, titleUnit);
   return {

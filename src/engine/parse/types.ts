@@ -27,6 +27,8 @@ export interface Block {
   precedesRemovedContent?: boolean;
   /** The visible text of each link whose URL was removed. */
   linkTexts?: string[];
+  /** For each sentence whose breaks were inferred, the probability that they are right. */
+  boundaryConfidences?: ReadonlyMap<string, number>;
 }
 
 export interface ParsedSource {

@@ -25,16 +25,24 @@ function editSentence(sentence: string, hasDisfluencies: boolean): string[] {
 function editBlock(block: Block, hasDisfluencies: boolean): Block {
   if (block.kind !== 'paragraph' && block.kind !== 'speaker_turn') return block;
   let isInQuotation = false;
-  const sentences = block.sentences.flatMap((sentence) => {
+  const editedLists = block.sentences.map((sentence) => {
     // A quotation that spans sentences stays verbatim.
     const startsInQuotation = isInQuotation;
     if ((sentence.match(QUOTATION_MARK_PATTERN)?.length ?? 0) % 2 === 1)
       isInQuotation = !isInQuotation;
     return startsInQuotation || isInQuotation
-      ? sentence
+      ? [sentence]
       : editSentence(sentence, hasDisfluencies);
   });
-  return { ...block, sentences };
+  const editedBlock = { ...block, sentences: editedLists.flat() };
+  const { boundaryConfidences } = block;
+  if (!boundaryConfidences) return editedBlock;
+  const editedConfidences = new Map<string, number>();
+  block.sentences.forEach((sentence, index) => {
+    const confidence = boundaryConfidences.get(sentence) ?? 1;
+    for (const text of editedLists[index]) editedConfidences.set(text, confidence);
+  });
+  return { ...editedBlock, boundaryConfidences: editedConfidences };
 }
 
 /** Edits English speech into written sentences, by deletion and by splitting run-ons. */

@@ -162,6 +162,33 @@ describe('unpunctuated speech', () => {
     expect(parseSpeech(speech)).toEqual(expected);
   });
 
+  test.each([
+    ['a name', 'we rode from denver to the coast', 'Denver'],
+    ['an acronym', 'the gps on my bike stopped working', 'GPS'],
+    ['a name of two words', 'we took the bikes to new york by train', 'New York'],
+    ['a contraction of "I"', 'the chain is the part i’ve replaced most', 'I’ve'],
+  ])('capitalises %s', (_, speech, expected) => {
+    expect(parseSpeech(speech).join(' ')).toContain(expected);
+  });
+
+  test('leaves a name that is also a common word in lowercase', () => {
+    expect(parseSpeech('the oil will mark your new shorts')).toEqual([
+      'The oil will mark your new shorts.',
+    ]);
+  });
+
+  test('accepts a word that is the name of an object property', () => {
+    expect(parseSpeech('the constructor sets __proto__ to null').join(' ')).toMatch(
+      /^The constructor sets __proto__ to null/
+    );
+  });
+
+  test('splits a long run that has no probable break', () => {
+    const words = Array.from({ length: 200 }, (_, index) => `spoke${index}`);
+    const lengths = parseSpeech(words.join(' ')).map((text) => text.split(' ').length);
+    expect(Math.max(...lengths)).toBeLessThan(60);
+  });
+
   test('separates the lines of Chinese captions with commas', () => {
     expect(parseSpeech('先检查链条\n然后加油')).toEqual(['先检查链条，然后加油。']);
   });

@@ -21,6 +21,8 @@ const FILLER_RUN_PATTERN = new RegExp(
   `((?<![^ ])(?:${HESITATION}|(?<=^|[,.!?] )(?:${ASIDE}|${ACKNOWLEDGEMENT}))` +
     `(?:${HESITATION}|${ASIDE}|${ACKNOWLEDGEMENT}|(?:yeah|okay|well|so), ){0,20})`
 );
+/** Equivalent in text with no commas, and three times as fast. */
+const HESITATION_RUN_PATTERN = new RegExp(`(\\b(?<![^ ])(?:${HESITATION}){1,21})`);
 
 const TAG_QUESTION_PATTERN = /, (?:(?:you know|right|okay)\?|you know\.)/g;
 /** "like" after a determiner, or between a conjunction and its clause. */
@@ -56,7 +58,9 @@ function repairPunctuation(before: string, filler: string, after: string): strin
 
 function removeFillers(text: string): string {
   // The pattern's group makes the parts alternate between speech and fillers.
-  const parts = text.split(FILLER_RUN_PATTERN);
+  const parts = text.split(
+    text.includes(', ') ? FILLER_RUN_PATTERN : HESITATION_RUN_PATTERN
+  );
   for (let index = 1; index < parts.length; index += 2) {
     const [before, filler, after] = parts.slice(index - 1, index + 2);
     const opensSentence =
@@ -68,10 +72,15 @@ function removeFillers(text: string): string {
   return parts.join('');
 }
 
+/** Removes the fillers and tag questions that punctuation sets off. */
+export function removePunctuatedFillers(text: string): string {
+  return removeFillers(text).replace(TAG_QUESTION_PATTERN, '.');
+}
+
 function removeFromUnquotedText(text: string): string {
   const hasDash = text.includes('--');
   let result = hasDash ? text.replace(/([a-zI]) ?-- ?(?=\w)/g, '$1-- ') : text;
-  result = removeFillers(result).replace(TAG_QUESTION_PATTERN, '.');
+  result = removePunctuatedFillers(result);
   if (result.includes(' like ')) result = result.replace(LIKE_PATTERN, '');
   if (result.includes('you know')) result = result.replace(YOU_KNOW_PATTERN, '');
   result = removeRepeats(result);

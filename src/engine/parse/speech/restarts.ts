@@ -17,7 +17,12 @@ const NEGATION_PATTERN = /n['’]t|\bn(?:o|ot|ever)\b/i;
 
 /** `text` in lowercase, without the comma or dash that ends a word. */
 export function normalizeWords(text: string): string {
-  return text.toLowerCase().replace(/(?:,|--?)(?= |$)/g, '');
+  return `${text} `
+    .toLowerCase()
+    .replaceAll(', ', ' ')
+    .replaceAll('-- ', ' ')
+    .replaceAll('- ', ' ')
+    .slice(0, -1);
 }
 
 /** True when the words from `start` to `end` recur at `end` by accident. */
@@ -43,13 +48,15 @@ export function removeRepeats(speech: string): string {
     ? speech.replace(WORD_FRAGMENT_PATTERN, '$1')
     : speech;
   const words = text.split(' ');
-  const keys = normalizeWords(text).split(' ');
+  const normalizedText = normalizeWords(text);
+  const keys = normalizedText === text ? words : normalizedText.split(' ');
   const lastIndexByKey = new Map<string, number>();
   const remainingParts: string[] = [];
   let remainingStart = 0;
-  for (let index = 0; index < keys.length; index += 1) {
-    const start = lastIndexByKey.get(keys[index]) ?? -1;
-    lastIndexByKey.set(keys[index], index);
+  for (let index = 0, count = keys.length; index < count; index += 1) {
+    const key = keys[index];
+    const start = lastIndexByKey.get(key) ?? -1;
+    lastIndexByKey.set(key, index);
     if (
       start < remainingStart ||
       index - start > MAX_REPEAT_LENGTH ||

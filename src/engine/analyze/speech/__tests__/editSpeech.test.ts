@@ -85,6 +85,29 @@ describe('editSpeech', () => {
   });
 });
 
+describe('inferred breaks', () => {
+  const CLEAR_SPEECH =
+    "it's a very cheap fix so you can do it at home but it takes a bit of time ";
+  const UNCLEAR_SPEECH =
+    'salt ruins chains grit ruins rims rust follows both riders blame weather shops blame riders ';
+  const getQuality = (speech, word) =>
+    analyzeCaption(speech).units.find(({ text }) => text.includes(word)).quality;
+
+  test('makes a sentence with uncertain breaks a last resort', () => {
+    expect(
+      getQuality(CLEAR_SPEECH.repeat(12) + UNCLEAR_SPEECH + CLEAR_SPEECH, 'grit')
+    ).toBeLessThan(0.31);
+  });
+
+  test('keeps the quality of a sentence with certain breaks', () => {
+    expect(getQuality(CLEAR_SPEECH.repeat(12), 'cheap')).toBeGreaterThan(0.7);
+  });
+
+  test('keeps an uncertain sentence of a short dictation available', () => {
+    expect(getQuality(UNCLEAR_SPEECH + CLEAR_SPEECH, 'grit')).toBeGreaterThan(0.31);
+  });
+});
+
 describe('fluency', () => {
   const getFlaw = (speech) =>
     analyzeCaption(`Oil the chain weekly. ${speech}`).units[1].ratings.flaw;
