@@ -7,7 +7,7 @@ import {
 import { isProhibitedItem } from '../isProhibitedItem';
 import type { Outline, Segment, Unit, UnitList } from '../types';
 import { findLeadGroups, type LeadGroup } from './leadGroups';
-import { getRatio, sumWords } from './segments';
+import { getLeads, getMeanLeadRating, getRatio, sumWords } from './segments';
 
 interface ScoredOutline {
   outline: Outline;
@@ -22,6 +22,13 @@ const MAX_COMFORTABLE_LEAD_COUNT = 10;
 const MAX_SURPLUS_COUNT = 2;
 const LEAD_RATING_WEIGHT = 5;
 const MIN_PROGRESS_RATIO = 0.4;
+/** The most words around a list that are only its introduction and its ending. */
+const MAX_FRAME_WORD_COUNT = 200;
+/** The least sum of a list's share of the source and its lead rating. */
+const MIN_PROMINENCE = 0.5;
+const MAX_ENDING_RATIO = 1.5;
+const MAX_TIP_COUNT = 12;
+const MIN_TIP_RATING = 0.16;
 
 function createSegments(leads: Unit[], { units, blocks }: UnitList): Segment[] {
   const getDepth = (unit: Unit): number => blocks[unit.blockIndex].depth;
@@ -61,23 +68,50 @@ function findParentHeading(
   return hasSibling ? null : heading;
 }
 
+function countUsableWords(units: Unit[]): number {
+  return sumWords(units.filter(({ quality }) => quality > 0));
+}
+
+function countOutlinedWords(segments: Segment[]): number {
+  return sumWords(
+    segments.flatMap(({ lead, units }) => (lead ? [lead, ...units] : units))
+  );
+}
+
+/** True for a list that is a minor part of a longer text, or after which the text goes on. */
+function isAside(leads: Unit[], segments: Segment[], { units }: UnitList): boolean {
+  const wordCount = countOutlinedWords(segments);
+  const usableWordCount = countUsableWords(units);
+  const laterWordCount = countUsableWords(units.slice(leads[0].index)) - wordCount;
+  return (
+    usableWordCount - wordCount > MAX_FRAME_WORD_COUNT &&
+    (wordCount / usableWordCount + getMeanLeadRating(leads) < MIN_PROMINENCE ||
+      laterWordCount > MAX_ENDING_RATIO * wordCount)
+  );
+}
+
+/** True for reading notes or a glossary: many entries, of which none is a main point. */
+function isCatalogue(leads: Unit[]): boolean {
+  return (
+    leads.length > MAX_TIP_COUNT &&
+    getMeanLeadRating(leads) < MIN_TIP_RATING &&
+    getRatio(leads, ({ isImperative }) => isImperative) < 0.5
+  );
+}
+
 function getScore(
   group: LeadGroup,
   leads: Unit[],
   segments: Segment[],
   { units, blocks, titleUnit }: UnitList
 ): number {
-  const usableWordCount = sumWords(units.filter((unit) => unit.quality > 0));
-  const coverage =
-    sumWords([...leads, ...segments.flatMap((segment) => segment.units)]) /
-    usableWordCount;
+  const coverage = countOutlinedWords(segments) / countUsableWords(units);
   const hasNumberedHeadings = leads.every(
     ({ kind, blockIndex }) => kind === 'heading' && blocks[blockIndex].isOrdered
   );
   return (
     group.priorScore +
-    (LEAD_RATING_WEIGHT * leads.reduce((sum, { ratings }) => sum + ratings.lead, 0)) /
-      leads.length +
+    LEAD_RATING_WEIGHT * getMeanLeadRating(leads) +
     0.22 * Math.min(leads.length, 6) -
     (leads[0].kind === 'heading' ? 0.9 : 0) +
     Math.min(coverage, 0.75) +
@@ -131,9 +165,11 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
   const opensWithTopic = !isList && segments.length < MIN_COLLECTION_COUNT;
   if (!hasIntroduction && (opensWithTopic || opensWithStatement))
     segments = segments.slice(1);
-  const leads = segments.flatMap(({ lead }) => lead ?? []);
+  const leads = getLeads(segments);
   if (leads.length < (hasHeadings ? 2 : MIN_LEAD_COUNT)) return null;
   if (getRatio(leads, (lead) => lead.size.wordCount > MAX_LEAD_WORD_COUNT) > 0.4)
+    return null;
+  if (!keepsPromise && (isAside(leads, segments, source) || isCatalogue(leads)))
     return null;
 
   const preamble = units.slice(0, leads[0].index);

@@ -4,6 +4,7 @@ import {
 } from '../lexicon/patterns';
 import type { Unit, UnitList } from '../types';
 import { getRatio, splitBefore, sumWords } from './segments';
+import { trimHeadings } from './trimHeadings';
 
 /** Units that open parallel points, and the evidence that the author meant them as such. */
 export interface LeadGroup {
@@ -27,7 +28,8 @@ const ANAPHORA_PATTERN = /^(?:They|Not|No|Never|Always|Stop|Because|You can|I le
 const MAX_BOLD_LEAD_WORD_COUNT = 18;
 const SUBSTANTIAL_ITEM_WORD_COUNT = 20;
 
-function findHeadingGroups({ units, blocks }: UnitList): LeadGroup[] {
+function findHeadingGroups(source: UnitList): LeadGroup[] {
+  const { units, blocks } = source;
   const headings = units.filter(
     ({ kind, quality, text }) =>
       kind === 'heading' &&
@@ -37,7 +39,10 @@ function findHeadingGroups({ units, blocks }: UnitList): LeadGroup[] {
   );
   const getDepth = (unit: Unit): number => blocks[unit.blockIndex].depth;
   const groups = [...new Set(headings.map(getDepth))].map((depth) => ({
-    leads: headings.filter((unit) => getDepth(unit) === depth),
+    leads: trimHeadings(
+      headings.filter((unit) => getDepth(unit) === depth),
+      source
+    ),
     priorScore: PRIOR_SCORES.headings,
   }));
   const innermostHeadings = headings.filter(

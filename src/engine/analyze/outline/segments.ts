@@ -1,9 +1,17 @@
-import type { Unit } from '../types';
+import type { Segment, Unit } from '../types';
 
 export function sumWords(units: Unit[]): number {
   let wordCount = 0;
   for (const unit of units) wordCount += unit.size.wordCount;
   return wordCount;
+}
+
+export function getLeads(segments: Segment[]): Unit[] {
+  return segments.flatMap(({ lead }) => lead ?? []);
+}
+
+export function getMeanLeadRating(leads: Unit[]): number {
+  return leads.reduce((sum, { ratings }) => sum + ratings.lead, 0) / leads.length;
 }
 
 export function getRatio<Item>(
