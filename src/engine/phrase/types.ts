@@ -40,7 +40,7 @@ export interface TonePhrases {
   closingLines: string[];
   /** A blog outline's takeaway when the source has no sentence for it. Never a question. */
   outlineTakeaways: string[];
-  /** The close of a list of advice whose author wrote none. */
+  /** The close of a list of advice whose author wrote none. Its items may be tips or steps. */
   listTakeaways: string[];
   /** The same for a list that is not advice. */
   listQuestions: string[];

@@ -1,4 +1,3 @@
-import { sumWords } from '../analyze/outline/segments';
 import type { Outline, Segment } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import type { Operation } from '../types';
@@ -9,7 +8,7 @@ import { completePlan, countMissingPoints } from './completePlan';
 import { createEmptyPlan, getPlanExcerpts, sumSizes } from './excerpts';
 import { restoreConnectives } from './passages';
 import { planOpening } from './planOpening';
-import { MIN_SHARE_WORD_COUNT, planPoints } from './planPoints';
+import { planPoints } from './planPoints';
 import { planProse } from './planProse';
 import { selectTakeaway } from './planTakeaway';
 import { reorderPoints } from './reorderPoints';
@@ -24,35 +23,19 @@ import {
   type Selection,
 } from './selection';
 import { listUnits, selectOutline } from './selectOutline';
-import { hasClaimLeads, selectSegments } from './selectSegments';
+import { selectSegments } from './selectSegments';
 import { findTitleHooks } from './titleHooks';
 import type { FormatBudget, Passage, Plan } from './types';
 
 const TYPICAL_HOOK_WORD_COUNT = 10;
+/** A list has few sentences that conclude it, so a longer one may serve. */
+const TAKEAWAY_LENGTH_RATIO = 1.35;
 const MIN_DEPENDENT_RATING = 0.6;
 
 function toProse(outline: Outline): Outline {
   if (outline.kind === 'passages') return outline;
   const units = listUnits(outline).slice(outline.introduction.length);
   return { ...outline, kind: 'passages', segments: [{ lead: null, units }], ending: [] };
-}
-
-/** The words that are too few to support every lead go to the setup. */
-function getSetupWordCount(
-  plan: Plan,
-  budget: FormatBudget,
-  segments: Segment[]
-): number {
-  const spareWordCount =
-    budget.wordCount -
-    sumSizes(plan.hook).wordCount -
-    budget.takeawayWordCount -
-    sumWords(segments.flatMap(({ lead }) => lead ?? []));
-  const isTight =
-    spareWordCount - budget.setupWordCount < MIN_SHARE_WORD_COUNT * segments.length;
-  return isTight && hasClaimLeads(segments)
-    ? Math.max(budget.setupWordCount, spareWordCount)
-    : budget.setupWordCount;
 }
 
 /** Fills `plan`, in place, with one point for each of the author's `segments`. */
@@ -65,30 +48,23 @@ function planSegments(
 ): void {
   // An optional setup gives way to the last item of a list.
   if (plan.setup.length === 0 && segments.length <= budget.maxListedCount)
-    planOpening(
-      selection,
-      plan,
-      { ...budget, setupWordCount: getSetupWordCount(plan, budget, segments) },
-      hook,
-      segments.length
-    );
+    planOpening(selection, plan, budget, hook, segments);
   const takeaway = selectTakeaway(
     selection,
     plan.outline,
-    { limit: getClosingLimit(budget) },
+    {
+      limit: getClosingLimit({
+        ...budget,
+        takeawayWordCount: TAKEAWAY_LENGTH_RATIO * budget.takeawayWordCount,
+      }),
+    },
     selection.variantIndex
   );
   plan.takeaway = markUsed(
     selection,
     restoreConnectives(takeaway?.excerpts ?? [], undefined, budget.takeawayLimit)
   );
-  planPoints(
-    selection,
-    plan,
-    segments,
-    budget,
-    budget.wordCount - sumSizes(getPlanExcerpts(plan)).wordCount
-  );
+  planPoints(selection, plan, segments, budget);
 }
 
 function buildPlan(

@@ -1,33 +1,33 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
-import type { Outline } from '../analyze/types';
-import { isWithinLimit } from '../text/textLimit';
-import { sumSizes } from './excerpts';
-import { findExtract } from './findExtract';
-import { findOpenings } from './findFrames';
-import { narrowPool } from './narrowPool';
-import { addScore, getForms, restoreConnectives } from './passages';
-import { getFirstUnit, isRestatement } from './scores';
+import { getLeads, sumWords } from '../analyze/outline/segments';
+import type { Outline, Segment, Unit } from '../analyze/types';
+import { isWithinLimit, type TextSize } from '../text/textLimit';
+import { createPoint, getSmallerLimit, sumSizes } from './excerpts';
+import { findGeneralStatement, findSetup } from './findSetup';
+import { packPoints } from './packPoints';
+import { restoreConnectives } from './passages';
+import { FILL_RATIO, getWordCapacity, MIN_SHARE_WORD_COUNT } from './planPoints';
+import { isRestatement } from './scores';
 import {
   isAvailable,
   keepsPromise,
   markUsed,
-  selectBest,
   toExcerpt,
   type Selection,
 } from './selection';
+import { listUnits } from './selectOutline';
+import { hasClaimLeads } from './selectSegments';
 import type { Excerpt, FormatBudget, Passage, Plan } from './types';
 
 const MAX_BRIDGE_RATIO = 0.7;
 const MIN_BRIDGE_QUALITY = 0.7;
+/** A shorter lead-in, such as "You need to track:", is no sentence without its list. */
+const MIN_LEAD_IN_WORD_COUNT = 8;
 const MIN_SUBTITLE_STEM_COUNT = 2;
 const SUBTITLE_WORD_COUNT = 14;
-const LENGTH_RATIOS = { min: 0.6, max: 1.25 };
-const MIN_MAX_WORD_COUNT = 20;
-const EARLY_SEGMENT_COUNT = 2;
-const MIN_SPARE_UNIT_COUNT = 3;
-const SHORTFALL_COST = 0.02;
-/** The least score of a setup, by whether the format can omit it. */
-const MIN_SCORES = { optional: -2, required: -3.4, statement: 0 };
+/** The introduction's share of the output over its share of the source's importance. */
+const INTRODUCTION_WEIGHT = 0.7;
+const MAX_CONTINUATION_COUNT = 3;
 
 /** True when `hook` is a title under which `excerpts` fit and add to it. */
 export function canFollowTitle(
@@ -61,7 +61,7 @@ function findBridge(
   if (kind !== 'list' || unit?.kind !== 'sentence') return null;
   const isUsable =
     (unit.cues.has('signpost') ||
-      endsWithColon(unit) ||
+      (endsWithColon(unit) && unit.size.wordCount >= MIN_LEAD_IN_WORD_COUNT) ||
       unit.promisedCount === listedCount) &&
     keepsPromise(unit, listedCount) &&
     unit.quality >= MIN_BRIDGE_QUALITY &&
@@ -73,66 +73,43 @@ function findBridge(
   return isUsable && text ? toExcerpt(selection, unit, text) : null;
 }
 
-function findSetup(
-  selection: Selection,
-  { introduction }: Outline,
-  budget: FormatBudget,
-  hook: Passage | null,
-  listedCount: number
-): Excerpt[] {
-  const pool = narrowPool(
-    selection,
-    introduction.filter((unit) => keepsPromise(unit, listedCount)),
-    budget.setupWordCount
-  );
-  const options = { limit: budget.setupLimit };
-  const hasSubtitle = budget.titledHookLimit && hook?.excerpts[0].unit.kind === 'title';
-  const wordCount = budget.setupWordCount + (hasSubtitle ? SUBTITLE_WORD_COUNT : 0);
-  const extract = findExtract(selection.analysis, {
-    openings: findOpenings(selection, pool, options, hook).filter(
-      ({ excerpts }) => excerpts.length === 1
-    ),
-    steps: pool.flatMap((unit) => getForms(selection, unit, options)),
-    closings: [],
-    scoreBareStart: () => -Infinity,
-    scoreBareEnd: () => 0,
-    bodyLimit: budget.setupLimit,
-    minWordCount: LENGTH_RATIOS.min * wordCount,
-    maxWordCount: Math.max(MIN_MAX_WORD_COUNT, LENGTH_RATIOS.max * wordCount),
-    shortfallCost: SHORTFALL_COST,
-    minStepCount: 0,
-  });
-  const requiredScore = selection.analysis.isEnglish ? MIN_SCORES.required : -Infinity;
-  const minScore = budget.isSetupOptional ? MIN_SCORES.optional : requiredScore;
-  return extract?.opening && extract.score > minScore
-    ? [extract.opening, ...extract.steps].flatMap(({ excerpts }) => excerpts)
-    : [];
+function sumImportance(units: Unit[]): number {
+  return units.reduce((sum, { ratings }) => sum + ratings.importance, 0);
 }
 
-/** For a source with no usable introduction: a sentence on its subject that a point can spare. */
-function findGeneralStatement(
-  selection: Selection,
-  { segments }: Outline,
-  { setupLimit }: FormatBudget
-): Excerpt[] {
-  const statements = segments
-    .slice(0, EARLY_SEGMENT_COUNT)
-    .flatMap(({ units }) => (units.length >= MIN_SPARE_UNIT_COUNT ? units : []))
-    .filter(
-      (unit) =>
-        unit.namesSubject &&
-        !unit.needsPrevious &&
-        !unit.needsNext &&
-        !unit.isImperative &&
-        !unit.isFragment
-    )
-    .flatMap((unit) => getForms(selection, unit, { limit: setupLimit }))
-    .map((statement) => {
-      const { hook, opening, context, sequel } = getFirstUnit(statement).ratings;
-      return addScore(statement, hook + opening - context - sequel);
-    })
-    .filter(({ score }) => score > MIN_SCORES.statement);
-  return selectBest(statements, 1)[0]?.excerpts ?? [];
+/** A long introduction gets its share of the words, and any gets those that are too few to support every lead. */
+function getOpeningWordCount(
+  { hook, outline }: Plan,
+  budget: FormatBudget,
+  segments: Segment[]
+): number {
+  const spareWordCount =
+    budget.wordCount -
+    sumSizes(hook).wordCount -
+    budget.takeawayWordCount -
+    sumWords(getLeads(segments));
+  const isTight =
+    spareWordCount - budget.setupWordCount < MIN_SHARE_WORD_COUNT * segments.length;
+  const share = sumImportance(outline.introduction) / sumImportance(listUnits(outline));
+  return Math.max(
+    budget.setupWordCount,
+    isTight && hasClaimLeads(segments)
+      ? spareWordCount
+      : Math.min(spareWordCount, INTRODUCTION_WEIGHT * share * budget.wordCount)
+  );
+}
+
+/** The limit of the setup and `continuationCount` points together. */
+function getOpeningLimit(
+  { setupLimit, pointLimit }: FormatBudget,
+  continuationCount: number
+): TextSize {
+  if (continuationCount === 0) return setupLimit;
+  const ratio = FILL_RATIO * continuationCount;
+  return {
+    wordCount: setupLimit.wordCount + ratio * pointLimit.wordCount,
+    characterCount: setupLimit.characterCount + ratio * pointLimit.characterCount,
+  };
 }
 
 /** `excerpts` without as many of its last sentences as exceed the setup's limit. */
@@ -143,15 +120,53 @@ function fitSetup(excerpts: Excerpt[], budget: FormatBudget): Excerpt[] {
   return isComplete ? excerpts : fitSetup(excerpts.slice(0, -1), budget);
 }
 
-/** Sets the setup of a list, in place, from the text before it. A title takes the first sentence. */
+/** Divides `excerpts`, which follow `hook`, into the setup and at most `continuationCount` points. */
+function divideOpening(
+  excerpts: Excerpt[],
+  hook: Excerpt[],
+  budget: FormatBudget,
+  continuationCount: number
+): Excerpt[][] {
+  const { setupLimit, pointLimit } = budget;
+  if (continuationCount === 0 || isWithinLimit(sumSizes(excerpts), setupLimit))
+    return [restoreConnectives(fitSetup(excerpts, budget), hook.at(-1), setupLimit)];
+  const maxCount = continuationCount + 1;
+  return packPoints(
+    excerpts,
+    hook.at(-1),
+    { ...budget, pointLimit: getSmallerLimit(pointLimit, setupLimit) },
+    { minCount: 2, maxCount }
+  ).slice(0, maxCount);
+}
+
+/**
+ * Sets the setup of `plan`, in place, from the text before `segments`. A title takes the first
+ * sentence, and a long introduction continues in points for which the format has space.
+ */
 export function planOpening(
   selection: Selection,
   plan: Plan,
   budget: FormatBudget,
   hook: Passage | null,
-  listedCount: number
+  segments: Segment[]
 ): void {
-  const excerpts = findSetup(selection, plan.outline, budget, hook, listedCount);
+  const listedCount = segments.length;
+  const wordCount = getOpeningWordCount(plan, budget, segments);
+  // Under a headline, the setup is a section of its own, and long enough.
+  const isContinued =
+    budget.hookKind !== 'headline' && wordCount > getWordCapacity(budget.setupLimit);
+  const continuationCount = isContinued
+    ? Math.max(0, Math.min(MAX_CONTINUATION_COUNT, budget.maxPointCount - listedCount))
+    : 0;
+  const limit = getOpeningLimit(budget, continuationCount);
+  const hasSubtitle = budget.titledHookLimit && hook?.excerpts[0].unit.kind === 'title';
+  const excerpts = findSetup(selection, plan.outline, budget, hook, {
+    wordCount:
+      Math.min(wordCount, getWordCapacity(limit)) +
+      (hasSubtitle ? SUBTITLE_WORD_COUNT : 0),
+    limit,
+    listedCount,
+  });
   if (excerpts.length === 0 && !budget.isSetupOptional)
     excerpts.push(...findGeneralStatement(selection, plan.outline, budget));
   const [first, second] = excerpts;
@@ -161,18 +176,16 @@ export function planOpening(
     (second !== undefined || budget.isSetupOptional) &&
     canFollowTitle(plan.hook, [first], budget);
   if (isSubtitle) plan.hook = [...plan.hook, ...excerpts.splice(0, 1)];
-  plan.setup = restoreConnectives(
-    fitSetup(excerpts, budget),
-    plan.hook.at(-1),
-    budget.setupLimit
-  );
-  markUsed(selection, [...plan.hook, ...plan.setup]);
+  const groups = divideOpening(excerpts, plan.hook, budget, continuationCount);
+  markUsed(selection, [...plan.hook, ...groups.flat()]);
 
-  const bridge = findBridge(selection, plan.outline, plan.setup, listedCount);
-  if (!bridge) return;
-  const isBrief =
-    plan.setup.length === 0 ||
-    bridge.size.wordCount <= budget.setupWordCount * MAX_BRIDGE_RATIO;
-  if (isBrief && isWithinLimit(sumSizes([...plan.setup, bridge]), budget.setupLimit))
-    plan.setup.push(...markUsed(selection, [bridge]));
+  const last = groups[groups.length - 1];
+  const bridge = findBridge(selection, plan.outline, last, listedCount);
+  const hasSpace =
+    bridge &&
+    (last.length === 0 || bridge.size.wordCount <= wordCount * MAX_BRIDGE_RATIO) &&
+    isWithinLimit(sumSizes([...last, bridge]), budget.setupLimit);
+  if (hasSpace) last.push(...markUsed(selection, [bridge]));
+  plan.setup = groups[0];
+  plan.points = groups.slice(1).map(createPoint);
 }

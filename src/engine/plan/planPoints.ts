@@ -4,6 +4,7 @@ import { isWithinLimit, type TextSize } from '../text/textLimit';
 import {
   createExcerpt,
   createPoint,
+  getPlanExcerpts,
   getPointExcerpts,
   getRemainingLimit,
   getSmallerLimit,
@@ -19,16 +20,30 @@ import { isSelfSufficient, needsSupport } from './selectSegments';
 import { getShortForms } from './shorten';
 import type { Excerpt, FormatBudget, Plan, Point } from './types';
 
+interface Share {
+  wordCount: number;
+  maxWordCount: number;
+  isRequired: boolean;
+}
+
 /** With fewer words than this for each point, a lead that makes its point gets no support. */
 export const MIN_SHARE_WORD_COUNT = 7;
 /** A lead that needs support may exceed its share for one sentence of this length. */
 const MIN_REQUIRED_WORD_COUNT = 22;
-const SHARE_RATIOS = { min: 0.75, max: 1.25 };
-/** A point that would be this much longer than its target continues in a second one. */
-const MAX_POINT_RATIO = 1.3;
+const SHARE_RATIOS = { min: 0.65, max: 1.7 };
+/** With this many words for each point, a lead without support would look unfinished. */
+const AMPLE_SHARE_WORD_COUNT = 12;
+/** The share of the target length by which the points together may exceed it. */
+const OVERRUN_RATIO = 0.08;
+const WORD_CHARACTER_COUNT = 6;
 /** Packing leaves a part of each point unused. */
-const FILL_RATIO = 0.8;
+export const FILL_RATIO = 0.8;
 const MIN_SUBHEADING_COUNT = 3;
+
+/** The number of words of whole sentences that typically fit `limit`. */
+export function getWordCapacity({ wordCount, characterCount }: TextSize): number {
+  return FILL_RATIO * Math.min(wordCount, characterCount / WORD_CHARACTER_COUNT);
+}
 
 function createLead(
   selection: Selection,
@@ -78,16 +93,13 @@ function addSupport(
   plan: Plan,
   point: Point,
   budget: FormatBudget,
-  wordCount: number,
-  isRequired: boolean
+  { wordCount, maxWordCount, isRequired }: Share
 ): void {
   const limit = getRemainingLimit(plan, budget, point);
   const isDivided =
     plan.points.length < budget.maxPointCount &&
     !budget.hasHeadedSections &&
-    (point.isListed
-      ? wordCount > limit.wordCount * FILL_RATIO
-      : wordCount > budget.pointWordCount * MAX_POINT_RATIO);
+    wordCount > getWordCapacity(limit);
   const capacity = isDivided
     ? getSmallerLimit(
         subtractSize(budget.bodyLimit, plan.points.flatMap(getPointExcerpts)),
@@ -98,11 +110,10 @@ function addSupport(
         }
       )
     : limit;
-  const maxWordCount = Math.max(
-    SHARE_RATIOS.max * wordCount,
-    isRequired ? MIN_REQUIRED_WORD_COUNT : 0
+  const totalLimit = limitWordCount(
+    capacity,
+    Math.max(maxWordCount, isRequired ? MIN_REQUIRED_WORD_COUNT : 0)
   );
-  const totalLimit = limitWordCount(capacity, maxWordCount);
   const { excerpts } = findSupport(selection, point, {
     limit: getSmallerLimit(limit, totalLimit),
     totalLimit,
@@ -113,7 +124,7 @@ function addSupport(
     isRequired,
   });
   markUsed(selection, excerpts);
-  if (!isDivided || excerpts.length < 2) {
+  if (isWithinLimit(sumSizes(excerpts), limit)) {
     point.support = restoreConnectives(excerpts, point.lead ?? undefined, limit);
     return;
   }
@@ -126,13 +137,12 @@ function addSupport(
   if (second) plan.points.splice(plan.points.indexOf(point) + 1, 0, createPoint(second));
 }
 
-/** Sets `plan.points`, one per segment. `wordCount` is the target for all of them together. */
+/** Adds one point per segment to `plan`, with the words that the rest of it leaves. */
 export function planPoints(
   selection: Selection,
   plan: Plan,
   segments: Segment[],
-  budget: FormatBudget,
-  wordCount: number
+  budget: FormatBudget
 ): void {
   const isListed = plan.outline.kind === 'list';
   // Leads come first, so that no point is lost to the support of an earlier one.
@@ -151,15 +161,24 @@ export function planPoints(
   const isComplete = ({ lead }: Point): boolean =>
     isListed && !needsSupport(lead?.unit ?? null, segments);
   const getRemainingWordCount = (): number =>
-    wordCount - sumSizes(plan.points.flatMap(getPointExcerpts)).wordCount;
-  const isTight = getRemainingWordCount() / plan.points.length < MIN_SHARE_WORD_COUNT;
+    budget.wordCount - sumSizes(getPlanExcerpts(plan)).wordCount;
+  const meanShare = getRemainingWordCount() / segments.length;
+  const isTight = meanShare < MIN_SHARE_WORD_COUNT;
   // The point with the least text comes first, and leaves the rest of its share to the others.
   const unsupported = plan.points
     .filter((point) => point.support.length === 0 && (!isTight || !isComplete(point)))
     .sort((left, right) => left.pool.length - right.pool.length);
   unsupported.forEach((point, position) => {
-    const share = getRemainingWordCount() / (unsupported.length - position);
-    addSupport(selection, plan, point, budget, share, !isComplete(point));
+    const laterCount = unsupported.length - position - 1;
+    const share = Math.max(meanShare, getRemainingWordCount() / (laterCount + 1));
+    // A point exceeds its share only with the words that the later ones can spare.
+    const spareWordCount =
+      getRemainingWordCount() + OVERRUN_RATIO * budget.wordCount - laterCount * meanShare;
+    addSupport(selection, plan, point, budget, {
+      wordCount: share,
+      maxWordCount: Math.min(SHARE_RATIOS.max * share, Math.max(share, spareWordCount)),
+      isRequired: share > AMPLE_SHARE_WORD_COUNT || !isComplete(point),
+    });
   });
 
   const standsAlone = ({ lead }: Point): boolean =>

@@ -1,20 +1,33 @@
-import { getRatio } from '../analyze/outline/segments';
 import { isMaxim } from '../analyze/isMaxim';
-import type { Outline, Unit } from '../analyze/types';
+import { getRatio } from '../analyze/outline/segments';
+import type { Outline, SourceAnalysis, Unit } from '../analyze/types';
 import { findClosings } from './findFrames';
 import { addScore, type FormOptions } from './passages';
-import { getEntryCost, getLastUnit } from './scores';
+import { getEntryCost, getFirstUnit, getLastUnit } from './scores';
 import { pickCandidate, selectBest, type Selection } from './selection';
 import { listUnits } from './selectOutline';
 import type { Passage } from './types';
 
 const TAKEAWAY_TOLERANCE = 0.25;
 const CANDIDATE_COUNT = 6;
-const FURTHER_SENTENCE_COST = 0.35;
+const MIN_STEM_COUNT = 3;
+/** A shorter point has no sentence to spare. */
+const MIN_SPARE_UNIT_COUNT = 3;
 /** Below these scores, the tone's own line closes better than the author's sentence does. */
-const MIN_SCORES = { adviceList: -1.6, other: -2 };
-/** The cost of using a sentence from under one point for all of them, and more when it is no maxim. */
-const DETAIL_COSTS = { last: 0.3, other: 0.5, particular: 1 };
+const MIN_SCORES = { adviceList: -1.6, other: -2.5 };
+const COSTS = {
+  furtherSentence: 0.5,
+  fewKeywords: 0.8,
+  /** For a sentence from before the last point. */
+  displaced: 2.5,
+  /** By the lead rating of the last point, which is low for a section that concludes. */
+  lastPoint: 1,
+  /** For a sentence of the last point that has a keyword of its lead, and for one that is no maxim. */
+  namesLastPoint: 0.8,
+  particular: 1,
+};
+/** After the last point, these words can only mean the points together. */
+const REFERS_TO_POINTS_PATTERN = /^(?:All (?:of )?(?:these|the above)|These)\b/;
 
 export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean {
   return (
@@ -25,13 +38,38 @@ export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean 
   );
 }
 
-function getDetailCost({ segments, kind }: Outline, unit: Unit): number {
-  const position = segments.findIndex(({ units }) => units.includes(unit));
-  if (position < 0) return 0;
+/** The cost of closing all of the points with `unit`, when it is not from the text after them. */
+function getDetailCost(
+  { titleUnit }: SourceAnalysis,
+  { segments, ending }: Outline,
+  unit: Unit
+): number {
+  if (ending.includes(unit)) return 0;
+  const { lead, units } = segments[segments.length - 1];
+  const wordingCost = isMaxim(unit) ? 0 : COSTS.particular;
+  if (!lead || !units.includes(unit)) return COSTS.displaced + wordingCost;
+  const namesLead = lead.stems.some(
+    (stem) => unit.stems.includes(stem) && !titleUnit?.stems.includes(stem)
+  );
   return (
-    (position === segments.length - 1 ? DETAIL_COSTS.last : DETAIL_COSTS.other) *
-      (kind === 'list' ? 2 : 1) +
-    (isMaxim(unit) ? 0 : DETAIL_COSTS.particular)
+    COSTS.lastPoint * lead.ratings.lead +
+    (namesLead ? COSTS.namesLastPoint : 0) +
+    wordingCost
+  );
+}
+
+function getFormCost({ excerpts }: Passage): number {
+  const stemCount = excerpts.flatMap(({ unit }) => unit.stems).length;
+  return (
+    (stemCount < MIN_STEM_COUNT ? COSTS.fewKeywords : 0) +
+    COSTS.furtherSentence * (excerpts.length - 1)
+  );
+}
+
+function refersToPoints({ ending }: Outline, closing: Passage): boolean {
+  return (
+    getFirstUnit(closing) === ending.find(({ kind }) => kind === 'sentence') &&
+    REFERS_TO_POINTS_PATTERN.test(closing.excerpts[0].text)
   );
 }
 
@@ -42,25 +80,35 @@ export function selectTakeaway(
   options: FormOptions,
   rotation: number
 ): Passage | null {
-  const { kind, ending } = outline;
+  const { analysis } = selection;
+  const { kind, ending, segments } = outline;
   // An item of a further list is one more tip, not a conclusion.
   const isSpareItem = (closing: Passage): boolean =>
     getLastUnit(closing).isListItem &&
     ending.filter(({ isListItem }) => isListItem).length > 1;
   const reserved = new Set(
-    outline.segments.flatMap(({ lead, units }) => (lead ? [lead, units[0]] : []))
+    segments.flatMap(({ lead, units }) =>
+      lead
+        ? [
+            lead,
+            ...(units.length < MIN_SPARE_UNIT_COUNT && analysis.isEnglish
+              ? units
+              : [units[0]]),
+          ]
+        : []
+    )
   );
   const pool = listUnits(outline).filter((unit) => !reserved.has(unit));
-  const minScore = selection.analysis.isEnglish
+  const minScore = analysis.isEnglish
     ? MIN_SCORES[isAdviceList(outline) ? 'adviceList' : 'other']
     : -Infinity;
   const closings = findClosings(selection, pool, options)
     .map((closing) =>
       addScore(
         closing,
-        -getEntryCost(selection.analysis, closing) -
-          getDetailCost(outline, getLastUnit(closing)) -
-          FURTHER_SENTENCE_COST * (closing.excerpts.length - 1)
+        -(refersToPoints(outline, closing) ? 0 : getEntryCost(analysis, closing)) -
+          getDetailCost(analysis, outline, getLastUnit(closing)) -
+          getFormCost(closing)
       )
     )
     .filter(

@@ -1,6 +1,12 @@
 import { endsWithColon } from '../analyze/assessUnits';
 import { STRUCTURAL_HEADING_PATTERN } from '../analyze/lexicon/patterns';
-import { getRatio, sumWords } from '../analyze/outline/segments';
+import {
+  getLeads,
+  getMeanLeadRating,
+  getRatio,
+  sumWords,
+} from '../analyze/outline/segments';
+import { findSeries } from '../analyze/outline/trimHeadings';
 import type { Outline, Segment, Unit } from '../analyze/types';
 import { isAvailable, type Selection } from './selection';
 import type { FormatBudget } from './types';
@@ -12,9 +18,11 @@ const MAX_SECTION_RATIO = 1.35;
 /** A list may exceed its target length by this ratio to keep its items. */
 const MAX_LIST_LENGTH_RATIO = 1.4;
 const MIN_HEADED_COUNT = 3;
-const MAX_BRIEF_SECTION_WORD_COUNT = 110;
+const MAX_SECTION_WORD_COUNTS = { tiny: 45, brief: 110 };
 const MIN_CLAIM_RATIO = 0.5;
 const MIN_ADVICE_RATIO = 0.3;
+/** The least mean lead rating of headings that mark points, and of those that form a collection. */
+const MIN_LEAD_RATINGS = { points: 0.35, collection: 0.45 };
 
 function isStatement({ isFragment, size }: Unit): boolean {
   return !isFragment && size.wordCount > MIN_CLAIM_WORD_COUNT.sentence;
@@ -56,11 +64,38 @@ export function hasClaimLeads(segments: Segment[]): boolean {
   return getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6;
 }
 
+/** True for sections of a few sentences each, which an output can show almost whole. */
+export function hasTinySections({ kind, segments }: Outline): boolean {
+  return (
+    kind === 'sections' &&
+    sumWords(segments.flatMap(({ units }) => units)) <=
+      MAX_SECTION_WORD_COUNTS.tiny * segments.length
+  );
+}
+
+/** True for sections that are parallel, so that an omitted one is missed. */
+function isCollection({ segments }: Outline): boolean {
+  const leads = getLeads(segments);
+  return (
+    findSeries(leads).length > 0 ||
+    getMeanLeadRating(leads) >= MIN_LEAD_RATINGS.collection
+  );
+}
+
 /** One excerpt stands for a section only when the section is short, collects advice or has its point as its heading. */
-function hasSelfContainedSections({ segments, isSequential }: Outline): boolean {
+function hasSelfContainedSections(outline: Outline): boolean {
+  const { segments, isSequential } = outline;
+  const leads = getLeads(segments);
+  if (findSeries(leads).length > 0 || hasTinySections(outline)) return true;
+  // Headings that only divide an essay, or that recur under several parents, mark no points.
+  if (
+    getMeanLeadRating(leads) < MIN_LEAD_RATINGS.points ||
+    leads.some(({ isRepeated }) => isRepeated)
+  )
+    return false;
   const wordCount = sumWords(segments.flatMap(({ units }) => units));
   const isBrief =
-    !isSequential && wordCount <= MAX_BRIEF_SECTION_WORD_COUNT * segments.length;
+    !isSequential && wordCount <= MAX_SECTION_WORD_COUNTS.brief * segments.length;
   const collectsAdvice =
     getRatio(
       segments.flatMap(({ units }) => units),
@@ -73,9 +108,12 @@ function hasSelfContainedSections({ segments, isSequential }: Outline): boolean 
   );
 }
 
-/** True for a list, and for sections whose headings are claims: neither builds to a conclusion. */
-export function hasParallelLeads({ kind, segments, isSequential }: Outline): boolean {
-  return kind === 'list' || (!isSequential && hasClaimLeads(segments));
+/** True for a list, and for a collection whose headings are claims: neither builds to a conclusion. */
+export function hasParallelLeads(outline: Outline): boolean {
+  const { kind, segments, isSequential } = outline;
+  return (
+    kind === 'list' || (!isSequential && hasClaimLeads(segments) && isCollection(outline))
+  );
 }
 
 /** Merges consecutive `paragraphs` into at most `count` groups of similar length. */
@@ -137,7 +175,7 @@ function getListedCount(
   budget: FormatBudget,
   wordCount: number
 ): number {
-  const leadWordCount = sumWords(segments.flatMap(({ lead }) => lead ?? []));
+  const leadWordCount = sumWords(getLeads(segments));
   const supportedCount = segments.filter(({ lead }) =>
     needsSupport(lead, segments)
   ).length;
@@ -189,11 +227,12 @@ export function selectSegments(
       !STRUCTURAL_HEADING_PATTERN.test(lead.standaloneText) &&
       (isSelfSufficient(lead) || units.some(isStatement))
   );
-  const count = clamp(
-    Math.round((MAX_SECTION_RATIO * wordCount) / budget.pointWordCount),
-    budget.maxPointCount
-  );
-  return headed.length >= MIN_HEADED_COUNT && hasSelfContainedSections(outline)
-    ? selectStrongest(selection, headed, count)
-    : [];
+  if (headed.length < MIN_HEADED_COUNT || !hasSelfContainedSections(outline)) return [];
+  const count = isCollection(outline)
+    ? clamp(getListedCount(headed, budget, wordCount), budget.maxListedCount)
+    : clamp(
+        Math.round((MAX_SECTION_RATIO * wordCount) / budget.pointWordCount),
+        budget.maxPointCount
+      );
+  return selectStrongest(selection, headed, count);
 }

@@ -84,11 +84,11 @@ export const AUTHORITATIVE_PHRASES: TonePhrases = {
     'Give each of these points serious thought.',
   ],
   listTakeaways: [
-    'Choose one of these and commit to it.',
-    'Decide which of these comes first, then act.',
-    'Put one of these into practice now.',
-    'Adopt one of these and hold to it.',
-    'Start with the one you have been avoiding.',
+    'Put these into practice, and hold to them.',
+    'Measure your own approach against this list.',
+    'You have the list. Now act on it.',
+    'Apply these one at a time, and do each properly.',
+    'Keep this list in view, and commit to it.',
   ],
   stepTakeaways: [
     'Those are the steps. Follow them in order.',

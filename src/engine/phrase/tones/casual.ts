@@ -70,11 +70,11 @@ export const CASUAL_PHRASES: TonePhrases = {
     'See how it stacks up against your own experience.',
   ],
   listTakeaways: [
-    'Pick one and give it a go this week.',
-    'No need to do them all. Just start with one.',
-    'Try whichever one jumped out at you.',
-    'Grab the easiest one and start there.',
-    'Try one and see how it goes.',
+    'Give these a go, one at a time.',
+    'No need to do it all at once. Just get started.',
+    'Try these out and see how it goes.',
+    'Keep this list handy for next time.',
+    'Take these for a spin and make them your own.',
   ],
   stepTakeaways: [
     'That’s all the steps. Now give it a go.',

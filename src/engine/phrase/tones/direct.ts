@@ -39,11 +39,11 @@ export const DIRECT_PHRASES: TonePhrases = {
     'Choose one point. Start there.',
   ],
   listTakeaways: [
-    'Pick one. Start today.',
-    'Choose one. Do it.',
-    'Start with one.',
-    'Try one this week.',
-    'Pick the easiest. Begin.',
+    'That’s the list. Use it.',
+    'Start today.',
+    'One at a time. Go.',
+    'Try it this week.',
+    'Keep the list. Work through it.',
   ],
   stepTakeaways: [
     'Follow the steps. Start now.',

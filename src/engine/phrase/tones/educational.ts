@@ -93,10 +93,10 @@ export const EDUCATIONAL_PHRASES: TonePhrases = {
   ],
   listTakeaways: [
     'Try one of these first, then add the next.',
-    'Pick one idea, try it, and notice what changes.',
-    'Review the list, and choose one to work on.',
+    'Put each into practice, and notice what changes.',
+    'Review the list, then try it for yourself.',
     'Learn these one at a time, by trying each.',
-    'Choose one, and note what you learn from it.',
+    'As you try these, note what you learn.',
   ],
   stepTakeaways: [
     'Work through the steps once, then try it unaided.',

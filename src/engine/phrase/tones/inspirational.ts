@@ -88,11 +88,11 @@ export const INSPIRATIONAL_PHRASES: TonePhrases = {
     'Stay with the idea that moved you most.',
   ],
   listTakeaways: [
-    'You only need one of these to begin.',
-    'Choose one, and let it be your first step.',
-    'Start with one, and see how far it takes you.',
-    'Begin with the one that speaks to you.',
-    'Let one of these be today’s small step.',
+    'You can begin today, one step at a time.',
+    'Take the first step, and let the rest follow.',
+    'Start small, and see how far these take you.',
+    'Make these your own, at your own pace.',
+    'Let today be the day you begin.',
   ],
   stepTakeaways: [
     'One step at a time, you can do this.',

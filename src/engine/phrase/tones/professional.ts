@@ -84,11 +84,11 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'Keep these points at hand for future reference.',
   ],
   listTakeaways: [
-    'Choose one of these to apply this week.',
-    'Start with the one that fits your situation best.',
-    'Consider which of these you could adopt first.',
-    'Select one of these and review the result.',
-    'Begin with whichever of these is most relevant.',
+    'Put these into practice one at a time.',
+    'Keep these at hand for when you need them.',
+    'Compare your own approach with this list.',
+    'Apply these at your own pace, and review the result.',
+    'Return to this list as you put it to use.',
   ],
   stepTakeaways: [
     'Follow the steps in order, and adapt them as needed.',

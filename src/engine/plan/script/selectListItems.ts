@@ -12,7 +12,7 @@ import {
   toExcerpt,
   type Selection,
 } from '../selection';
-import { hasParallelLeads, needsSupport } from '../selectSegments';
+import { hasParallelLeads, hasTinySections, needsSupport } from '../selectSegments';
 import { getShortForms } from '../shorten';
 import type { Excerpt, Point } from '../types';
 import { getSpeakingCost } from './getSpeakingCost';
@@ -116,22 +116,13 @@ function fitItems(
   return items.filter((item) => selected.includes(item)).map(({ point }) => point);
 }
 
-/** True for sections such as "Unit tests" and "Integration tests", whose headings end alike. */
-function hasSiblingHeadings({ segments }: Outline): boolean {
-  const lastStems = segments.flatMap(({ lead }) => lead?.stems.slice(-1) ?? []);
-  return lastStems.some((stem) => {
-    const count = lastStems.filter((other) => other === stem).length;
-    return count >= MIN_ITEM_COUNT && count >= segments.length / 2;
-  });
-}
-
 /** The author's tips or steps that fit `limit`, in source order. Empty for prose. */
 export function selectListItems(
   selection: Selection,
   outline: Outline,
   limit: TextSize
 ): Point[] {
-  if (!hasParallelLeads(outline) && !hasSiblingHeadings(outline)) return [];
+  if (!hasParallelLeads(outline) && !hasTinySections(outline)) return [];
   // A refrain that opens every section is not a list of points.
   if (getRatio(outline.segments, ({ lead }) => lead?.isRepeated === true) >= 0.5)
     return [];
