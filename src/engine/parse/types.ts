@@ -22,6 +22,8 @@ export interface Block {
   isOrdered?: boolean;
   /** The bold text that opens the block. It is also a prefix of the block's text. */
   boldPrefix?: string;
+  /** The text of each bold or italic span of several words. */
+  emphasizedTexts?: string[];
   speaker?: string;
   /** True when a removed code block, table or image directly followed the block. */
   precedesRemovedContent?: boolean;

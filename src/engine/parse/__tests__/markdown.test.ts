@@ -165,6 +165,13 @@ describe('Markdown structure', () => {
     ).toEqual(['this guide']);
   });
 
+  test('records emphasised spans of several words', () => {
+    expect(
+      parseSource('Sow *thinly*. ***Crowding kills seedlings.*** Water _from below_.')
+        .blocks[0].emphasizedTexts
+    ).toEqual(['Crowding kills seedlings.', 'from below']);
+  });
+
   test('marks the block before removed code', () => {
     expect(
       parseSource('Run this:\n\n```\nsow\n```').blocks[0].precedesRemovedContent

@@ -81,16 +81,15 @@ function readListItem(item: Tokens.ListItem, container: Container, reader: Reade
   const isItemParagraph = (block?: DraftBlock): boolean =>
     block?.kind === 'list_item' && block.depth === container.depth;
   while (isItemParagraph(firstBlock) && isItemParagraph(blocks[start + 1])) {
-    const [{ text, linkTexts = [], precedesRemovedContent }] = blocks.splice(
-      start + 1,
-      1
-    );
+    const [{ text, linkTexts = [], emphasizedTexts, precedesRemovedContent }] =
+      blocks.splice(start + 1, 1);
     const isClosed =
       endsWithTerminator(firstBlock.text) ||
       /[:,]$/.test(firstBlock.text) ||
       startsWithLowercase(text);
     firstBlock.text += `${isClosed ? '' : '.'} ${text}`;
     firstBlock.linkTexts = [...(firstBlock.linkTexts ?? []), ...linkTexts];
+    if (emphasizedTexts) (firstBlock.emphasizedTexts ??= []).push(...emphasizedTexts);
     firstBlock.precedesRemovedContent ||= precedesRemovedContent;
   }
 }

@@ -5,7 +5,7 @@ import { collapseWhitespace, removeShortcodes } from '../normalizeText';
 import { decodeEntities } from './entities';
 import { isHtmlTag } from './html';
 
-export type InlineContent = Pick<DraftBlock, 'text' | 'boldPrefix' | 'linkTexts'> & {
+export type InlineContent = Pick<DraftBlock, 'text' | 'boldPrefix' | 'emphasizedTexts' | 'linkTexts'> & {
   hasImage?: boolean;
 };
 
@@ -26,6 +26,15 @@ function readText(text: string): string {
   );
 }
 
+function readEmphasis(tokens: Token[], content: InlineContent): string {
+  const text = readTokens(tokens, content);
+  const emphasizedText = collapseWhitespace(text);
+  // Bold italics are two nested spans with the same text.
+  if (emphasizedText.includes(' ') && content.emphasizedTexts?.at(-1) !== emphasizedText)
+    (content.emphasizedTexts ??= []).push(emphasizedText);
+  return text;
+}
+
 function readToken(
   token: MarkedToken,
   precedingText: string,
@@ -36,9 +45,9 @@ function readToken(
       // The asterisks of "2*3*4" are operators.
       return /\w/.test(precedingText.slice(-1)) && /^\*\w/.test(token.raw)
         ? token.raw
-        : readTokens(token.tokens, content);
+        : readEmphasis(token.tokens, content);
     case 'strong':
-      return readTokens(token.tokens, content);
+      return readEmphasis(token.tokens, content);
     case 'del':
       // Struck text was retracted by its author. A single tilde means "about".
       return token.raw.startsWith('~~') ? '' : `~${readTokens(token.tokens, content)}~`;
