@@ -45,6 +45,11 @@ describe('quality', () => {
   });
 });
 
+test('the text under a request for comments is boilerplate', () => {
+  const text = `${OPENING} ${ENDING}\n\n## Share your thoughts\n\nEvery kiln differs.`;
+  expect(findUnit(text, 'differs').role).toBe('boilerplate');
+});
+
 describe('needsPrevious', () => {
   test.each([
     'To realise that the whole batch is lost.',

@@ -74,7 +74,7 @@ export const INTRODUCTION_HEADING_PATTERN = new RegExp(
 );
 const CONCLUSION_HEADINGS = toAlternation(`(?:in )?(?:conclusions?|summary|closing),
   in short,
-  (?:some |a few |a )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks),
+  (?:some |a few |a |the )?(?:final|closing|parting|last) (?:thoughts?|words?|notes?|remarks),
   lessons? learn(?:ed|t)$, what (?:i|we) learn(?:ed|t)$, wrap(?:ping)?[ -](?:it )?up,
   (?:\\w+ )?(?:\\w+ )?(?:takeaways?|verdict), (?:now|so) what\\W*$,
   what (?:this|it all) means, (?:the )?bottom line, what['’]?s next, what is next,
@@ -91,13 +91,14 @@ export const POSTSCRIPT_HEADING_PATTERN = new RegExp(
   `^(?:${POSTSCRIPT_HEADINGS})(?:$|:| \\(| \\d)`,
   'i'
 );
-const QUALIFIER = '(?:additional |more |other |further |related |useful )?';
+const QUALIFIER = '(?:additional |more |other |further |related |useful |misc )?';
 const BACK_MATTER_HEADINGS = toAlternation(`${QUALIFIER}(?:resources|reading|links),
   ${QUALIFIER}(?:posts|articles), references?, footnotes, sources, acknowledge?ments?,
   credits, thanks, thank you, contributors, about (?:the authors?|me|us), attendees,
   participants, (?:table of )?contents, see also, learn more, get involved, get in touch,
   contact(?: us)?, join us, comments, disclaimer, appendix, agenda, faqs?,
-  frequently asked questions`);
+  frequently asked questions, bibliography, works (?:cited|referenced),
+  (?:share )?your thoughts, what do you think, want to help`);
 export const BACK_MATTER_HEADING_PATTERN = new RegExp(
   `^(?:${BACK_MATTER_HEADINGS})\\W*$`,
   'i'
@@ -111,9 +112,17 @@ export const STEP_PATTERN =
 export const PROGRESS_PATTERN =
   /^(?:Now that (?:you|we)|By now|Once (?:you|we)['’]ve|Next,)|\b(?:next|last|final) step\b|\byou['’]re done\b/;
 export const PROCEDURE_PATTERN = /\b(?:steps?|recipe|directions|instructions)\b/i;
+const STRUCTURAL_NAMES = toAlternation(`story, backstory, overview, background, context,
+  intro(?:duction)?, summary, conclusion, examples?, notes?, details, discussion, update,
+  aside, misc(?:ellaneous|ellany)?, random, general, other, bonus, thoughts,
+  (?:part|chapter|section) \\w+, \\d+, [IVX]+`);
+const FILE_PATH = String.raw`\S*/\S+\.\w{1,4}`;
 /** A heading that names a part of the document and says nothing about its content. */
-export const STRUCTURAL_HEADING_PATTERN =
-  /^(?:(?:an?|the|my|our|some) )?(?:(?:short|quick|little|brief|personal) )?(?:story|backstory|overview|background|context|intro(?:duction)?|summary|conclusion|examples?|notes?|details|discussion|update|aside|misc(?:ellaneous)?|random|general|other|bonus|thoughts|(?:part|chapter|section) \w+|\d+|[IVX]+|\S*\/\S+\.\w{1,4})\W*$/i;
+export const STRUCTURAL_HEADING_PATTERN = new RegExp(
+  '^(?:(?:an?|the|my|our|some) )?(?:(?:short|quick|little|brief|personal) )?' +
+    `(?:${STRUCTURAL_NAMES}|${FILE_PATH})\\W*$`,
+  'i'
+);
 /** A file or a diary entry is named for its author, not for a reader. */
 export const WORKING_TITLE_PATTERN =
   /\b(?:ideas|draft|notes|untitled|stuff|weekly|updates?)\b\W*\d*$|\bstuff for\b|#\d+\W*$|\d{4}-\d\d/i;
@@ -124,8 +133,15 @@ export const TIP_PATTERN =
   /\b(?:tips|ways|reasons|lessons|ideas|rules|mistakes|things)\b/i;
 /** A page number before a reading note. */
 export const PAGE_REFERENCE_PATTERN = /^(?:pg?|page)\.? ?\d+(?:[-–]\d+)?: (?=\S)/i;
-/** Connectives and demonstratives of Spanish, Portuguese, French, German and Chinese. */
-export const FOREIGN_DEPENDENT_OPENING_PATTERN =
-  /^(?:(?:sin embargo|pero|por lo tanto|por eso|por ejemplo|además|esto|eso|estas?|estos|mas|porém|no entanto|por isso|por exemplo|além disso|isso|isto|mais|cependant|donc|cela|par exemple|aber|jedoch|deshalb|dies|außerdem)[ ,]|但是?|所以|因此|由此|那么|而且?|也|这|例如|比如)/i;
+/** Connectives and demonstratives of Spanish, Portuguese, French and German. */
+const FOREIGN_OPENINGS = toAlternation(`sin embargo, pero, por lo tanto, por eso,
+  por ejemplo, además, esto, eso, estas?, estos, mas, porém, no entanto, por isso,
+  por exemplo, além disso, isso, isto, mais, cependant, donc, cela, par exemple, aber,
+  jedoch, deshalb, dies, außerdem`);
+const CHINESE_OPENINGS = '但是?|所以|因此|由此|那么|而且?|也|这|例如|比如';
+export const FOREIGN_DEPENDENT_OPENING_PATTERN = new RegExp(
+  `^(?:(?:${FOREIGN_OPENINGS})[ ,]|${CHINESE_OPENINGS})`,
+  'i'
+);
 
 export const POSSESSIVE_PATTERN = /['’]s$/;

@@ -178,6 +178,24 @@ describe('Markdown structure', () => {
     ).toBe(true);
   });
 
+  test.each([
+    '{% include photo.html src="bed.jpg" %}',
+    '{{< youtube a1b2 >}}',
+    '<object data="bed.swf"></object>',
+    '<Photo src="bed.jpg" />',
+  ])('marks the block before the embed %s', (embed) => {
+    expect(parseSource(`Here is *my* bed:\n\n${embed}\n\n${BODY}`).blocks).toMatchObject([
+      { precedesRemovedContent: true },
+      { sentences: [BODY] },
+    ]);
+  });
+
+  test('reads a Liquid quotation', () => {
+    expect(describeBlocks(`{% blockquote Ana %}\n${BODY}\n{% endblockquote %}`)).toEqual([
+      `quotation: ${BODY}`,
+    ]);
+  });
+
   test('reads text inside thousands of nested quotations', () => {
     expect(parseSentences(`${'> '.repeat(9000)}${BODY}`)).toEqual([BODY]);
   });

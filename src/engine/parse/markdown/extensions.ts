@@ -21,6 +21,19 @@ const REWRITES: Rewrite[] = [
     replacement: REMOVED_CONTENT,
   },
   { trigger: '$$', pattern: /^\$\$\n[^$]*\$\$$/gm, replacement: REMOVED_CONTENT },
+  // Liquid and Hugo tags that embed an image, a video, a post or code
+  {
+    trigger: '{',
+    pattern:
+      /^\{(?:%-?|\{[<%])\s*(?:include|im(?:g|age)|picture|figure|video|youtube|vimeo|tweet|twitter|gist|embed)\b[^{}]*\}\}?$/gm,
+    replacement: REMOVED_CONTENT,
+  },
+  // Liquid quotations
+  {
+    trigger: 'quote %}',
+    pattern: /\{% ((?:block)?quote)\b[^{}]*%\}([^{}]*)\{% end\1 %\}/g,
+    replacement: '<blockquote>$2</blockquote>',
+  },
   // Liquid and Hugo tags, and Kramdown and Pandoc attributes
   {
     trigger: '{',

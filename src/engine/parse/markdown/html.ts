@@ -15,7 +15,7 @@ function createElementPattern(tags: string): RegExp {
 }
 
 const NON_PROSE_PATTERN = createElementPattern(
-  'script|style|pre|table|figure|figcaption|iframe|svg|video|audio|form|nav|head'
+  'script|style|pre|table|figure|figcaption|iframe|object|svg|video|audio|form|nav|head'
 );
 const FOOTNOTE_PATTERN = createElementPattern('footnote|fntext|sidenote|marginnote');
 const QUOTATION_PATTERN = createElementPattern('blockquote|aside');
