@@ -19,5 +19,7 @@ export function getEmphasis({ kind, text }: Unit, block: Block): Emphasis | null
   // A unit can have a capital and a final period that the emphasised text lacks.
   if (emphasizedTexts.some((span) => span.includes(text.slice(1, -1)))) return 'sentence';
   const innerSpans = emphasizedTexts.filter((span) => text.includes(span.slice(1)));
-  return innerSpans.join('').length > text.length * MIN_RATIOS.sentence ? 'sentence' : null;
+  return innerSpans.join('').length > text.length * MIN_RATIOS.sentence
+    ? 'sentence'
+    : null;
 }

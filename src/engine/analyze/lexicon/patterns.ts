@@ -5,12 +5,12 @@ const createUnion = (sources: string[]): RegExp => new RegExp(sources.join('|'),
 
 /** Connectives that can be removed with or without a following comma. */
 const BARE_CONNECTIVES = toAlternation(`and so, and then, and yet, but then, and, but,
-  so(?! (?:far|much|many|long|that|do|does|did|is|was|few|little|often)\\b), yet(?! another),
-  also, then, finally, lastly, additionally, furthermore, moreover, of course, in fact,
-  okay, ok, anyway, yeah, alright, basically, fortunately, unfortunately, luckily,
-  instead(?! of), because(?= in the end| at the end| ultimately),
-  however(?= (?:I|we|you|it|they|the|this|there|if|when|using)\\b),
-  in the end(?!-| of), ultimately`);
+  so(?! (?:far|much|many|long|that|do|does|did|is|was|few|little|often)\\b),
+  yet(?! another), also, then, finally, lastly, additionally, furthermore, moreover,
+  of course, in fact, okay, ok, anyway, yeah, alright, basically, fortunately,
+  unfortunately, luckily, instead(?! of), because(?= in the end| at the end| ultimately),
+  however(?= (?:I|we|you|it|they|the|this|there|if|when|using)\\b), in the end(?!-| of),
+  ultimately`);
 /** Connectives that are also ordinary words, so that a comma is required. */
 const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, last,
   first off, first of all, first, firstly, second off, second of all, second, secondly,
@@ -25,7 +25,7 @@ const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, 
 const SUMMARY_LABELS = toAlternation(`main point, (?:the )?bottom line, (?:key )?takeaway,
   (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip`);
 
-/** The repetition is unbounded because a bounded one is unrolled, and compiles five times slower. */
+/** A bounded repetition would be unrolled, and compile five times slower. */
 export const CONNECTIVE_PATTERN = new RegExp(
   `^(?:(?:${COMMA_CONNECTIVES}), |(?:${BARE_CONNECTIVES}),? |(?:${SUMMARY_LABELS})(?::| ->| →) )+`,
   'i'
@@ -35,8 +35,11 @@ export const SUMMARY_LABEL_PATTERN = new RegExp(`^(?:${SUMMARY_LABELS})(?::|$)`,
 /** Connectives that qualify or reverse the preceding sentence. */
 export const REVERSAL_PATTERN =
   /\b(?:but|yet|however|instead|that said|unfortunately)\b/i;
-export const CONCLUSION_CONNECTIVE_PATTERN =
-  /main point|bottom line|takeaway|lesson|tl;?dr|crux|remember|ultimately|in the end|in short|summary|conclusion|sum up|overall|all in all|most importantly/i;
+export const CONCLUSION_CONNECTIVE_PATTERN = createUnion(
+  parsePhrases(`main point, bottom line, takeaway, lesson, tl;?dr, crux, remember,
+    ultimately, in the end, in short, summary, conclusion, sum up, overall, all in all,
+    most importantly`)
+);
 export const ORDINAL_PATTERN =
   /\b(?:first|second|third|fourth|fifth|sixth|seventh|eighth|ninth|tenth|finally|last)/i;
 
@@ -46,19 +49,25 @@ const ITEM_NOUNS = 'thing|tip|step|rule|lesson|habit|point|one|way(?= is to )';
  * "The second thing is", "Tip number two:", "Number three,". "The last thing you want to do
  * is" is a warning.
  */
-export const ENUMERATOR_PATTERN = new RegExp(
-  `^(?!the last thing you )(?:(?:the|my|our) (?:${ORDINALS}) (?:${ITEM_NOUNS})(?: (?:to do|you (?:need to|should|can|want to) do))? is(?: to| that)?[,:]? ` +
-    `|(?:(?:${ITEM_NOUNS}|mistake|reason)(?: number)?|number) #?(?:one|two|three|four|five|six|seven|\\d{1,2})(?:[:,.]| is(?: to| that)?) )`,
-  'i'
-);
+export const ENUMERATOR_PATTERN = createUnion([
+  `^(?!the last thing you )(?:the|my|our) (?:${ORDINALS}) (?:${ITEM_NOUNS})` +
+    '(?: (?:to do|you (?:need to|should|can|want to) do))? is(?: to| that)?[,:]? ',
+  `^(?:(?:${ITEM_NOUNS}|mistake|reason)(?: number)?|number) ` +
+    '#?(?:one|two|three|four|five|six|seven|\\d{1,2})(?:[:,.]| is(?: to| that)?) ',
+]);
 
 /** Up to three words before the clause that an impersonal "it" stands for. */
-const COMPLEMENT = String.raw`(?: (?!\w+ed\b|going\b|about\b)[\w-]+){0,3} (?:to|that|how|when|whether)\b`;
+const COMPLEMENT =
+  String.raw`(?: (?!\w+ed\b|going\b|about\b)[\w-]+){0,3} ` +
+  String.raw`(?:to|that|how|when|whether)\b`;
+const MODAL = String.raw`(?:can|may|might|would|will)(?: \w+)?`;
 /** "It" with no referent: "it is easy to", "it turns out", "it takes time to". */
 export const EXPLETIVE_IT_PATTERN = createUnion([
   // "It's a trap that works" and "It's how we work" have a referent.
-  String.raw`\bit(?:['’]s| is| was)(?! (?:an?(?! good idea)|the|to|how|when|that) )${COMPLEMENT}`,
-  String.raw`\bit (?:(?:can|may|might|would|will)(?: \w+)? (?:be|feel|seem|take)|becomes?|became|feels|takes|helps|pays)${COMPLEMENT}`,
+  String.raw`\bit(?:['’]s| is| was)(?! (?:an?(?! good idea)|the|to|how|when|that) )` +
+    COMPLEMENT,
+  String.raw`\bit (?:${MODAL} (?:be|feel|seem|take)|becomes?|became|feels|takes|helps|pays)` +
+    COMPLEMENT,
   String.raw`\bit (?:(?:all |really )?(?:comes|boils) down|turns out|turned out|seems)`,
   String.raw`\bit doesn['’]t matter (?:if|whether|how|what|who|where)`,
   String.raw`\bit['’]s been (?:\w+ ){1,3}since|when it comes to|what it takes`,

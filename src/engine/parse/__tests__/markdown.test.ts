@@ -38,6 +38,11 @@ describe('Markdown titles', () => {
     });
   });
 
+  test('ignores a title in a code block', () => {
+    const code = "```\nexport const site = {\n  title: 'Demo',\n}\n```";
+    expect(parseSource(`# Seeds\n\n${BODY}\n\n${code}`).title).toBe('Seeds');
+  });
+
   test('keeps the first of several equal headings as a heading', () => {
     expect(parseSource(`## Light\n${BODY}\n## Water\n${BODY}`).title).toBeNull();
   });

@@ -5,7 +5,10 @@ import { collapseWhitespace, removeShortcodes } from '../normalizeText';
 import { decodeEntities } from './entities';
 import { isHtmlTag } from './html';
 
-export type InlineContent = Pick<DraftBlock, 'text' | 'boldPrefix' | 'emphasizedTexts' | 'linkTexts'> & {
+export type InlineContent = Pick<
+  DraftBlock,
+  'text' | 'boldPrefix' | 'emphasizedTexts' | 'linkTexts'
+> & {
   hasImage?: boolean;
 };
 

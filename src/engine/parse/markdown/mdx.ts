@@ -4,7 +4,7 @@ import { REMOVED_CONTENT } from './html';
 const STATEMENT_PATTERN =
   /^import (?:.* from )?['"].*$|^(?:import \{$|export const \w+ =|export default \w*(?:[({;]|$)).*(?:\n(?!```|~~~).+)*/gm;
 const EXPORTED_TITLE_PATTERN =
-  /^export const \w+ = \{(?:.+\n|\n(?!\n))*? *title:\s*(['"`])(.*?[^\\])\1/m;
+  /^export const \w+ = \{\n?(?:.+\n)*?[ \t]*title:\s*(['"`])(.*?[^\\])\1/m;
 const COMMENT_PATTERN = /\{\/\*[^{}]*\*\/\}/g;
 
 /** A JavaScript expression with up to three levels of braces. */
@@ -18,7 +18,10 @@ const OPENING_TAG_PATTERN = new RegExp(
 /** The `title` of an exported object such as `meta`, or '' with none. */
 export function findExportedTitle(text: string): string {
   if (!text.includes('export const ')) return '';
-  return EXPORTED_TITLE_PATTERN.exec(text)?.[2].replace(/\\(['"`])/g, '$1') ?? '';
+  const [textBeforeCode] = text.split('```', 1);
+  return (
+    EXPORTED_TITLE_PATTERN.exec(textBeforeCode)?.[2].replace(/\\(['"`])/g, '$1') ?? ''
+  );
 }
 
 /** The lexer reads a tag only on one line and with no expression. */
