@@ -1,11 +1,18 @@
 import type { TextSize } from '../../text/textLimit';
 import type { Operation } from '../../types';
-import { limitWordCount, sumSizes } from '../excerpts';
+import {
+  createPoint,
+  getPointExcerpts,
+  limitWordCount,
+  subtractSize,
+  sumSizes,
+} from '../excerpts';
 import { addScore, restoreConnectives } from '../passages';
 import { selectTakeaway } from '../planTakeaway';
 import { getExitCost } from '../scores';
 import { keepsPromise, markUsed, pickCandidate, selectBest } from '../selection';
-import type { FormatBudget, Plan } from '../types';
+import type { Excerpt, FormatBudget, Plan } from '../types';
+import { addSupports } from './addSupports';
 import { findSetups } from './findSetups';
 import {
   MAX_SUMMARY_WORD_COUNT,
@@ -13,10 +20,10 @@ import {
   SHORTEST_PHRASE_WORD_COUNT,
   type BeatRequest,
 } from './planBeats';
-import { addSupports } from './selectListItems';
 
 const SUMMARY_LIMITS = { frame: 11, listValue: 15 };
 const MIN_LIST_SETUP_SCORE = -2.2;
+const MAX_MOVED_WORD_COUNT = 30;
 const SETUP_COUNT = 4;
 const TOLERANCE = 0.3;
 
@@ -35,12 +42,53 @@ export function getListLimit(
   return limitForOperation(bodyLimit, operation, SUMMARY_LIMITS.listValue);
 }
 
+/** The best opening of the introduction within `limit`, if one is good enough. */
+function findSetup(
+  { outline, points, hook: hookExcerpts }: Plan,
+  { selection, hook, rotation }: BeatRequest,
+  limit: TextSize
+): Excerpt[] {
+  const { analysis } = selection;
+  const listStart = outline.segments[0].lead?.index;
+  const pool = outline.introduction.filter((unit) => keepsPromise(unit, points.length));
+  const setups = findSetups(selection, pool, hook, limit)
+    .map((setup) =>
+      addScore(setup, setup.end === listStart ? 0 : -getExitCost(analysis, setup))
+    )
+    .filter(({ score }) => !analysis.isEnglish || score > MIN_LIST_SETUP_SCORE);
+  const setup = pickCandidate(selectBest(setups, SETUP_COUNT), rotation, TOLERANCE);
+  return restoreConnectives(setup?.excerpts ?? [], hookExcerpts.at(-1), limit);
+}
+
+function findPayoff(
+  { outline }: Plan,
+  { selection, rotation }: BeatRequest,
+  limit: TextSize
+): Excerpt[] {
+  const payoff = selectTakeaway(selection, outline, { limit, isSpoken: true }, rotation);
+  return restoreConnectives(payoff?.excerpts ?? [], undefined, limit);
+}
+
+/** An opening or a conclusion that is too long for its own beat takes words that the items leave. */
+function moveFrameToValue(plan: Plan, request: BeatRequest): void {
+  const getLimit = (): TextSize =>
+    limitWordCount(
+      subtractSize(request.budget.bodyLimit, plan.points.flatMap(getPointExcerpts)),
+      MAX_MOVED_WORD_COUNT
+    );
+  const { selection } = request;
+  const opening = plan.setup.length === 0 ? findSetup(plan, request, getLimit()) : [];
+  if (opening[0]?.unit.kind === 'sentence')
+    plan.points.unshift(createPoint(markUsed(selection, opening)));
+  const conclusion =
+    plan.takeaway.length === 0 ? findPayoff(plan, request, getLimit()) : [];
+  if (plan.outline.ending.includes(conclusion[0]?.unit))
+    plan.points.push(createPoint(markUsed(selection, conclusion)));
+}
+
 /** Fills `plan`, in place, with a setup from before its list, a payoff about it all, and support. */
-export function planListBeats(
-  plan: Plan,
-  { selection, budget, operation, hook, rotation }: BeatRequest
-): void {
-  const { outline, points } = plan;
+export function planListBeats(plan: Plan, request: BeatRequest): void {
+  const { selection, budget, operation, hook } = request;
   const [setupLimit, takeawayLimit] = [budget.setupLimit, budget.takeawayLimit].map(
     (limit) =>
       limitForOperation(
@@ -49,31 +97,9 @@ export function planListBeats(
         hook?.needsNext ? Infinity : SUMMARY_LIMITS.frame
       )
   );
-  const listStart = outline.segments[0].lead?.index;
-  const pool = outline.introduction.filter((unit) => keepsPromise(unit, points.length));
-  const setups = findSetups(selection, pool, hook, setupLimit)
-    .map((setup) =>
-      addScore(
-        setup,
-        setup.end === listStart ? 0 : -getExitCost(selection.analysis, setup)
-      )
-    )
-    .filter(({ score }) => !selection.analysis.isEnglish || score > MIN_LIST_SETUP_SCORE);
-  const setup = pickCandidate(selectBest(setups, SETUP_COUNT), rotation, TOLERANCE);
-  plan.setup = markUsed(
-    selection,
-    restoreConnectives(setup?.excerpts ?? [], plan.hook.at(-1), setupLimit)
-  );
-  const payoff = selectTakeaway(
-    selection,
-    outline,
-    { limit: takeawayLimit, isSpoken: true },
-    rotation
-  );
-  plan.takeaway = markUsed(
-    selection,
-    restoreConnectives(payoff?.excerpts ?? [], undefined, takeawayLimit)
-  );
+  plan.setup = markUsed(selection, findSetup(plan, request, setupLimit));
+  plan.takeaway = markUsed(selection, findPayoff(plan, request, takeawayLimit));
+  if (operation !== 'summarise') moveFrameToValue(plan, request);
 
   const frameWordCount = [plan.hook, plan.setup, plan.takeaway].reduce(
     (count, beat) => count + (sumSizes(beat).wordCount || SHORTEST_PHRASE_WORD_COUNT),
@@ -84,5 +110,10 @@ export function planListBeats(
     operation,
     Math.max(SUMMARY_LIMITS.listValue, MAX_SUMMARY_WORD_COUNT - frameWordCount)
   );
-  addSupports(selection, points, valueLimit, MIN_WORD_COUNTS[operation] - frameWordCount);
+  addSupports(
+    selection,
+    plan.points,
+    valueLimit,
+    MIN_WORD_COUNTS[operation] - frameWordCount
+  );
 }

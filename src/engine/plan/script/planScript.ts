@@ -15,7 +15,7 @@ import {
   type Selection,
 } from '../selection';
 import { selectOutline } from '../selectOutline';
-import type { Excerpt, FormatBudget, Plan } from '../types';
+import type { Excerpt, FormatBudget, Plan, Point } from '../types';
 import { planProseBeats } from './planBeats';
 import { getListLimit, planListBeats } from './planListBeats';
 import { selectListItems } from './selectListItems';
@@ -32,6 +32,19 @@ function selectClosing(selection: Selection, { takeawayLimit }: FormatBudget): E
       !needsPrevious && !excerpts.some(({ isRequired }) => isRequired)
   );
   return selectBest(closings, 1)[0]?.excerpts ?? [];
+}
+
+/** The points of `plan` with its list items in Rewrite's order, between any other points. */
+function reorderItems(plan: Plan, preferences: Preferences): Point[] {
+  const items = plan.points.filter(({ isListed }) => isListed);
+  const start = plan.points.indexOf(items[0]);
+  const others = plan.points.filter(({ isListed }) => !isListed);
+  if (items.length === 0) return others;
+  return [
+    ...others.slice(0, start),
+    ...reorderPoints({ ...plan, points: items }, preferences),
+    ...others.slice(start),
+  ];
 }
 
 /** Selects a script's beats. */
@@ -63,7 +76,7 @@ export function planScript(
   applyInclusions(selection, plan, budget);
   if (plan.points.length === 0) completePlan(selection, plan, budget);
   plan.isSourceShort = plan.points.length === 0;
-  const isReordered =
-    operation === 'rewrite' && plan.points.every(({ isListed }) => isListed);
-  return isReordered ? { ...plan, points: reorderPoints(plan, preferences) } : plan;
+  return operation === 'rewrite'
+    ? { ...plan, points: reorderItems(plan, preferences) }
+    : plan;
 }

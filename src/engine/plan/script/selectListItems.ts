@@ -1,17 +1,11 @@
-import { getRatio } from '../../analyze/outline/segments';
+import { getLeads, getRatio, sumWords } from '../../analyze/outline/segments';
 import { toSentenceCase } from '../../analyze/titleCase';
 import type { Outline, Segment, Unit } from '../../analyze/types';
 import { isWithinLimit, type TextSize } from '../../text/textLimit';
 import { createExcerpt, getPointExcerpts, subtractSize, sumSizes } from '../excerpts';
 import { findSupport } from '../findSupport';
 import { createPassage } from '../passages';
-import {
-  isAvailable,
-  markUsed,
-  selectBest,
-  toExcerpt,
-  type Selection,
-} from '../selection';
+import { isAvailable, selectBest, toExcerpt, type Selection } from '../selection';
 import { hasParallelLeads, hasTinySections, needsSupport } from '../selectSegments';
 import { getShortForms } from '../shorten';
 import type { Excerpt, Point } from '../types';
@@ -20,12 +14,11 @@ import { getSpeakingCost } from './getSpeakingCost';
 const MIN_ITEM_COUNT = 3;
 const MAX_ITEM_COUNT = 10;
 /** The most words under a label. The brief limit applies where it lets more items fit. */
-const SUPPORT_WORD_COUNTS = { full: 24, brief: 16 };
+export const SUPPORT_WORD_COUNTS = { full: 24, brief: 16 };
 const MAX_LEAD_WORD_COUNT = 12;
+const MAX_TOPIC_WORD_COUNT = 100;
 const MAX_SUPPORT_POSITION = 12;
 const SCORES = { completeLead: 0.3, firstItem: 0.2, position: -0.01 };
-/** A script that is long enough takes further support only above this score. */
-const MIN_OPTIONAL_SCORE = -0.2;
 
 /** True for a lead that names its point without making it: "Latency", "Where to start". */
 function isLabel(lead: Unit, { segments }: Outline): boolean {
@@ -52,7 +45,7 @@ function createLead(selection: Selection, unit: Unit): Excerpt {
   );
 }
 
-function findSpokenSupport(
+export function findSpokenSupport(
   selection: Selection,
   point: Point,
   limit: TextSize,
@@ -116,6 +109,18 @@ function fitItems(
   return items.filter((item) => selected.includes(item)).map(({ point }) => point);
 }
 
+/** True for long sections under labels, for which a label and one sentence cannot stand. */
+function hasLongTopics({ analysis }: Selection, outline: Outline): boolean {
+  const { segments, isProcedure } = outline;
+  return (
+    !isProcedure &&
+    analysis.titleUnit?.promisedCount !== segments.length &&
+    getRatio(getLeads(segments), (lead) => isLabel(lead, outline)) > 0.5 &&
+    sumWords(segments.flatMap(({ units }) => units)) >
+      MAX_TOPIC_WORD_COUNT * segments.length
+  );
+}
+
 /** The author's tips or steps that fit `limit`, in source order. Empty for prose. */
 export function selectListItems(
   selection: Selection,
@@ -126,6 +131,7 @@ export function selectListItems(
   // A refrain that opens every section is not a list of points.
   if (getRatio(outline.segments, ({ lead }) => lead?.isRepeated === true) >= 0.5)
     return [];
+  if (hasLongTopics(selection, outline)) return [];
   const items = fitItems(selection, outline, limit, SUPPORT_WORD_COUNTS.full);
   if (items.length === outline.segments.length) return items;
   const briefItems = fitItems(selection, outline, limit, SUPPORT_WORD_COUNTS.brief);
@@ -133,36 +139,4 @@ export function selectListItems(
     briefItems.length === outline.segments.length ||
     (items.length < MIN_ITEM_COUNT && briefItems.length > items.length);
   return coversMore ? briefItems : items;
-}
-
-/** Gives the bare `items`, in place, the best supports that fit. Below `minWordCount`, weaker ones too. */
-export function addSupports(
-  selection: Selection,
-  items: Point[],
-  limit: TextSize,
-  minWordCount: number
-): void {
-  for (;;) {
-    const remaining = subtractSize(limit, items.flatMap(getPointExcerpts));
-    const shortfall = minWordCount - (limit.wordCount - remaining.wordCount);
-    const bareItems = items.filter(({ support }) => support.length === 0);
-    const wordCount = Math.min(
-      remaining.wordCount,
-      Math.max(SUPPORT_WORD_COUNTS.full, shortfall / bareItems.length)
-    );
-    const [best] = selectBest(
-      bareItems.map((item) => ({
-        item,
-        ...findSpokenSupport(
-          selection,
-          item,
-          { ...remaining, wordCount },
-          shortfall / bareItems.length
-        ),
-      })),
-      1
-    );
-    if (!best || (shortfall <= 0 && best.score < MIN_OPTIONAL_SCORE)) return;
-    best.item.support = markUsed(selection, best.excerpts);
-  }
 }
