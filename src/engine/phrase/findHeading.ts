@@ -27,7 +27,11 @@ interface HeadedText {
 const MAX_LEAD_WORD_COUNT = 12;
 const MAX_HEADING_DISTANCE = 5;
 /** How often a phrase must occur in a section to head it. */
-const MIN_PHRASE_FREQUENCY = 2;
+const MIN_PHRASE_FREQUENCY = 3;
+/** A key phrase or a kind of content must show within this many sentences of its heading. */
+const OPENING_UNIT_COUNT = 2;
+/** The least share of a section's sentences that have a keyword of the sentence that heads it. */
+const MIN_TOPIC_RATIO = 0.15;
 const KEYWORD_LIMIT = { wordCount: 4, characterCount: 40 };
 
 /** Headings that describe a section in which at least `minRatio` of the sentences match. */
@@ -43,13 +47,8 @@ const CONTENT_HEADINGS: {
   },
   {
     matches: (unit) => unit.role === 'advice',
-    minRatio: 0.4,
+    minRatio: 0.5,
     headings: ['What to do', 'Putting it into practice'],
-  },
-  {
-    matches: (unit) => unit.role === 'problem',
-    minRatio: 0.4,
-    headings: ['The hard part'],
   },
 ];
 
@@ -60,6 +59,20 @@ export function getShownKeys(plan: Plan, { excludedKeys }: Voice): Set<string> {
 
 export function isHeadingFree(unit: Unit, shownKeys: Set<string>): boolean {
   return unit.quality > 0 && unit.promisedCount === null && !shownKeys.has(unit.key);
+}
+
+/** True when `first` is a short general statement that opens a paragraph, and `rest` keeps to its subject. */
+export function isTopicSentence({ unit, text }: Excerpt, rest: Excerpt[]): boolean {
+  const sharesKeyword = (other: Excerpt): boolean =>
+    other.unit.stems.some((stem) => unit.stems.includes(stem));
+  return (
+    canBeHeading(unit) &&
+    text === unit.standaloneText &&
+    unit.isBlockStart &&
+    !unit.isNarrative &&
+    !unit.isFirstPerson &&
+    getRatio(rest, sharesKeyword) >= MIN_TOPIC_RATIO
+  );
 }
 
 function findPhraseHeading(
@@ -73,6 +86,9 @@ function findPhraseHeading(
     (candidate) =>
       !POSSESSIVE_PATTERN.test(candidate.text) &&
       candidate.text !== topic &&
+      units
+        .slice(0, OPENING_UNIT_COUNT)
+        .some(({ stems }) => candidate.stems.every((stem) => stems.includes(stem))) &&
       !candidate.stems.every((stem) => titleUnit?.stems.includes(stem)) &&
       !usedHeadings.has(capitalize(candidate.text))
   );
@@ -115,7 +131,7 @@ function findKeywordHeading(units: Unit[], usedHeadings: Set<string>): string {
   return capitalize(truncateText(keyword?.text ?? units[0].text, KEYWORD_LIMIT));
 }
 
-/** Heads a section with its lead, the author's heading, a short first sentence, its key phrase or its kind of content. */
+/** Heads a section with its lead, the author's heading, its topic sentence, its key phrase or its kind of content. */
 export function findHeading(
   voice: Voice,
   point: Point,
@@ -134,8 +150,12 @@ export function findHeading(
     point.lead ||
     (endsWithColon(first.unit) && rest[0]?.unit.isListItem && closeLeadIn(first.text))
       ? first.size.wordCount <= MAX_LEAD_WORD_COUNT
-      : canBeHeading(first.unit) && first.text === first.unit.standaloneText;
-  if (rest.length > 0 && !first.isRequired && (isHeadline(first) || isBrief)) {
+      : isTopicSentence(first, rest);
+  if (
+    rest.length > 0 &&
+    !first.isRequired &&
+    ((point.lead && isHeadline(first)) || isBrief)
+  ) {
     return { heading: toHeadline(first.text), origin: 'source', excerpts: rest };
   }
 
@@ -151,7 +171,10 @@ export function findHeading(
 
   const toneHeadings = voice.phrases.headings.points;
   const headings = CONTENT_HEADINGS.flatMap((entry) =>
-    getRatio(units, entry.matches) >= entry.minRatio ? entry.headings : []
+    getRatio(units, entry.matches) >= entry.minRatio &&
+    units.slice(0, OPENING_UNIT_COUNT).some(entry.matches)
+      ? entry.headings
+      : []
   );
   const heading = [...headings, ...toneHeadings].find(
     (candidate) =>

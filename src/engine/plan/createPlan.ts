@@ -48,7 +48,14 @@ function planSegments(
 ): void {
   // An optional setup gives way to the last item of a list.
   if (plan.setup.length === 0 && segments.length <= budget.maxListedCount)
-    planOpening(selection, plan, budget, hook, segments);
+    planOpening(
+      selection,
+      plan,
+      // A setup under its own heading may be as long as any other section.
+      budget.hasHeadedSections ? { ...budget, setupLimit: budget.pointLimit } : budget,
+      hook,
+      segments
+    );
   const takeaway = selectTakeaway(
     selection,
     plan.outline,

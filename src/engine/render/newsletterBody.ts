@@ -1,4 +1,11 @@
-import { findHeading, getShownKeys, isHeadingFree } from '../phrase/findHeading';
+import { getLeads } from '../analyze/outline/segments';
+import { findSeries } from '../analyze/outline/trimHeadings';
+import {
+  findHeading,
+  getShownKeys,
+  isHeadingFree,
+  isTopicSentence,
+} from '../phrase/findHeading';
 import {
   getOpeningLeadIns,
   getTakeawayLeadIns,
@@ -11,13 +18,14 @@ import { canElaborate, phrasePoint } from '../phrase/phrasePoints';
 import { createGeneratedSpan, joinSpans } from '../phrase/spans';
 import { addCallToAction, addLeadIn, rotatePhrases, type Voice } from '../phrase/voice';
 import { createPoint } from '../plan/excerpts';
-import { canBeHeading } from '../plan/packPoints';
 import type { Excerpt, Plan, Point } from '../plan/types';
+import { countWords } from '../text/countWords';
 import { toHeadline } from '../text/sentenceCase';
 import { NO_LIMIT } from '../text/textLimit';
 import type { Section, Span, SpanOrigin } from '../types';
 import { createSection } from './section';
 
+const MAX_MERGED_WORD_COUNT = 300;
 const MIN_SECTION_COUNT = 3;
 export const MAX_SECTION_COUNT = 5;
 
@@ -68,11 +76,17 @@ function createPointSections(
         : spans
     );
   });
-  // A section that has only a general heading continues the one before it.
+  // Two short sections with general headings read better as one.
   const sections: Section[] = [];
   for (const section of pointSections) {
-    const previous = headings.points.includes(section.label) ? sections.pop() : undefined;
-    sections.push(previous ? appendParagraph(previous, section.spans) : section);
+    const previous = sections.at(-1);
+    const isMerged =
+      previous?.labelOrigin === 'generated' &&
+      headings.points.includes(section.label) &&
+      countWords(`${previous.text} ${section.text}`) <= MAX_MERGED_WORD_COUNT;
+    if (isMerged)
+      sections[sections.length - 1] = appendParagraph(previous, section.spans);
+    else sections.push(section);
   }
   const isBare = ({ isListed, support }: Point): boolean =>
     isListed && support.length === 0;
@@ -80,10 +94,14 @@ function createPointSections(
     return sections;
 
   // A long list is one section, so that none of its items is lost.
+  const isNumbered = findSeries(getLeads(plan.outline.segments)).length === 0;
+  const leadPoints = plan.points.filter(({ lead }) => lead);
   const items = joinSpans(
     plan.points.map((point, position) => [
-      createGeneratedSpan(point.isListed ? `${position + 1}. ` : ''),
-      ...phrasePoint(voice, point, position, 'inline', NO_LIMIT),
+      createGeneratedSpan(
+        point.lead && isNumbered ? `${leadPoints.indexOf(point) + 1}. ` : ''
+      ),
+      ...phrasePoint(voice, point, position, 'flowing', NO_LIMIT),
     ]),
     '\n'
   );
@@ -138,14 +156,14 @@ function createOpeningSection(
     isHeadingFree(heading, getShownKeys(plan, voice))
   )
     return createHeadedSection(heading.text, 'source', spans);
-  // A short first sentence is the best heading, unless a lead-in has to precede it.
+  // A topic sentence is the best heading, unless a lead-in has to precede it.
   const [first, ...rest] = plan.setup;
   if (
     prefersSourceHeading &&
     !alwaysLeadsIn &&
     rest.length > 0 &&
     !first.isRequired &&
-    canBeHeading(first.unit)
+    isTopicSentence(first, rest)
   )
     return createHeadedSection(
       toHeadline(first.text),
