@@ -43,7 +43,8 @@ function simplifyTag(
 /** Removes the statements, comments and empty components of MDX. */
 export function removeMdxSyntax(text: string): string {
   let result = text;
-  if (result.includes('port ')) result = result.replace(STATEMENT_PATTERN, '');
+  if (result.includes('import ') || result.includes('export '))
+    result = result.replace(STATEMENT_PATTERN, '');
   if (result.includes('{/*')) result = result.replace(COMMENT_PATTERN, '');
   return result.includes('<') ? result.replace(OPENING_TAG_PATTERN, simplifyTag) : result;
 }
