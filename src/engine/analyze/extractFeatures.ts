@@ -163,6 +163,7 @@ export function extractFeatures(
     stems,
     definiteStems,
     nameStems: isEnglish ? nameStems : [],
+    keywordMask: 0,
     cues,
     isImperative: isCommand,
     isQuestion,

@@ -46,6 +46,8 @@ export interface UnitFeatures {
   /** The stems of the nouns after "the". */
   definiteStems: string[];
   nameStems: string[];
+  /** One bit for each of the source's most frequent keywords that the unit has. `scoreUnits` sets it. */
+  keywordMask: number;
   cues: Set<Cue>;
   isImperative: boolean;
   isQuestion: boolean;

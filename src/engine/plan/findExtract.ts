@@ -1,10 +1,11 @@
-import type { SourceAnalysis } from '../analyze/types';
+import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
-import { getOmissionTable } from './omissions';
+import { getJumpRisk } from './jumpRisk';
 import {
   getEntryCost,
   getExitCost,
   getFirstUnit,
+  getLastUnit,
   getReferenceCost,
   isContinuation,
 } from './scores';
@@ -53,14 +54,15 @@ interface Path {
   introductionEnd: number;
   /** The unit index at which its last run starts. 0 when nothing before it is missing. */
   runStart: number;
+  /** The keywords of the path and of the title. */
+  keywordMask: number;
 }
 
 /** A path, and its score when the text after `position` is omitted. */
 interface Exit {
   path: Path;
   position: number;
-  /** See `OmissionTable.contentCounts`. */
-  contentCount: number;
+  lastUnit: Unit;
   score: number;
 }
 
@@ -82,6 +84,7 @@ const EMPTY_PATH: Path = {
   stepCount: 0,
   introductionEnd: 0,
   runStart: 0,
+  keywordMask: 0,
 };
 
 /** Groups `items` by a position in half units, which is the resolution of a passage's ends. */
@@ -98,15 +101,19 @@ function getRunStart({ start }: Passage): number {
   return start <= MAX_INITIAL_INDEX ? 0 : start;
 }
 
-function createInitialPath(opening: Passage): Path {
-  const { score, size, end } = opening;
+function createInitialPath(emptyPath: Path, opening: Passage): Path {
+  const { score, size, end, excerpts } = opening;
   return {
-    ...EMPTY_PATH,
+    ...emptyPath,
     passage: opening,
     score,
     wordCount: size.wordCount,
     introductionEnd: end,
     runStart: getRunStart(opening),
+    keywordMask: excerpts.reduce(
+      (mask, { unit }) => mask | unit.keywordMask,
+      emptyPath.keywordMask
+    ),
   };
 }
 
@@ -131,7 +138,7 @@ export function findExtract(
   const openingsByEnd = groupByPosition(request.openings, ({ end }) => end);
   const stepsByStart = groupByPosition(request.steps, ({ start }) => start);
   const closingsByStart = groupByPosition(request.closings, ({ start }) => start);
-  const { contentCounts } = getOmissionTable(analysis);
+  const emptyPath = { ...EMPTY_PATH, keywordMask: analysis.titleUnit?.keywordMask ?? 0 };
   const pathsByEnd: Path[][] = [];
   const exits: Exit[] = [];
 
@@ -146,7 +153,7 @@ export function findExtract(
     const paths = getPaths(opening.end);
     const range = Math.floor(rangeRatio * opening.size.wordCount);
     if (!(paths[range]?.score >= opening.score))
-      paths[range] = createInitialPath(opening);
+      paths[range] = createInitialPath(emptyPath, opening);
   }
 
   function addStep(path: Path, step: Passage, score: number, runStart: number): void {
@@ -172,6 +179,7 @@ export function findExtract(
       stepCount: path.stepCount + 1,
       introductionEnd: path.introductionEnd === step.start ? end : path.introductionEnd,
       runStart,
+      keywordMask: path.keywordMask | getFirstUnit(step).keywordMask,
     };
   }
 
@@ -195,12 +203,11 @@ export function findExtract(
       const cost = getReferenceCost(weights, unit, path.introductionEnd, path.runStart);
       add(path, passage, path.score + passage.score - cost, path.runStart);
     });
-    const entryScore = passage.score - getEntryCost(analysis, passage);
-    if (entryScore === -Infinity) return;
-    const contentCount = contentCounts[Math.ceil(start)];
+    if (passage.needsPrevious) return;
+    const entryScore = passage.score - weights.gapContext * unit.ratings.context;
     exits.forEach((exit) => {
       const cost =
-        weights.gap * Math.log(1 + contentCount - exit.contentCount) +
+        weights.jump * getJumpRisk(exit.lastUnit, unit, exit.path.keywordMask) +
         weights.distance * (start - exit.position) +
         getReferenceCost(weights, unit, exit.path.introductionEnd, start);
       add(exit.path, passage, exit.score + entryScore - cost, start);
@@ -215,12 +222,11 @@ export function findExtract(
       getEntryCost(analysis, step) -
       getReferenceCost(weights, getFirstUnit(step), 0, runStart) +
       request.scoreBareStart(step);
-    if (score > -Infinity) addStep(EMPTY_PATH, step, score, runStart);
+    if (score > -Infinity) addStep(emptyPath, step, score, runStart);
   }
 
   /** Lets each of `paths`, which end at `position`, end the extract or precede a gap. */
   function addExits(paths: Path[], position: number): void {
-    const contentCount = contentCounts[Math.floor(position)];
     let last: Passage | null = null;
     let [exitCost, endScore] = [0, 0];
     paths.forEach((path, range) => {
@@ -234,7 +240,7 @@ export function findExtract(
       addClosing(path, null, score + endScore);
       const exit: Exit | undefined = exits[range];
       if (!exit || score > exit.score - EXIT_SLOPE * (position - exit.position))
-        exits[range] = { path, position, contentCount, score };
+        exits[range] = { path, position, lastUnit: getLastUnit(path.passage), score };
     });
   }
 

@@ -7,11 +7,13 @@ export const WRITTEN_WEIGHTS = {
   /** By the square of the flaw rating. */
   certainFlaw: 4,
   context: 1.25,
-  distantContext: 0.4,
+  distantContext: 0.55,
   sequel: 0.8,
-  missingReference: 0.3,
-  /** By the logarithm of the number of omitted units. */
-  gap: 0.3,
+  missingReference: 0.4,
+  /** By the probability that a gap reads as a jump. */
+  jump: 4,
+  /** By the context rating after a gap, beyond its share in that probability. */
+  gapContext: 0.55,
   /** Per omitted unit, so that an extract keeps to one topic. */
   distance: 0,
 
@@ -35,7 +37,8 @@ export const SPEECH_WEIGHTS: Weights = {
   distantContext: 0.8,
   sequel: 1.2,
   missingReference: 0.3,
-  gap: 0.35,
+  jump: 4,
+  gapContext: 0.9,
   distance: 0.004,
 
   opening: 0.55,
