@@ -157,6 +157,11 @@ describe('topic', () => {
     ).toBe('cold proofing');
   });
 
+  test.each(['More on prices', 'Why prices'])('is not the whole of "%s"', (title) => {
+    const { topic } = analyzeSource(BAKERY.replace(/^.*/, `# ${title}`));
+    expect(topic).not.toBe(title.toLowerCase());
+  });
+
   test('is null when nothing names it', () => {
     expect(analyzeSource(STORY).topic).toBeNull();
   });

@@ -49,11 +49,43 @@ describe('hook', () => {
     });
   });
 
+  test('is not a part of the title that omits its subject', () => {
+    const title = 'How to draw a map to better bakery prices';
+    expect(generateBeats(withTitle(title)).hook).not.toBe('How to draw a map.');
+  });
+
+  test('is not a negative title without its qualifier', () => {
+    const title = 'Why you should never raise prices without a warning';
+    expect(generateBeats(withTitle(title)).hook).not.toMatch(/never raise prices\.$/);
+  });
+
+  test('is not the words before a parenthesis inside the title', () => {
+    const title = 'Raising prices kills (or saves) your small bakery';
+    expect(generateBeats(withTitle(title)).hook).not.toBe('Raising prices kills.');
+  });
+
+  test('keeps the year that opens a title', () => {
+    expect(generateBeats(withTitle('2019 was a hard year')).hook).toBe(
+      '2019 was a hard year.'
+    );
+  });
+
+  test('keeps every capital of a title with a name', () => {
+    expect(generateBeats(withTitle('Raising Prices Last March')).hook).toBe(
+      'Raising Prices Last March.'
+    );
+  });
+
   test('is a title of three words with no template', () => {
     expect(generateBeats(withTitle('Adventures in prices')).hook).toBe(
       'Adventures in prices.'
     );
   });
+});
+
+test('a sentence is not shortened inside a range of numbers', () => {
+  const unit = getUnit('We sell most of our loaves at 10 - 12 dollars each.');
+  expect(getShortForms(unit, true)).toEqual([]);
 });
 
 test('the setup is the striking problem, not the first sentence', () => {

@@ -103,7 +103,7 @@ export function findKeyNoun(
       frequency += 1;
       if (token.word.endsWith('s')) pluralCount += 1;
       const before = tokens[index - 1] ?? SENTENCE_START;
-      const endsPhrase = !tokens[index + 1]?.stem;
+      const endsPhrase = !tokens[index + 1]?.stem && !tokens[index + 1]?.isNumber;
       const isPlural =
         /[^su']s$/.test(token.word) &&
         !(token.isVerb && before.classes.demonstrative) &&

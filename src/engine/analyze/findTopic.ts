@@ -13,12 +13,13 @@ const UNITS_PER_MENTION = 8;
 const MAX_NOUN_TITLE_STEM_COUNT = 2;
 const INTRODUCTION_UNIT_COUNT = 6;
 const TITLE_PART_PATTERN = /[:.!] | [–—|-] /;
+const NOUN_OPENING_PATTERN = /^(?:the|an?|my|our|your) /i;
 const PLAIN_PHRASE_PATTERN = /^[a-z\d'’ -]+$/i;
 /** Title forms whose first group names the subject. */
 const TITLE_PATTERNS = [
   /^((?:how to|why \S+|how (?:we|i)) .+)$/i,
   /^what (\w+ing .+) (?:taught|teaches)\b/i,
-  /\b(?:tips|guide|lessons|notes?|thoughts|introduction|advice|reflections|magic|art|power|importance|benefits|elements|story) (?:on|to|for(?= \w+ing)|from|about|of) (.+)$/i,
+  /\b(?:tips|guide|lessons|notes?|thoughts|introduction|advice|reflections|magic|art|power|importance|benefits|elements|story|more) (?:on|to|for(?= \w+ing)|from|about|of) (.+)$/i,
   /\b(?:taught (?:me|us)|learn(?:ed|t)) about (.+)$/i,
   /^(?:on |introducing |announcing )(.+)$/i,
   /^((?!\w*thing\b)\w{2,}ing (?:(?!\b(?:is|are|was|can|will)\b).)+)$/i,
@@ -44,7 +45,8 @@ function findTitleTopic(
     stems.length > 0 &&
     text !== text.toUpperCase() &&
     (!tokens[0].isVerb || tokens.length === 1) &&
-    !tokens[0].isNumber;
+    (tokens[0].stem !== null || NOUN_OPENING_PATTERN.test(text)) &&
+    !tokens.at(-1)?.isNumber;
   const phrase = [...phrases, ...(isNounPhrase ? [text] : [])].find(
     (candidate) =>
       PLAIN_PHRASE_PATTERN.test(candidate) &&
@@ -54,14 +56,16 @@ function findTitleTopic(
   return phrase ?? null;
 }
 
-/** True when the title has `stems` in a row, and not as the first part of a longer name. */
+/** True when the title has `stems` in a row, and not as a part of a longer name or after "a". */
 function isWholePhrase([first, second]: string[], { tokens }: Unit): boolean {
   return tokens.some(({ stem }, index) => {
-    const after: Token | undefined = tokens[index + 2];
+    const before: Token | undefined = tokens[index - 1];
     return (
       stem === first &&
       tokens[index + 1]?.stem === second &&
-      (!after?.stem || after.isVerb)
+      !tokens[index + 2]?.stem &&
+      !before?.stem &&
+      before?.word !== 'a'
     );
   });
 }

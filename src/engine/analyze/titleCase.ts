@@ -46,14 +46,14 @@ export function lowercaseTitle(title: string, evidence: CaseEvidence): string {
   );
 }
 
-/** `title` in sentence case, or unchanged when one of its words may or may not be a name. */
+/** `title` in sentence case, or unchanged when one of its words may be a name or a part of one. */
 export function toSentenceCase(title: string, evidence: CaseEvidence): string {
   let isCertain = true;
   const text = title.replace(CAPITALIZED_WORD_PATTERN, (word: string, offset: number) => {
     if (SENTENCE_START_PATTERN.test(title.slice(0, offset))) return word;
-    const kind = classifyWord(word, evidence);
-    isCertain &&= kind !== 'unknown';
-    return kind === 'common' ? word.toLowerCase() : word;
+    if (FIRST_PERSON_PATTERN.test(word)) return word;
+    isCertain &&= classifyWord(word, evidence) === 'common';
+    return word.toLowerCase();
   });
   return isCertain ? text : title;
 }

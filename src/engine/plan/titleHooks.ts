@@ -1,5 +1,5 @@
 import { parseCount } from '../analyze/grammar';
-import type { Unit } from '../analyze/types';
+import type { SourceAnalysis, Unit } from '../analyze/types';
 import { countWords } from '../text/countWords';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import { isWithinLimit } from '../text/textLimit';
@@ -10,13 +10,14 @@ import { isAvailable, keepsPromise, type Selection } from './selection';
 import { isSelfSufficient } from './selectSegments';
 import type { FormatBudget, Passage } from './types';
 
-const PART_SEPARATOR_PATTERN = /[:：] ?| [–—|-] |—| \(|(?<=\w{3}[.?!]) (?=[A-Z])/;
+const PART_SEPARATOR_PATTERN =
+  /[:：] ?| [–—|-] |—| \((?![^)]*\) \w)|(?<=\w{3}[.?!]) (?=[A-Z])/;
 const LEADING_COUNT_PATTERN =
   /^(?:(?:the|my|our|top) )*(?:\d+|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve) /i;
 const TAIL_PATTERN =
   /, not |, (?=[^,]+,? and )| (?:to|for|with|in|into|on|about|after|before|when|that|at|from|while|by|without|using|as) | & (?=\w+ \w)|,? and (?=how|why|what)/gi;
 const OPEN_ENDING_PATTERN =
-  /, |[:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|and|the|an?|\w+ing)$/i;
+  /, |[:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|do|and|the|an?|\w+ing)$/i;
 const DEPENDENT_PART_PATTERN = /[()"“”]|^(?:it|this|that|they|but|and|or)\b/i;
 /** A statement that opens otherwise may change its meaning without its last phrase. */
 const QUESTION_WORD_PATTERN = /^(?:how|why|what|\d+) /i;
@@ -24,6 +25,8 @@ const MEASURE_PATTERN =
   /^(?:second|minute|hour|day|night|week|month|year|decade|mile|dollar)s$/;
 const MIN_PART_WORD_COUNT = 3;
 const MIN_PREFIX_WORD_COUNT = 4;
+/** A part of a title has a keyword of at least this share of the frequency of the title's main one. */
+const MIN_FREQUENCY_RATIO = 0.5;
 
 const MAX_LABEL_WORD_COUNT = 2;
 const SCORES = {
@@ -48,9 +51,29 @@ function getPrefixes(title: string, isStatement: boolean): string[] {
 
 /** The count in "Eight surprises of fatherhood", whose noun need not be a known list noun. */
 function getLeadingCount({ tokens: [first, ...rest] }: Unit): number | null {
-  const noun = rest.slice(0, 2).find(({ word }) => word.endsWith('s'));
+  const noun = rest.slice(0, 2).find(({ word, stem }) => stem && word.endsWith('s'));
   if (!first?.isNumber || !noun || MEASURE_PATTERN.test(noun.word)) return null;
   return parseCount(first.word);
+}
+
+/** Those of `parts` that still say what the source is about. "How to draw a map" omits "to a better career". */
+function filterOnTopic(
+  parts: string[],
+  { tokens }: Unit,
+  { units }: SourceAnalysis
+): string[] {
+  const keywords = tokens.map(({ word, stem }) => ({
+    word,
+    frequency: stem ? units.filter(({ stems }) => stems.includes(stem)).length : 0,
+  }));
+  const minFrequency =
+    MIN_FREQUENCY_RATIO * Math.max(0, ...keywords.map(({ frequency }) => frequency));
+  return parts.filter((part) =>
+    keywords.some(
+      ({ word, frequency }) =>
+        frequency >= minFrequency && part.toLowerCase().includes(word)
+    )
+  );
 }
 
 /** The title as a hook, or its parts when it is too long. A count that the output breaks is removed. */
@@ -104,18 +127,19 @@ export function findTitleHooks(
     );
   const uncounted =
     titleUnit.promisedCount === null ? [] : [title.replace(LEADING_COUNT_PATTERN, '')];
-  return [
-    ...uncounted,
-    ...parts,
-    ...(isEnglish
-      ? getPrefixes(
-          parts[0] && title.startsWith(parts[0]) ? parts[0] : title,
-          isSelfSufficient(titleUnit) &&
-            !QUESTION_WORD_PATTERN.test(title) &&
-            !(titleUnit.isImperative && !NEGATION_PATTERN.test(title))
-        )
-      : []),
-  ].map((part, position) =>
+  const isStatement =
+    NEGATION_PATTERN.test(title) ||
+    (isSelfSufficient(titleUnit) &&
+      !titleUnit.isImperative &&
+      !QUESTION_WORD_PATTERN.test(title));
+  const prefixes = isEnglish
+    ? getPrefixes(parts[0] && title.startsWith(parts[0]) ? parts[0] : title, isStatement)
+    : [];
+  return filterOnTopic(
+    [...uncounted, ...parts, ...prefixes],
+    titleUnit,
+    selection.analysis
+  ).map((part, position) =>
     createPassage(
       createExcerpt(titleUnit, capitalize(toHeadline(part))),
       score + SCORES.part * (1 + position / 2)
