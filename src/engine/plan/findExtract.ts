@@ -10,7 +10,7 @@ import {
   isContinuation,
 } from './scores';
 import type { Passage } from './types';
-import { getWeights } from './weights';
+import { getWeights, scaleCoherence } from './weights';
 
 export interface ExtractRequest {
   openings: Passage[];
@@ -31,6 +31,8 @@ export interface ExtractRequest {
   minStepCount: number;
   /** The length of the phrase that replaces a missing closing. */
   closingPhraseWordCount?: number;
+  /** Multiplies the cost of a jump and of a missing reference. 1 by default. */
+  coherenceFactor?: number;
 }
 
 /** An opening, steps and a closing, in source order. */
@@ -132,8 +134,8 @@ export function findExtract(
   analysis: SourceAnalysis,
   request: ExtractRequest
 ): Extract | null {
-  const { bodyLimit, minWordCount, maxWordCount } = request;
-  const weights = getWeights(analysis);
+  const { bodyLimit, minWordCount, maxWordCount, coherenceFactor = 1 } = request;
+  const weights = scaleCoherence(getWeights(analysis), coherenceFactor);
   const rangeRatio = Math.min(RANGE_COUNT / (maxWordCount + 1), 1 / MIN_RANGE_WORD_COUNT);
   const openingsByEnd = groupByPosition(request.openings, ({ end }) => end);
   const stepsByStart = groupByPosition(request.steps, ({ start }) => start);

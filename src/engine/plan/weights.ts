@@ -51,3 +51,13 @@ export const SPEECH_WEIGHTS: Weights = {
 export function getWeights({ isSpeech }: SourceAnalysis): Weights {
   return isSpeech ? SPEECH_WEIGHTS : WRITTEN_WEIGHTS;
 }
+
+/** `weights` with the cost of a jump and of a missing reference multiplied by `factor`. */
+export function scaleCoherence(weights: Weights, factor: number): Weights {
+  return {
+    ...weights,
+    jump: factor * weights.jump,
+    distantContext: factor * weights.distantContext,
+    missingReference: factor * weights.missingReference,
+  };
+}

@@ -32,9 +32,11 @@ export const SHORTEST_PHRASE_WORD_COUNT = 3;
 const PAYOFF_PHRASE_WORD_COUNT = 7;
 /** A script must fill its time, so a missing word costs more than in a written format. */
 const SHORTFALL_SURCHARGE = 0.3;
+/** A script has too few sentences to recover from a gap, and a listener cannot look back. */
+const COHERENCE_FACTOR = 2;
 /** The costs of the tone's own phrases in place of the author's setup and payoff, by the source's language. */
 const PHRASE_COSTS = {
-  english: { setup: 0.9, payoff: 2.2 },
+  english: { setup: 0.9, payoff: 3.6 },
   other: { setup: 50, payoff: 1000 },
 };
 
@@ -90,6 +92,7 @@ export function planProseBeats(
         : setupLimit.wordCount + bodyLimit.wordCount + takeawayLimit.wordCount,
     shortfallCost: getWeights(selection.analysis).shortfall + SHORTFALL_SURCHARGE,
     minStepCount: 1,
+    coherenceFactor: COHERENCE_FACTOR,
     closingPhraseWordCount: PAYOFF_PHRASE_WORD_COUNT,
   });
   if (!extract) return;
