@@ -7,9 +7,11 @@ export const WRITTEN_WEIGHTS = {
   /** By the square of the flaw rating. */
   certainFlaw: 4,
   context: 1.25,
-  distantContext: 0.55,
+  distantContext: 0.4,
   sequel: 0.8,
-  missingReference: 0.4,
+  missingReference: 0.3,
+  /** By the logarithm of the number of units between a setup and the first point. */
+  gap: 0.3,
   /** By the probability that a gap reads as a jump. */
   jump: 4,
   /** By the context rating after a gap, beyond its share in that probability. */
@@ -37,6 +39,7 @@ export const SPEECH_WEIGHTS: Weights = {
   distantContext: 0.8,
   sequel: 1.2,
   missingReference: 0.3,
+  gap: 0.35,
   jump: 4,
   gapContext: 0.9,
   distance: 0.004,
