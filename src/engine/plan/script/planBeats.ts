@@ -5,6 +5,7 @@ import { createPoint } from '../excerpts';
 import { findExtract } from '../findExtract';
 import { findClosings, scoreEnding } from '../findFrames';
 import { narrowPool } from '../narrowPool';
+import { getEarlyClosingCost } from '../omissions';
 import { addScore, getForms, restoreConnectives } from '../passages';
 import { getFirstUnit, getLastUnit, scoreFrame } from '../scores';
 import type { Selection } from '../selection';
@@ -34,9 +35,11 @@ const PAYOFF_PHRASE_WORD_COUNT = 7;
 const SHORTFALL_SURCHARGE = 0.3;
 /** A script has too few sentences to recover from a gap, and a listener cannot look back. */
 const COHERENCE_FACTOR = 2;
+/** Keeps a script from avoiding a gap by stopping before the conclusion. */
+const EARLY_ENDING_SURCHARGE = 0.45;
 /** The costs of the tone's own phrases in place of the author's setup and payoff, by the source's language. */
 const PHRASE_COSTS = {
-  english: { setup: 0.9, payoff: 3.6 },
+  english: { setup: 0.9, payoff: 3.2 },
   other: { setup: 50, payoff: 1000 },
 };
 
@@ -57,6 +60,11 @@ export function planProseBeats(
   const { setupLimit, bodyLimit, takeawayLimit } = budget;
   const addSpeakingCost = (passage: Passage): Passage =>
     addScore(passage, -getSpeakingCost(passage));
+  const scoreEarlyEnding = (last: Passage): number =>
+    selection.analysis.isSpeech
+      ? 0
+      : -EARLY_ENDING_SURCHARGE *
+        getEarlyClosingCost(selection.analysis, getLastUnit(last));
   // An included sentence may displace the value beat, and with it what another beat needs.
   const isSafe = ({ needsPrevious, needsNext }: Passage): boolean =>
     selection.includedIndexes.size === 0 || !(needsPrevious || needsNext);
@@ -69,7 +77,7 @@ export function planProseBeats(
       .map(addSpeakingCost),
     closings: findClosings(selection, pool, { limit: takeawayLimit, isSpoken: true })
       .filter(isSafe)
-      .map(addSpeakingCost),
+      .map((payoff) => addScore(addSpeakingCost(payoff), scoreEarlyEnding(payoff))),
     // A first or last sentence that is too long for its own beat can still be part of the value.
     scoreBareStart: (step) =>
       hook?.needsNext
@@ -80,7 +88,8 @@ export function planProseBeats(
     scoreBareEnd: (last) => {
       const { closing } = getLastUnit(last).ratings;
       return (
-        scoreEnding(selection.analysis, last, closing) -
+        scoreEnding(selection.analysis, last, closing) +
+        scoreEarlyEnding(last) -
         phraseCosts.payoff * (1 - closing)
       );
     },
