@@ -1,5 +1,6 @@
 import type { Block } from '../parse/types';
 import { WEAK_DEPENDENCY } from './grammar';
+import { isGarbled } from './speech/isGarbled';
 import { removeAdvertisements } from './speech/removeAdvertisements';
 import { isIncomplete, isRestart } from './speech/sentenceDefects';
 import type { Unit } from './types';
@@ -10,7 +11,9 @@ const LATE_PRONOUN_INDEX = 6;
 const LAST_RESORT_QUALITY = 0.3;
 /** The range of `Block.boundaryConfidences` over which quality rises from a last resort to 1. */
 const CONFIDENCE_RANGE = { min: 0.25, max: 0.6 };
-/** A shorter dictation has no sentences to spare. */
+/** Over half of the longer spoken sentences are model-labelled as needing rewording. */
+const MAX_FLUENT_WORD_COUNT = 34;
+/** A shorter recording has no sentences to spare. */
 const MIN_SELECTIVE_UNIT_COUNT = 20;
 
 /** Lowers the quality of each sentence whose inferred breaks may be wrong. */
@@ -26,6 +29,15 @@ function demoteUncertainSentences(units: Unit[], blocks: Block[]): void {
       LAST_RESORT_QUALITY + ratio * (1 - LAST_RESORT_QUALITY)
     );
   }
+}
+
+function demoteGarbledSentences(units: Unit[]): void {
+  for (const unit of units)
+    if (
+      unit.quality > LAST_RESORT_QUALITY &&
+      (unit.size.wordCount > MAX_FLUENT_WORD_COUNT || isGarbled(unit))
+    )
+      unit.quality = LAST_RESORT_QUALITY;
 }
 
 /** A speaker uses pronouns loosely, so one that follows the sentence's own subject is only a risk. */
@@ -52,9 +64,12 @@ function relaxDependencies(units: Unit[]): void {
 }
 
 /** Adjusts, in place, the qualities and dependencies of a recording's units. */
-export function assessSpeech(units: Unit[], blocks: Block[]): void {
+export function assessSpeech(units: Unit[], blocks: Block[], isEnglish: boolean): void {
   removeAdvertisements(units);
-  if (units.length >= MIN_SELECTIVE_UNIT_COUNT) demoteUncertainSentences(units, blocks);
+  if (units.length >= MIN_SELECTIVE_UNIT_COUNT) {
+    demoteUncertainSentences(units, blocks);
+    if (isEnglish) demoteGarbledSentences(units);
+  }
   for (const unit of units)
     if (unit.tokens.some((_, index) => isRestart(unit.tokens, index)))
       unit.quality = Math.min(unit.quality, LAST_RESORT_QUALITY);

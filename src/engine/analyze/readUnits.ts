@@ -17,6 +17,8 @@ import { createVocabulary } from './vocabulary';
 /** A tag or an issue number before the title, or the name of an author or a site after it. */
 const TITLE_AFFIX_PATTERN =
   /^\[[^\]]{1,20}\] |^(?:[A-Z]*#\d+:?|(?:Ep(?:isode|\.)? )?\d+:) | \| [^|]*$| \((?:Week|Ep(?:isode|\.)?) \d+\)$/g;
+/** What a browser tab or a download adds to a video's title. */
+const VIDEO_AFFIX_PATTERN = /^\d{4}-\d\d-\d\d\S* - | - YouTube$| \[[\w-]{11}\]$/g;
 /** A guest's name after the title of a recording. */
 const GUEST_PATTERN =
   / (?:[–—-] |\(|(?:with|ft\.|feat\.) )(?:Dr\. )?[A-Z][a-z]+ [A-Z][a-z]+\)?$/;
@@ -83,7 +85,11 @@ export function readUnits(sourceText: string): UnitList {
     hasWords(title) &&
     !INTRODUCTION_HEADING_PATTERN.test(title) &&
     !PAGE_NAME_PATTERN.test(title)
-      ? createUnit(createTitleSource(isSpeech ? removeGuest(title, units) : title))
+      ? createUnit(
+          createTitleSource(
+            isSpeech ? removeGuest(title.replace(VIDEO_AFFIX_PATTERN, ''), units) : title
+          )
+        )
       : null;
   if (
     titleUnit &&
@@ -93,7 +99,7 @@ export function readUnits(sourceText: string): UnitList {
     titleUnit.quality = WORKING_TITLE_QUALITY;
   if (titleUnit) resolveTitleReferences(units, titleUnit);
   assessUnits(units, blocks, isSpeech);
-  if (isSpeech) assessSpeech(units, blocks);
+  if (isSpeech) assessSpeech(units, blocks, isEnglish);
   const subjectStems = scoreUnits(units, titleUnit);
   linkContext(units, subjectStems, titleUnit);
   return {

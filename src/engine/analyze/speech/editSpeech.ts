@@ -2,6 +2,8 @@ import { collapseWhitespace } from '../../parse/normalizeText';
 import { removeDisfluencies, removeSoundCues } from '../../parse/speech/disfluencies';
 import type { Block, ParsedSource } from '../../parse/types';
 import { SPEECH_KINDS } from './detectSpeech';
+import { removeAbandonedStart } from './removeAbandonedStart';
+import { listSpeakerNames, removeVocatives } from './removeVocatives';
 import { splitRunOn } from './splitRunOn';
 import { tightenSentence } from './tightenSentence';
 
@@ -11,18 +13,30 @@ const BACKCHANNEL_PATTERN =
 const QUOTATION_MARK_PATTERN = /["“”]/g;
 const MAX_BACKCHANNEL_LENGTH = 40;
 
+interface EditOptions {
+  hasDisfluencies: boolean;
+  speakerNames: string[];
+}
+
 function isBackchannel(sentence: string): boolean {
   return sentence.length <= MAX_BACKCHANNEL_LENGTH && BACKCHANNEL_PATTERN.test(sentence);
 }
 
-function editSentence(sentence: string, hasDisfluencies: boolean): string[] {
+function editSentence(
+  sentence: string,
+  { hasDisfluencies, speakerNames }: EditOptions
+): string[] {
   const text = hasDisfluencies
     ? removeDisfluencies(collapseWhitespace(removeSoundCues(sentence)))
     : sentence;
-  return isBackchannel(text) ? [] : splitRunOn(text).map(tightenSentence);
+  const statement = removeVocatives(text, speakerNames);
+  if (isBackchannel(statement)) return [];
+  return splitRunOn(statement).map((clause) =>
+    removeAbandonedStart(tightenSentence(clause))
+  );
 }
 
-function editBlock(block: Block, hasDisfluencies: boolean): Block {
+function editBlock(block: Block, options: EditOptions): Block {
   if (block.kind !== 'paragraph' && block.kind !== 'speaker_turn') return block;
   let isInQuotation = false;
   const editedLists = block.sentences.map((sentence) => {
@@ -32,7 +46,7 @@ function editBlock(block: Block, hasDisfluencies: boolean): Block {
       isInQuotation = !isInQuotation;
     return startsInQuotation || isInQuotation
       ? [sentence]
-      : editSentence(sentence, hasDisfluencies);
+      : editSentence(sentence, options);
   });
   const editedBlock = { ...block, sentences: editedLists.flat() };
   const { boundaryConfidences } = block;
@@ -49,8 +63,9 @@ function editBlock(block: Block, hasDisfluencies: boolean): Block {
 export function editSpeech({ blocks, sourceKind }: ParsedSource): Block[] {
   // The parser cleans only the kinds that it recognises as speech.
   const hasDisfluencies = !SPEECH_KINDS.includes(sourceKind);
+  const options = { hasDisfluencies, speakerNames: listSpeakerNames(blocks) };
   const editedBlocks = blocks
-    .map((block) => editBlock(block, hasDisfluencies))
+    .map((block) => editBlock(block, options))
     .filter(({ sentences }) => sentences.length > 0);
   return editedBlocks.length > 0 ? editedBlocks : blocks;
 }

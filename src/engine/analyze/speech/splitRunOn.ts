@@ -19,6 +19,16 @@ const SUBJECT_PATTERN = new RegExp(
   'i'
 );
 
+/** A comma between two clauses that each open with a pronoun. */
+const SPLICE_PATTERN = new RegExp(
+  `^, ${SUBJECT} (?!(?:think|guess|mean|know|believe|suppose|would say|seems|turns)\\b)[^,]{20}`
+);
+/** A main clause from its first word, so that it is not the subject or the setting of the next. */
+const MAIN_CLAUSE_PATTERN = new RegExp(`^(?:(?:and|but|so|then),? )*${SUBJECT} `, 'i');
+/** The clause after the comma may be the content of one of these words, or the other half of a contrast. */
+const SPLICE_GOVERNING_PATTERN =
+  /\b(?:think|thinking|thought|guess|feel|realized?|mean|means|told|tell|ask|asked|because|since|as|after|before|even|mind|remember|that|what|why|how|who|which|and|but|or|every\w*|no matter|the more|not|never)\b|n['’]t\b|[–—;-] /i;
+
 function isCompleteClause(text: string): boolean {
   return (
     countWords(text) >= MIN_CLAUSE_WORD_COUNT &&
@@ -28,9 +38,22 @@ function isCompleteClause(text: string): boolean {
   );
 }
 
-/** Splits a long spoken sentence where a conjunction joins two independent clauses. */
+function splitSplice(sentence: string): string[] {
+  const index = sentence.indexOf(', ');
+  if (index < 0 || !SPLICE_PATTERN.test(sentence.slice(index))) return [sentence];
+  const clause = sentence.slice(0, index);
+  const remainder = sentence.slice(index + 2);
+  const isSplice =
+    MAIN_CLAUSE_PATTERN.test(clause) &&
+    isCompleteClause(clause) &&
+    !SPLICE_GOVERNING_PATTERN.test(clause.replace(MAIN_CLAUSE_PATTERN, ''));
+  return isSplice ? [`${clause}.`, ...splitRunOn(capitalize(remainder))] : [sentence];
+}
+
+/** Splits a spoken sentence at a comma splice, and a long one also where a conjunction joins two independent clauses. */
 export function splitRunOn(sentence: string): string[] {
-  if (sentence.length < MIN_RUN_ON_LENGTH || sentence.endsWith('?')) return [sentence];
+  if (sentence.endsWith('?')) return [sentence];
+  if (sentence.length < MIN_RUN_ON_LENGTH) return splitSplice(sentence);
   for (const match of sentence.matchAll(JOINT_PATTERN)) {
     const clause = sentence.slice(0, match.index).replace(/,$/, '');
     const remainder = sentence.slice(match.index + match[0].length);
@@ -38,9 +61,9 @@ export function splitRunOn(sentence: string): string[] {
       continue;
     const conjunction = match[1] ?? match[2];
     return [
-      `${clause}.`,
+      ...splitSplice(`${clause}.`),
       ...splitRunOn(capitalize(conjunction ? `${conjunction} ${remainder}` : remainder)),
     ];
   }
-  return [sentence];
+  return splitSplice(sentence);
 }

@@ -44,6 +44,32 @@ const INNER_RULES = [
   { trigger: 'gonna', pattern: /\bgonna\b/g, replacement: 'going to' },
   { trigger: 'cuz', pattern: /\bcuz\b/g, replacement: 'because' },
   { trigger: 'cause', pattern: / ['’]cause\b/g, replacement: ' because' },
+  { trigger: 'gotta', pattern: /(?<=['’](?:ve|s) )gotta\b/g, replacement: 'got to' },
+  {
+    trigger: 'gotta',
+    pattern: /(?<=\b(?:I|[Yy]ou|[Ww]e|[Tt]hey) (?:just )?)gotta\b/g,
+    replacement: 'have to',
+  },
+  { trigger: 'kinda', pattern: /\bkinda\b/g, replacement: 'kind of' },
+  // A tag between two clauses. In "left, right, and centre", it is a list item.
+  {
+    trigger: ', right, ',
+    pattern:
+      /(?<!\b(?:left|wrong)), right,(?= (?:I|we|you|they|it|because|so|but|which|where|if|when)\b)/g,
+    replacement: ',',
+  },
+  {
+    trigger: 'or whatever,',
+    pattern: /,? or whatever(?=, (?:I|we|you|they|it|and|but|so)\b)/g,
+    replacement: '',
+  },
+  // "like" between a conjunction and its clause.
+  {
+    trigger: ' like ',
+    pattern:
+      /(?<=\b(?:and|[Bb]ut|so)) like(?= (?:I|we|you|they|it|there|that)['’](?:s|re|ll) (?!said|been))/g,
+    replacement: '',
+  },
   { trigger: 'wanna', pattern: /\bwanna\b/g, replacement: 'want to' },
   {
     trigger: 'ally',
@@ -70,7 +96,7 @@ const INNER_RULES = [
   {
     trigger: ' like ',
     pattern: new RegExp(
-      ` like(?:(?<=\\b(?:${PREPOSITION}|because|if|where|when|really,|have|had|get|got) like)|(?<=\\b(?:${BE}) like)(?= (?:really|very|super|so|too|pretty|not|just|kind of|totally) ))(?= (?!${QUANTITY}|minded)\\w)`,
+      ` like(?:(?<=\\b(?:${PREPOSITION}|because|if|where|when|really,|have|had|get|got) like)|(?<=\\b(?:${BE}) like)(?= (?:really|very|super|so|too|pretty|not|just|kind of|totally|good at|able to|way (?:more|less|too)) ))(?= (?!${QUANTITY}|minded)\\w)`,
       'g'
     ),
     replacement: '',

@@ -80,6 +80,13 @@ describe('transcript layouts', () => {
     );
   });
 
+  test('joins punctuated caption lines that a note app made into bullets', () => {
+    const lines = `* Check the chain before every ride\n* that you take.\n${`* ${SECOND}\n`.repeat(3)}`;
+    expect(parseSentences(`# Bike care\n\n${lines.repeat(5)}`)[0]).toBe(
+      'Check the chain before every ride that you take.'
+    );
+  });
+
   test('keeps a caption line that is only a number', () => {
     expect(parseSpeech('I bought it in\n2019\nfor very little.')).toEqual([
       'I bought it in 2019 for very little.',
@@ -105,6 +112,9 @@ describe('disfluencies', () => {
     ['It is a, you know, cheap fix.', 'It is a cheap fix.'],
     ['Yeah, so, I mean, it works.', 'It works.'],
     ['I think I think it works.', 'I think it works.'],
+    ['If the chain, if the chain is dry, oil it.', 'If the chain is dry, oil it.'],
+    ['You, you need more oil.', 'You need more oil.'],
+    ['It is dry, [laughs]; oil it.', 'It is dry; oil it.'],
     ['It is impor-- important.', 'It is important.'],
     ['We were-- I sold the van.', 'I sold the van.'],
     ['It works (audience laughs) well.', 'It works well.'],
@@ -114,6 +124,8 @@ describe('disfluencies', () => {
   });
 
   test.each([
+    'When you ride, you ride hard.',
+    'We won, we won.',
     'We had had a very very long day.',
     'Do you know the way, or shall I lead?',
     'I like a bike that feels like a friend.',

@@ -35,7 +35,9 @@ const QUOTATION_PATTERN = /("[^"]{1,240}"|“[^“”]{1,240}”)/;
 
 export function removeSoundCues(text: string): string {
   if (!/[[(*♪♫]/.test(text)) return text;
-  return text.replace(SOUND_CUE_PATTERN, '').replace(/ ([,.?!])(?= |$)/g, '$1');
+  return text
+    .replace(SOUND_CUE_PATTERN, '')
+    .replace(/(?:, +(?=[.;?!])| (?=[,.?!]))(.)(?= |$)/g, '$1');
 }
 
 /** True when the comma after `previousWord` would be there without the filler after it. */

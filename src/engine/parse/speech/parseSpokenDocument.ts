@@ -5,7 +5,15 @@ import { cleanSpeech, isUnpunctuated } from './cleanSpeech';
 
 const MIN_CAPTION_COUNT = 20;
 /** Notes in lowercase also continue without a period, but they seldom break inside a phrase. */
-const MIN_RATIOS = { continued: 0.25, midPhrase: 0.1, dictated: 0.5 };
+const MIN_RATIOS = {
+  continued: 0.25,
+  midPhrase: 0.1,
+  listed: 0.9,
+  wrapped: 0.1,
+  consistent: 0.95,
+  terminated: 0.3,
+  dictated: 0.5,
+};
 /** No written paragraph of this length lacks periods. */
 const MIN_DICTATION_LENGTH = 600;
 
@@ -14,11 +22,18 @@ function hasCaptionItems(blocks: DraftBlock[]): boolean {
   const texts = blocks.filter(({ kind }) => kind === 'list_item').map(({ text }) => text);
   const isContinued = (text: string, index: number): boolean =>
     index > 0 && startsWithLowercase(text) && !endsWithTerminator(texts[index - 1]);
-  return (
-    texts.length >= MIN_CAPTION_COUNT &&
-    texts.filter(isContinued).length >= texts.length * MIN_RATIOS.continued &&
-    texts.filter(endsMidPhrase).length >= texts.length * MIN_RATIOS.midPhrase
-  );
+  if (texts.length < MIN_CAPTION_COUNT) return false;
+  const continuedCount = texts.filter(isContinued).length;
+  const breaksMidPhrase =
+    continuedCount >= texts.length * MIN_RATIOS.continued &&
+    texts.filter(endsMidPhrase).length >= texts.length * MIN_RATIOS.midPhrase;
+  // In punctuated captions, a line starts in lowercase only where it continues a sentence.
+  const wrapsSentences =
+    texts.length >= blocks.length * MIN_RATIOS.listed &&
+    continuedCount >= texts.length * MIN_RATIOS.wrapped &&
+    continuedCount >= texts.filter(startsWithLowercase).length * MIN_RATIOS.consistent &&
+    texts.filter(endsWithTerminator).length >= texts.length * MIN_RATIOS.terminated;
+  return breaksMidPhrase || wrapsSentences;
 }
 
 function joinItems(blocks: DraftBlock[]): DraftBlock[] {

@@ -13,6 +13,8 @@ const MAX_REPEAT_LENGTH = 7;
 const WORD_FRAGMENT_PATTERN = /(?<![^ ])([a-z]{1,12})--? \1/gi;
 /** A few words that break off at a dash, and the word with which the speaker restarts. */
 const FALSE_START_PATTERN = /([.!?] |^)((?:[A-Za-z'’]+,? ){0,6}([A-Za-z'’]+))-- (\S+)/g;
+/** The word before a clause. */
+const CLAUSE_BOUNDARY_PATTERN = /[,.?!]$|^(?:and|but|so|because|then)$/i;
 const NEGATION_PATTERN = /n['’]t|\bn(?:o|ot|ever)\b/i;
 
 /** `text` in lowercase, without the comma or dash that ends a word. */
@@ -23,6 +25,15 @@ export function normalizeWords(text: string): string {
     .replaceAll('-- ', ' ')
     .replaceAll('- ', ' ')
     .slice(0, -1);
+}
+
+/** Matches "If your chain, if your chain is dry", but neither "when you ride, you ride hard" nor "We won, we won." */
+function isClauseRestart(words: string[], start: number, end: number): boolean {
+  if (start > 0 && !CLAUSE_BOUNDARY_PATTERN.test(words[start - 1])) return false;
+  const lastRepeatedWord = words[2 * end - start - 1];
+  return end - start > 1
+    ? !/\W$/.test(lastRepeatedWord)
+    : CLAUSE_WORDS.has(normalizeWords(lastRepeatedWord));
 }
 
 /** True when the words from `start` to `end` recur at `end` by accident. */
@@ -37,7 +48,9 @@ function isStutter(words: string[], keys: string[], start: number, end: number):
   const isName = length === 1 && /^[A-Z](?!'|’|,?$)/.test(words[end]);
   const isDeliberate =
     REPEATABLE_WORDS.has(phrase) ||
-    (lastWord.endsWith(',') && !NON_FINAL_WORDS.has(keys[end - 1])) ||
+    (lastWord.endsWith(',') &&
+      !NON_FINAL_WORDS.has(keys[end - 1]) &&
+      !isClauseRestart(words, start, end)) ||
     (length === 2 && keys[end - 1] === 'and');
   return !isName && !isDeliberate;
 }
