@@ -2,7 +2,7 @@ import type { Block } from '../parse/types';
 import { WEAK_DEPENDENCY } from './grammar';
 import { isGarbled } from './speech/isGarbled';
 import { removeAdvertisements } from './speech/removeAdvertisements';
-import { isIncomplete, isRestart } from './speech/sentenceDefects';
+import { isRestart } from './speech/sentenceDefects';
 import type { Unit } from './types';
 
 const MIN_CLAIM_STEM_COUNT = 5;
@@ -10,7 +10,7 @@ const LATE_PRONOUN_INDEX = 6;
 /** Below the quality that a plan requires, so that the sentence is only a last resort. */
 const LAST_RESORT_QUALITY = 0.3;
 /** The range of `Block.boundaryConfidences` over which quality rises from a last resort to 1. */
-const CONFIDENCE_RANGE = { min: 0.25, max: 0.6 };
+const CONFIDENCE_RANGE = { min: 0.15, max: 0.8 };
 /** Over half of the longer spoken sentences are model-labelled as needing rewording. */
 const MAX_FLUENT_WORD_COUNT = 34;
 /** A shorter recording has no sentences to spare. */
@@ -22,8 +22,7 @@ function demoteUncertainSentences(units: Unit[], blocks: Block[]): void {
   for (const unit of units) {
     const confidence = blocks[unit.blockIndex].boundaryConfidences?.get(unit.text);
     if (confidence === undefined) continue;
-    const ratio =
-      confidence <= min || isIncomplete(unit) ? 0 : (confidence - min) / (max - min);
+    const ratio = Math.max(0, (confidence - min) / (max - min));
     unit.quality = Math.min(
       unit.quality,
       LAST_RESORT_QUALITY + ratio * (1 - LAST_RESORT_QUALITY)

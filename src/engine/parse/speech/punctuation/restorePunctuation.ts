@@ -39,8 +39,10 @@ function toKeys(speech: string): string[] {
 
 function closeSentence(words: string[], terminator: string): string {
   const text = words.join(' ');
+  const lastCharacter = text[text.length - 1];
+  if (lastCharacter >= 'a' && lastCharacter <= 'z') return text + terminator;
   if (endsWithTerminator(text)) return text;
-  return text.endsWith(',') ? text.slice(0, -1) + terminator : text + terminator;
+  return lastCharacter === ',' ? text.slice(0, -1) + terminator : text + terminator;
 }
 
 /** Splits unpunctuated English speech into sentences, with their commas and capitals. */

@@ -18,22 +18,23 @@ const MIN_GAP_PROBABILITY = 0.08;
 /** The most probable break, and the middle word among equals. */
 function findBestGap(gaps: Gap[], start: number, end: number): Gap {
   const middle = (start + end) >> 1;
+  const maxDistance = (end - start) * (0.5 - MIN_PART_RATIO);
   let best: Gap = { index: middle, terminator: MIN_GAP_PROBABILITY, comma: 0 };
-  for (const gap of gaps) {
+  for (let position = 0; position < gaps.length; position += 1) {
+    const gap = gaps[position];
     if (gap.terminator < best.terminator) continue;
-    const isCentral = Math.abs(gap.index - middle) < Math.abs(best.index - middle);
-    if (gap.terminator > best.terminator || isCentral) best = gap;
+    const distance = Math.abs(gap.index - middle);
+    if (distance > maxDistance) continue;
+    if (gap.terminator > best.terminator || distance < Math.abs(best.index - middle))
+      best = gap;
   }
   return best;
 }
 
 /** Returns the breaks of a run that has no probable one, in order. */
 function splitRun(gaps: Gap[], start: number, end: number): number[] {
-  const margin = (end - start) * MIN_PART_RATIO;
-  const innerGaps = gaps.filter(
-    ({ index }) => index - start >= margin && end - index >= margin
-  );
-  const { index, terminator } = findBestGap(innerGaps, start, end);
+  if (end - start < MIN_RUN_WORD_COUNT) return [];
+  const { index, terminator } = findBestGap(gaps, start, end);
   const isSplit = RUN_THRESHOLDS.some(
     ({ minWordCount, minProbability }) =>
       end - start >= minWordCount && terminator >= minProbability
