@@ -50,6 +50,13 @@ describe('headings', () => {
     expect(getLeadTexts(source)).toEqual(Object.keys(CYCLING_TIPS));
   });
 
+  test('two numbered parts are not a list', () => {
+    const [first, second] = Object.entries(labelHeadings((number) => `${number}.`));
+    expect(
+      getOutline(createCyclingArticle(Object.fromEntries([first, second]))).kind
+    ).not.toBe('list');
+  });
+
   test('a newsletter keeps every part of a series', () => {
     const sections = labelHeadings((number) => `Week ${number}:`);
     sections['Week 5: Rest days'] =

@@ -34,6 +34,22 @@ describe('support', () => {
     );
   });
 
+  test('may continue a first sentence that repeats its heading', () => {
+    const text =
+      'The second way is to carry lights.\n\nThey should be bright enough to show a pothole at ten metres.';
+    expect(findPoint({ 'Carry two lights': text }, 'Carry two lights')).toBe(
+      'Carry two lights\nThey should be bright enough to show a pothole at ten metres.'
+    );
+  });
+
+  test('does not end on a hypothesis', () => {
+    const text =
+      'Cold air drains a battery within days, so charge both lamps every night.\n\nImagine a dark lane with a lorry behind you.\n\nThat is when it matters, and that is when it will be far too late to go back home and fetch the other one from its charger in the hall.';
+    expect(findPoint({ 'Carry two lights': text }, 'Carry two lights')).not.toMatch(
+      /behind you\.$/
+    );
+  });
+
   test('does not repeat its heading', () => {
     const text =
       'You should check the forecast.\n\nBlack ice forms on clear nights after a wet afternoon.';
@@ -44,6 +60,23 @@ describe('support', () => {
 });
 
 describe('opening', () => {
+  test('does not stop inside a list of short items', () => {
+    const items =
+      'tyres lamps mudguards mittens goggles overshoes reflectors batteries grease rags tubes levers pumps bells'
+        .split(' ')
+        .flatMap((item) => [
+          `- Two pairs of spare ${item}`,
+          `- Two pairs of older ${item}`,
+          `- Two pairs of lighter ${item}`,
+        ]);
+    const source = createArticle(
+      CYCLING_TITLE,
+      `${CYCLING_INTRODUCTION}\n\n${items.join('\n')}`,
+      CYCLING_TIPS
+    );
+    expect(generateResult(source, OPTIONS).body).not.toContain('Two pairs');
+  });
+
   test('a long introduction continues after the setup', () => {
     const source = createArticle('Keeping a ferry running', FERRY_STORY, {
       'Write every week': 'Letters pile up where a single complaint is lost.',
@@ -79,6 +112,12 @@ describe('takeaway', () => {
       'Carry two lights': `${CYCLING_TIPS['Carry two lights']} You should always keep a spare battery with you.`,
     });
     expect(getTakeaway(source)).not.toContain('spare battery');
+  });
+
+  test('follows the text of a long ending that leads to it', () => {
+    const source = createCyclingArticle({ Conclusion: FERRY_STORY });
+    const texts = generateTexts(source, OPTIONS);
+    expect(FERRY_STORY).toContain(texts.at(-2).split('.')[0]);
   });
 
   test('leaves a short last point its support', () => {

@@ -2,6 +2,7 @@ import type { Outline, Segment } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import type { Operation } from '../types';
 import { addPoints } from './addPoints';
+import { alignWithTakeaway } from './alignWithTakeaway';
 import { applyInclusions } from './applyInclusions';
 import { fitBudget, getClosingLimit, scaleBudget } from './budget';
 import { completePlan, countMissingPoints } from './completePlan';
@@ -71,7 +72,7 @@ function planSegments(
     selection,
     restoreConnectives(takeaway?.excerpts ?? [], undefined, budget.takeawayLimit)
   );
-  planPoints(selection, plan, segments, budget);
+  planPoints(selection, plan, alignWithTakeaway(segments, plan, budget), budget);
 }
 
 function buildPlan(

@@ -1,12 +1,13 @@
-import type { Outline } from '../analyze/types';
+import type { Outline, SourceAnalysis, Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
 import { findExtract } from './findExtract';
 import { findOpenings } from './findFrames';
 import { narrowPool } from './narrowPool';
 import { getOmissionTable } from './omissions';
+import { omitFiller } from './omitFiller';
 import { addScore, getForms } from './passages';
-import { getFirstUnit } from './scores';
-import { keepsPromise, selectBest, type Selection } from './selection';
+import { getFirstUnit, getLastUnit } from './scores';
+import { isAvailable, keepsPromise, selectBest, type Selection } from './selection';
 import type { Excerpt, FormatBudget, Passage } from './types';
 import { getWeights } from './weights';
 
@@ -19,17 +20,51 @@ export interface SetupTarget {
 }
 
 const LENGTH_RATIOS = { min: 0.6, max: 1.5 };
+const SEARCHED_OPENING_COUNT = 3;
 const MIN_MAX_WORD_COUNT = 20;
 const EARLY_SEGMENT_COUNT = 2;
 const MIN_SPARE_UNIT_COUNT = 3;
+/** By how much more important than the setup's last sentence a later one is. */
+const UNREACHED_POINT_COST = 2;
 const SHORTFALL_COST = 0.02;
 /** The least score of a setup, by whether the format can omit it. */
 const MIN_SCORES = { optional: -2.4, required: -3.8, statement: 0 };
 
-/** The extract of the text before the points that best follows `hook` and leads to them. */
-export function findSetup(
+/** The cost of omitting the rest of `introduction` after `last`: a gap, and the point that `last` leads up to. */
+function getRemainderCost(
+  analysis: SourceAnalysis,
+  introduction: Unit[],
+  last: Passage
+): number {
+  const { contentCounts } = getOmissionTable(analysis);
+  const end = introduction[introduction.length - 1].index + 1;
+  const { importance } = getLastUnit(last).ratings;
+  let maxImportance = importance;
+  for (let index = last.end; index < end; index += 1) {
+    const { kind, ratings } = analysis.units[index];
+    if (kind === 'sentence' && ratings.importance > maxImportance) maxImportance = ratings.importance;
+  }
+  return (
+    getWeights(analysis).gap *
+      Math.log(1 + contentCounts[end] - contentCounts[last.end]) +
+    UNREACHED_POINT_COST * (maxImportance - importance)
+  );
+}
+
+/** The best-rated openings of `pool`, and the unit that follows `hook`. */
+function narrowToOpenings(selection: Selection, pool: Unit[], hook: Passage | null): Unit[] {
+  const best = selectBest(
+    pool
+      .filter((unit) => unit.kind !== 'heading' && !unit.needsPrevious && isAvailable(selection, unit))
+      .map((unit) => ({ unit, score: unit.ratings.opening })),
+    SEARCHED_OPENING_COUNT
+  ).map(({ unit }) => unit);
+  return pool.filter((unit) => best.includes(unit) || unit.index === hook?.end);
+}
+
+function findSetupAmong(
   selection: Selection,
-  { introduction }: Outline,
+  introduction: Unit[],
   budget: FormatBudget,
   hook: Passage | null,
   { wordCount, limit, listedCount }: SetupTarget
@@ -37,22 +72,18 @@ export function findSetup(
   const { analysis } = selection;
   const pool = narrowPool(
     selection,
-    introduction.filter((unit) => keepsPromise(unit, listedCount)),
+    omitFiller(selection, introduction).filter((unit) => keepsPromise(unit, listedCount)),
     wordCount
   );
   const options = { limit: budget.setupLimit };
-  const { contentCounts } = getOmissionTable(analysis);
   const extract = findExtract(analysis, {
-    openings: findOpenings(selection, pool, options, hook).filter(
+    openings: findOpenings(selection, narrowToOpenings(selection, pool, hook), options, hook).filter(
       ({ excerpts }) => excerpts.length === 1
     ),
     steps: pool.flatMap((unit) => getForms(selection, unit, options)),
     closings: [],
     scoreBareStart: () => -Infinity,
-    // The rest of the introduction is a gap before the first point.
-    scoreBareEnd: ({ end }) =>
-      -getWeights(analysis).gap *
-      Math.log(1 + contentCounts[introduction.length] - contentCounts[end]),
+    scoreBareEnd: (last) => -getRemainderCost(analysis, introduction, last),
     bodyLimit: limit,
     minWordCount: LENGTH_RATIOS.min * wordCount,
     maxWordCount: Math.max(MIN_MAX_WORD_COUNT, LENGTH_RATIOS.max * wordCount),
@@ -64,6 +95,34 @@ export function findSetup(
   return extract?.opening && extract.score > minScore
     ? [extract.opening, ...extract.steps].flatMap(({ excerpts }) => excerpts)
     : [];
+}
+
+/** True when `excerpts` stop inside a list of short items, such as ingredients. */
+function hasPartialList({ analysis }: Selection, excerpts: Excerpt[]): boolean {
+  return excerpts.some(({ unit }, position) => {
+    const next = analysis.units[unit.index + 1];
+    return (
+      unit.isListItem &&
+      unit.isFragment &&
+      next.isListItem &&
+      next.isBlockStart &&
+      excerpts[position + 1]?.unit !== next
+    );
+  });
+}
+
+/** The extract of the text before the points that best follows `hook` and leads to them. */
+export function findSetup(
+  selection: Selection,
+  { introduction }: Outline,
+  budget: FormatBudget,
+  hook: Passage | null,
+  target: SetupTarget
+): Excerpt[] {
+  const excerpts = findSetupAmong(selection, introduction, budget, hook, target);
+  if (!hasPartialList(selection, excerpts)) return excerpts;
+  const sentences = introduction.filter(({ isListItem }) => !isListItem);
+  return findSetupAmong(selection, sentences, budget, hook, target);
 }
 
 /** For a source with no usable introduction: a sentence on its subject that a point can spare. */

@@ -2,10 +2,12 @@ import type { Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
 import { findExtract, type Extract } from './findExtract';
 import { narrowPool } from './narrowPool';
+import { omitFiller } from './omitFiller';
 import { createPassage, getForms, type FormOptions } from './passages';
 import { getFirstUnit, getLastUnit } from './scores';
 import type { Selection } from './selection';
-import { refersToLead, scoreLastUnit, scoreRelation } from './supportScores';
+import { isSelfSufficient } from './selectSegments';
+import { echoesLead, getRelation, scoreLastUnit } from './supportScores';
 import type { Excerpt, Passage, Point } from './types';
 import { getWeights } from './weights';
 
@@ -24,12 +26,28 @@ function canSkipAfter(lead: Unit): boolean {
   return lead.kind === 'heading' || (!lead.needsNext && !lead.isQuestion);
 }
 
+/** `lead` as the start of an extract. It stands in for a first sentence that repeats it, so that the second can follow. */
+function createOpening(lead: Excerpt, [first, second]: Unit[]): Passage {
+  const { index, kind, needsNext } = lead.unit;
+  const replacesFirst =
+    second !== undefined &&
+    !first.needsNext &&
+    isSelfSufficient(lead.unit) &&
+    echoesLead(first, lead.unit);
+  return {
+    ...createPassage(lead),
+    end: (replacesFirst ? first.index : index) + 1,
+    size: { wordCount: 0, characterCount: 0 },
+    needsNext: needsNext && kind === 'label',
+  };
+}
+
 function relateToLead(form: Passage, lead: Unit): Passage {
-  const unit = getFirstUnit(form);
+  const { score, refersToLead } = getRelation(getFirstUnit(form), lead);
   return {
     ...form,
-    needsPrevious: form.needsPrevious && !refersToLead(unit),
-    score: form.score + scoreRelation(unit, lead),
+    needsPrevious: form.needsPrevious && !refersToLead,
+    score: form.score + score,
   };
 }
 
@@ -39,17 +57,12 @@ function findSupportExtract(
   target: SupportTarget
 ): Extract | null {
   const options = { ...target, dividesClauses: false };
-  const forms = narrowPool(selection, pool, target.minWordCount).flatMap((unit) =>
-    getForms(selection, unit, options)
-  );
-  const opening = lead && {
-    ...createPassage(lead),
-    size: { wordCount: 0, characterCount: 0 },
-  };
+  const opening = lead && createOpening(lead, pool);
+  const forms = narrowPool(selection, lead ? omitFiller(selection, pool) : pool, target.minWordCount)
+    .filter(({ index }) => index >= (opening?.end ?? 0))
+    .flatMap((unit) => getForms(selection, unit, options));
   return findExtract(selection.analysis, {
-    openings: opening
-      ? [{ ...opening, needsNext: opening.needsNext && lead.unit.kind === 'label' }]
-      : [],
+    openings: opening ? [opening] : [],
     steps: lead ? forms.map((form) => relateToLead(form, lead.unit)) : forms,
     closings: [],
     scoreBareStart: () =>

@@ -1,6 +1,6 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
-import { getLeads, sumWords } from '../analyze/outline/segments';
-import type { Outline, Segment, Unit } from '../analyze/types';
+import { getLeads, sumImportance, sumWords } from '../analyze/outline/segments';
+import type { Outline, Segment } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { createPoint, getSmallerLimit, sumSizes } from './excerpts';
 import { findGeneralStatement, findSetup } from './findSetup';
@@ -71,10 +71,6 @@ function findBridge(
     ? closeLeadIn(unit.standaloneText)
     : unit.standaloneText;
   return isUsable && text ? toExcerpt(selection, unit, text) : null;
-}
-
-function sumImportance(units: Unit[]): number {
-  return units.reduce((sum, { ratings }) => sum + ratings.importance, 0);
 }
 
 /** A long introduction gets its share of the words, and any gets those that are too few to support every lead. */

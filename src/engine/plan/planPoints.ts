@@ -1,4 +1,6 @@
 import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
+import { getLeads } from '../analyze/outline/segments';
+import { findSeries } from '../analyze/outline/trimHeadings';
 import type { Segment, Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import {
@@ -27,14 +29,14 @@ interface Share {
 }
 
 /** With fewer words than this for each point, a lead that makes its point gets no support. */
-export const MIN_SHARE_WORD_COUNT = 7;
+export const MIN_SHARE_WORD_COUNT = 9;
 /** A lead that needs support may exceed its share for one sentence of this length. */
 const MIN_REQUIRED_WORD_COUNT = 22;
 const SHARE_RATIOS = { min: 0.65, max: 1.7 };
 /** With this many words for each point, a lead without support would look unfinished. */
 const AMPLE_SHARE_WORD_COUNT = 12;
-/** The share of the target length by which the points together may exceed it. */
-const OVERRUN_RATIO = 0.08;
+/** The share of the target length by which the points may exceed it. Under a limit, Expand needs the space. */
+const OVERRUN_RATIOS = { limited: 0.08, unlimited: 0.2 };
 const WORD_CHARACTER_COUNT = 6;
 /** Packing leaves a part of each point unused. */
 export const FILL_RATIO = 0.8;
@@ -147,7 +149,12 @@ export function planPoints(
   const isListed = plan.outline.kind === 'list';
   // Leads come first, so that no point is lost to the support of an earlier one.
   for (const segment of segments) {
-    const point: Point = { lead: null, support: [], pool: segment.units, isListed };
+    const point: Point = {
+      lead: null,
+      support: [],
+      pool: segment.units,
+      isListed: isListed && segment.lead !== null,
+    };
     point.lead = createLead(selection, segment.lead, getRemainingLimit(plan, budget));
     for (const step of segment.laterSteps ?? []) {
       const excerpt = createLead(selection, step, getRemainingLimit(plan, budget, point));
@@ -163,6 +170,8 @@ export function planPoints(
   const getRemainingWordCount = (): number =>
     budget.wordCount - sumSizes(getPlanExcerpts(plan)).wordCount;
   const meanShare = getRemainingWordCount() / segments.length;
+  const overrunRatio =
+    OVERRUN_RATIOS[budget.bodyLimit.characterCount < Infinity ? 'limited' : 'unlimited'];
   const isTight = meanShare < MIN_SHARE_WORD_COUNT;
   // The point with the least text comes first, and leaves the rest of its share to the others.
   const unsupported = plan.points
@@ -173,7 +182,7 @@ export function planPoints(
     const share = Math.max(meanShare, getRemainingWordCount() / (laterCount + 1));
     // A point exceeds its share only with the words that the later ones can spare.
     const spareWordCount =
-      getRemainingWordCount() + OVERRUN_RATIO * budget.wordCount - laterCount * meanShare;
+      getRemainingWordCount() + overrunRatio * budget.wordCount - laterCount * meanShare;
     addSupport(selection, plan, point, budget, {
       wordCount: share,
       maxWordCount: Math.min(SHARE_RATIOS.max * share, Math.max(share, spareWordCount)),
@@ -181,9 +190,11 @@ export function planPoints(
     });
   });
 
+  const isSeries = findSeries(getLeads(segments)).length > 0;
   const standsAlone = ({ lead }: Point): boolean =>
     lead !== null &&
-    (lead.isRequired ||
+    (isSeries ||
+      lead.isRequired ||
       lead.unit.isImperative ||
       (isListed && (isSelfSufficient(lead.unit) || !lead.unit.needsNext)));
   plan.points = plan.points.filter(

@@ -1,15 +1,17 @@
 import { isMaxim } from '../analyze/isMaxim';
+import { CONCLUSION_HEADING_PATTERN } from '../analyze/lexicon/patterns';
 import { getRatio } from '../analyze/outline/segments';
 import type { Outline, SourceAnalysis, Unit } from '../analyze/types';
 import { findClosings } from './findFrames';
 import { addScore, type FormOptions } from './passages';
 import { getEntryCost, getFirstUnit, getLastUnit } from './scores';
-import { pickCandidate, selectBest, type Selection } from './selection';
+import { isAvailable, pickCandidate, selectBest, type Selection } from './selection';
 import { listUnits } from './selectOutline';
 import type { Passage } from './types';
 
 const TAKEAWAY_TOLERANCE = 0.25;
 const CANDIDATE_COUNT = 6;
+const SEARCHED_COUNT = 4;
 const MIN_STEM_COUNT = 3;
 /** A shorter point has no sentence to spare. */
 const MIN_SPARE_UNIT_COUNT = 3;
@@ -23,7 +25,7 @@ const COSTS = {
   /** By the lead rating of the last point, which is low for a section that concludes. */
   lastPoint: 1,
   /** For a sentence of the last point that has a keyword of its lead, and for one that is no maxim. */
-  namesLastPoint: 0.8,
+  namesLastPoint: 1.4,
   particular: 1,
 };
 /** After the last point, these words can only mean the points together. */
@@ -66,6 +68,15 @@ function getFormCost({ excerpts }: Passage): number {
   );
 }
 
+/** The best-rated closings of `units`, each with the unit before it. */
+function narrowToClosings(units: Unit[]): Unit[] {
+  const indexes = selectBest(
+    units.map(({ index, ratings }) => ({ index, score: ratings.closing })),
+    SEARCHED_COUNT
+  ).map(({ index }) => index);
+  return units.filter(({ index }) => indexes.includes(index) || indexes.includes(index + 1));
+}
+
 function refersToPoints({ ending }: Outline, closing: Passage): boolean {
   return (
     getFirstUnit(closing) === ending.find(({ kind }) => kind === 'sentence') &&
@@ -82,9 +93,13 @@ export function selectTakeaway(
 ): Passage | null {
   const { analysis } = selection;
   const { kind, ending, segments } = outline;
+  const hasConclusionHeading = ending.some(
+    ({ kind, text }) => kind === 'heading' && CONCLUSION_HEADING_PATTERN.test(text)
+  );
   // An item of a further list is one more tip, not a conclusion.
   const isSpareItem = (closing: Passage): boolean =>
     getLastUnit(closing).isListItem &&
+    !hasConclusionHeading &&
     ending.filter(({ isListItem }) => isListItem).length > 1;
   const reserved = new Set(
     segments.flatMap(({ lead, units }) =>
@@ -98,7 +113,7 @@ export function selectTakeaway(
         : []
     )
   );
-  const pool = listUnits(outline).filter((unit) => !reserved.has(unit));
+  const pool = narrowToClosings(listUnits(outline).filter((unit) => !reserved.has(unit) && isAvailable(selection, unit)));
   const minScore = analysis.isEnglish
     ? MIN_SCORES[isAdviceList(outline) ? 'adviceList' : 'other']
     : -Infinity;

@@ -86,13 +86,11 @@ function isCollection({ segments }: Outline): boolean {
 function hasSelfContainedSections(outline: Outline): boolean {
   const { segments, isSequential } = outline;
   const leads = getLeads(segments);
-  if (findSeries(leads).length > 0 || hasTinySections(outline)) return true;
-  // Headings that only divide an essay, or that recur under several parents, mark no points.
-  if (
-    getMeanLeadRating(leads) < MIN_LEAD_RATINGS.points ||
-    leads.some(({ isRepeated }) => isRepeated)
-  )
-    return false;
+  // A heading that recurs under several parents means nothing without its parent.
+  if (leads.some(({ isRepeated }) => isRepeated)) return false;
+  if (hasTinySections(outline) || findSeries(leads).length > 0) return true;
+  if (isCollection(outline) && leads.length > MIN_HEADED_COUNT) return true;
+  if (getMeanLeadRating(leads) < MIN_LEAD_RATINGS.points) return false;
   const wordCount = sumWords(segments.flatMap(({ units }) => units));
   const isBrief =
     !isSequential && wordCount <= MAX_SECTION_WORD_COUNTS.brief * segments.length;

@@ -166,7 +166,8 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
   if (!hasIntroduction && (opensWithTopic || opensWithStatement))
     segments = segments.slice(1);
   const leads = getLeads(segments);
-  if (leads.length < (hasHeadings ? 2 : MIN_LEAD_COUNT)) return null;
+  if (leads.length < (hasHeadings && (keepsPromise || !isList) ? 2 : MIN_LEAD_COUNT))
+    return null;
   if (getRatio(leads, (lead) => lead.size.wordCount > MAX_LEAD_WORD_COUNT) > 0.4)
     return null;
   if (!keepsPromise && (isAside(leads, segments, source) || isCatalogue(leads)))

@@ -26,6 +26,8 @@ const PRIOR_SCORES = {
 };
 const ANAPHORA_PATTERN = /^(?:They|Not|No|Never|Always|Stop|Because|You can|I learned) /;
 const MAX_BOLD_LEAD_WORD_COUNT = 18;
+/** An item with a higher flaw rating is navigation or housekeeping. */
+const MAX_LEAD_FLAW = 0.5;
 const SUBSTANTIAL_ITEM_WORD_COUNT = 20;
 
 function findHeadingGroups(source: UnitList): LeadGroup[] {
@@ -87,7 +89,11 @@ function findListGroups({ units, blocks }: UnitList): LeadGroup[] {
 
   return splitBefore(units, (unit) => unit.kind === 'heading').flatMap((section) => {
     const starts = section.filter(
-      (unit) => unit.isBlockStart && unit.kind !== 'heading' && unit.quality > 0
+      (unit) =>
+        unit.isBlockStart &&
+        unit.kind !== 'heading' &&
+        unit.quality > 0 &&
+        unit.ratings.flaw < MAX_LEAD_FLAW
     );
     const boldLeads = starts.filter(({ blockIndex }) => blocks[blockIndex].boldPrefix);
     const items = starts.filter(

@@ -6,6 +6,10 @@ export function sumWords(units: Unit[]): number {
   return wordCount;
 }
 
+export function sumImportance(units: Unit[]): number {
+  return units.reduce((sum, { ratings }) => sum + ratings.importance, 0);
+}
+
 export function getLeads(segments: Segment[]): Unit[] {
   return segments.flatMap(({ lead }) => lead ?? []);
 }
