@@ -42,7 +42,8 @@ function getRemainderCost(
   let maxImportance = importance;
   for (let index = last.end; index < end; index += 1) {
     const { kind, ratings } = analysis.units[index];
-    if (kind === 'sentence' && ratings.importance > maxImportance) maxImportance = ratings.importance;
+    if (kind === 'sentence' && ratings.importance > maxImportance)
+      maxImportance = ratings.importance;
   }
   return (
     getWeights(analysis).gap *
@@ -52,10 +53,17 @@ function getRemainderCost(
 }
 
 /** The best-rated openings of `pool`, and the unit that follows `hook`. */
-function narrowToOpenings(selection: Selection, pool: Unit[], hook: Passage | null): Unit[] {
+function narrowToOpenings(
+  selection: Selection,
+  pool: Unit[],
+  hook: Passage | null
+): Unit[] {
   const best = selectBest(
     pool
-      .filter((unit) => unit.kind !== 'heading' && !unit.needsPrevious && isAvailable(selection, unit))
+      .filter(
+        (unit) =>
+          unit.kind !== 'heading' && !unit.needsPrevious && isAvailable(selection, unit)
+      )
       .map((unit) => ({ unit, score: unit.ratings.opening })),
     SEARCHED_OPENING_COUNT
   ).map(({ unit }) => unit);
@@ -77,9 +85,12 @@ function findSetupAmong(
   );
   const options = { limit: budget.setupLimit };
   const extract = findExtract(analysis, {
-    openings: findOpenings(selection, narrowToOpenings(selection, pool, hook), options, hook).filter(
-      ({ excerpts }) => excerpts.length === 1
-    ),
+    openings: findOpenings(
+      selection,
+      narrowToOpenings(selection, pool, hook),
+      options,
+      hook
+    ).filter(({ excerpts }) => excerpts.length === 1),
     steps: pool.flatMap((unit) => getForms(selection, unit, options)),
     closings: [],
     scoreBareStart: () => -Infinity,

@@ -58,7 +58,11 @@ function findSupportExtract(
 ): Extract | null {
   const options = { ...target, dividesClauses: false };
   const opening = lead && createOpening(lead, pool);
-  const forms = narrowPool(selection, lead ? omitFiller(selection, pool) : pool, target.minWordCount)
+  const forms = narrowPool(
+    selection,
+    lead ? omitFiller(selection, pool) : pool,
+    target.minWordCount
+  )
     .filter(({ index }) => index >= (opening?.end ?? 0))
     .flatMap((unit) => getForms(selection, unit, options));
   return findExtract(selection.analysis, {

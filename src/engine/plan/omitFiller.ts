@@ -1,8 +1,8 @@
 import type { Unit } from '../analyze/types';
 import type { Selection } from './selection';
 
-const OPENING_UNIT_COUNT = 4;
-const MIN_VALUE = 0.24;
+const OPENING_UNIT_COUNT = 3;
+const MIN_VALUE = 0.3;
 
 /** `section` without its later units of low value that no neighbour needs, which only slow a search. */
 export function omitFiller({ values }: Selection, section: Unit[]): Unit[] {

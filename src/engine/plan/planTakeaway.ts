@@ -74,7 +74,9 @@ function narrowToClosings(units: Unit[]): Unit[] {
     units.map(({ index, ratings }) => ({ index, score: ratings.closing })),
     SEARCHED_COUNT
   ).map(({ index }) => index);
-  return units.filter(({ index }) => indexes.includes(index) || indexes.includes(index + 1));
+  return units.filter(
+    ({ index }) => indexes.includes(index) || indexes.includes(index + 1)
+  );
 }
 
 function refersToPoints({ ending }: Outline, closing: Passage): boolean {
@@ -113,7 +115,11 @@ export function selectTakeaway(
         : []
     )
   );
-  const pool = narrowToClosings(listUnits(outline).filter((unit) => !reserved.has(unit) && isAvailable(selection, unit)));
+  const pool = narrowToClosings(
+    listUnits(outline).filter(
+      (unit) => !reserved.has(unit) && isAvailable(selection, unit)
+    )
+  );
   const minScore = analysis.isEnglish
     ? MIN_SCORES[isAdviceList(outline) ? 'adviceList' : 'other']
     : -Infinity;

@@ -117,7 +117,11 @@ export function scoreLastUnit(unit: Unit, lead: Unit, pool: Unit[]): number {
 export function getRelation(unit: Unit, lead: Unit): Relation {
   const cached = relationsByUnit.get(unit);
   if (cached?.lead === lead) return cached;
-  const relation = { lead, score: scoreRelation(unit, lead), refersToLead: METHOD_PATTERN.test(unit.standaloneText) };
+  const relation = {
+    lead,
+    score: scoreRelation(unit, lead),
+    refersToLead: METHOD_PATTERN.test(unit.standaloneText),
+  };
   relationsByUnit.set(unit, relation);
   return relation;
 }
