@@ -57,6 +57,20 @@ describe('headings', () => {
     ).not.toBe('list');
   });
 
+  test('a part of a series is kept without support', () => {
+    const sections = {
+      ...labelHeadings((number) => `Week ${number}:`),
+      'Week 5: Rest days': 'That is why it matters.',
+    };
+    expect(generateResult(createCyclingArticle(sections)).body).toContain('Week 5');
+  });
+
+  test('headings that recur under several parents lead no points', () => {
+    const paragraphs = FERRY_STORY.split('\n\n');
+    const source = `# Two boats\n\n${paragraphs[0]}\n\n## The old ferry\n\n### Strengths\n\n${paragraphs[1]}\n\n### Weaknesses\n\n${paragraphs[2]}\n\n## The borrowed boat\n\n### Strengths\n\n${paragraphs[3]}\n\n### Weaknesses\n\n${paragraphs[4]}`;
+    expect(generateResult(source).body).not.toContain('Strengths');
+  });
+
   test('a newsletter keeps every part of a series', () => {
     const sections = labelHeadings((number) => `Week ${number}:`);
     sections['Week 5: Rest days'] =

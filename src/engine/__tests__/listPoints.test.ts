@@ -1,3 +1,7 @@
+import { analyzeSource } from '..';
+import { createExcerpt } from '../plan/excerpts';
+import { getRemainderCost } from '../plan/findSetup';
+import { createPassage } from '../plan/passages';
 import { generateResult, generateTexts } from './fixtures';
 import {
   createArticle,
@@ -60,6 +64,21 @@ describe('support', () => {
 });
 
 describe('opening', () => {
+  test('costs more when it stops before a more important sentence', () => {
+    const analysis = analyzeSource(FERRY_STORY);
+    const introduction = analysis.units.slice(0, 2);
+    const [first, second] = introduction;
+    const getCost = (importance) => {
+      second.ratings.importance = importance;
+      return getRemainderCost(
+        analysis,
+        introduction,
+        createPassage(createExcerpt(first, first.text))
+      );
+    };
+    expect(getCost(1)).toBeGreaterThan(getCost(0));
+  });
+
   test('does not stop inside a list of short items', () => {
     const items =
       'tyres lamps mudguards mittens goggles overshoes reflectors batteries grease rags tubes levers pumps bells'
@@ -118,6 +137,14 @@ describe('takeaway', () => {
     const source = createCyclingArticle({ Conclusion: FERRY_STORY });
     const texts = generateTexts(source, OPTIONS);
     expect(FERRY_STORY).toContain(texts.at(-2).split('.')[0]);
+  });
+
+  test('follows the last point when the ending is short', () => {
+    const source = createCyclingArticle({
+      Conclusion:
+        'My own first winter was hard.\n\nPrepare the bicycle before the frost and you will ride until spring.',
+    });
+    expect(generateTexts(source, OPTIONS).at(-2)).toMatch(/^Dress in thin layers/);
   });
 
   test('leaves a short last point its support', () => {

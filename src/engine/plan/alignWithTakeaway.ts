@@ -1,9 +1,10 @@
-import { sumImportance } from '../analyze/outline/segments';
+import { sumImportance, sumWords } from '../analyze/outline/segments';
 import type { Segment, Unit } from '../analyze/types';
 import { listUnits } from './selectOutline';
 import type { FormatBudget, Plan } from './types';
 
-/** The least share of the source's importance for which an ending gets a point. */
+/** The least length and share of the source's importance for which an ending gets a point. */
+const MIN_WORD_COUNT = 50;
 const MIN_IMPORTANCE_SHARE = 0.12;
 
 /**
@@ -24,6 +25,7 @@ export function alignWithTakeaway(
   const units = outline.ending.filter(isEarlier);
   const hasPoint =
     points.length + segments.length < budget.maxPointCount &&
+    sumWords(units) >= MIN_WORD_COUNT &&
     sumImportance(units) >= MIN_IMPORTANCE_SHARE * sumImportance(listUnits(outline));
   return hasPoint ? [...segments, { lead: null, units }] : segments;
 }

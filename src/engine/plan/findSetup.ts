@@ -31,7 +31,7 @@ const SHORTFALL_COST = 0.02;
 const MIN_SCORES = { optional: -2.4, required: -3.8, statement: 0 };
 
 /** The cost of omitting the rest of `introduction` after `last`: a gap, and the point that `last` leads up to. */
-function getRemainderCost(
+export function getRemainderCost(
   analysis: SourceAnalysis,
   introduction: Unit[],
   last: Passage

@@ -7,9 +7,10 @@ import {
   subtractSize,
   sumSizes,
 } from '../excerpts';
+import { getRemainderCost } from '../findSetup';
 import { addScore, restoreConnectives } from '../passages';
 import { selectTakeaway } from '../planTakeaway';
-import { getExitCost } from '../scores';
+import { getExitCost, getLastUnit } from '../scores';
 import { keepsPromise, markUsed, pickCandidate, selectBest } from '../selection';
 import type { Excerpt, FormatBudget, Plan } from '../types';
 import { addSupports } from './addSupports';
@@ -55,7 +56,12 @@ function findSetup(
     .map((setup) =>
       addScore(setup, setup.end === listStart ? 0 : -getExitCost(analysis, setup))
     )
-    .filter(({ score }) => !analysis.isEnglish || score > MIN_LIST_SETUP_SCORE);
+    .filter(({ score }) => !analysis.isEnglish || score > MIN_LIST_SETUP_SCORE)
+    .map((setup) =>
+      getLastUnit(setup).kind === 'title'
+        ? setup
+        : addScore(setup, -getRemainderCost(analysis, outline.introduction, setup))
+    );
   const setup = pickCandidate(selectBest(setups, SETUP_COUNT), rotation, TOLERANCE);
   return restoreConnectives(setup?.excerpts ?? [], hookExcerpts.at(-1), limit);
 }
