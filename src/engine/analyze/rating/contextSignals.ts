@@ -1,9 +1,11 @@
 import type { Block } from '../../parse/types';
+import { getEmphasis } from '../getEmphasis';
 import {
   CONCLUSION_HEADING_PATTERN,
   STRUCTURAL_HEADING_PATTERN,
 } from '../lexicon/patterns';
 import { getRatio } from '../outline/segments';
+import { getLinkRatio } from '../quality';
 import type { Unit, UnitList } from '../types';
 import { createScale } from './scale';
 
@@ -42,7 +44,9 @@ function addLayoutSignals(unit: Unit, blocks: Block[], signals: string[]): void 
   const { isBlockStart, isBlockEnd, blockIndex } = unit;
   const block = blocks[blockIndex];
   signals.push(`block:${block.kind}`, getBlockSignal(block.sentences.length));
-  if (block.linkTexts) signals.push('block:links');
+  if (block.linkTexts) signals.push(getLinkRatio(unit, block) > 0 ? 'has:link' : 'block:links');
+  const emphasis = getEmphasis(unit, block);
+  if (emphasis) signals.push(`emphasis:${emphasis}`);
   if (isBlockEnd) signals.push('at:blockEnd');
   if (isBlockEnd && block.precedesRemovedContent) signals.push('before:removedContent');
   if (!isBlockStart) return;

@@ -40,6 +40,15 @@ test('a remark on the text has the highest flaw rating', () => {
   );
 });
 
+test('a sentence in bold has a higher importance than the same sentence in plain type', () => {
+  const sentence = 'The repair itself takes ten minutes.';
+  const getImportance = (sourceText) =>
+    analyzeSource(sourceText).units.find(({ text }) => text === sentence).ratings.importance;
+  expect(getImportance(STORY.replace(sentence, `**${sentence}**`))).toBeGreaterThan(
+    getImportance(STORY)
+  );
+});
+
 test("a word that names an object's property has no weight", () => {
   const [{ ratings }] = analyzeSource('The constructor builds a prototype.').units;
   expect(Object.values(ratings).filter(Number.isNaN)).toEqual([]);
