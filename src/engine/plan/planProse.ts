@@ -18,11 +18,8 @@ import { listUnits } from './selectOutline';
 import type { Excerpt, FormatBudget, Passage, Plan } from './types';
 import { getWeights } from './weights';
 
-/** The scores of the tone's phrase in place of the author's opening and closing, by the source's language. */
-const ABSENCE_SCORES = {
-  english: { opening: -4, closing: -3.6 },
-  other: { opening: -50, closing: -50 },
-};
+/** The cost of an English phrase in place of the opening or the closing of another language. */
+const FOREIGN_ABSENCE_COST = 50;
 const LENGTH_RATIOS = { min: 0.85, max: 1.08 };
 
 const MIN_SENTENCE_LIMIT = 18;
@@ -53,23 +50,23 @@ function findProseExtract(
     opensWithHook ? budget.hookLimit : budget.setupLimit
   );
   const hasSetup = plan.setup.length > 0;
-  const absenceScores =
-    ABSENCE_SCORES[selection.analysis.isEnglish ? 'english' : 'other'];
+  const { isEnglish } = selection.analysis;
+  const { absentOpening, absentClosing, shortfall } = getWeights(selection.analysis);
   return findExtract(selection.analysis, {
     openings: hasSetup
       ? []
       : findOpenings(selection, pool, { limit: openingLimit }, hook),
     steps: pool.flatMap((unit) => getForms(selection, unit, stepOptions)),
     closings: findClosings(selection, pool, { limit: getClosingLimit(budget) }),
-    scoreBareStart: () => absenceScores.opening,
-    scoreBareEnd: () => absenceScores.closing,
+    scoreBareStart: () => -(isEnglish ? absentOpening : FOREIGN_ABSENCE_COST),
+    scoreBareEnd: () => -(isEnglish ? absentClosing : FOREIGN_ABSENCE_COST),
     bodyLimit: getSmallerLimit(bodyLimit, {
       wordCount: FILL_RATIO * (maxPointCount + 1) * pointLimit.wordCount,
       characterCount: FILL_RATIO * (maxPointCount + 1) * pointLimit.characterCount,
     }),
     minWordCount: LENGTH_RATIOS.min * wordCount,
     maxWordCount: LENGTH_RATIOS.max * wordCount,
-    shortfallCost: getWeights(selection.analysis).shortfall,
+    shortfallCost: shortfall,
     minStepCount: minPointCount + (opensWithHook && !budget.isSetupOptional ? 1 : 0),
   });
 }

@@ -24,6 +24,9 @@ export const WRITTEN_WEIGHTS = {
   /** By the logarithm of the number of sentences before the opening or after the closing. */
   lateOpening: 0.3,
   earlyClosing: 0.45,
+  /** For the tone's phrase in place of the author's opening or closing, in a written format. */
+  absentOpening: 4,
+  absentClosing: 3.6,
   /** The least cost of each word by which an output falls short of its length. */
   shortfall: 0.035,
 };
@@ -32,23 +35,25 @@ export type Weights = typeof WRITTEN_WEIGHTS;
 
 /** A recording offers more text than any format needs, so its extract can afford to be strict. */
 export const SPEECH_WEIGHTS: Weights = {
-  importance: 1.3,
-  flaw: 2,
+  importance: 4,
+  flaw: 4,
   certainFlaw: 0,
   context: 1.6,
   distantContext: 0.8,
   sequel: 1.2,
   missingReference: 0.3,
   gap: 0.35,
-  jump: 4,
+  jump: 6,
   gapContext: 0.9,
   distance: 0.004,
 
-  opening: 0.55,
-  closing: 0.6,
+  opening: 0.9,
+  closing: 0.9,
   lateOpening: 0,
   earlyClosing: 0,
-  shortfall: 0.14,
+  absentOpening: 9,
+  absentClosing: 5,
+  shortfall: 0.04,
 };
 
 export function getWeights({ isSpeech }: SourceAnalysis): Weights {
