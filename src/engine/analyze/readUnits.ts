@@ -58,25 +58,22 @@ export function readUnits(sourceText: string): UnitList {
   const isSpeech = isSpeechSource(parsedSource);
   const blocks = isSpeech && isEnglish ? editSpeech(parsedSource) : parsedSource.blocks;
   const vocabulary = createVocabulary(isEnglish);
-  const createUnit = (source: UnitSource): Unit =>
-    Object.assign(
-      extractFeatures(source.text, vocabulary, isEnglish, source.kind === 'sentence'),
-      source,
-      {
-        role: 'claim' as const,
-        needsPrevious: false,
-        needsNext: false,
-        isRepeated: false,
-        isQuoted: false,
-        parent: null,
-        references: [],
-        quality: 1,
-        centrality: 0,
-        namesSubject: false,
-        score: 0,
-        ratings: NO_RATINGS,
-      }
-    );
+  const createUnit = (source: UnitSource): Unit => ({
+    role: 'claim',
+    needsPrevious: false,
+    needsNext: false,
+    isRepeated: false,
+    isQuoted: false,
+    parent: null,
+    references: [],
+    quality: 1,
+    centrality: 0,
+    namesSubject: false,
+    score: 0,
+    ratings: NO_RATINGS,
+    ...source,
+    ...extractFeatures(source.text, vocabulary, isEnglish, source.kind === 'sentence'),
+  });
 
   const { sources, sentenceTexts } = splitUnits(blocks);
   const units = sources.map(createUnit);

@@ -3,6 +3,8 @@ import type { Unit } from '../types';
 
 /** The group is the name in a written or spoken web address. */
 const ADDRESS_PATTERN = /\b([a-z]{3,30})(?:\.| dot )(?:com|org|io|co|ai|link)\b/i;
+/** A cheap precondition of `ADDRESS_PATTERN`, which backtracks at every word. */
+const DOMAIN_SEPARATOR_PATTERN = /\.[a-z]| dot /i;
 const MAX_MENTION_GAP = 6;
 /** A name that recurs for longer is the subject of the recording. */
 const MAX_UNIT_COUNT = 28;
@@ -11,7 +13,7 @@ const MAX_UNIT_COUNT = 28;
 function findBrand({ text, role }: Unit): string | undefined {
   const match =
     (role === 'boilerplate' ? SPONSOR_PATTERN.exec(text) : null) ??
-    ADDRESS_PATTERN.exec(text);
+    (DOMAIN_SEPARATOR_PATTERN.test(text) ? ADDRESS_PATTERN.exec(text) : null);
   return match?.[1].toLowerCase();
 }
 
