@@ -11,9 +11,6 @@ const SHORT_SOURCE_RATIO = 0.9;
 const MAX_SHORT_SOURCE_WORD_COUNT = 600;
 const MIN_WORD_COUNTS = { shortSource: 100, longSource: 160 };
 const MAX_USABLE_FLAW = 0.5;
-/** Few stretches of a recording stay fluent and on one topic for longer. */
-const RECORDING_RATIO = 0.55;
-const MAX_RECORDING_WORD_COUNT = 190;
 const MIN_POINT_WORD_COUNT = 12;
 const MAX_TAKEAWAY_RATIO = 1.4;
 const MIN_TAKEAWAY_WORD_COUNT = 18;
@@ -60,7 +57,7 @@ function getAvailableWordCount({ units }: SourceAnalysis): number {
 /** `budget` at the length that Repurpose has for this source. */
 export function fitBudget(budget: FormatBudget, analysis: SourceAnalysis): FormatBudget {
   const wordCount = analysis.isSpeech
-    ? Math.min(RECORDING_RATIO * budget.wordCount, MAX_RECORDING_WORD_COUNT)
+    ? budget.recordingWordCount
     : budget.wordCount;
   return scaleBudget(budget, Math.min(wordCount, getAvailableWordCount(analysis)));
 }

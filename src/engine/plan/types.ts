@@ -53,6 +53,8 @@ export interface Plan {
 export interface FormatBudget {
   /** The target length of Repurpose. */
   wordCount: number;
+  /** The target for a recording, few of whose stretches stay fluent and on one topic for longer. */
+  recordingWordCount: number;
   /** `headline`: a subject or a title. `spoken`: a script's first beat. */
   hookKind: 'sentence' | 'headline' | 'spoken';
   hookLimit: TextSize;

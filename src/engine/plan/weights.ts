@@ -53,7 +53,7 @@ export const SPEECH_WEIGHTS: Weights = {
   earlyClosing: 0,
   absentOpening: 9,
   absentClosing: 5,
-  shortfall: 0.04,
+  shortfall: 0.22,
 };
 
 export function getWeights({ isSpeech }: SourceAnalysis): Weights {

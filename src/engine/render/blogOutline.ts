@@ -55,6 +55,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 export const BLOG_OUTLINE: FormatDefinition = {
   getBudget: () => ({
     wordCount: 340,
+    recordingWordCount: 175,
     hookKind: 'headline',
     hookLimit: TITLE_LIMIT,
     requiredHookLimit: SETUP_LIMIT,

@@ -36,6 +36,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 export const CAROUSEL: FormatDefinition = {
   getBudget: () => ({
     wordCount: 210,
+    recordingWordCount: 125,
     hookKind: 'sentence',
     hookLimit: limitWords(28),
     titledHookLimit: limitWords(36),

@@ -39,6 +39,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 export const NEWSLETTER: FormatDefinition = {
   getBudget: () => ({
     wordCount: 560,
+    recordingWordCount: 185,
     hookKind: 'headline',
     hookLimit: SUBJECT_LIMIT,
     requiredHookLimit: SETUP_LIMIT,

@@ -54,6 +54,7 @@ export const PRO_POST: FormatDefinition = {
   // The character limits sum to less than MAX_LENGTH, with space for numbers and connectors.
   getBudget: () => ({
     wordCount: 305,
+    recordingWordCount: 115,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 200 },
     titledHookLimit: { wordCount: 40, characterCount: 260 },

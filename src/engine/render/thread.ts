@@ -34,6 +34,7 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 export const THREAD: FormatDefinition = {
   getBudget: () => ({
     wordCount: 295,
+    recordingWordCount: 155,
     hookKind: 'sentence',
     hookLimit: { wordCount: 28, characterCount: 230 },
     titledHookLimit: { wordCount: 44, characterCount: 240 },

@@ -40,6 +40,7 @@ const SCRIPT_WORD_LIMIT = getWordLimit({
 const [HOOK_LIMIT, SETUP_LIMIT, VALUE_LIMIT, PAYOFF_LIMIT, CTA_LIMIT] = BEATS.map(
   (beat) => limitWords(getWordLimit(beat))
 );
+const CONTENT_WORD_LIMIT = SCRIPT_WORD_LIMIT - CTA_LIMIT.wordCount;
 
 function formatTime(seconds: number): string {
   return `0:${String(seconds).padStart(2, '0')}`;
@@ -65,7 +66,8 @@ function createSections(plan: Plan, voice: Voice): Section[] {
 
 export const VIDEO_SCRIPT: FormatDefinition = {
   getBudget: ({ spokenLeadIns }) => ({
-    wordCount: SCRIPT_WORD_LIMIT - CTA_LIMIT.wordCount,
+    wordCount: CONTENT_WORD_LIMIT,
+    recordingWordCount: CONTENT_WORD_LIMIT,
     hookKind: 'spoken',
     hookLimit: limitWords(HOOK_LIMIT.wordCount - (spokenLeadIns.length > 0 ? 1 : 0)),
     requiredHookLimit: HOOK_LIMIT,
