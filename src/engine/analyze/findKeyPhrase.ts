@@ -75,6 +75,8 @@ export function findKeyPhrase(
         articleCount: 0,
       };
       phrase.count += 1;
+      // A capital that only opens a sentence is not the phrase's own.
+      if (!first.isCapitalized) phrase.tokens = [first, second];
       if (ARTICLES.has(before.word)) phrase.articleCount += 1;
       phrases.set(key, phrase);
     }

@@ -37,7 +37,7 @@ function isInfinitivePhrase({ tokens }: Unit): boolean {
   return !clauseStart?.classes.auxiliary && !clauseStart?.classes.subjectPronoun;
 }
 
-/** False for "Instead of buying clay, dig it up", whose command has no finite form. */
+/** False for "For cheaper clay, dig it up", whose command has no finite form. */
 function isVerbless({ isFragment, tokens }: Unit): boolean {
   return (
     isFragment &&

@@ -1,4 +1,5 @@
 import type { Block } from '../parse/types';
+import { SENTENCE_STARTERS } from '../sentences/wordLists';
 import { countWords } from '../text/countWords';
 import { capitalize, toHeadline, trimSeparator } from '../text/sentenceCase';
 import { PAGE_REFERENCE_PATTERN } from './lexicon/patterns';
@@ -10,7 +11,14 @@ const LIST_LABEL_PATTERN = /^([^:,.!?"“]{3,48})(?::| [–—-]) /;
 /** A cheap precondition of both label patterns, the first of which backtracks. */
 const SEPARATOR_PATTERN = /[:–—-] /;
 const FIELD_NAME_PATTERN = /^(What|Why|How|When|Where|Who): /;
+const BARE_SEPARATOR_PATTERN = /^ (?=(A|[A-Z][a-z]+)\b)/;
 const LABEL_SEPARATOR_PATTERN = /^\s*[:：–—-]\s*/;
+
+/** The space in "Rest days You need one a week.", where only a capital ends the bold label. */
+function matchBareSeparator(suffix: string): RegExpExecArray | null {
+  const match = BARE_SEPARATOR_PATTERN.exec(suffix);
+  return match && SENTENCE_STARTERS.has(match[1]) ? match : null;
+}
 
 /** Splits "Use tools: automate the dull work." into its label and the rest. */
 function splitLabel(sentence: string, block: Block): [string, string] | null {
@@ -21,7 +29,7 @@ function splitLabel(sentence: string, block: Block): [string, string] | null {
   if (!prefix) return null;
   const label = trimSeparator(prefix);
   const suffix = sentence.slice(label.length);
-  const separator = LABEL_SEPARATOR_PATTERN.exec(suffix);
+  const separator = LABEL_SEPARATOR_PATTERN.exec(suffix) ?? matchBareSeparator(suffix);
   if (!separator || !sentence.startsWith(label) || /^-\S/.test(suffix)) return null;
   const remainder = suffix.slice(separator[0].length);
   const isLabel =

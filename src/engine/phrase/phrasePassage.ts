@@ -17,6 +17,7 @@ const MAX_LEAD_WORD_COUNT = 20;
 const PRO_POST_GROWTH_RATE = 0.05;
 
 const TRAILING_OFF_PATTERN = /(?:\.\.\.|…)$/;
+const QUOTED_SENTENCE_PATTERN = /^“[^“”]+[.?!]”$/;
 const DOUBLE_QUOTE_PATTERN = /["“”]/g;
 
 export function isHeadline({ unit }: Excerpt): boolean {
@@ -100,6 +101,17 @@ function getSeparator(previous: Excerpt, current: Excerpt, layout: Layout): stri
   return hasCjk(previous.text.slice(-2)) ? '' : ' ';
 }
 
+/** True for consecutive sentences of one block quotation, which share one pair of quotation marks. */
+function continuesQuotation(first?: Excerpt, second?: Excerpt): boolean {
+  return (
+    first?.unit.isQuoted === true &&
+    second?.unit.index === first.unit.index + 1 &&
+    !second.unit.isBlockStart &&
+    QUOTED_SENTENCE_PATTERN.test(first.text) &&
+    QUOTED_SENTENCE_PATTERN.test(second.text)
+  );
+}
+
 function isSubordinateItem({ unit }: Excerpt): boolean {
   return unit.parent !== null && unit.isBlockStart;
 }
@@ -117,11 +129,12 @@ export function phrasePassage(
     voice.request.format !== 'carousel' &&
     excerpts.filter(isSubordinateItem).length > 1;
   return excerpts.flatMap((excerpt, index) => {
-    const spans = phraseText(
-      voice,
-      excerpt,
-      getSentenceText(excerpt, excerpts[index + 1])
+    const next: Excerpt | undefined = excerpts[index + 1];
+    const text = getSentenceText(excerpt, next).slice(
+      continuesQuotation(excerpts[index - 1], excerpt) ? 1 : 0,
+      continuesQuotation(excerpt, next) ? -1 : undefined
     );
+    const spans = phraseText(voice, excerpt, text);
     return [
       ...(index > 0
         ? [createSourceSpan(getSeparator(excerpts[index - 1], excerpt, layout))]
@@ -140,6 +153,7 @@ export function splitPoint({ lead, support }: Point): {
   const [first] = support;
   if (
     lead ||
+    (isSubordinateItem(first) && support.slice(1).some(isSubordinateItem)) ||
     first.size.wordCount > MAX_LEAD_WORD_COUNT ||
     (first.unit.needsNext && first.unit.kind === 'sentence' && !first.text.endsWith(':'))
   ) {

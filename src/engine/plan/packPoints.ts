@@ -9,7 +9,8 @@ const BREAK_COSTS = {
   afterTopicSentence: 1.2,
   beforeDependent: 0.45,
   afterLeadIn: 5,
-  insideList: 1.2,
+  insideList: 2.5,
+  insideItem: 1.5,
   /** By the context rating of a sentence that a heading would separate from the one before it. */
   headedContext: 1.5,
   spannedHeading: 1.2,
@@ -65,6 +66,7 @@ function getBreakCost(previous: Excerpt, next: Excerpt, budget: FormatBudget): n
       ? 0
       : BREAK_COSTS[previous.unit.isBlockStart ? 'afterTopicSentence' : 'midParagraph']) +
     (next.unit.parent ? BREAK_COSTS.insideList : 0) +
+    (next.unit.isListItem && !next.unit.isBlockStart ? BREAK_COSTS.insideItem : 0) +
     (budget.hasHeadedSections && isHeadingLine(previous.unit)
       ? BREAK_COSTS.afterTopicSentence
       : 0) +

@@ -58,6 +58,7 @@ describe('needsPrevious', () => {
     '…or so the repairer claimed.',
     'It’s a habit that ruins shelves.',
     'E.g. porcelain warps in a cool corner.',
+    'Instead of the usual glaze, I tried ash.',
   ])('is true for "%s"', (sentence) => {
     expect(assessSentence(sentence).needsPrevious).toBe(true);
   });
@@ -68,7 +69,7 @@ describe('needsPrevious', () => {
     'When it comes to glaze, thinner is safer.',
     'The idea of a perfect pot stops many beginners.',
     'The next time a pot cracks, keep the pieces.',
-    'Instead of buying clay, dig some.',
+    'For cheaper clay, dig some.',
   ])('is false for "%s"', (sentence) => {
     expect(assessSentence(sentence).needsPrevious).toBe(false);
   });

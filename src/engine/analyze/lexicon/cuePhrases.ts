@@ -123,7 +123,7 @@ export const CUE_PHRASES = {
     literally, i believe it, okay, right because, super, uh, um`,
   /** Requires the preceding sentence. */
   backReference: `^that, ^that's, ^that'll, ^which, ^or, ^nor, ^both, ^neither, ^either,
-    ^otherwise, ^therefore, ^thus, ^hence, ^consequently, ^rather, ^others, ^other,
+    ^otherwise, ^therefore, ^thus, ^hence, ^consequently, ^rather, ^instead of, ^others, ^other,
     ^another, ^again, ^same, ^similarly, ^likewise, ^conversely, ^meanwhile, ^even so,
     ^even then, ^even better, ^even worse, ^worse, ^better yet, ^later, ^afterwards,
     ^eventually, ^soon, ^specifically, ^in particular, ^especially, ^not because,

@@ -4,8 +4,8 @@ const toAlternation = (list: string): string => parsePhrases(list).join('|');
 const createUnion = (sources: string[]): RegExp => new RegExp(sources.join('|'), 'i');
 
 /** Connectives that can be removed with or without a following comma. */
-const BARE_CONNECTIVES = toAlternation(`and so, and then, and yet, but then, and, but,
-  so(?! (?:far|much|many|long|that|do|does|did|is|was|few|little|often)\\b),
+const BARE_CONNECTIVES = toAlternation(`and yet, and, but,
+  so(?! (?:far|much|many|long|that|do|does|did|is|was|few|little|often|began|begins|ends)\\b),
   yet(?! another), also, then, finally, lastly, additionally, furthermore, moreover,
   of course, in fact, okay, ok, anyway, yeah, alright, basically, fortunately,
   unfortunately, luckily, instead(?! of), because(?= in the end| at the end| ultimately),

@@ -62,6 +62,9 @@ export function findSetups(
   const isUsable =
     isAvailable(selection, titleUnit) &&
     keepsPromise(titleUnit, 0) &&
+    !analysis.units.some(
+      ({ kind, key }) => kind === 'sentence' && key === titleUnit.key
+    ) &&
     titleUnit.size.wordCount >= MIN_TITLE_WORD_COUNT &&
     isWithinLimit(title.size, limit);
   return isUsable ? [...setups, title] : setups;

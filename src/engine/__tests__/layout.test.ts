@@ -1,0 +1,40 @@
+import { analyzeSource } from '..';
+import { generateResult, STORY } from './fixtures';
+
+const generateBody = (sourceText, overrides) =>
+  generateResult(sourceText, { tone: 'professional', ...overrides }).body;
+
+test('consecutive quoted sentences share one pair of quotation marks', () => {
+  const source = STORY.split('\n\n')
+    .map((paragraph) => `> ${paragraph}`)
+    .join('\n\n');
+  expect(generateBody(source, { format: 'newsletter' })).toContain(
+    '“We changed one rule the next morning. Every customer'
+  );
+});
+
+test('a bold label with no punctuation is separate from its sentence', () => {
+  const { units } = analyzeSource('- **Rest days** You need one in every week.');
+  expect(units.map(({ text }) => text)).toEqual([
+    'Rest days',
+    'You need one in every week.',
+  ]);
+});
+
+test('a bold first word of a name is not a label', () => {
+  const { units } = analyzeSource('- **Priya** Shah stayed to chat one evening.');
+  expect(units).toHaveLength(1);
+});
+
+test('"And so" stays before an inverted verb', () => {
+  const [unit] = analyzeSource('And so began a long year of repairs.').units;
+  expect(unit.standaloneText).toBe('So began a long year of repairs.');
+});
+
+test('a script does not say its title again as a sentence', () => {
+  const sentence = 'A long queue can look a lot like success';
+  const body = generateBody(`# ${sentence}\n\n${STORY}\n\n${sentence}.`, {
+    format: 'video_script',
+  });
+  expect(body.split(sentence)).toHaveLength(2);
+});
