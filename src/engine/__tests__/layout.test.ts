@@ -8,9 +8,9 @@ test('consecutive quoted sentences share one pair of quotation marks', () => {
   const source = STORY.split('\n\n')
     .map((paragraph) => `> ${paragraph}`)
     .join('\n\n');
-  expect(generateBody(source, { format: 'newsletter' })).toContain(
-    '“We changed one rule the next morning. Every customer'
-  );
+  expect(
+    generateBody(`These lines stayed with me.\n\n${source}`, { format: 'newsletter' })
+  ).toContain('“We changed one rule the next morning. Every customer');
 });
 
 test('a bold label with no punctuation is separate from its sentence', () => {

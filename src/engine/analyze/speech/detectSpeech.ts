@@ -8,6 +8,8 @@ export const SPEECH_KINDS: SourceKind[] = [
 ];
 const MIN_SENTENCE_COUNT = 20;
 const MIN_WRITTEN_BLOCK_COUNT = 3;
+/** A transcriber's output has no paragraphs. */
+const MAX_PARAGRAPH_SENTENCE_COUNT = 60;
 const SPOKEN_OPENING_PATTERN =
   /^(?:And|So|Yeah|Okay|OK|All right|Alright|Oh|Like|I mean)\b/;
 /** Written prose seldom opens a tenth of its sentences in this way. */
@@ -34,7 +36,10 @@ export function isSpeechSource({ sourceKind, blocks }: ParsedSource): boolean {
   if (openingRatio < MIN_OPENING_RATIOS.withFillers) return false;
   const fillerCount = sentences.join(' ').match(FILLER_PATTERN)?.length ?? 0;
   const hasFillers = fillerCount >= sentences.length * MIN_FILLER_RATIO;
+  const hasUnbrokenText = blocks.some(
+    (block) => block.sentences.length > MAX_PARAGRAPH_SENTENCE_COUNT
+  );
   return hasWrittenStructure
     ? hasFillers && openingRatio >= MIN_OPENING_RATIOS.withStructure
-    : hasFillers || openingRatio >= MIN_OPENING_RATIOS.alone;
+    : hasFillers || hasUnbrokenText || openingRatio >= MIN_OPENING_RATIOS.alone;
 }

@@ -240,3 +240,8 @@ describe('fluency', () => {
     expect(getFlaw(sentence)).toBeGreaterThan(getFlaw(FLUENT_SENTENCE));
   });
 });
+
+test('a long text with no paragraphs needs fewer spoken openings to be speech', () => {
+  const passage = `So you oil the chain. ${'The rims stay dry. '.repeat(6)}`;
+  expect(analyzeSource(passage.repeat(10)).isSpeech).toBe(true);
+});
