@@ -56,8 +56,6 @@ function getAvailableWordCount({ units }: SourceAnalysis): number {
 
 /** `budget` at the length that Repurpose has for this source. */
 export function fitBudget(budget: FormatBudget, analysis: SourceAnalysis): FormatBudget {
-  const wordCount = analysis.isSpeech
-    ? budget.recordingWordCount
-    : budget.wordCount;
+  const wordCount = analysis.isSpeech ? budget.recordingWordCount : budget.wordCount;
   return scaleBudget(budget, Math.min(wordCount, getAvailableWordCount(analysis)));
 }

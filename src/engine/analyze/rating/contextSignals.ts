@@ -44,7 +44,8 @@ function addLayoutSignals(unit: Unit, blocks: Block[], signals: string[]): void 
   const { isBlockStart, isBlockEnd, blockIndex } = unit;
   const block = blocks[blockIndex];
   signals.push(`block:${block.kind}`, getBlockSignal(block.sentences.length));
-  if (block.linkTexts) signals.push(getLinkRatio(unit, block) > 0 ? 'has:link' : 'block:links');
+  if (block.linkTexts)
+    signals.push(getLinkRatio(unit, block) > 0 ? 'has:link' : 'block:links');
   const emphasis = getEmphasis(unit, block);
   if (emphasis) signals.push(`emphasis:${emphasis}`);
   if (isBlockEnd) signals.push('at:blockEnd');

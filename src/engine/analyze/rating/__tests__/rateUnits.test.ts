@@ -43,7 +43,8 @@ test('a remark on the text has the highest flaw rating', () => {
 test('a sentence in bold has a higher importance than the same sentence in plain type', () => {
   const sentence = 'The repair itself takes ten minutes.';
   const getImportance = (sourceText) =>
-    analyzeSource(sourceText).units.find(({ text }) => text === sentence).ratings.importance;
+    analyzeSource(sourceText).units.find(({ text }) => text === sentence).ratings
+      .importance;
   expect(getImportance(STORY.replace(sentence, `**${sentence}**`))).toBeGreaterThan(
     getImportance(STORY)
   );
