@@ -1,5 +1,5 @@
 import { analyzeSource } from '..';
-import { generateResult, STORY } from './fixtures';
+import { findSentenceIndex, generateResult, STORY } from './fixtures';
 
 const generateBody = (sourceText, overrides) =>
   generateResult(sourceText, { tone: 'professional', ...overrides }).body;
@@ -37,4 +37,16 @@ test('a script does not say its title again as a sentence', () => {
     format: 'video_script',
   });
   expect(body.split(sentence)).toHaveLength(2);
+});
+
+test('a line that a nested list completes ends with a colon', () => {
+  const source = `${STORY}\n\n- A price limit works well when you\n  - agree it at the counter\n  - write it on the ticket`;
+  const includedIndexes = [
+    findSentenceIndex(source, 'A price'),
+    findSentenceIndex(source, 'Agree'),
+  ];
+  const sentenceOverrides = { includedIndexes, excludedIndexes: [] };
+  expect(generateBody(source, { format: 'newsletter', sentenceOverrides })).toContain(
+    'works well when you:'
+  );
 });

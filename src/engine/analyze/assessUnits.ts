@@ -18,7 +18,8 @@ import { getLinkRatio, getQuality } from './quality';
 import type { SentenceRole, Unit } from './types';
 
 /** A line that the next one completes, with no colon between them. */
-const UNFINISHED_PATTERN = /,$| (?:as|like|is|are|that|the|an?|including|says?|said)$/;
+const UNFINISHED_PATTERN =
+  /,$| (?:as|like|is|are|that|the|an?|including|says?|said|(?:when|if) (?:you|we))$/;
 const POINTING_PATTERN =
   /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|look(?:s|ed)? like.{0,30}):$/;
 const BACK_MATTER_START_RATIO = 0.7;

@@ -10,6 +10,7 @@ const MIN_PHRASE_FREQUENCY = 3;
 const MIN_NOUN_FREQUENCY = 5;
 /** In a short source, a noun is the topic if it occurs once in this many units. */
 const UNITS_PER_MENTION = 8;
+const MIN_DOMINANCE_RATIO = 1.3;
 const MAX_NOUN_TITLE_STEM_COUNT = 2;
 const INTRODUCTION_UNIT_COUNT = 6;
 const TITLE_PART_PATTERN = /[:.!] | [–—|-] /;
@@ -70,6 +71,16 @@ function isWholePhrase([first, second]: string[], { tokens }: Unit): boolean {
   });
 }
 
+/** The first of two `stems`, when it is clearly more frequent than the second. */
+function findDominantStem([first, second]: string[], units: Unit[]): string[] {
+  const stems = units.flatMap((unit) => unit.stems);
+  const countUses = (stem: string): number =>
+    stems.filter((other) => other === stem).length;
+  return first && countUses(first) >= MIN_DOMINANCE_RATIO * countUses(second)
+    ? [first]
+    : [];
+}
+
 /** A topic is certain when the title or the speaker names it, or the source repeats it. */
 export function findTopic(
   titleUnit: Unit | null,
@@ -105,9 +116,12 @@ export function findTopic(
   if (titleUnit?.quality === 1 && titleUnit.stems.length > MAX_NOUN_TITLE_STEM_COUNT)
     return null;
   const minFrequency = Math.min(MIN_NOUN_FREQUENCY, units.length / UNITS_PER_MENTION);
-  const noun = [...subjectStems]
-    .slice(0, 2)
-    .filter((stem) => titleUnit?.stems.includes(stem) ?? true)
+  const stems = [...subjectStems].slice(0, 2);
+  const noun = (
+    titleUnit
+      ? stems.filter((stem) => titleUnit.stems.includes(stem))
+      : findDominantStem(stems, units)
+  )
     .map((stem) => findKeyNoun(tokenLists, stem, minFrequency))
     .find((text) => text !== null && !POSSESSIVE_PATTERN.test(text));
   return noun ?? null;

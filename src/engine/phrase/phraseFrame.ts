@@ -2,6 +2,7 @@ import { isMaxim } from '../analyze/isMaxim';
 import { subtractSize } from '../plan/excerpts';
 import { isAdviceList } from '../plan/planTakeaway';
 import type { Excerpt, Plan } from '../plan/types';
+import { countWords } from '../text/countWords';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import type { TextSize } from '../text/textLimit';
 import type { Span } from '../types';
@@ -114,9 +115,10 @@ export function phraseHeadline(voice: Voice, plan: Plan, limit: TextSize): Span[
     return [createSourceSpan(unit.kind === 'sentence' ? toHeadline(text) : text, true)];
   }
   const topic = getPlanTopic(voice.analysis, plan);
-  const phraseTitle = topic?.includes(' ')
-    ? findFitting([[createSourceSpan(capitalize(topic), true)]], limit)
-    : undefined;
+  const phraseTitle =
+    topic && countWords(topic.replace(/^the /, '')) > MAX_LABEL_WORD_COUNT
+      ? findFitting([[createSourceSpan(capitalize(topic), true)]], limit)
+      : undefined;
   if (phraseTitle) return phraseTitle;
   const spans = phraseTemplateHook(voice, plan, limit);
   const last = spans[spans.length - 1];

@@ -84,7 +84,9 @@ function getSentenceText(
   next: Excerpt | undefined
 ): string {
   if (isClipped && !isTerminated(text) && unit.kind === 'sentence') return text;
-  if (unit.kind === 'label' && next && !isTerminated(text)) return `${text}:`;
+  const isLeadIn =
+    unit.kind === 'label' || (unit.needsNext && next?.unit.parent === unit);
+  if (isLeadIn && next && !isTerminated(text)) return `${trimSeparator(text)}:`;
   if (!next && /[:：]$/.test(text)) return terminate(trimSeparator(text) || text);
   return terminate(text.replace(/[,;] (?:and|or)$/, ''));
 }

@@ -2,6 +2,7 @@ import type { Outline, Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt, EXCERPT_OVERHEAD, measureHook } from './excerpts';
 import { createPassage, findPassages } from './passages';
+import { rateHeadline } from './rateHeadline';
 import { getExitCost, getFirstUnit, isStriking } from './scores';
 import { isAvailable, keepsPromise, selectBest, type Selection } from './selection';
 import { listUnits } from './selectOutline';
@@ -29,6 +30,9 @@ const SCORES = {
   spokenAside: -0.3,
 };
 
+/** For a subject or a title, on the same scale. */
+const HEADLINE_SCORES = { base: 0.4, rating: 1.4, closing: -0.35, clipped: -0.1 };
+
 /** Notes often open with a heading such as "Why beginners quit". */
 export function findHeadingHooks(selection: Selection, outline: Outline): Passage[] {
   const { units, isEnglish, titleUnit } = selection.analysis;
@@ -41,6 +45,18 @@ export function findHeadingHooks(selection: Selection, outline: Outline): Passag
     (HEADLINE_PATTERN.test(unit.text) || !isEnglish);
   const score = titleUnit?.quality === 1 ? SCORES.heading / 2 : SCORES.heading;
   return isHeadline ? [createPassage(createExcerpt(unit, unit.text), score)] : [];
+}
+
+function scoreHeadline(headline: Passage): number {
+  const unit = getFirstUnit(headline);
+  return (
+    HEADLINE_SCORES.base +
+    HEADLINE_SCORES.rating * rateHeadline(unit) +
+    HEADLINE_SCORES.closing * unit.ratings.closing +
+    SCORES.flaw * unit.ratings.flaw +
+    (headline.isClipped ? HEADLINE_SCORES.clipped : 0) +
+    (headline.needsNext ? -Infinity : 0)
+  );
 }
 
 function scoreHook(
@@ -76,6 +92,7 @@ export function findSentenceHooks(
   { hookLimit, hookKind }: FormatBudget,
   listedCount: number
 ): Passage[] {
+  const isHeadline = hookKind === 'headline';
   const introduction = new Set(outline.introduction);
   const leads = new Set(
     outline.segments.flatMap(({ lead }) => (lead ? [lead.index, lead.index + 1] : []))
@@ -96,7 +113,7 @@ export function findSentenceHooks(
     .map((unit) => ({
       unit,
       score:
-        unit.ratings.hook +
+        (isHeadline ? rateHeadline(unit) : unit.ratings.hook) +
         (isWithinLimit(unit.size, hookLimit) ? 1 : 0) +
         (introduction.has(unit) ? 0.2 : 0),
     }));
@@ -106,13 +123,15 @@ export function findSentenceHooks(
         .filter(
           ({ excerpts, needsPrevious }) =>
             !needsPrevious &&
-            excerpts.length <= (hookKind === 'headline' ? 1 : MAX_SENTENCE_COUNT) &&
+            excerpts.length <= (isHeadline ? 1 : MAX_SENTENCE_COUNT) &&
             excerpts.every((excerpt) => !leads.has(excerpt.unit.index)) &&
             isWithinLimit(measureHook(excerpts), hookLimit)
         )
         .map((hook) => ({
           ...hook,
-          score: scoreHook(selection, hook, introduction.has(unit)),
+          score: isHeadline
+            ? scoreHeadline(hook)
+            : scoreHook(selection, hook, introduction.has(unit)),
         })),
       1
     )

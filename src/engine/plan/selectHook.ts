@@ -8,7 +8,12 @@ import type { FormatBudget, Passage } from './types';
 const CANDIDATE_COUNT = 5;
 const HOOK_TOLERANCE = 0.5;
 /** The scores of a headline from the source's topic, and of prose that opens with its own first sentence. */
-const ALTERNATIVE_SCORES = { topicPhrase: 0.8, opening: 1, spokenOpening: 1.2 };
+const ALTERNATIVE_SCORES = {
+  topicPhrase: 0.8,
+  topicNoun: 0.6,
+  opening: 1,
+  spokenOpening: 1.2,
+};
 
 /** The score of having no hook from `findHooks.ts` or `titleHooks.ts`. */
 function getAlternativeScore(
@@ -17,10 +22,11 @@ function getAlternativeScore(
   { hookKind }: FormatBudget
 ): number {
   if (!analysis.isEnglish) return -Infinity;
-  if (hookKind === 'headline')
-    return analysis.topic?.includes(' ') || analysis.isSpeech
-      ? ALTERNATIVE_SCORES.topicPhrase
-      : -Infinity;
+  if (hookKind === 'headline') {
+    if (analysis.topic?.includes(' ') || analysis.isSpeech)
+      return ALTERNATIVE_SCORES.topicPhrase;
+    return analysis.topic ? ALTERNATIVE_SCORES.topicNoun : -Infinity;
+  }
   if (outline.kind !== 'passages') return -Infinity;
   return ALTERNATIVE_SCORES[analysis.isSpeech ? 'spokenOpening' : 'opening'];
 }

@@ -28,7 +28,7 @@ export const PROFESSIONAL_PHRASES: TonePhrases = {
     'On {topic}.',
   ],
   plainHooks: [
-    'One idea, in under a minute.',
+    'The essentials, in under a minute.',
     'A short briefing for your day.',
     'This is worth a moment’s thought.',
     'A brief note, worth your time.',
