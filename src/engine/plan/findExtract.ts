@@ -207,7 +207,9 @@ export function findExtract(
     });
     if (passage.needsPrevious) return;
     const entryScore = passage.score - weights.gapContext * unit.ratings.context;
+    const maxEarlierWordCount = maxWordCount - passage.size.wordCount;
     exits.forEach((exit) => {
+      if (exit.path.wordCount > maxEarlierWordCount) return;
       const cost =
         weights.jump * getJumpRisk(exit.lastUnit, unit, exit.path.keywordMask) +
         weights.distance * (start - exit.position) +

@@ -7,7 +7,7 @@ type PlanBuilder = (wordCount: number, preferences: Preferences) => Plan;
 /** Output length over that of Repurpose. A plan outside `min` and `max` is built again. */
 const LENGTH_RATIOS = {
   summarise: { target: 0.4, min: 0.34, max: 0.5 },
-  expand: { target: 1.55, min: 1.3, max: 1.68 },
+  expand: { target: 1.55, min: 1.28, max: 1.68 },
 };
 const TYPICAL_PHRASE_WORD_COUNT = 7;
 const MIN_WORD_COUNT = 12;
@@ -73,7 +73,12 @@ export function resizePlan(
     MIN_WORD_COUNT
   );
   let wordCount = targetWordCount;
-  let best = buildPlan(wordCount, preferences);
+  // A support stops where its sentences lose value, so a list always needs the bonus to grow.
+  const needsBonus = operation === 'expand' && basePlan.outline.kind !== 'passages';
+  let best = buildPlan(
+    wordCount,
+    needsBonus ? favourMoreSentences(preferences) : preferences
+  );
   let lastRatio = getRatio(best);
   for (let retry = 0; retry < MAX_RETRY_COUNT; retry += 1) {
     const ratio = getRatio(best);
@@ -94,6 +99,8 @@ export function resizePlan(
       !plan.isSourceShort &&
       plan.unmetOverrideIndexes.length <= best.unmetOverrideIndexes.length;
     if (isBetter) best = plan;
+    // A longer target that gives a shorter plan has met the format's limits.
+    else if (lastRatio <= ratio && ratio < min) break;
   }
   return best;
 }

@@ -14,9 +14,8 @@ export function selectOutline({
 
 /** All units of `outline`, in source order. */
 export function listUnits({ introduction, segments, ending }: Outline): Unit[] {
-  return [
-    ...introduction,
-    ...segments.flatMap(({ lead, units }) => (lead ? [lead, ...units] : units)),
-    ...ending,
-  ];
+  return introduction.concat(
+    ...segments.map(({ lead, units }) => (lead ? [lead].concat(units) : units)),
+    ending
+  );
 }
