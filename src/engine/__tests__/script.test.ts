@@ -214,3 +214,10 @@ describe('clauses', () => {
     ).not.toContainEqual(expect.stringMatching(/probably\.$|the price\.$|^A cook/));
   });
 });
+
+test('a sentence is not shortened at an insertion that its predicate follows', () => {
+  const unit = getUnit(
+    'We know that any of our loaves, whether rye, spelt, or wheat, can be frozen.'
+  );
+  expect(getShortForms(unit, true)).toEqual([]);
+});

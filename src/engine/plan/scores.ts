@@ -6,9 +6,9 @@ import { getWeights, type Weights } from './weights';
 const COSTS = {
   clipping: 0.2,
   promise: 0.9,
-  insideList: 0.3,
-  afterFirstItem: 1.3,
-  insideCountedList: 1.3,
+  insideList: 0.6,
+  afterFirstItem: 3,
+  insideCountedList: 2,
   beforeReversal: 0.3,
   beforeCorrection: 0.7,
   insideAccount: 0.3,

@@ -14,7 +14,7 @@ const QUALIFIER_PATTERN =
 const DENIAL_PATTERN = /(?:\bnot|n['’]t) (?:only|just|about|merely|simply)\b/i;
 /** An insertion after which the main clause goes on: ", such as X, to…". */
 const INSERTION_PATTERN =
-  /^, (?:such as|including|especially|even|which|where) [^,]*, (?:to|is|are|was|were|can|will|has|have) /;
+  /^, (?:such as|including|especially|even|which|where|whether) .*, (?:to|is|are|was|were|can|will|has|have) /;
 /** The start of a trailing clause that the main clause does not need. */
 const TRAILING_CLAUSE_PATTERN =
   /; | ?— ?| [–-] (?!\d)|, (?=which |where |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then|for|in|if|when|now|so|my|our|your|most|as)\b|because |especially |such as |including |even |whether |whatever |no matter |regardless |and (?:how|what|why) |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can |in order to |to help (?:you|us) |and (?:how|why) (?:it|you|we|they) |and (?:I|we) \w+ \w)/g;

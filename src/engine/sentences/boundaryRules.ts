@@ -74,6 +74,12 @@ const joinAfterExclaimedName: BoundaryRule = (candidate) =>
     ? false
     : undefined;
 
+/** A spaced question mark before a word and a spaced colon is an operator: "ready ? a : b". */
+const joinAtOperator: BoundaryRule = ({ terminator, previousWord, nextText }) =>
+  terminator === '?' && previousWord === '' && /^[a-z]\w* : /.test(nextText)
+    ? false
+    : undefined;
+
 /** A list marker belongs to its item: "1. Weigh the flour". */
 const joinAfterListMarker: BoundaryRule = ({ isFirstWord, previousWord }) =>
   isFirstWord && /^(?:\d{1,2}|[a-z])$/.test(previousWord) ? false : undefined;
@@ -104,6 +110,7 @@ const OTHER_TERMINATOR_RULES: BoundaryRule[] = [
   resolveEllipsis,
   joinAfterQuotation,
   joinAfterExclaimedName,
+  joinAtOperator,
 ];
 
 /** The first rule that applies decides. With none, the candidate is a boundary. */

@@ -70,3 +70,7 @@ describe('splitSentences', () => {
     );
   });
 });
+
+test('does not split at a conditional operator', () => {
+  expect(splitSentences('Write ready ? a : b instead.')).toHaveLength(1);
+});
