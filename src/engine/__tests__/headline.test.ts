@@ -19,3 +19,8 @@ test('a noun that is no more frequent than another is not the topic of an untitl
     'We plant beans beside the peas. The peas shade the beans. We pick the beans and the peas in June.';
   expect(analyzeSource(source).topic).toBeNull();
 });
+
+test('the title does not take the sentence that the takeaway needs', () => {
+  const texts = generateTexts(UNTITLED, { format: 'blog_outline' });
+  expect(texts.at(-1)).toContain('Spread the compost in autumn');
+});

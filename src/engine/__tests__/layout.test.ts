@@ -1,5 +1,11 @@
 import { analyzeSource } from '..';
-import { findSentenceIndex, generateResult, STORY } from './fixtures';
+import {
+  BAKERY,
+  GARDEN_TIPS,
+  findSentenceIndex,
+  generateResult,
+  STORY,
+} from './fixtures';
 
 const generateBody = (sourceText, overrides) =>
   generateResult(sourceText, { tone: 'professional', ...overrides }).body;
@@ -48,5 +54,17 @@ test('a line that a nested list completes ends with a colon', () => {
   const sentenceOverrides = { includedIndexes, excludedIndexes: [] };
   expect(generateBody(source, { format: 'newsletter', sentenceOverrides })).toContain(
     'works well when you:'
+  );
+});
+
+test('the setup after a hook from later in the text gives the premise', () => {
+  expect(generateBody(BAKERY)).toMatch(/^2\/7 I run a small bakery/m);
+});
+
+test("a short bridge to the list ends the hook's post", () => {
+  const tips = GARDEN_TIPS.map((tip) => `- ${tip}`).join('\n');
+  const source = `Most first gardens fail in July, not in April.\n\nHere's what helps.\n\n${tips}`;
+  expect(generateBody(source)).toMatch(
+    /^1\/\d+ Most first gardens .* Here's what helps\.$/m
   );
 });

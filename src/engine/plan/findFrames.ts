@@ -84,7 +84,8 @@ export function findOpenings(
         addScore(
           opening,
           frameScore -
-            (followsHook(unit) ? 0 : getEntryCost(analysis, opening) + lateCost) -
+            lateCost -
+            (followsHook(unit) ? 0 : getEntryCost(analysis, opening)) -
             LONGER_PASSAGE_COST * (opening.excerpts.length - 1)
         )
       );

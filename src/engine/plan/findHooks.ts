@@ -31,7 +31,7 @@ const SCORES = {
 };
 
 /** For a subject or a title, on the same scale. */
-const HEADLINE_SCORES = { base: 0.4, rating: 1.4, closing: -0.35, clipped: -0.1 };
+const HEADLINE_SCORES = { base: 0.4, rating: 1.4, clipped: -0.1 };
 
 /** Notes often open with a heading such as "Why beginners quit". */
 export function findHeadingHooks(selection: Selection, outline: Outline): Passage[] {
@@ -52,7 +52,7 @@ function scoreHeadline(headline: Passage): number {
   return (
     HEADLINE_SCORES.base +
     HEADLINE_SCORES.rating * rateHeadline(unit) +
-    HEADLINE_SCORES.closing * unit.ratings.closing +
+    SCORES.closing * unit.ratings.closing +
     SCORES.flaw * unit.ratings.flaw +
     (headline.isClipped ? HEADLINE_SCORES.clipped : 0) +
     (headline.needsNext ? -Infinity : 0)

@@ -150,7 +150,8 @@ export function planOpening(
   const wordCount = getOpeningWordCount(plan, budget, segments);
   // Under a headline, the setup is a section of its own, and long enough.
   const isContinued =
-    budget.hookKind !== 'headline' && wordCount > getWordCapacity(budget.setupLimit);
+    budget.hookKind !== 'headline' &&
+    FILL_RATIO * wordCount > getWordCapacity(budget.setupLimit);
   const continuationCount = isContinued
     ? Math.max(0, Math.min(MAX_CONTINUATION_COUNT, budget.maxPointCount - listedCount))
     : 0;
@@ -181,7 +182,14 @@ export function planOpening(
     bridge &&
     (last.length === 0 || bridge.size.wordCount <= wordCount * MAX_BRIDGE_RATIO) &&
     isWithinLimit(sumSizes([...last, bridge]), budget.setupLimit);
-  if (hasSpace) last.push(...markUsed(selection, [bridge]));
+  // "Here's why." is too little for a post of its own.
+  const endsHook =
+    hasSpace &&
+    last.length === 0 &&
+    budget.isSetupOptional &&
+    plan.hook.at(-1)?.unit.kind === 'sentence' &&
+    isWithinLimit(sumSizes([...plan.hook, bridge]), budget.hookLimit);
+  if (hasSpace) (endsHook ? plan.hook : last).push(...markUsed(selection, [bridge]));
   plan.setup = groups[0];
   plan.points = groups.slice(1).map(createPoint);
 }

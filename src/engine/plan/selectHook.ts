@@ -23,8 +23,10 @@ function getAlternativeScore(
 ): number {
   if (!analysis.isEnglish) return -Infinity;
   if (hookKind === 'headline') {
-    if (analysis.topic?.includes(' ') || analysis.isSpeech)
-      return ALTERNATIVE_SCORES.topicPhrase;
+    // The topic of a recording is that of its extract, which is not yet known.
+    if (analysis.isSpeech && !analysis.titleUnit)
+      return outline.kind === 'passages' ? ALTERNATIVE_SCORES.topicPhrase : -Infinity;
+    if (analysis.topic?.includes(' ')) return ALTERNATIVE_SCORES.topicPhrase;
     return analysis.topic ? ALTERNATIVE_SCORES.topicNoun : -Infinity;
   }
   if (outline.kind !== 'passages') return -Infinity;
