@@ -68,3 +68,27 @@ test("a short bridge to the list ends the hook's post", () => {
     /^1\/\d+ Most first gardens .* Here's what helps\.$/m
   );
 });
+
+test('"So" stays in "So good that"', () => {
+  const [unit] = analyzeSource('So busy that we turned customers away.').units;
+  expect(unit.standaloneText).toBe(unit.text);
+});
+
+test('a quotation too long for one slide is omitted', () => {
+  const quotation =
+    '“A queue is only a list of promises that nobody has kept so far. Each bike on the rack stands for a customer who is walking to work in the rain. Nobody ever thanked a mechanic for a full rack, and nobody ever will, in this town or in any other town that I have seen.”';
+  const source = STORY.replace('That night', `${quotation}\n\nThat night`);
+  expect(generateBody(source, { format: 'newsletter' })).not.toContain(
+    'list of promises'
+  );
+});
+
+test('a detail that ends the source is not its takeaway', () => {
+  const source = STORY.replace(
+    /The wait fell[^]*/,
+    'The rack stood by the door on the left of the Mill Street yard.'
+  );
+  expect(
+    generateResult(source, { format: 'blog_outline' }).sections.at(-1).text
+  ).not.toContain('Mill Street');
+});

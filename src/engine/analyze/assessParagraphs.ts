@@ -1,8 +1,10 @@
 import type { Block } from '../parse/types';
+import { sumWords } from './outline/segments';
 import type { Unit } from './types';
 
 const ENCLOSURE_PATTERN = /["“”()]/g;
 const MAX_ENCLOSURE_UNIT_COUNT = 8;
+const MAX_ENCLOSURE_WORD_COUNT = 40;
 const SIGN_OFF_START_RATIO = 0.85;
 const MAX_SIGN_OFF_UNIT_COUNT = 20;
 
@@ -10,7 +12,7 @@ const MAX_ATTRIBUTION_WORD_COUNT = 16;
 /** In a shorter note, a single bullet is content. */
 const MIN_ARTICLE_UNIT_COUNT = 12;
 const MAX_EPIGRAPH_UNIT_COUNT = 4;
-const QUALITY_FACTORS = { attribution: 0.1, epigraph: 0.3 };
+const QUALITY_FACTORS = { attribution: 0.1, epigraph: 0.3, longEnclosure: 0.3 };
 const DASH_PATTERN = /^[—–~-]/;
 
 /** A name on a line of its own, or a short line after a dash, which parses as a list of one item. */
@@ -96,6 +98,10 @@ export function linkEnclosures(units: Unit[]): void {
     const end = findEnclosureEnd(units, index);
     // No excerpt with an enclosure that never closes would be balanced.
     if (end < 0) units[index].quality = 0;
+    // A longer enclosure would be divided between two posts or slides.
+    const enclosure = end > index ? units.slice(index, end + 1) : [];
+    if (sumWords(enclosure) > MAX_ENCLOSURE_WORD_COUNT)
+      for (const unit of enclosure) unit.quality *= QUALITY_FACTORS.longEnclosure;
     for (; index < end; index += 1) {
       units[index].needsNext = true;
       units[index + 1].needsPrevious = true;

@@ -28,6 +28,8 @@ const MAX_SHARE_RATIO = 1.5;
 const FILL_RATIO = 0.78;
 const MAX_RETRY_COUNT = 3;
 const RETRY_RATIO = 0.9;
+/** Under this closing rating, most takeaways are graded as a detail. */
+const MIN_TAKEAWAY_RATING = 0.1;
 
 function findProseExtract(
   selection: Selection,
@@ -69,6 +71,18 @@ function findProseExtract(
     shortfallCost: shortfall,
     minStepCount: minPointCount + (opensWithHook && !budget.isSetupOptional ? 1 : 0),
   });
+}
+
+/** `extract` with a closing that concludes nothing as its last step, so that the tone's phrase closes. */
+function demoteWeakClosing({ analysis }: Selection, extract: Extract): Extract {
+  const { steps, closing } = extract;
+  const isWeak =
+    analysis.isEnglish &&
+    !analysis.isSpeech &&
+    closing?.excerpts.every(({ unit }) => unit.ratings.closing < MIN_TAKEAWAY_RATING);
+  return closing && isWeak
+    ? { ...extract, steps: [...steps, closing], closing: null }
+    : extract;
 }
 
 /** The hook with the opening that belongs to it, and the excerpts that remain for the body. */
@@ -130,8 +144,9 @@ export function planProse(
     ]).wordCount
   );
   for (let retryCount = 0; ; retryCount += 1) {
-    const extract = findProseExtract(selection, plan, budget, hook, wordCount);
-    if (!extract) return;
+    const bestExtract = findProseExtract(selection, plan, budget, hook, wordCount);
+    if (!bestExtract) return;
+    const extract = demoteWeakClosing(selection, bestExtract);
     const [hookExcerpts, body] = divideExtract(extract, hook, budget);
     const groups = packPoints(body, hookExcerpts.at(-1), budget, counts);
     wordCount *= RETRY_RATIO;

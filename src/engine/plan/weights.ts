@@ -23,10 +23,10 @@ export const WRITTEN_WEIGHTS = {
   closing: 0.4,
   /** By the logarithm of the number of sentences before the opening or after the closing. */
   lateOpening: 0.3,
-  earlyClosing: 0.45,
+  earlyClosing: 0.7,
   /** For the tone's phrase in place of the author's opening or closing, in a written format. */
   absentOpening: 4,
-  absentClosing: 3.6,
+  absentClosing: 4.4,
   /** The least cost of each word by which an output falls short of its length. */
   shortfall: 0.035,
 };

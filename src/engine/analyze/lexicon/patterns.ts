@@ -5,7 +5,7 @@ const createUnion = (sources: string[]): RegExp => new RegExp(sources.join('|'),
 
 /** Connectives that can be removed with or without a following comma. */
 const BARE_CONNECTIVES = toAlternation(`and yet, and, but,
-  so(?! (?:far|much|many|long|that|do|does|did|is|was|few|little|often|began|begins|ends)\\b),
+  so(?! (?:far|much|many|long|that|do|does|did|is|was|few|little|often|began|begins|ends|\\w+ that)\\b),
   yet(?! another), also, then, finally, lastly, additionally, furthermore, moreover,
   of course, in fact, okay, ok, anyway, yeah, alright, basically, fortunately,
   unfortunately, luckily, instead(?! of), because(?= in the end| at the end| ultimately),

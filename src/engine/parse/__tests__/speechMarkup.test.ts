@@ -1,4 +1,5 @@
 import { parseSource } from '../parseSource';
+import { parseSentences } from './helpers';
 
 const getTurns = (text) =>
   parseSource(text).blocks.map(({ speaker, sentences }) => [speaker, ...sentences]);
@@ -86,4 +87,9 @@ test('a capital letter in punctuated captions marks a missing period', () => {
 test('a hashtag does not make a transcript an earlier post', () => {
   const text = '>> Um, check the chain.\n>> Why?\n>> It wears out. #bikes';
   expect(parseSource(text).sourceKind).toBe('speaker_transcript');
+});
+
+test('removes a bracketed link to a time in the video', () => {
+  const text = 'Salt ruins a chain. [[00:01:04](https://example.org/v?t=64s)]';
+  expect(parseSentences(text)).toEqual(['Salt ruins a chain.']);
 });

@@ -36,7 +36,7 @@ const SHORTFALL_SURCHARGE = 0.3;
 /** A script has too few sentences to recover from a gap, and a listener cannot look back. */
 const COHERENCE_FACTOR = 2;
 /** Keeps a script from avoiding a gap by stopping before the conclusion. */
-const EARLY_ENDING_SURCHARGE = 0.45;
+const EARLY_ENDING_SURCHARGE = 0.2;
 /** The costs of the tone's own phrases in place of the author's setup and payoff, by the source's language. */
 const PHRASE_COSTS = {
   english: { setup: 0.9, payoff: 3.2 },
