@@ -32,7 +32,7 @@ export const MAX_SUMMARY_WORD_COUNT = 35;
 export const SHORTEST_PHRASE_WORD_COUNT = 3;
 const PAYOFF_PHRASE_WORD_COUNT = 7;
 /** A script must fill its time, so a missing word costs more than in a written format. */
-const SHORTFALL_SURCHARGE = 0.3;
+const SHORTFALL_SURCHARGE = 0.7;
 /** A script has too few sentences to recover from a gap, and a listener cannot look back. */
 const COHERENCE_FACTOR = 2;
 /** Keeps a script from avoiding a gap by stopping before the conclusion. */
