@@ -1,3 +1,5 @@
+import { toProbability } from '../src/engine/analyze/rating/toProbability';
+
 export interface Column {
   /** The index of each example that has the signal. */
   rows: number[];
@@ -10,10 +12,6 @@ export interface Column {
 const SWEEP_COUNT = 25;
 const L2_PENALTY = 3;
 const MAX_STEP = 1;
-
-function toProbability(logOdds: number): number {
-  return 1 / (1 + Math.exp(-logOdds));
-}
 
 /** Elastic-net logistic regression by coordinate descent. A target is from 0 to 1. */
 export function fitWeights(columns: Column[], targets: number[]): number[] {

@@ -1,5 +1,10 @@
 import type { Block } from '../parse/types';
-import { isTerminated, terminate, trimSeparator } from '../text/sentenceCase';
+import {
+  endsWithEllipsis,
+  isTerminated,
+  terminate,
+  trimSeparator,
+} from '../text/sentenceCase';
 import {
   demoteAttributions,
   demoteSignOff,
@@ -24,7 +29,6 @@ const POINTING_PATTERN =
   /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|look(?:s|ed)? like.{0,30}):$/;
 const BACK_MATTER_START_RATIO = 0.7;
 const CLOSING_START_RATIO = 0.92;
-const ELLIPSIS_ENDING_PATTERN = /(?:\.\.\.|…)$/;
 const MAX_TRAILING_WORD_COUNT = 8;
 const MAX_SIGNPOST_WORD_COUNT = 26;
 
@@ -87,7 +91,7 @@ function needsNext(unit: Unit, next: Unit | undefined): boolean {
     unit.size.wordCount <= MAX_SIGNPOST_WORD_COUNT;
   const trailsIntoNext =
     unit.isBlockEnd &&
-    ELLIPSIS_ENDING_PATTERN.test(unit.text.slice(-3)) &&
+    endsWithEllipsis(unit.text) &&
     (next.isListItem || unit.size.wordCount <= MAX_TRAILING_WORD_COUNT);
   return (
     isSignpost ||
@@ -143,8 +147,7 @@ function assessContext(unit: Unit, units: Unit[], blocks: Block[]): void {
     getLinkRatio(unit, blocks[unit.blockIndex]) > 0
   )
     unit.quality *= 0.5;
-  const trailsIntoHeading =
-    next?.kind === 'heading' && ELLIPSIS_ENDING_PATTERN.test(unit.text);
+  const trailsIntoHeading = next?.kind === 'heading' && endsWithEllipsis(unit.text);
   if (trailsIntoHeading || belongsToRemovedContent(unit, blocks)) unit.quality *= 0.2;
   if (endsWithColon(unit) && hasLostSequel(unit, next, blocks)) detachLeadIn(unit);
   unit.needsNext = needsNext(unit, next);

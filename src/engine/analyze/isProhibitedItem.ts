@@ -1,3 +1,4 @@
+import { isItemStart } from './isItemStart';
 import type { Unit } from './types';
 
 /** A heading or a lead-in whose list is of things that the reader should not do. */
@@ -12,7 +13,7 @@ function listAncestors({ parent }: Unit): Unit[] {
 
 /** True for a list item that, without its lead-in or `introduction`, would advise what the author forbids. */
 export function isProhibitedItem(unit: Unit, introduction: Unit | null): boolean {
-  if (!unit.isListItem || !unit.isBlockStart) return false;
+  if (!isItemStart(unit)) return false;
   const leadIns = listAncestors(unit).filter(({ needsNext }) => needsNext);
   const introductions = leadIns.length === 0 && introduction ? [introduction] : leadIns;
   return (

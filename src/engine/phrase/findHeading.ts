@@ -6,6 +6,7 @@ import {
   STRUCTURAL_HEADING_PATTERN,
 } from '../analyze/lexicon/patterns';
 import { getRatio } from '../analyze/outline/segments';
+import { hasSharedStem } from '../analyze/sharedStems';
 import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { Token } from '../analyze/vocabulary';
 import { getPlanExcerpts, getPointExcerpts } from '../plan/excerpts';
@@ -61,17 +62,15 @@ export function isHeadingFree(unit: Unit, shownKeys: Set<string>): boolean {
   return unit.quality > 0 && unit.promisedCount === null && !shownKeys.has(unit.key);
 }
 
-/** True when `first` is a short general statement that opens a paragraph, and `rest` keeps to its subject. */
+/** True when the excerpt is a short general statement that opens a paragraph, and `rest` keeps to its subject. */
 export function isTopicSentence({ unit, text }: Excerpt, rest: Excerpt[]): boolean {
-  const sharesKeyword = (other: Excerpt): boolean =>
-    other.unit.stems.some((stem) => unit.stems.includes(stem));
   return (
     canBeHeading(unit) &&
     text === unit.standaloneText &&
     unit.isBlockStart &&
     !unit.isNarrative &&
     !unit.isFirstPerson &&
-    getRatio(rest, sharesKeyword) >= MIN_TOPIC_RATIO
+    getRatio(rest, (other) => hasSharedStem(other.unit, unit)) >= MIN_TOPIC_RATIO
   );
 }
 

@@ -1,7 +1,12 @@
 import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { Excerpt, Point } from '../plan/types';
 import { hasCjk } from '../text/countWords';
-import { isTerminated, terminate, trimSeparator } from '../text/sentenceCase';
+import {
+  endsWithEllipsis,
+  isTerminated,
+  terminate,
+  trimSeparator,
+} from '../text/sentenceCase';
 import { NO_LIMIT, type TextSize } from '../text/textLimit';
 import type { Span } from '../types';
 import { rewriteText } from './rewriteText';
@@ -16,7 +21,6 @@ const MAX_LEAD_WORD_COUNT = 20;
 /** The share by which a sentence of a professional post may grow within the post's limit. */
 const PRO_POST_GROWTH_RATE = 0.05;
 
-const TRAILING_OFF_PATTERN = /(?:\.\.\.|…)$/;
 const QUOTED_SENTENCE_PATTERN = /^“[^“”]+[.?!]”$/;
 const DOUBLE_QUOTE_PATTERN = /["“”]/g;
 
@@ -59,7 +63,7 @@ export function phraseText(voice: Voice, excerpt: Excerpt, text: string): Span[]
     voice.analysis.isEnglish &&
     !excerpt.isRequired &&
     !isHeadline(excerpt) &&
-    !TRAILING_OFF_PATTERN.test(text) &&
+    !endsWithEllipsis(text) &&
     !isInsideQuotation(voice.analysis, excerpt.unit);
   return isRewritten
     ? rewriteText(text, tone, getMaxGrowth(voice, text))

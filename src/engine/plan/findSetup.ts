@@ -1,3 +1,5 @@
+import { isItemStart } from '../analyze/isItemStart';
+import { getBodyUnits } from '../analyze/outline/segments';
 import type { Outline, SourceAnalysis, Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
 import { findExtract } from './findExtract';
@@ -8,6 +10,7 @@ import { omitFiller } from './omitFiller';
 import { addScore, getForms } from './passages';
 import { getFirstUnit, getLastUnit } from './scores';
 import { isAvailable, keepsPromise, selectBest, type Selection } from './selection';
+import { hasSpareUnit } from './selectSegments';
 import type { Excerpt, FormatBudget, Passage } from './types';
 import { getWeights } from './weights';
 
@@ -23,7 +26,6 @@ const LENGTH_RATIOS = { min: 0.6, max: 1.5 };
 const SEARCHED_OPENING_COUNT = 3;
 const MIN_MAX_WORD_COUNT = 20;
 const EARLY_SEGMENT_COUNT = 2;
-const MIN_SPARE_UNIT_COUNT = 3;
 /** By how much more important than the setup's last sentence a later one is. */
 const UNREACHED_POINT_COST = 2;
 const SHORTFALL_COST = 0.02;
@@ -115,8 +117,7 @@ function hasPartialList({ analysis }: Selection, excerpts: Excerpt[]): boolean {
     return (
       unit.isListItem &&
       unit.isFragment &&
-      next.isListItem &&
-      next.isBlockStart &&
+      isItemStart(next) &&
       excerpts[position + 1]?.unit !== next
     );
   });
@@ -142,9 +143,9 @@ export function findGeneralStatement(
   { segments }: Outline,
   { setupLimit }: FormatBudget
 ): Excerpt[] {
-  const statements = segments
-    .slice(0, EARLY_SEGMENT_COUNT)
-    .flatMap(({ units }) => (units.length >= MIN_SPARE_UNIT_COUNT ? units : []))
+  const statements = getBodyUnits(
+    segments.slice(0, EARLY_SEGMENT_COUNT).filter(hasSpareUnit)
+  )
     .filter(
       (unit) =>
         unit.namesSubject &&

@@ -1,3 +1,4 @@
+import { toProbability } from '../analyze/rating/toProbability';
 import type { Unit } from '../analyze/types';
 
 /**
@@ -40,5 +41,5 @@ export function getJumpRisk(previous: Unit, next: Unit, knownMask: number): numb
       countBits(keywordMask & previous.keywordMask, MAX_KEYWORD_COUNTS.adjacent) +
     (previous.isNarrative === next.isNarrative ? 0 : TERMS.tenseChange) +
     (next.isBlockStart ? 0 : TERMS.midParagraph);
-  return 1 / (1 + Math.exp(-logOdds));
+  return toProbability(logOdds);
 }

@@ -1,3 +1,4 @@
+import { isItemStart } from '../analyze/isItemStart';
 import type { Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { splitAtLastClause } from './clauses';
@@ -144,7 +145,7 @@ export function restoreConnectives(
       before?.unit.kind === 'sentence' &&
       before.unit.index === unit.index - 1 &&
       (position > 0 || unit.isReversal) &&
-      !(unit.isListItem && unit.isBlockStart);
+      !isItemStart(unit);
     if (!isJoined || excerpt.isClipped || excerpt.text === unit.text || unit.isEnumerated)
       return;
     restored[position] = createExcerpt(unit, unit.text);

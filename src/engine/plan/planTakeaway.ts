@@ -1,20 +1,19 @@
 import { isMaxim } from '../analyze/isMaxim';
 import { CONCLUSION_HEADING_PATTERN } from '../analyze/lexicon/patterns';
 import { getRatio } from '../analyze/outline/segments';
-import type { Outline, SourceAnalysis, Unit } from '../analyze/types';
+import type { Outline, Segment, SourceAnalysis, Unit } from '../analyze/types';
 import { findClosings } from './findFrames';
 import { addScore, type FormOptions } from './passages';
 import { getEntryCost, getFirstUnit, getLastUnit } from './scores';
 import { isAvailable, pickCandidate, selectBest, type Selection } from './selection';
 import { listUnits } from './selectOutline';
+import { hasSpareUnit } from './selectSegments';
 import type { Passage } from './types';
 
 const TAKEAWAY_TOLERANCE = 0.25;
 const CANDIDATE_COUNT = 6;
 const SEARCHED_COUNT = 4;
 const MIN_STEM_COUNT = 3;
-/** A shorter point has no sentence to spare. */
-const MIN_SPARE_UNIT_COUNT = 3;
 /** Below these scores, the tone's own line closes better than the author's sentence does. */
 const MIN_SCORES = { adviceList: -1.6, other: -2.5 };
 const COSTS = {
@@ -68,6 +67,13 @@ function getFormCost({ excerpts }: Passage): number {
   );
 }
 
+/** The units that the point of `segment` needs, which the takeaway may not use. */
+function getReservedUnits({ isEnglish }: SourceAnalysis, segment: Segment): Unit[] {
+  const { lead, units } = segment;
+  if (!lead) return [];
+  return isEnglish && !hasSpareUnit(segment) ? [lead, ...units] : [lead, units[0]];
+}
+
 /** The best-rated closings of `units`, each with the unit before it. */
 function narrowToClosings(units: Unit[]): Unit[] {
   const indexes = selectBest(
@@ -104,16 +110,7 @@ export function selectTakeaway(
     !hasConclusionHeading &&
     ending.filter(({ isListItem }) => isListItem).length > 1;
   const reserved = new Set(
-    segments.flatMap(({ lead, units }) =>
-      lead
-        ? [
-            lead,
-            ...(units.length < MIN_SPARE_UNIT_COUNT && analysis.isEnglish
-              ? units
-              : [units[0]]),
-          ]
-        : []
-    )
+    segments.flatMap((segment) => getReservedUnits(analysis, segment))
   );
   const pool = narrowToClosings(
     listUnits(outline).filter(

@@ -1,3 +1,4 @@
+import { toProbability } from '../analyze/rating/toProbability';
 import type { Unit } from '../analyze/types';
 
 /** A logistic regression, in log-odds. docs/engine.md gives its method. */
@@ -28,5 +29,5 @@ export function rateHeadline(unit: Unit): number {
     (unit.keywordMask & MAIN_KEYWORD_BIT ? TERMS.mainKeyword : 0) +
     (unit.isQuestion ? TERMS.question : 0) +
     (unit.isListItem ? TERMS.listItem : 0);
-  return 1 / (1 + Math.exp(-logOdds));
+  return toProbability(logOdds);
 }

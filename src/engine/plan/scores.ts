@@ -1,3 +1,4 @@
+import { countSharedStems } from '../analyze/sharedStems';
 import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { Selection } from './selection';
 import type { Excerpt, Passage } from './types';
@@ -181,7 +182,7 @@ export function isRestatement(unit: Unit, earlier: Unit): boolean {
   if (earlier.key.includes(unit.key)) return true;
   if (earlier.stems.length < 2) return false;
   if (earlier.isQuestion && unit.key.includes(earlier.key)) return true;
-  const sharedCount = earlier.stems.filter((stem) => unit.stems.includes(stem)).length;
+  const sharedCount = countSharedStems(unit, earlier.stems);
   const opensAlike = unit.tokens[0]?.word === earlier.tokens[0]?.word;
   return (
     sharedCount >=

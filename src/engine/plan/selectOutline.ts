@@ -1,3 +1,4 @@
+import { getSegmentUnits } from '../analyze/outline/segments';
 import type { Outline, Unit } from '../analyze/types';
 import type { Preferences } from './selection';
 
@@ -14,8 +15,5 @@ export function selectOutline({
 
 /** All units of `outline`, in source order. */
 export function listUnits({ introduction, segments, ending }: Outline): Unit[] {
-  return introduction.concat(
-    ...segments.map(({ lead, units }) => (lead ? [lead].concat(units) : units)),
-    ending
-  );
+  return introduction.concat(...segments.map(getSegmentUnits), ending);
 }

@@ -1,9 +1,11 @@
 import { endsWithColon } from '../analyze/assessUnits';
 import { STRUCTURAL_HEADING_PATTERN } from '../analyze/lexicon/patterns';
 import {
+  getBodyUnits,
   getLeads,
   getMeanLeadRating,
   getRatio,
+  getSegmentUnits,
   sumWords,
 } from '../analyze/outline/segments';
 import { findSeries } from '../analyze/outline/trimHeadings';
@@ -18,6 +20,7 @@ const MAX_SECTION_RATIO = 1.35;
 /** A list may exceed its target length by this ratio to keep its items. */
 const MAX_LIST_LENGTH_RATIO = 1.4;
 const MIN_HEADED_COUNT = 3;
+const MIN_SPARE_UNIT_COUNT = 3;
 const MAX_SECTION_WORD_COUNTS = { tiny: 45, brief: 110 };
 const MIN_CLAIM_RATIO = 0.5;
 const MIN_ADVICE_RATIO = 0.3;
@@ -64,12 +67,16 @@ export function hasClaimLeads(segments: Segment[]): boolean {
   return getRatio(segments, ({ lead }) => isSelfSufficient(lead)) > 0.6;
 }
 
+/** True when `segment` keeps enough support after the setup or the takeaway takes a sentence of it. */
+export function hasSpareUnit({ units }: Segment): boolean {
+  return units.length >= MIN_SPARE_UNIT_COUNT;
+}
+
 /** True for sections of a few sentences each, which an output can show almost whole. */
 export function hasTinySections({ kind, segments }: Outline): boolean {
   return (
     kind === 'sections' &&
-    sumWords(segments.flatMap(({ units }) => units)) <=
-      MAX_SECTION_WORD_COUNTS.tiny * segments.length
+    sumWords(getBodyUnits(segments)) <= MAX_SECTION_WORD_COUNTS.tiny * segments.length
   );
 }
 
@@ -91,14 +98,11 @@ function hasSelfContainedSections(outline: Outline): boolean {
   if (hasTinySections(outline) || findSeries(leads).length > 0) return true;
   if (isCollection(outline) && leads.length > MIN_HEADED_COUNT) return true;
   if (getMeanLeadRating(leads) < MIN_LEAD_RATINGS.points) return false;
-  const wordCount = sumWords(segments.flatMap(({ units }) => units));
+  const wordCount = sumWords(getBodyUnits(segments));
   const isBrief =
     !isSequential && wordCount <= MAX_SECTION_WORD_COUNTS.brief * segments.length;
   const collectsAdvice =
-    getRatio(
-      segments.flatMap(({ units }) => units),
-      ({ role }) => role === 'advice'
-    ) >= MIN_ADVICE_RATIO;
+    getRatio(getBodyUnits(segments), ({ role }) => role === 'advice') >= MIN_ADVICE_RATIO;
   return (
     isBrief ||
     collectsAdvice ||
@@ -139,8 +143,9 @@ function mergeSteps(segments: Segment[], count: number): Segment[] {
   ).map(([lead, ...laterSteps]) => ({ lead, units: [], laterSteps }));
 }
 
-function getSegmentValue({ values }: Selection, { lead, units }: Segment): number {
-  const topValues = (lead ? [lead, ...units] : units)
+function getSegmentValue({ values }: Selection, segment: Segment): number {
+  const { lead, units } = segment;
+  const topValues = getSegmentUnits(segment)
     .map(({ index }) => values[index])
     .sort((left, right) => right - left)
     .slice(0, 3);

@@ -1,3 +1,4 @@
+import { countSharedStems, hasSharedStem } from '../analyze/sharedStems';
 import type { Unit } from '../analyze/types';
 import { isRestatement } from './scores';
 
@@ -58,8 +59,8 @@ function statesPoint({ standaloneText }: Unit): boolean {
 
 /** True when `unit` announces `lead` again, or has most of its keywords and at most one other. */
 export function echoesLead(unit: Unit, lead: Unit): boolean {
-  const sharedCount = lead.stems.filter((stem) => unit.stems.includes(stem)).length;
-  const newCount = unit.stems.filter((stem) => !lead.stems.includes(stem)).length;
+  const sharedCount = countSharedStems(unit, lead.stems);
+  const newCount = unit.stems.length - countSharedStems(lead, unit.stems);
   return (
     isRestatement(unit, lead) ||
     (sharedCount > 0 && ORDINAL_OPENING_PATTERN.test(unit.text)) ||
@@ -82,7 +83,7 @@ function scoreRelation(unit: Unit, lead: Unit): number {
     !NAMES_HEADING_PATTERN.test(unit.text);
   return (
     SCORES.importance * (unit.ratings.importance - NEUTRAL_IMPORTANCE) +
-    (unit.stems.some((stem) => lead.stems.includes(stem)) ? SCORES.sharedKeyword : 0) +
+    (hasSharedStem(unit, lead) ? SCORES.sharedKeyword : 0) +
     (echoesLead(unit, lead) ? SCORES.restatement : 0) +
     (statesPoint(unit) ? SCORES.statedPoint : 0) +
     (unit.stems.length < MIN_STEM_COUNT ? SCORES.fewKeywords : 0) +

@@ -1,4 +1,5 @@
 import { parseCount } from '../analyze/grammar';
+import { hasSharedStem } from '../analyze/sharedStems';
 import type { SourceAnalysis, Unit } from '../analyze/types';
 import { countWords } from '../text/countWords';
 import { capitalize, toHeadline } from '../text/sentenceCase';
@@ -103,9 +104,7 @@ export function findTitleHooks(
   if (hookKind === 'spoken' && titleUnit.size.wordCount === 1 && topic !== null)
     return [];
 
-  const namesContent =
-    !isLabel ||
-    units.some(({ stems }) => stems.some((stem) => titleUnit.stems.includes(stem)));
+  const namesContent = !isLabel || units.some((unit) => hasSharedStem(unit, titleUnit));
   const isInformative =
     titleUnit.quality === 1 && (!isEnglish || hookKind === 'headline' || namesContent);
   const score = isInformative

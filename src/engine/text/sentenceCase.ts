@@ -22,6 +22,10 @@ export function isTerminated(text: string): boolean {
   return TERMINATED_PATTERN.test(text.slice(-SUFFIX_LENGTH));
 }
 
+export function endsWithEllipsis(text: string): boolean {
+  return text.endsWith('...') || text.endsWith('…');
+}
+
 export function trimSeparator(text: string): string {
   return text.replace(TRAILING_SEPARATOR_PATTERN, '');
 }

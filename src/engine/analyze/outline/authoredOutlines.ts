@@ -7,7 +7,13 @@ import {
 import { isProhibitedItem } from '../isProhibitedItem';
 import type { Outline, Segment, Unit, UnitList } from '../types';
 import { findLeadGroups, type LeadGroup } from './leadGroups';
-import { getLeads, getMeanLeadRating, getRatio, sumWords } from './segments';
+import {
+  getLeads,
+  getMeanLeadRating,
+  getRatio,
+  getSegmentUnits,
+  sumWords,
+} from './segments';
 
 interface ScoredOutline {
   outline: Outline;
@@ -73,9 +79,7 @@ function countUsableWords(units: Unit[]): number {
 }
 
 function countOutlinedWords(segments: Segment[]): number {
-  return sumWords(
-    segments.flatMap(({ lead, units }) => (lead ? [lead, ...units] : units))
-  );
+  return sumWords(segments.flatMap(getSegmentUnits));
 }
 
 /** True for a list that is a minor part of a longer text, or after which the text goes on. */
@@ -136,9 +140,7 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
   const keepsPromise = surplusCount >= 0 && surplusCount <= MAX_SURPLUS_COUNT;
   if (keepsPromise) {
     const surplus = segments.splice(segments.length - surplusCount);
-    segments[segments.length - 1].units.push(
-      ...surplus.flatMap(({ lead, units: body }) => (lead ? [lead, ...body] : body))
-    );
+    segments[segments.length - 1].units.push(...surplus.flatMap(getSegmentUnits));
   }
 
   const isNumbered =

@@ -14,6 +14,16 @@ export function getLeads(segments: Segment[]): Unit[] {
   return segments.flatMap(({ lead }) => lead ?? []);
 }
 
+/** The units of `segment`, its lead first. */
+export function getSegmentUnits({ lead, units }: Segment): Unit[] {
+  return lead ? [lead].concat(units) : units;
+}
+
+/** The units of `segments` without their leads. */
+export function getBodyUnits(segments: Segment[]): Unit[] {
+  return segments.flatMap(({ units }) => units);
+}
+
 export function getMeanLeadRating(leads: Unit[]): number {
   return leads.reduce((sum, { ratings }) => sum + ratings.lead, 0) / leads.length;
 }

@@ -6,6 +6,7 @@ import {
 } from '../lexicon/patterns';
 import { getRatio } from '../outline/segments';
 import { getLinkRatio } from '../quality';
+import { countSharedStems, hasSharedStem } from '../sharedStems';
 import type { Unit, UnitList } from '../types';
 import { createScale } from './scale';
 
@@ -31,13 +32,6 @@ const MAX_SHORT_WORD_COUNT = 6;
 
 function isContent({ kind, quality }: Unit): boolean {
   return kind === 'sentence' && quality >= MIN_CONTENT_QUALITY;
-}
-
-function countSharedStems(unit: Unit, stems: string[]): number {
-  let count = 0;
-  for (let index = 0; index < stems.length; index += 1)
-    if (unit.stems.includes(stems[index])) count += 1;
-  return count;
 }
 
 function addLayoutSignals(unit: Unit, blocks: Block[], signals: string[]): void {
@@ -73,8 +67,7 @@ function addPreviousSignals(unit: Unit, previous: Unit, signals: string[]): void
   if (previous.speaker !== unit.speaker) signals.push('after:otherSpeaker');
   if (previous.cues.has('writing')) signals.push('after:writing');
   if (previous.cues.has('visual')) signals.push('after:visual');
-  if (unit.stems.some((stem) => previous.stems.includes(stem)))
-    signals.push('after:sameKeyword');
+  if (hasSharedStem(unit, previous)) signals.push('after:sameKeyword');
 }
 
 function addNextSignals(unit: Unit, next: Unit, signals: string[]): void {

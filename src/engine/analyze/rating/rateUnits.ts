@@ -1,9 +1,13 @@
 import type { UnitList } from '../types';
 import { listContextSignals } from './contextSignals';
 import SPEECH_WEIGHTS from './speechWeights.json';
+import { toProbability } from './toProbability';
 import type { Ratings, WeightTable } from './types';
 import { addWordingSignals } from './wordingSignals';
 import WRITTEN_WEIGHTS from './writtenWeights.json';
+
+/** The tables store weights in hundredths of the log-odds. */
+const WEIGHT_SCALE = 100;
 
 export const NO_RATINGS: Ratings = computeRatings([], new Map());
 
@@ -14,10 +18,6 @@ function getWeightMap(table: WeightTable): Map<string, number[]> {
   const weights = weightMapsByTable.get(table) ?? new Map(Object.entries(table));
   weightMapsByTable.set(table, weights);
   return weights;
-}
-
-function toProbability(hundredths: number): number {
-  return 1 / (1 + Math.exp(-hundredths / 100));
 }
 
 /** The sums are unrolled because, with no JIT, an inner loop or an iterator doubles the time of this stage. */
@@ -46,15 +46,15 @@ function computeRatings(signals: string[], weights: Map<string, number[]>): Rati
     lead += row[8];
   }
   return {
-    flaw: toProbability(flaw),
-    importance: toProbability(importance),
-    context: toProbability(context),
-    distantContext: toProbability(distantContext),
-    sequel: toProbability(sequel),
-    hook: toProbability(hook),
-    opening: toProbability(opening),
-    closing: toProbability(closing),
-    lead: toProbability(lead),
+    flaw: toProbability(flaw / WEIGHT_SCALE),
+    importance: toProbability(importance / WEIGHT_SCALE),
+    context: toProbability(context / WEIGHT_SCALE),
+    distantContext: toProbability(distantContext / WEIGHT_SCALE),
+    sequel: toProbability(sequel / WEIGHT_SCALE),
+    hook: toProbability(hook / WEIGHT_SCALE),
+    opening: toProbability(opening / WEIGHT_SCALE),
+    closing: toProbability(closing / WEIGHT_SCALE),
+    lead: toProbability(lead / WEIGHT_SCALE),
   };
 }
 

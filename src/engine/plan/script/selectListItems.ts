@@ -1,4 +1,9 @@
-import { getLeads, getRatio, sumWords } from '../../analyze/outline/segments';
+import {
+  getBodyUnits,
+  getLeads,
+  getRatio,
+  sumWords,
+} from '../../analyze/outline/segments';
 import { toSentenceCase } from '../../analyze/titleCase';
 import type { Outline, Segment, Unit } from '../../analyze/types';
 import { isWithinLimit, type TextSize } from '../../text/textLimit';
@@ -116,8 +121,7 @@ function hasLongTopics({ analysis }: Selection, outline: Outline): boolean {
     !isProcedure &&
     analysis.titleUnit?.promisedCount !== segments.length &&
     getRatio(getLeads(segments), (lead) => isLabel(lead, outline)) > 0.5 &&
-    sumWords(segments.flatMap(({ units }) => units)) >
-      MAX_TOPIC_WORD_COUNT * segments.length
+    sumWords(getBodyUnits(segments)) > MAX_TOPIC_WORD_COUNT * segments.length
   );
 }
 

@@ -1,4 +1,4 @@
-import { ROLE_RANGE, type WordEntry } from './lexicon';
+import { createClassEntry, ROLE_RANGE, type WordEntry } from './lexicon';
 
 export type AttributeName = 'word' | 'class' | 'lastRole' | 'nextRole' | 'subordinator';
 
@@ -6,14 +6,7 @@ export type AttributeName = 'word' | 'class' | 'lastRole' | 'nextRole' | 'subord
 export type Attributes = Record<AttributeName, number[]>;
 
 export const PADDING = 3;
-const PADDING_ENTRY: WordEntry = {
-  wordId: 0,
-  classId: 0,
-  roleId: 0,
-  isSubordinator: false,
-  isSubject: false,
-  spelling: null,
-};
+const PADDING_ENTRY = createClassEntry(0);
 const MAX_CONDITION_WORD_COUNT = 14;
 
 /** For each word, the nearest role before it (`step` 1) or after it (`step` -1), with its distance. */

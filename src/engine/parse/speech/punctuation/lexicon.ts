@@ -50,6 +50,18 @@ export function hasRole(word: string): boolean {
   return Object.values(ROLES).some((words) => words.has(word));
 }
 
+/** The entry of the words that the model knows only by their class. */
+export function createClassEntry(classId: number): WordEntry {
+  return {
+    wordId: classId,
+    classId,
+    roleId: 0,
+    isSubordinator: false,
+    isSubject: false,
+    spelling: null,
+  };
+}
+
 /** `word` is in lowercase. The lexicon has an entry for every shape. */
 export function getEntry({ entries }: Lexicon, word: string): WordEntry {
   return entries.get(word) ?? (entries.get(getShape(word)) as WordEntry);
@@ -98,14 +110,7 @@ export function parseLexicon({
   const entries = new Map<string, WordEntry>();
   for (const [name, words] of parseLines(wordClasses)) {
     const classId = symbols.push(name) - 1;
-    const entry = {
-      wordId: classId,
-      classId,
-      roleId: 0,
-      isSubordinator: false,
-      isSubject: false,
-      spelling: null,
-    };
+    const entry = createClassEntry(classId);
     words.split(' ').forEach((word) => entries.set(word, entry));
   }
   const lexicon: Lexicon = {
