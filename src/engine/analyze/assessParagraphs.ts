@@ -1,5 +1,6 @@
 import type { Block } from '../parse/types';
 import { sumWords } from './outline/segments';
+import { LAST_RESORT_QUALITY } from './quality';
 import type { Unit } from './types';
 
 const ENCLOSURE_PATTERN = /["“”()]/g;
@@ -12,7 +13,11 @@ const MAX_ATTRIBUTION_WORD_COUNT = 16;
 /** In a shorter note, a single bullet is content. */
 const MIN_ARTICLE_UNIT_COUNT = 12;
 const MAX_EPIGRAPH_UNIT_COUNT = 4;
-const QUALITY_FACTORS = { attribution: 0.1, epigraph: 0.3, longEnclosure: 0.3 };
+const QUALITY_FACTORS = {
+  attribution: 0.1,
+  epigraph: LAST_RESORT_QUALITY,
+  longEnclosure: LAST_RESORT_QUALITY,
+};
 const DASH_PATTERN = /^[—–~-]/;
 
 /** A name on a line of its own, or a short line after a dash, which parses as a list of one item. */

@@ -2,6 +2,7 @@ import type { Block } from '../parse/types';
 import { terminate } from '../text/sentenceCase';
 import { measureText } from '../text/textLimit';
 import { SUMMARY_LABEL_PATTERN } from './lexicon/patterns';
+import { LAST_RESORT_QUALITY } from './quality';
 import type { Unit } from './types';
 
 /** A lead-in after which the next paragraph is someone else's words. */
@@ -9,8 +10,6 @@ const ATTRIBUTION_PATTERN =
   /\b(?:quot\w+|says|said|writes|wrote|argues|asserts|replied|responded|told me|points out|puts? it|according to|excerpt|tweet\w*|words of)\b[^.]*:$/i;
 const QUOTE_MARK_PATTERN = /["“”]/;
 const OPENING_QUOTE_PATTERN = /^["“]/;
-/** Below the quality that the planner selects. */
-const OMITTED_QUALITY_FACTOR = 0.3;
 
 /** True when `block` holds someone else's words. A labelled callout is the author's. */
 function isQuotedBlock(block: Block, previous: Block | undefined): boolean {
@@ -31,7 +30,7 @@ function isQuotedBlock(block: Block, previous: Block | undefined): boolean {
 /** A label, a lead-in or a sentence with quotation marks of its own is omitted instead. */
 function addQuoteMarks(unit: Unit): void {
   if (unit.needsNext || QUOTE_MARK_PATTERN.test(unit.text)) {
-    if (!OPENING_QUOTE_PATTERN.test(unit.text)) unit.quality *= OMITTED_QUALITY_FACTOR;
+    if (!OPENING_QUOTE_PATTERN.test(unit.text)) unit.quality *= LAST_RESORT_QUALITY;
     return;
   }
   unit.text = `“${terminate(unit.text)}”`;
@@ -56,7 +55,7 @@ export function assessQuotations(units: Unit[], blocks: Block[]): void {
   for (const unit of quotedUnits) {
     if (isMostlyQuoted) addQuoteMarks(unit);
     else {
-      unit.quality *= OMITTED_QUALITY_FACTOR;
+      unit.quality *= LAST_RESORT_QUALITY;
       unit.needsPrevious = unit.index > 0 && unit.kind === 'sentence';
     }
   }

@@ -1,5 +1,6 @@
 import type { Block } from '../parse/types';
 import { WEAK_DEPENDENCY } from './grammar';
+import { LAST_RESORT_QUALITY } from './quality';
 import { isGarbled } from './speech/isGarbled';
 import { removeAdvertisements } from './speech/removeAdvertisements';
 import { isRestart } from './speech/sentenceDefects';
@@ -7,8 +8,6 @@ import type { Unit } from './types';
 
 const MIN_CLAIM_STEM_COUNT = 5;
 const LATE_PRONOUN_INDEX = 6;
-/** Below the quality that a plan requires, so that the sentence is only a last resort. */
-const LAST_RESORT_QUALITY = 0.3;
 /** The range of `Block.boundaryConfidences` over which quality rises from a last resort to 1. */
 const CONFIDENCE_RANGE = { min: 0.15, max: 0.8 };
 /** Over half of the longer spoken sentences are model-labelled as needing rewording. */

@@ -4,6 +4,11 @@ import { SUMMARY_LABEL_PATTERN, TECHNICAL_TOKEN_PATTERN } from './lexicon/patter
 import type { Unit } from './types';
 import type { Token } from './vocabulary';
 
+/** A plan selects a unit of lower quality only as a last resort. */
+export const MIN_SELECTABLE_QUALITY = 0.31;
+/** Just below `MIN_SELECTABLE_QUALITY`. As a factor, it makes any unit a last resort. */
+export const LAST_RESORT_QUALITY = 0.3;
+
 const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
 const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
 /** Quoted markup, which a publishing tool would interpret, or the gap of a removed element. */
@@ -54,7 +59,7 @@ function getLinkFactor(unit: Unit, block: Block): number {
     (linkText) => text.includes(linkText) && POINTING_LINK_PATTERN.test(linkText)
   );
   if (isPointing) return 0.2;
-  if (isFragment && !isListItem) return 0.3;
+  if (isFragment && !isListItem) return LAST_RESORT_QUALITY;
   return linkRatio > 0.7 ? 0.35 : 1;
 }
 
@@ -85,22 +90,25 @@ export function getQuality(unit: Unit, block: Block, isSpeech: boolean): number 
   if (unit.kind !== 'sentence') return 1;
   let quality = Math.min(1, COMFORTABLE_WORD_COUNT / size.wordCount);
   if (isPointer(unit)) quality *= 0.2;
-  if (!isSpeech && PREVIEW_PATTERN.test(unit.standaloneText)) quality *= 0.3;
-  if (cues.has('stageDirection')) quality *= isSpeech ? 0.3 : 0.7;
+  if (!isSpeech && PREVIEW_PATTERN.test(unit.standaloneText))
+    quality *= LAST_RESORT_QUALITY;
+  if (cues.has('stageDirection')) quality *= isSpeech ? LAST_RESORT_QUALITY : 0.7;
   if (cues.has('disfluency')) quality *= isSpeech ? 0.5 : 0.9;
   if (cues.has('announcement')) quality *= 0.7;
   if (TECHNICAL_TOKEN_PATTERN.test(text))
     quality *= hasWords(text) && !EMAIL_PATTERN.test(text) ? 0.45 : 0;
   // In writing, "--" is a dash.
   if (TRAILING_OFF_PATTERN.test(text) || (isSpeech && text.includes('--')))
-    quality *= isSpeech ? 0.3 : 0.45;
+    quality *= isSpeech ? LAST_RESORT_QUALITY : 0.45;
   if (unit.isFragment && !unit.isListItem) quality *= 0.9;
   if (FAQ_ENTRY_PATTERN.test(text)) quality *= 0.2;
-  if (cues.has('signpost') && block.precedesRemovedContent) quality *= 0.3;
+  if (cues.has('signpost') && block.precedesRemovedContent)
+    quality *= LAST_RESORT_QUALITY;
 
   if (FOOTNOTE_PATTERN.test(text)) quality *= 0.2;
   else if (ASIDE_PATTERN.test(text)) quality *= 0.75;
 
-  if (unit.hasNumber && NUMBERED_REFERENCE_PATTERN.test(text)) quality *= 0.3;
+  if (unit.hasNumber && NUMBERED_REFERENCE_PATTERN.test(text))
+    quality *= LAST_RESORT_QUALITY;
   return block.linkTexts ? quality * getLinkFactor(unit, block) : quality;
 }

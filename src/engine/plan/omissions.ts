@@ -1,3 +1,4 @@
+import { LAST_RESORT_QUALITY } from '../analyze/quality';
 import type { SourceAnalysis, Unit } from '../analyze/types';
 
 /** By unit index, what the units before it and from it on are worth. */
@@ -23,7 +24,11 @@ export function getAfterthoughtCost({ isListItem, role, cues }: Unit): number {
 }
 
 function isContent({ kind, quality, ratings }: Unit): boolean {
-  return kind === 'sentence' && quality > 0.3 && ratings.flaw < HOUSEKEEPING_RATING;
+  return (
+    kind === 'sentence' &&
+    quality > LAST_RESORT_QUALITY &&
+    ratings.flaw < HOUSEKEEPING_RATING
+  );
 }
 
 function createTable({ units, isSpeech }: SourceAnalysis): OmissionTable {

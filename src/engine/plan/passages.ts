@@ -1,4 +1,5 @@
 import { isItemStart } from '../analyze/isItemStart';
+import { MIN_SELECTABLE_QUALITY } from '../analyze/quality';
 import type { Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { splitAtLastClause } from './clauses';
@@ -22,8 +23,6 @@ const CLAUSE_OFFSET = 0.5;
 const CLAUSE_COST = 0.1;
 /** A shorter sentence is never replaced by a part of it. */
 const MIN_DIVISIBLE_WORD_COUNT = 8;
-/** The rules give a lower quality to a pointer, a quotation or a footnote. */
-const MIN_QUALITY = 0.31;
 const MAX_SENTENCE_COUNT = 3;
 const clausesByUnit = new WeakMap<Unit, Excerpt[]>();
 
@@ -97,7 +96,7 @@ export function getForms(
       ? []
       : [createForm(createExcerpt(unit, unit.text, true))].filter(fits);
   }
-  if (unit.isRepeated || unit.quality < MIN_QUALITY) return [];
+  if (unit.isRepeated || unit.quality < MIN_SELECTABLE_QUALITY) return [];
   const forms = [createForm(createExcerpt(unit, unit.standaloneText))];
   if (unit.size.wordCount >= MIN_DIVISIBLE_WORD_COUNT && (isSpoken || !fits(forms[0])))
     forms.push(

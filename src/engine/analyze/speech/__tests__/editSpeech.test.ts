@@ -1,4 +1,5 @@
 import { analyzeSource } from '../../analyzeSource';
+import { MIN_SELECTABLE_QUALITY } from '../../quality';
 import { removeAbandonedStart } from '../removeAbandonedStart';
 import { removeVocatives } from '../removeVocatives';
 import { splitRunOn } from '../splitRunOn';
@@ -177,7 +178,7 @@ describe('inferred breaks', () => {
   test('makes a sentence with uncertain breaks a last resort', () => {
     expect(
       getQuality(CLEAR_SPEECH.repeat(12) + UNCLEAR_SPEECH + CLEAR_SPEECH, 'grit')
-    ).toBeLessThan(0.31);
+    ).toBeLessThan(MIN_SELECTABLE_QUALITY);
   });
 
   test('keeps the quality of a sentence with certain breaks', () => {
@@ -185,7 +186,9 @@ describe('inferred breaks', () => {
   });
 
   test('keeps an uncertain sentence of a short dictation available', () => {
-    expect(getQuality(UNCLEAR_SPEECH + CLEAR_SPEECH, 'grit')).toBeGreaterThan(0.31);
+    expect(getQuality(UNCLEAR_SPEECH + CLEAR_SPEECH, 'grit')).toBeGreaterThan(
+      MIN_SELECTABLE_QUALITY
+    );
   });
 });
 
@@ -206,7 +209,7 @@ describe('garbled sentences', () => {
       `The chain ${'runs over many small sharp steel teeth every day and '.repeat(4)}wears out.`,
     ],
   ])('makes a sentence with %s a last resort', (_, sentence) => {
-    expect(getQuality(sentence)).toBeLessThan(0.31);
+    expect(getQuality(sentence)).toBeLessThan(MIN_SELECTABLE_QUALITY);
   });
 
   test.each([
