@@ -38,6 +38,15 @@ function demoteGarbledSentences(units: Unit[]): void {
       unit.quality = LAST_RESORT_QUALITY;
 }
 
+/** Sets each unit's `restartCount`, and makes a unit with a restart a last resort. */
+function demoteRestarts(units: Unit[]): void {
+  for (const unit of units) {
+    const { tokens } = unit;
+    unit.restartCount = tokens.filter((_, index) => isRestart(tokens, index)).length;
+    if (unit.restartCount > 0) unit.quality = Math.min(unit.quality, LAST_RESORT_QUALITY);
+  }
+}
+
 /** A speaker uses pronouns loosely, so one that follows the sentence's own subject is only a risk. */
 function relaxDependencies(units: Unit[]): void {
   for (const unit of units) {
@@ -68,8 +77,6 @@ export function assessSpeech(units: Unit[], blocks: Block[], isEnglish: boolean)
     demoteUncertainSentences(units, blocks);
     if (isEnglish) demoteGarbledSentences(units);
   }
-  for (const unit of units)
-    if (unit.tokens.some((_, index) => isRestart(unit.tokens, index)))
-      unit.quality = Math.min(unit.quality, LAST_RESORT_QUALITY);
+  demoteRestarts(units);
   relaxDependencies(units);
 }

@@ -64,6 +64,7 @@ export function readUnits(sourceText: string): UnitList {
     needsNext: false,
     isRepeated: false,
     isQuoted: false,
+    restartCount: 0,
     parent: null,
     references: [],
     quality: 1,

@@ -79,6 +79,8 @@ export interface Unit extends UnitSource, UnitFeatures {
   parent: Unit | null;
   /** True in a block quotation, marked or not. */
   isQuoted: boolean;
+  /** The number of times that the speaker breaks off and begins again. 0 in a written source. */
+  restartCount: number;
   /** For each word that needs an introduction, the indexes of the first and the nearest earlier unit that has it. */
   references: { firstIndex: number; lastIndex: number }[];
 

@@ -8,7 +8,13 @@ import {
   getEarlyClosingCost,
   getLateOpeningCost,
 } from './omissions';
-import { addScore, createPassage, findPassages, type FormOptions } from './passages';
+import {
+  addScore,
+  createPassage,
+  findPassages,
+  type FormOptions,
+  type PassageOptions,
+} from './passages';
 import {
   getEntryCost,
   getExitCost,
@@ -54,7 +60,7 @@ function selectCandidates(
 export function findOpenings(
   selection: Selection,
   pool: Unit[],
-  options: FormOptions,
+  options: PassageOptions,
   previous: Passage | null
 ): Passage[] {
   const { analysis } = selection;

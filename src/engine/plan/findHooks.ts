@@ -101,6 +101,7 @@ export function findSentenceHooks(
   const options = {
     limit: { ...hookLimit, characterCount: hookLimit.characterCount + EXCERPT_OVERHEAD },
     isSpoken: hookKind === 'spoken',
+    maxSentenceCount: isHeadline ? 1 : MAX_SENTENCE_COUNT,
   };
   const isCandidate = (unit: Unit): boolean =>
     unit.kind === 'sentence' &&
@@ -123,7 +124,6 @@ export function findSentenceHooks(
         .filter(
           ({ excerpts, needsPrevious }) =>
             !needsPrevious &&
-            excerpts.length <= (isHeadline ? 1 : MAX_SENTENCE_COUNT) &&
             excerpts.every((excerpt) => !leads.has(excerpt.unit.index)) &&
             isWithinLimit(measureHook(excerpts), hookLimit)
         )

@@ -90,9 +90,9 @@ function findSetupAmong(
     openings: findOpenings(
       selection,
       narrowToOpenings(selection, pool, hook),
-      options,
+      { ...options, maxSentenceCount: 1 },
       hook
-    ).filter(({ excerpts }) => excerpts.length === 1),
+    ),
     steps: pool.flatMap((unit) => getForms(selection, unit, options)),
     closings: [],
     scoreBareStart: () => -Infinity,

@@ -18,6 +18,11 @@ export interface FormOptions {
   dividesClauses?: boolean;
 }
 
+export interface PassageOptions extends FormOptions {
+  /** `MAX_SENTENCE_COUNT` by default. */
+  maxSentenceCount?: number;
+}
+
 const CLAUSE_OFFSET = 0.5;
 /** Keeps a sentence whole unless its halves go into two beats. */
 const CLAUSE_COST = 0.1;
@@ -106,18 +111,19 @@ export function getForms(
   return forms.filter(fits);
 }
 
-/** Every passage of up to three sentences within the limit that starts at `unit`. */
+/** Every passage within the limits of `options` that starts at `unit`. */
 export function findPassages(
   selection: Selection,
   unit: Unit,
-  options: FormOptions
+  options: PassageOptions
 ): Passage[] {
+  const { maxSentenceCount = MAX_SENTENCE_COUNT } = options;
   const passages = getForms(selection, unit, options);
   // The loop also visits the passages that it appends.
   for (const passage of passages) {
     const next = selection.analysis.units[passage.end];
     if (!next || next.speaker !== unit.speaker || passage.isClipped) continue;
-    if (passage.excerpts.length === MAX_SENTENCE_COUNT) continue;
+    if (passage.excerpts.length === maxSentenceCount) continue;
     for (const form of getForms(selection, next, options)) {
       const longer = joinPassages(passage, form);
       if (form.start === passage.end && isWithinLimit(longer.size, options.limit))

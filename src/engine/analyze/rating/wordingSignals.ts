@@ -1,10 +1,4 @@
-import {
-  isAddressed,
-  isFiller,
-  isIncomplete,
-  isRestart,
-  isSplice,
-} from '../speech/sentenceDefects';
+import { isAddressed, isFiller, isIncomplete, isSplice } from '../speech/sentenceDefects';
 import type { Unit } from '../types';
 import { createScale } from './scale';
 
@@ -20,9 +14,9 @@ const MARK_PATTERN = /["“(:;!—…]/g;
 const SPOKEN_BREAK_PATTERN = / - |\.\.\.|-$|[a-z], [A-Z][a-z]+[.?]$/;
 
 function addSpeechSignals(unit: Unit, signals: string[]): void {
-  const { tokens, text } = unit;
+  const { tokens, text, restartCount } = unit;
+  for (let count = 0; count < restartCount; count += 1) signals.push('speech:restart');
   tokens.forEach((token, index) => {
-    if (isRestart(tokens, index)) signals.push('speech:restart');
     if (token.classes.subjectPronoun)
       signals.push(isSplice(tokens, index) ? 'speech:splice' : 'speech:subject');
     else if (token.stem === null && isFiller(tokens, index))
