@@ -1,10 +1,5 @@
 import type { Block } from '../parse/types';
-import {
-  endsWithEllipsis,
-  isTerminated,
-  terminate,
-  trimSeparator,
-} from '../text/sentenceCase';
+import { endsWithEllipsis, isTerminated } from '../text/sentenceCase';
 import {
   demoteAttributions,
   demoteSignOff,
@@ -12,7 +7,7 @@ import {
   linkListItems,
 } from './assessParagraphs';
 import { assessQuotations } from './assessQuotations';
-import { hasOpenEnding } from './hasOpenEnding';
+import { closeLeadIn, endsWithColon } from './leadIns';
 import {
   BACK_MATTER_HEADING_PATTERN,
   POSTSCRIPT_HEADING_PATTERN,
@@ -31,16 +26,6 @@ const BACK_MATTER_START_RATIO = 0.7;
 const CLOSING_START_RATIO = 0.92;
 const MAX_TRAILING_WORD_COUNT = 8;
 const MAX_SIGNPOST_WORD_COUNT = 26;
-
-export function endsWithColon({ text }: Unit): boolean {
-  return text.endsWith(':') || text.endsWith('：');
-}
-
-/** The text of a colon's lead-in as a sentence, or null when it needs its list. */
-export function closeLeadIn(text: string): string | null {
-  const clause = trimSeparator(text);
-  return hasOpenEnding(clause) ? null : terminate(clause);
-}
 
 /** "Thanks to the rain, we saved water" gives a cause and thanks nobody. */
 function isCausalThanks({ tokens }: Unit): boolean {

@@ -1,4 +1,4 @@
-import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
+import { closeLeadIn, endsWithColon } from '../analyze/leadIns';
 import { findKeyPhrase } from '../analyze/findKeyPhrase';
 import {
   CONCLUSION_HEADING_PATTERN,

@@ -14,6 +14,14 @@ const MAX_USABLE_FLAW = 0.5;
 const MIN_POINT_WORD_COUNT = 12;
 const MAX_TAKEAWAY_RATIO = 1.4;
 const MIN_TAKEAWAY_WORD_COUNT = 18;
+const CHARACTERS_PER_WORD = 6;
+/** Packing leaves a part of each point unused. */
+export const FILL_RATIO = 0.8;
+
+/** The number of words of whole sentences that typically fit `limit`. */
+export function getWordCapacity({ wordCount, characterCount }: TextSize): number {
+  return FILL_RATIO * Math.min(wordCount, characterCount / CHARACTERS_PER_WORD);
+}
 
 /** `budget` with the targets of an output of `wordCount` words. Its limits are unchanged. */
 export function scaleBudget(budget: FormatBudget, wordCount: number): FormatBudget {

@@ -1,12 +1,13 @@
-import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
+import { closeLeadIn, endsWithColon } from '../analyze/leadIns';
 import { getLeads, sumImportance, sumWords } from '../analyze/outline/segments';
 import type { Outline, Segment } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
+import { FILL_RATIO, getWordCapacity } from './budget';
 import { createPoint, getSmallerLimit, sumSizes } from './excerpts';
 import { findGeneralStatement, findSetup } from './findSetup';
 import { packPoints } from './packPoints';
 import { restoreConnectives } from './passages';
-import { FILL_RATIO, getWordCapacity, MIN_SHARE_WORD_COUNT } from './planPoints';
+import { MIN_SHARE_WORD_COUNT } from './planPoints';
 import { isRestatement } from './scores';
 import {
   isAvailable,

@@ -1,8 +1,9 @@
-import { closeLeadIn, endsWithColon } from '../analyze/assessUnits';
+import { closeLeadIn, endsWithColon } from '../analyze/leadIns';
 import { getLeads } from '../analyze/outline/segments';
-import { findSeries } from '../analyze/outline/trimHeadings';
+import { hasSeries } from '../analyze/outline/series';
 import type { Segment, Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
+import { getWordCapacity, FILL_RATIO } from './budget';
 import {
   createExcerpt,
   createPoint,
@@ -37,15 +38,7 @@ const SHARE_RATIOS = { min: 0.65, max: 1.7 };
 const AMPLE_SHARE_WORD_COUNT = 12;
 /** The share of the target length by which the points may exceed it. Under a limit, Expand needs the space. */
 const OVERRUN_RATIOS = { limited: 0.08, unlimited: 0.2 };
-const WORD_CHARACTER_COUNT = 6;
-/** Packing leaves a part of each point unused. */
-export const FILL_RATIO = 0.8;
 const MIN_SUBHEADING_COUNT = 3;
-
-/** The number of words of whole sentences that typically fit `limit`. */
-export function getWordCapacity({ wordCount, characterCount }: TextSize): number {
-  return FILL_RATIO * Math.min(wordCount, characterCount / WORD_CHARACTER_COUNT);
-}
 
 function createLead(
   selection: Selection,
@@ -190,7 +183,7 @@ export function planPoints(
     });
   });
 
-  const isSeries = findSeries(getLeads(segments)).length > 0;
+  const isSeries = hasSeries(getLeads(segments));
   const standsAlone = ({ lead }: Point): boolean =>
     lead !== null &&
     (isSeries ||

@@ -1,4 +1,4 @@
-import { endsWithColon } from '../analyze/assessUnits';
+import { endsWithColon } from '../analyze/leadIns';
 import { STRUCTURAL_HEADING_PATTERN } from '../analyze/lexicon/patterns';
 import {
   getBodyUnits,
@@ -8,7 +8,7 @@ import {
   getSegmentUnits,
   sumWords,
 } from '../analyze/outline/segments';
-import { findSeries } from '../analyze/outline/trimHeadings';
+import { hasSeries } from '../analyze/outline/series';
 import type { Outline, Segment, Unit } from '../analyze/types';
 import { isAvailable, type Selection } from './selection';
 import type { FormatBudget } from './types';
@@ -83,10 +83,7 @@ export function hasTinySections({ kind, segments }: Outline): boolean {
 /** True for sections that are parallel, so that an omitted one is missed. */
 function isCollection({ segments }: Outline): boolean {
   const leads = getLeads(segments);
-  return (
-    findSeries(leads).length > 0 ||
-    getMeanLeadRating(leads) >= MIN_LEAD_RATINGS.collection
-  );
+  return hasSeries(leads) || getMeanLeadRating(leads) >= MIN_LEAD_RATINGS.collection;
 }
 
 /** One excerpt stands for a section only when the section is short, collects advice or has its point as its heading. */
@@ -95,7 +92,7 @@ function hasSelfContainedSections(outline: Outline): boolean {
   const leads = getLeads(segments);
   // A heading that recurs under several parents means nothing without its parent.
   if (leads.some(({ isRepeated }) => isRepeated)) return false;
-  if (hasTinySections(outline) || findSeries(leads).length > 0) return true;
+  if (hasTinySections(outline) || hasSeries(leads)) return true;
   if (isCollection(outline) && leads.length > MIN_HEADED_COUNT) return true;
   if (getMeanLeadRating(leads) < MIN_LEAD_RATINGS.points) return false;
   const wordCount = sumWords(getBodyUnits(segments));

@@ -1,5 +1,5 @@
 import { getLeads } from '../analyze/outline/segments';
-import { findSeries } from '../analyze/outline/trimHeadings';
+import { hasSeries } from '../analyze/outline/series';
 import {
   findHeading,
   getShownKeys,
@@ -94,7 +94,7 @@ function createPointSections(
     return sections;
 
   // A long list is one section, so that none of its items is lost.
-  const isNumbered = findSeries(getLeads(plan.outline.segments)).length === 0;
+  const isNumbered = !hasSeries(getLeads(plan.outline.segments));
   const leadPoints = plan.points.filter(({ lead }) => lead);
   const items = joinSpans(
     plan.points.map((point, position) => [

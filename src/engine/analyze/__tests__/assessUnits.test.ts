@@ -1,4 +1,4 @@
-import { closeLeadIn } from '../assessUnits';
+import { closeLeadIn } from '../leadIns';
 import { MIN_SELECTABLE_QUALITY } from '../quality';
 import { readUnits } from '../readUnits';
 

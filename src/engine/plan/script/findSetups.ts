@@ -1,4 +1,4 @@
-import { endsWithColon } from '../../analyze/assessUnits';
+import { endsWithColon } from '../../analyze/leadIns';
 import type { Unit } from '../../analyze/types';
 import { countWords } from '../../text/countWords';
 import { isWithinLimit, type TextSize } from '../../text/textLimit';

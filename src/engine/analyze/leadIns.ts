@@ -1,21 +1,21 @@
-import { parseWords } from '../text/wordList';
+import { createWordSet } from '../sentences/wordLists';
+import { terminate, trimSeparator } from '../text/sentenceCase';
+import type { Unit } from './types';
 import { WORD_ENTRIES } from './wordEntries';
 
 /** Words outside the closed classes that take what follows as their complement. */
-const OPEN_WORDS = new Set(
-  parseWords(`
-    that here either got including includes included following follows example e.g. says
-    said wrote writes argues asks explains asserts need wonder
-  `)
-);
+const OPEN_WORDS = createWordSet(`
+  that here either got including includes included following follows example e.g. says
+  said wrote writes argues asks explains asserts need wonder
+`);
 /** Before a verb, these words show that it is not a noun: "to track", "that means". */
-const VERB_MARKERS = new Set(parseWords('to that this which it you'));
+const VERB_MARKERS = createWordSet('to that this which it you');
 /** Any word after one of these is a verb. */
-const SUBJECTS = new Set(parseWords('i we he she they'));
+const SUBJECTS = createWordSet('i we he she they');
 const TAIL_LENGTH = 40;
 
 /** True when `clause`, a lead-in without its colon, is not a sentence without what follows. */
-export function hasOpenEnding(clause: string): boolean {
+function hasOpenEnding(clause: string): boolean {
   const words = clause.slice(-TAIL_LENGTH).toLowerCase().replaceAll('’', "'").split(' ');
   const [word, previousWord = ''] = words.reverse();
   if (OPEN_WORDS.has(word)) return true;
@@ -33,4 +33,14 @@ export function hasOpenEnding(clause: string): boolean {
   const baseForm = word.endsWith('s') ? word.slice(0, -1) : word;
   const isVerb = classes.nounOrVerb ?? WORD_ENTRIES.get(baseForm)?.isBaseVerb ?? false;
   return SUBJECTS.has(previousWord) || (isVerb && VERB_MARKERS.has(previousWord));
+}
+
+export function endsWithColon({ text }: Unit): boolean {
+  return text.endsWith(':') || text.endsWith('：');
+}
+
+/** The text of a colon's lead-in as a sentence, or null when it needs its list. */
+export function closeLeadIn(text: string): string | null {
+  const clause = trimSeparator(text);
+  return hasOpenEnding(clause) ? null : terminate(clause);
 }
