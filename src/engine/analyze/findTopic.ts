@@ -71,8 +71,8 @@ function isWholePhrase([first, second]: string[], { tokens }: Unit): boolean {
   });
 }
 
-/** The first of two `stems`, when it is clearly more frequent than the second. */
-function findDominantStem([first, second]: string[], units: Unit[]): string[] {
+/** The first of two stems when it is clearly more frequent than the second, and otherwise none. */
+function filterDominantStem([first, second]: string[], units: Unit[]): string[] {
   const stems = units.flatMap((unit) => unit.stems);
   const countUses = (stem: string): number =>
     stems.filter((other) => other === stem).length;
@@ -117,11 +117,10 @@ export function findTopic(
     return null;
   const minFrequency = Math.min(MIN_NOUN_FREQUENCY, units.length / UNITS_PER_MENTION);
   const stems = [...subjectStems].slice(0, 2);
-  const noun = (
-    titleUnit
-      ? stems.filter((stem) => titleUnit.stems.includes(stem))
-      : findDominantStem(stems, units)
-  )
+  const candidateStems = titleUnit
+    ? stems.filter((stem) => titleUnit.stems.includes(stem))
+    : filterDominantStem(stems, units);
+  const noun = candidateStems
     .map((stem) => findKeyNoun(tokenLists, stem, minFrequency))
     .find((text) => text !== null && !POSSESSIVE_PATTERN.test(text));
   return noun ?? null;

@@ -17,7 +17,7 @@ const TAIL_LENGTH = 40;
 /** True when `clause`, a lead-in without its colon, is not a sentence without what follows. */
 function hasOpenEnding(clause: string): boolean {
   const words = clause.slice(-TAIL_LENGTH).toLowerCase().replaceAll('’', "'").split(' ');
-  const [word, previousWord = ''] = words.reverse();
+  const word = words[words.length - 1];
   if (OPEN_WORDS.has(word)) return true;
 
   const classes = WORD_ENTRIES.get(word)?.classes ?? {};
@@ -32,6 +32,7 @@ function hasOpenEnding(clause: string): boolean {
 
   const baseForm = word.endsWith('s') ? word.slice(0, -1) : word;
   const isVerb = classes.nounOrVerb ?? WORD_ENTRIES.get(baseForm)?.isBaseVerb ?? false;
+  const previousWord = words.at(-2) ?? '';
   return SUBJECTS.has(previousWord) || (isVerb && VERB_MARKERS.has(previousWord));
 }
 

@@ -4,7 +4,7 @@ const TITLE_STEM_BOOST = 1.6;
 
 const SUBJECT_STEM_COUNT = 3;
 const MIN_SUBJECT_FREQUENCY = 3;
-/** The bits of an integer that needs no allocation. */
+/** The bits of `Unit.keywordMask`. With more, the mask would not be a small integer. */
 const MASKED_KEYWORD_COUNT = 30;
 /** Damps the centrality of very short units, whose mean keyword weight is unreliable. */
 const STEM_COUNT_PRIOR = 3;

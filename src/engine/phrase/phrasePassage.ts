@@ -136,10 +136,9 @@ export function phrasePassage(
     excerpts.filter(isSubordinateItem).length > 1;
   return excerpts.flatMap((excerpt, index) => {
     const next: Excerpt | undefined = excerpts[index + 1];
-    const text = getSentenceText(excerpt, next).slice(
-      continuesQuotation(excerpts[index - 1], excerpt) ? 1 : 0,
-      continuesQuotation(excerpt, next) ? -1 : undefined
-    );
+    let text = getSentenceText(excerpt, next);
+    if (continuesQuotation(excerpts[index - 1], excerpt)) text = text.slice(1);
+    if (continuesQuotation(excerpt, next)) text = text.slice(0, -1);
     const spans = phraseText(voice, excerpt, text);
     return [
       ...(index > 0

@@ -24,12 +24,13 @@ export interface SetupTarget {
 
 const LENGTH_RATIOS = { min: 0.6, max: 1.5 };
 const SEARCHED_OPENING_COUNT = 3;
-const MIN_MAX_WORD_COUNT = 20;
+/** A setup may have this many words, however low its target. */
+const ALLOWED_WORD_COUNT = 20;
 const EARLY_SEGMENT_COUNT = 2;
-/** By how much more important than the setup's last sentence a later one is. */
+/** By the importance that the best omitted sentence has over the setup's last one. */
 const UNREACHED_POINT_COST = 2;
 const SHORTFALL_COST = 0.02;
-/** The least score of a setup, by whether the format can omit it. */
+/** The least score of a setup, by whether the format can omit it, and of a general statement. */
 const MIN_SCORES = { optional: -2.4, required: -3.8, statement: 0 };
 
 /** The cost of omitting the rest of `introduction` after `last`: a gap, and the point that `last` leads up to. */
@@ -99,7 +100,7 @@ function findSetupAmong(
     scoreBareEnd: (last) => -getRemainderCost(analysis, introduction, last),
     bodyLimit: limit,
     minWordCount: LENGTH_RATIOS.min * wordCount,
-    maxWordCount: Math.max(MIN_MAX_WORD_COUNT, LENGTH_RATIOS.max * wordCount),
+    maxWordCount: Math.max(ALLOWED_WORD_COUNT, LENGTH_RATIOS.max * wordCount),
     shortfallCost: SHORTFALL_COST,
     minStepCount: 0,
   });

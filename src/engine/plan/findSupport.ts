@@ -7,7 +7,7 @@ import { createPassage, getForms, type FormOptions } from './passages';
 import { getFirstUnit, getLastUnit } from './scores';
 import type { Selection } from './selection';
 import { isSelfSufficient } from './selectSegments';
-import { echoesLead, getRelation, scoreLastUnit } from './supportScores';
+import { getRelation, repeatsLead, scoreLastUnit } from './supportScores';
 import type { Excerpt, Passage, Point } from './types';
 import { getWeights } from './weights';
 
@@ -33,7 +33,7 @@ function createOpening(lead: Excerpt, [first, second]: Unit[]): Passage {
     second !== undefined &&
     !first.needsNext &&
     isSelfSufficient(lead.unit) &&
-    echoesLead(first, lead.unit);
+    repeatsLead(first, lead.unit);
   return {
     ...createPassage(lead),
     end: (replacesFirst ? first.index : index) + 1,

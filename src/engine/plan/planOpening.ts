@@ -74,6 +74,15 @@ function findBridge(
   return isUsable && text ? toExcerpt(selection, unit, text) : null;
 }
 
+/** True when `bridge` can follow `hook` in its post. "Here's why." is too little for a post of its own. */
+function canEndHook(hook: Excerpt[], bridge: Excerpt, budget: FormatBudget): boolean {
+  return (
+    budget.isSetupOptional === true &&
+    hook.at(-1)?.unit.kind === 'sentence' &&
+    isWithinLimit(sumSizes([...hook, bridge]), budget.hookLimit)
+  );
+}
+
 /** A long introduction gets its share of the words, and any gets those that are too few to support every lead. */
 function getOpeningWordCount(
   { hook, outline }: Plan,
@@ -179,18 +188,16 @@ export function planOpening(
 
   const last = groups[groups.length - 1];
   const bridge = findBridge(selection, plan.outline, last, listedCount);
-  const hasSpace =
+  const isBridgeShown =
     bridge &&
     (last.length === 0 || bridge.size.wordCount <= wordCount * MAX_BRIDGE_RATIO) &&
     isWithinLimit(sumSizes([...last, bridge]), budget.setupLimit);
-  // "Here's why." is too little for a post of its own.
-  const endsHook =
-    hasSpace &&
-    last.length === 0 &&
-    budget.isSetupOptional &&
-    plan.hook.at(-1)?.unit.kind === 'sentence' &&
-    isWithinLimit(sumSizes([...plan.hook, bridge]), budget.hookLimit);
-  if (hasSpace) (endsHook ? plan.hook : last).push(...markUsed(selection, [bridge]));
+  if (isBridgeShown) {
+    markUsed(selection, [bridge]);
+    if (last.length === 0 && canEndHook(plan.hook, bridge, budget))
+      plan.hook.push(bridge);
+    else last.push(bridge);
+  }
   plan.setup = groups[0];
   plan.points = groups.slice(1).map(createPoint);
 }

@@ -58,7 +58,7 @@ function statesPoint({ standaloneText }: Unit): boolean {
 }
 
 /** True when `unit` announces `lead` again, or has most of its keywords and at most one other. */
-export function echoesLead(unit: Unit, lead: Unit): boolean {
+export function repeatsLead(unit: Unit, lead: Unit): boolean {
   const sharedCount = countSharedStems(unit, lead.stems);
   const newCount = unit.stems.length - countSharedStems(lead, unit.stems);
   return (
@@ -84,7 +84,7 @@ function scoreRelation(unit: Unit, lead: Unit): number {
   return (
     SCORES.importance * (unit.ratings.importance - NEUTRAL_IMPORTANCE) +
     (hasSharedStem(unit, lead) ? SCORES.sharedKeyword : 0) +
-    (echoesLead(unit, lead) ? SCORES.restatement : 0) +
+    (repeatsLead(unit, lead) ? SCORES.restatement : 0) +
     (statesPoint(unit) ? SCORES.statedPoint : 0) +
     (unit.stems.length < MIN_STEM_COUNT ? SCORES.fewKeywords : 0) +
     SCORES.context * unit.ratings.context +

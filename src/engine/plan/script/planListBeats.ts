@@ -44,7 +44,7 @@ export function getListLimit(
 }
 
 /** The best opening of the introduction within `limit`, if one is good enough. */
-function findSetup(
+function findListSetup(
   { outline, points, hook: hookExcerpts }: Plan,
   { selection, hook, rotation }: BeatRequest,
   limit: TextSize
@@ -83,7 +83,7 @@ function moveFrameToValue(plan: Plan, request: BeatRequest): void {
       MAX_MOVED_WORD_COUNT
     );
   const { selection } = request;
-  const opening = plan.setup.length === 0 ? findSetup(plan, request, getLimit()) : [];
+  const opening = plan.setup.length === 0 ? findListSetup(plan, request, getLimit()) : [];
   if (opening[0]?.unit.kind === 'sentence')
     plan.points.unshift(createPoint(markUsed(selection, opening)));
   const conclusion =
@@ -103,7 +103,7 @@ export function planListBeats(plan: Plan, request: BeatRequest): void {
         hook?.needsNext ? Infinity : SUMMARY_LIMITS.frame
       )
   );
-  plan.setup = markUsed(selection, findSetup(plan, request, setupLimit));
+  plan.setup = markUsed(selection, findListSetup(plan, request, setupLimit));
   plan.takeaway = markUsed(selection, findPayoff(plan, request, takeawayLimit));
   if (operation !== 'summarise') moveFrameToValue(plan, request);
 

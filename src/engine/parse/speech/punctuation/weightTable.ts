@@ -17,6 +17,7 @@ export function parseWeightTables<Name extends string>(
   const ids = new Map<string, number>();
   symbols.forEach((symbol, id) => ids.set(symbol, id));
   const parseTable = (name: string, text: string): WeightTable => {
+    // Only a table with "word" in its name is indexed by word ids, which come last.
     const lineLength = /word/i.test(name) ? symbols.length : wordOffset;
     const table = new Array<Int32Array>(symbols.length).fill(new Int32Array(lineLength));
     for (const [symbol, rows] of parseLines(text)) {
