@@ -69,7 +69,7 @@ test("a short bridge to the list ends the hook's post", () => {
   );
 });
 
-test('"So" stays in "So good that"', () => {
+test('"So" stays in "So busy that"', () => {
   const [unit] = analyzeSource('So busy that we turned customers away.').units;
   expect(unit.standaloneText).toBe(unit.text);
 });

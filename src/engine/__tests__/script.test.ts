@@ -50,8 +50,8 @@ describe('hook', () => {
   });
 
   test('is not a part of the title that omits its subject', () => {
-    const title = 'How to draw a map to better bakery prices';
-    expect(generateBeats(withTitle(title)).hook).not.toBe('How to draw a map.');
+    const title = 'How to chart a course to better bakery prices';
+    expect(generateBeats(withTitle(title)).hook).not.toBe('How to chart a course.');
   });
 
   test('is not a negative title without its qualifier', () => {

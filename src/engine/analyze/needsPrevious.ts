@@ -5,7 +5,7 @@ import type { Unit } from './types';
 /** "Once you do," omits the verb phrase of the sentence before it. */
 const ELLIPTICAL_OPENING_PATTERN =
   /^(?:Once|If|When|Until|Unless) (?:not|(?:you|we|I|they) (?:do|don['’]t|did|can|can['’]t|have|are)),/;
-/** "Who never documents anything." and "…or so I thought." continue the sentence before them. */
+/** "Who never documents anything." and "…or so the label claimed." continue the sentence before them. */
 const CONTINUATION_PATTERN = /^(?:Who [^?]*$|Where the [^,?]*$|\.\.\.|…)/;
 /** "Honesty is." omits the predicate of the sentence before it. */
 const ELLIPTICAL_ENDING_PATTERN =
@@ -16,7 +16,7 @@ const SUBJECTLESS_OPENINGS = new Set(['is', 'are', 'was', 'were', 'has', 'would'
 const MAX_FRAGMENT_WORD_COUNT = 8;
 const MAX_BARE_ITEM_WORD_COUNT = 3;
 
-/** "Is a hard path to walk." opens with a verb whose subject is in the sentence before it. */
+/** "Is a slow way to dry clay." opens with a verb whose subject is in the sentence before it. */
 function lacksSubject({ tokens, isQuestion }: Unit): boolean {
   return (
     !isQuestion &&
@@ -25,7 +25,7 @@ function lacksSubject({ tokens, isQuestion }: Unit): boolean {
   );
 }
 
-/** "To realise that it is over." has no main clause, unlike "To rest is to train." */
+/** "To learn that the kiln is cold." has no main clause, unlike "To rest is to train." */
 function isInfinitivePhrase({ tokens }: Unit): boolean {
   if (tokens[0]?.word !== 'to' || tokens.some((token) => token.isPunctuation))
     return false;

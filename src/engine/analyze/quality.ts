@@ -63,7 +63,7 @@ function getLinkFactor(unit: Unit, block: Block): number {
   return linkRatio > 0.7 ? 0.35 : 1;
 }
 
-/** "The gif below shows" points into the document. "Below the surface" and "above all" do not. */
+/** "The sketch below explains" points into the document. "Below the surface" and "above all" do not. */
 function isDirection(token: Token, index: number, tokens: Token[]): boolean {
   if (token.word !== 'above' && token.word !== 'below') return false;
   if (POSITION_MARKERS.has(tokens[index - 1]?.word)) return false;

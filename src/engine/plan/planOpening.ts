@@ -22,7 +22,7 @@ import type { Excerpt, FormatBudget, Passage, Plan } from './types';
 
 const MAX_BRIDGE_RATIO = 0.7;
 const MIN_BRIDGE_QUALITY = 0.7;
-/** A shorter lead-in, such as "You need to track:", is no sentence without its list. */
+/** A shorter lead-in, such as "A firing log records:", is no sentence without its list. */
 const MIN_LEAD_IN_WORD_COUNT = 8;
 const MIN_SUBTITLE_STEM_COUNT = 2;
 const SUBTITLE_WORD_COUNT = 14;

@@ -57,7 +57,7 @@ function getLeadingCount({ tokens: [first, ...rest] }: Unit): number | null {
   return parseCount(first.word);
 }
 
-/** Those of `parts` that still say what the source is about. "How to draw a map" omits "to a better career". */
+/** Those of `parts` that still say what the source is about. "How to chart a course" omits "to fairer prices". */
 function filterOnTopic(
   parts: string[],
   { tokens }: Unit,
