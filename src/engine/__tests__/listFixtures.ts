@@ -21,6 +21,12 @@ export const CYCLING_TIPS = {
     'A heavy coat traps sweat on the first hill. Wear wool under a windproof shell. Mittens keep fingers warmer than gloves do.',
 };
 
+export const createCyclingArticle = (sections) =>
+  createArticle(CYCLING_TITLE, CYCLING_INTRODUCTION, sections);
+/** The cycling tips, with `sections` replacing or following them. */
+export const createTipArticle = (sections) =>
+  createCyclingArticle({ ...CYCLING_TIPS, ...sections });
+
 export const FERRY_STORY = `The ferry to the island stopped running in March. The council had known about the cracked hull since autumn and had told nobody. Forty families depended on that boat for school, work and groceries.
 
 We met in the village hall on the first Sunday. The harbour master explained that a repair would take five months. A fisherman offered his trawler for the school run, and the insurer refused within a day.

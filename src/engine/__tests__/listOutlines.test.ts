@@ -1,18 +1,10 @@
 import { analyzeSource } from '..';
 import { generateResult } from './fixtures';
-import {
-  createArticle,
-  CYCLING_INTRODUCTION,
-  CYCLING_TIPS,
-  CYCLING_TITLE,
-  FERRY_STORY,
-} from './listFixtures';
+import { createCyclingArticle, CYCLING_TIPS, FERRY_STORY } from './listFixtures';
 
 const getOutline = (sourceText) => analyzeSource(sourceText).outlines[0];
 const getLeadTexts = (sourceText) =>
   getOutline(sourceText).segments.map(({ lead }) => lead?.text);
-const createCyclingArticle = (sections) =>
-  createArticle(CYCLING_TITLE, CYCLING_INTRODUCTION, sections);
 const labelHeadings = (getLabel) =>
   Object.fromEntries(
     Object.entries(CYCLING_TIPS).map(([heading, text], index) => [

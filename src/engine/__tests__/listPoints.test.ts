@@ -5,6 +5,7 @@ import { createPassage } from '../plan/passages';
 import { generateResult, generateTexts } from './fixtures';
 import {
   createArticle,
+  createTipArticle,
   CYCLING_INTRODUCTION,
   CYCLING_TIPS,
   CYCLING_TITLE,
@@ -13,10 +14,8 @@ import {
 
 const OPTIONS = { format: 'carousel', tone: 'professional' };
 
-const createCyclingArticle = (sections) =>
-  createArticle(CYCLING_TITLE, CYCLING_INTRODUCTION, { ...CYCLING_TIPS, ...sections });
 const findPoint = (sections, heading) =>
-  generateTexts(createCyclingArticle(sections), OPTIONS).find((text) =>
+  generateTexts(createTipArticle(sections), OPTIONS).find((text) =>
     text.startsWith(heading)
   );
 const getTakeaway = (sourceText) => generateTexts(sourceText, OPTIONS).at(-1);
@@ -121,26 +120,24 @@ describe('takeaway', () => {
   test('may refer to the points as "these"', () => {
     const conclusion =
       'These habits will keep you riding safely through the darkest months.';
-    expect(getTakeaway(createCyclingArticle({ Conclusion: conclusion }))).toBe(
-      conclusion
-    );
+    expect(getTakeaway(createTipArticle({ Conclusion: conclusion }))).toBe(conclusion);
   });
 
   test('is not a sentence from a middle point', () => {
-    const source = createCyclingArticle({
+    const source = createTipArticle({
       'Carry two lights': `${CYCLING_TIPS['Carry two lights']} You should always keep a spare battery with you.`,
     });
     expect(getTakeaway(source)).not.toContain('spare battery');
   });
 
   test('follows the text of a long ending that leads to it', () => {
-    const source = createCyclingArticle({ Conclusion: FERRY_STORY });
+    const source = createTipArticle({ Conclusion: FERRY_STORY });
     const texts = generateTexts(source, OPTIONS);
     expect(FERRY_STORY).toContain(texts.at(-2).split('.')[0]);
   });
 
   test('follows the last point when the ending is short', () => {
-    const source = createCyclingArticle({
+    const source = createTipArticle({
       Conclusion:
         'My own first winter was hard.\n\nPrepare the bicycle before the frost and you will ride until spring.',
     });

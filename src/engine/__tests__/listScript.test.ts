@@ -2,18 +2,15 @@ import { countWords } from '../text/countWords';
 import { generateTexts } from './fixtures';
 import {
   createArticle,
-  CYCLING_INTRODUCTION,
+  createCyclingArticle,
+  createTipArticle,
   CYCLING_TIPS,
-  CYCLING_TITLE,
   FERRY_STORY,
 } from './listFixtures';
 
 const LONG_CONCLUSION =
   'You will ride through the whole winter if you prepare the bicycle before the first frost arrives.';
-const CONCLUDED_ARTICLE = createArticle(CYCLING_TITLE, CYCLING_INTRODUCTION, {
-  ...CYCLING_TIPS,
-  Conclusion: LONG_CONCLUSION,
-});
+const CONCLUDED_ARTICLE = createTipArticle({ Conclusion: LONG_CONCLUSION });
 
 const generateBeats = (sourceText, overrides) =>
   generateTexts(sourceText, {
@@ -44,9 +41,7 @@ test('an opening that is too long for the setup starts the value', () => {
 
 test('a short list is filled to 85 words', () => {
   const sections = Object.fromEntries(Object.entries(CYCLING_TIPS).slice(0, 3));
-  const beats = generateBeats(
-    createArticle(CYCLING_TITLE, CYCLING_INTRODUCTION, sections)
-  );
+  const beats = generateBeats(createCyclingArticle(sections));
   expect(countWords(beats.join(' '))).toBeGreaterThanOrEqual(85);
 });
 

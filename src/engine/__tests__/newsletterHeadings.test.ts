@@ -2,12 +2,7 @@ import { analyzeSource } from '..';
 import { isTopicSentence } from '../phrase/findHeading';
 import { createExcerpt } from '../plan/excerpts';
 import { generateResult } from './fixtures';
-import {
-  createArticle,
-  CYCLING_INTRODUCTION,
-  CYCLING_TIPS,
-  CYCLING_TITLE,
-} from './listFixtures';
+import { createTipArticle } from './listFixtures';
 
 function headsParagraph(paragraph) {
   const [first, ...rest] = analyzeSource(paragraph).units.map((unit) =>
@@ -17,10 +12,7 @@ function headsParagraph(paragraph) {
 }
 
 function getListText(extraSections) {
-  const source = createArticle(CYCLING_TITLE, CYCLING_INTRODUCTION, {
-    ...CYCLING_TIPS,
-    ...extraSections,
-  });
+  const source = createTipArticle(extraSections);
   return generateResult(source, { format: 'newsletter', tone: 'professional' })
     .sections[2].text;
 }
