@@ -133,7 +133,13 @@ function assessContext(unit: Unit, units: Unit[], blocks: Block[]): void {
   )
     unit.quality *= 0.5;
   const trailsIntoHeading = next?.kind === 'heading' && endsWithEllipsis(unit.text);
-  if (trailsIntoHeading || belongsToRemovedContent(unit, blocks)) unit.quality *= 0.2;
+  const trailsIntoQuotation =
+    unit.isBlockEnd &&
+    blocks[unit.blockIndex + 1]?.kind === 'quotation' &&
+    !unit.isListItem &&
+    !isTerminated(unit.text);
+  if (trailsIntoHeading || trailsIntoQuotation || belongsToRemovedContent(unit, blocks))
+    unit.quality *= 0.2;
   if (endsWithColon(unit) && hasLostSequel(unit, next, blocks)) detachLeadIn(unit);
   unit.needsNext = needsNext(unit, next);
 }

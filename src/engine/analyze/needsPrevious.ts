@@ -69,6 +69,8 @@ function continuesBlock(unit: Unit, previous: Unit): boolean {
   // In "Selling food? Keep it fresh." the question is the answer's condition.
   if (previous.isQuestion && previous.isFragment) return true;
   if (unit.isImperative || unit.isEnumerated) return false;
+  // "And made me calmer." shares the subject of the sentence before it.
+  if (unit.text.startsWith('And ') && unit.tokens[0]?.isPastTense) return true;
   const isShortAnswer =
     previous.isQuestion &&
     !unit.isQuestion &&

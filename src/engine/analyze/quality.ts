@@ -31,6 +31,8 @@ const POINTING_LINK_PATTERN = /^(?:here|this|these)\b|\b(?:here|this|these)$/i;
 /** Before "above" or "below", these words show a position: "over and above", "from below". */
 const POSITION_MARKERS = new Set(['and', 'or', 'from', 'far', 'well']);
 const FOOTNOTE_PATTERN = /^(?:[(*†]|\d: |\[\d+\])/;
+/** Every sentence of a paragraph that opens with "[1]" belongs to the footnote. */
+const NUMBERED_NOTE_PATTERN = /^\[\d+\]/;
 /** A parenthesis of four or more words. */
 const ASIDE_PATTERN = /\((?:[^\s)]+ ){3}/;
 const FAQ_ENTRY_PATTERN = /^[QA]\d?: /;
@@ -105,7 +107,8 @@ export function getQuality(unit: Unit, block: Block, isSpeech: boolean): number 
   if (cues.has('signpost') && block.precedesRemovedContent)
     quality *= LAST_RESORT_QUALITY;
 
-  if (FOOTNOTE_PATTERN.test(text)) quality *= 0.2;
+  if (FOOTNOTE_PATTERN.test(text) || NUMBERED_NOTE_PATTERN.test(block.sentences[0]))
+    quality *= 0.2;
   else if (ASIDE_PATTERN.test(text)) quality *= 0.75;
 
   if (unit.hasNumber && NUMBERED_REFERENCE_PATTERN.test(text))

@@ -22,15 +22,18 @@ const VIDEO_AFFIX_PATTERN = /^\d{4}-\d\d-\d\d\S* - | - YouTube$| \[[\w-]{11}\]$/
 /** A guest's name after the title of a recording. */
 const GUEST_PATTERN =
   / (?:[–—-] |\(|(?:with|ft\.|feat\.) )(?:Dr\. )?[A-Z][a-z]+ [A-Z][a-z]+\)?$/;
+/** A note's file name of several words, such as "my-first-year.md". */
+const FILE_NAME_PATTERN = /^([a-z\d]+(?:[-_][a-z\d]+)+)\.(?:md|txt)$/i;
 const PAGE_NAME_PATTERN = /^(?:about|readme|index|home|blog|post|transcript)$/i;
 const WORKING_TITLE_QUALITY = 0.4;
 const MAX_WORKING_TITLE_WORD_COUNT = 6;
 
 function createTitleSource(title: string): UnitSource {
+  const text = FILE_NAME_PATTERN.exec(title)?.[1].replace(/[-_]/g, ' ') ?? title;
   return {
     index: -1,
     kind: 'title',
-    text: capitalize(toHeadline(title.replace(TITLE_AFFIX_PATTERN, ''))),
+    text: capitalize(toHeadline(text.replace(TITLE_AFFIX_PATTERN, ''))),
     sentenceIndex: null,
     blockIndex: -1,
     headingIndex: -1,

@@ -58,10 +58,14 @@ export function removeShortcodes(text: string): string {
 /** A citation or an asterisk after punctuation: "in 1998.[4]", "for free.*". */
 const FOOTNOTE_MARK_PATTERN =
   /([.,;:!?"”])(?:(?:\[(?:\d{1,3}|citation needed)\])+|[*†‡]{1,3}(?= |$))/g;
+/** A numbered mark after a word: "on a worn chain [4]." */
+const SPACED_FOOTNOTE_MARK_PATTERN = /([a-z)]) \[\d{1,2}\](?=[.,;:]| [a-z]|$)/g;
 const OPEN_EMPHASIS_PATTERN = /(?:^| )\*+\S/;
 
 export function removeFootnoteMarks(text: string): string {
   return /[[*†‡]/.test(text) && !OPEN_EMPHASIS_PATTERN.test(text)
-    ? text.replace(FOOTNOTE_MARK_PATTERN, '$1')
+    ? text
+        .replace(FOOTNOTE_MARK_PATTERN, '$1')
+        .replace(SPACED_FOOTNOTE_MARK_PATTERN, '$1')
     : text;
 }

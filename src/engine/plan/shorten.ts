@@ -15,6 +15,8 @@ const DENIAL_PATTERN = /(?:\bnot|n['’]t) (?:only|just|about|merely|simply)\b/i
 /** An insertion after which the main clause goes on: ", such as X, to…". */
 const INSERTION_PATTERN =
   /^, (?:such as|including|especially|even|which|where|whether) .*, (?:to|is|are|was|were|can|will|has|have) /;
+/** A tail that holds the rest of the main clause: after a second dash, or from a late predicate. */
+const RESUMPTION_PATTERN = /^(?: ?—| [–-] ).*(?:—| [–-] )|, (?:is|are|was|were) /;
 /** The start of a trailing clause that the main clause does not need. */
 const TRAILING_CLAUSE_PATTERN =
   /; | ?— ?| [–-] (?!\d)|, (?=which |where |so (?!that)|and (?:I|we|you|it|they|that|this|there|the|then|for|in|if|when|now|so|my|our|your|most|as)\b|because |especially |such as |including |even |whether |whatever |no matter |regardless |and (?:how|what|why) |(?:mak|allow|giv|help|leav|lett|ensur|creat|reflect|result)ing )| (?=because (?!of)|so that |so you can |in order to |to help (?:you|us) |and (?:how|why) (?:it|you|we|they) |and (?:I|we) \w+ \w)/g;
@@ -155,6 +157,7 @@ function createShortForms(unit: Unit, isEnglish: boolean): string[] {
       isRestrictive ||
       endsSeries ||
       INSERTION_PATTERN.test(tail) ||
+      RESUMPTION_PATTERN.test(tail) ||
       countWords(head) < MIN_CLAUSE_WORD_COUNT ||
       isQualified ||
       hasOpenEnclosure(head) ||

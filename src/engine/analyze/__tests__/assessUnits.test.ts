@@ -57,6 +57,7 @@ describe('needsPrevious', () => {
     '…or so the repairer claimed.',
     'It’s a habit that ruins shelves.',
     'E.g. porcelain warps in a cool corner.',
+    'And made me a far more patient potter than before.',
     'Instead of the usual glaze, I tried ash.',
   ])('is true for "%s"', (sentence) => {
     expect(assessSentence(sentence).needsPrevious).toBe(true);

@@ -17,8 +17,13 @@ export function listSpeakerNames(blocks: Block[]): string[] {
 
 /** Deletes a speaker's name where the sentence only addresses them with it: "Ana, one thing matters". */
 export function removeVocatives(sentence: string, speakerNames: string[]): string {
-  const name = speakerNames.find((candidate) => sentence.includes(candidate));
-  if (!name || /["“]/.test(sentence)) return sentence;
+  if (/["“]/.test(sentence)) return sentence;
+  return speakerNames
+    .filter((name) => sentence.includes(name))
+    .reduce(removeVocative, sentence);
+}
+
+function removeVocative(sentence: string, name: string): string {
   return capitalize(
     sentence
       .replace(

@@ -73,6 +73,8 @@ const REWRITES: Rewrite[] = [
     replacement: '',
   },
   { trigger: '](#', pattern: /(?<=\S)\[\[?\d{1,2}\]?\]\(#[^()]*\)/g, replacement: '' },
+  // The ASCII form of a dash, outside a URL
+  { trigger: '---', pattern: /(?<=(?:^|\s)[A-Za-z]+)---(?=[A-Za-z])/g, replacement: '—' },
   // Bracketed links from a transcript to the times of its video
   { trigger: ')]', pattern: /\[\[\d[\d:]{3,7}\]\([^()]*\)\]/g, replacement: '' },
   // Embeds, wiki links, highlights and block identifiers

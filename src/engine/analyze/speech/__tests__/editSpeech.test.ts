@@ -81,6 +81,12 @@ describe('removeVocatives', () => {
     expect(removeVocatives(sentence, ['Ana'])).toBe(expected);
   });
 
+  test("finds a name that contains another speaker's", () => {
+    expect(removeVocatives('I agree with you, Alice.', ['Al', 'Alice'])).toBe(
+      'I agree with you.'
+    );
+  });
+
   test.each([
     'Ana, Tom and I rode together.',
     'I rode with my sister, Ana.',
