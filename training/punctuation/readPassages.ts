@@ -62,7 +62,7 @@ function removeDisfluentWords(words: MarkedWord[]): MarkedWord[] {
   const fluentWords = removeDisfluencies(words.map(({ word }) => word).join(' '))
     .trim()
     .split(' ');
-  const keptWords: MarkedWord[] = [];
+  const retainedWords: MarkedWord[] = [];
   let removedWords: MarkedWord[] = [];
   for (const word of [...words].reverse()) {
     if (word.word !== fluentWords.at(-1)) {
@@ -73,13 +73,13 @@ function removeDisfluentWords(words: MarkedWord[]): MarkedWord[] {
     const isFillerComma =
       word.mark === ',' &&
       removedWords.length > 0 &&
-      !CLAUSE_WORDS.has(keptWords.at(-1)?.word ?? '');
+      !CLAUSE_WORDS.has(retainedWords.at(-1)?.word ?? '');
     const mark =
       removedWords.find(endsSentence)?.mark ?? (isFillerComma ? '' : word.mark);
-    keptWords.push({ ...word, mark });
+    retainedWords.push({ ...word, mark });
     removedWords = [];
   }
-  return keptWords.reverse();
+  return retainedWords.reverse();
 }
 
 /** Reads a punctuated transcript as the words of its unpunctuated form, each with its mark. */

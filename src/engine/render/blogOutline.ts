@@ -1,9 +1,9 @@
 import {
   getOpeningLeadIns,
   phraseBareTakeaway,
-  phraseHeadline,
   phraseSetup,
 } from '../phrase/phraseFrame';
+import { phraseHeadline } from '../phrase/phraseHeadline';
 import { phrasePoint } from '../phrase/phrasePoints';
 import { addFollowUp, addLeadIn, getCyclePhrases, type Voice } from '../phrase/voice';
 import type { Plan } from '../plan/types';

@@ -1,4 +1,4 @@
-import { phraseHeadline } from '../phrase/phraseFrame';
+import { phraseHeadline } from '../phrase/phraseHeadline';
 import { createGeneratedSpan, createSourceSpan } from '../phrase/spans';
 import type { Voice } from '../phrase/voice';
 import type { Plan } from '../plan/types';
