@@ -88,6 +88,21 @@ describe('lists', () => {
     expect(getOutline(source).kind).toBe('passages');
   });
 
+  test('tips stay the outline when a longer text follows them', () => {
+    const tips = Object.entries(CYCLING_TIPS).map(
+      ([lead, support]) => `- **${lead}:** ${support}`
+    );
+    const source = [
+      '# Cycling through winter',
+      'A little preparation keeps a bicycle running until spring. These tips have helped me most:',
+      tips.join('\n'),
+      '## The winter without a ferry',
+      FERRY_STORY,
+      FERRY_STORY.replace(/The /g, 'Our '),
+    ].join('\n\n');
+    expect(getLeadTexts(source)).toEqual(Object.keys(CYCLING_TIPS));
+  });
+
   test('a glossary is not a list of points', () => {
     const terms =
       'bow stern keel hull mast boom tiller rudder cleat galley bilge hatch winch anchor'.split(

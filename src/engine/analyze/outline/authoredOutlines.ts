@@ -33,6 +33,8 @@ const MAX_FRAME_WORD_COUNT = 200;
 /** The least sum of a list's share of the source and its lead rating. */
 const MIN_PROMINENCE = 0.5;
 const MAX_ENDING_RATIO = 1.5;
+/** Commands with this share of the source are its points, however much text follows them. */
+const MIN_TIP_COVERAGE = 0.2;
 const MAX_TIP_COUNT = 12;
 const MIN_TIP_RATING = 0.16;
 
@@ -82,15 +84,19 @@ function countOutlinedWords(segments: Segment[]): number {
   return sumWords(segments.flatMap(getSegmentUnits));
 }
 
-/** True for a list that is a minor part of a longer text, or after which the text goes on. */
+/** True for a minor list of a longer text, or one without tips after which the text goes on. */
 function isAside(leads: Unit[], segments: Segment[], { units }: UnitList): boolean {
   const wordCount = countOutlinedWords(segments);
   const usableWordCount = countUsableWords(units);
   const laterWordCount = countUsableWords(units.slice(leads[0].index)) - wordCount;
+  const coverage = wordCount / usableWordCount;
+  const hasTips =
+    coverage >= MIN_TIP_COVERAGE &&
+    getRatio(leads, ({ isImperative }) => isImperative) >= 0.5;
   return (
     usableWordCount - wordCount > MAX_FRAME_WORD_COUNT &&
-    (wordCount / usableWordCount + getMeanLeadRating(leads) < MIN_PROMINENCE ||
-      laterWordCount > MAX_ENDING_RATIO * wordCount)
+    (coverage + getMeanLeadRating(leads) < MIN_PROMINENCE ||
+      (!hasTips && laterWordCount > MAX_ENDING_RATIO * wordCount))
   );
 }
 
