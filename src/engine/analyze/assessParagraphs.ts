@@ -1,4 +1,5 @@
 import type { Block } from '../parse/types';
+import { OPENING_QUOTE_PATTERN } from './lexicon/patterns';
 import { sumWords } from './outline/segments';
 import { LAST_RESORT_QUALITY } from './quality';
 import type { Unit } from './types';
@@ -57,7 +58,8 @@ export function demoteAttributions(units: Unit[]): void {
       .filter(({ blockIndex }) => blockIndex === unit.blockIndex - 1);
     const [first] = paragraph;
     const isMotto = first?.index === 0 && paragraph.length === 1 && !first.needsNext;
-    if (!first?.isBlockStart || !(isMotto || /^["“]/.test(first.text))) continue;
+    if (!first?.isBlockStart || !(isMotto || OPENING_QUOTE_PATTERN.test(first.text)))
+      continue;
     for (const quoted of paragraph)
       Object.assign(quoted, {
         isQuoted: true,

@@ -1,7 +1,7 @@
 import type { Block } from '../parse/types';
 import { terminate } from '../text/sentenceCase';
 import { measureText } from '../text/textLimit';
-import { SUMMARY_LABEL_PATTERN } from './lexicon/patterns';
+import { OPENING_QUOTE_PATTERN, SUMMARY_LABEL_PATTERN } from './lexicon/patterns';
 import { LAST_RESORT_QUALITY } from './quality';
 import type { Unit } from './types';
 
@@ -9,7 +9,6 @@ import type { Unit } from './types';
 const ATTRIBUTION_PATTERN =
   /\b(?:quot\w+|says|said|writes|wrote|argues|asserts|replied|responded|told me|points out|puts? it|according to|excerpt|tweet\w*|words of)\b[^.]*:$/i;
 const QUOTE_MARK_PATTERN = /["“”]/;
-const OPENING_QUOTE_PATTERN = /^["“]/;
 
 /** True when `block` holds someone else's words. A labelled callout is the author's. */
 function isQuotedBlock(block: Block, previous: Block | undefined): boolean {

@@ -1,6 +1,7 @@
 import { isMaxim } from '../analyze/isMaxim';
 import { subtractSize } from '../plan/excerpts';
 import { isAdviceList } from '../plan/planTakeaway';
+import { MAX_LABEL_WORD_COUNT } from '../plan/titleHooks';
 import type { Excerpt, Plan } from '../plan/types';
 import type { TextSize } from '../text/textLimit';
 import type { Span } from '../types';
@@ -16,8 +17,6 @@ import {
   type Voice,
 } from './voice';
 
-/** A title this short is no hook by itself. */
-export const MAX_LABEL_WORD_COUNT = 2;
 const MIN_LESSON_RATING = 0.55;
 
 /** A hook from the tone's tables, with the source's topic when it has one. */

@@ -1,13 +1,14 @@
 import { getPlanExcerpts } from '../plan/excerpts';
 import { rateHeadline } from '../plan/rateHeadline';
 import { selectBest } from '../plan/selection';
+import { MAX_LABEL_WORD_COUNT } from '../plan/titleHooks';
 import type { Plan } from '../plan/types';
 import { countWords } from '../text/countWords';
 import { capitalize, toHeadline } from '../text/sentenceCase';
 import { fitsLimit, type TextSize } from '../text/textLimit';
 import type { Span } from '../types';
 import { getPlanTopic } from './getPlanTopic';
-import { MAX_LABEL_WORD_COUNT, phraseTemplateHook } from './phraseFrame';
+import { phraseTemplateHook } from './phraseFrame';
 import { createSourceSpan } from './spans';
 import { findFitting, type Voice } from './voice';
 

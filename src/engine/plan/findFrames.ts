@@ -21,6 +21,7 @@ import {
   getFirstUnit,
   getLastUnit,
   NEUTRAL_RATING,
+  isContinuation,
   scoreExcerpt,
   scoreFrame,
 } from './scores';
@@ -66,8 +67,8 @@ export function findOpenings(
   const { analysis } = selection;
   const hookWeight = previous ? 0.3 : 1;
   const followsHook = (unit: Unit): boolean =>
-    previous?.end === unit.index &&
-    !(previous.isClipped && unit.needsPrevious) &&
+    previous !== null &&
+    isContinuation(previous, { start: unit.index, needsPrevious: unit.needsPrevious }) &&
     getLastUnit(previous).kind !== 'title';
   const getRating = (unit: Unit): number => {
     const rating = unit.ratings.opening + hookWeight * unit.ratings.hook;

@@ -122,7 +122,10 @@ export function getExitCost(analysis: SourceAnalysis, passage: Passage): number 
   );
 }
 
-export function isContinuation(previous: Passage, next: Passage): boolean {
+export function isContinuation(
+  previous: Passage,
+  next: Pick<Passage, 'start' | 'needsPrevious'>
+): boolean {
   return previous.end === next.start && !(previous.isClipped && next.needsPrevious);
 }
 

@@ -29,7 +29,8 @@ const MIN_PREFIX_WORD_COUNT = 4;
 /** A part of a title has a keyword of at least this share of the frequency of the title's main one. */
 const MIN_FREQUENCY_RATIO = 0.5;
 
-const MAX_LABEL_WORD_COUNT = 2;
+/** A title this short is no hook by itself. */
+export const MAX_LABEL_WORD_COUNT = 2;
 const SCORES = {
   informative: 1.25,
   promise: 0.4,

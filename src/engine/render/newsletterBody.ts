@@ -44,6 +44,13 @@ function appendParagraph(section: Section, spans: Span[]): Section {
   };
 }
 
+function appendToLastSection(sections: Section[], spans: Span[]): Section[] {
+  return [
+    ...sections.slice(0, -1),
+    appendParagraph(sections[sections.length - 1], spans),
+  ];
+}
+
 function createPointSections(
   plan: Plan,
   voice: Voice,
@@ -185,33 +192,15 @@ function addClosing(plan: Plan, voice: Voice, body: Section[]): Section[] {
     voice.request.variantIndex === 0 &&
     first?.unit.needsPrevious &&
     body.length >= MIN_SECTION_COUNT;
-  if (continuesBody) {
-    const last = appendParagraph(
-      body[body.length - 1],
-      phraseBareTakeaway(voice, plan, 'paragraphs')
-    );
-    return [
-      ...body.slice(0, -1),
-      appendParagraph(last, addCallToAction(voice, [], NO_LIMIT) ?? []),
-    ];
-  }
-  if (body.length === MAX_SECTION_COUNT) {
-    return [
-      ...body.slice(0, -1),
-      appendParagraph(
-        body[body.length - 1],
-        phraseTakeaway(voice, plan, NO_LIMIT, false)
-      ),
-    ];
-  }
-  const heading = toHeadline(rotatePhrases(voice, getTakeawayLeadIns(voice, plan))[0]);
-  const closing = createFrameSection(
-    voice,
-    plan.takeaway,
-    heading,
-    phraseBareTakeaway(voice, plan, 'paragraphs')
-  );
-  return [...body, appendParagraph(closing, addCallToAction(voice, [], NO_LIMIT) ?? [])];
+  if (!continuesBody && body.length === MAX_SECTION_COUNT)
+    return appendToLastSection(body, phraseTakeaway(voice, plan, NO_LIMIT, false));
+
+  const takeaway = phraseBareTakeaway(voice, plan, 'paragraphs');
+  const [leadIn] = rotatePhrases(voice, getTakeawayLeadIns(voice, plan));
+  const sections = continuesBody
+    ? appendToLastSection(body, takeaway)
+    : [...body, createFrameSection(voice, plan.takeaway, toHeadline(leadIn), takeaway)];
+  return appendToLastSection(sections, addCallToAction(voice, [], NO_LIMIT) ?? []);
 }
 
 /** The opening takes the tone's heading in later variants, and where the closing has none, so that they differ. */

@@ -154,3 +154,4 @@ export const FOREIGN_DEPENDENT_OPENING_PATTERN = new RegExp(
 );
 
 export const POSSESSIVE_PATTERN = /['’]s$/;
+export const OPENING_QUOTE_PATTERN = /^["“]/;

@@ -8,6 +8,7 @@ import { isProhibitedItem } from '../isProhibitedItem';
 import type { Outline, Segment, Unit, UnitList } from '../types';
 import { findLeadGroups, type LeadGroup } from './leadGroups';
 import {
+  getBodyUnits,
   getLeads,
   getMeanLeadRating,
   getRatio,
@@ -76,6 +77,10 @@ function findParentHeading(
   return hasSibling ? null : heading;
 }
 
+function getCommandRatio(leads: Unit[]): number {
+  return getRatio(leads, ({ isImperative }) => isImperative);
+}
+
 function countUsableWords(units: Unit[]): number {
   return sumWords(units.filter(({ quality }) => quality > 0));
 }
@@ -90,9 +95,7 @@ function isAside(leads: Unit[], segments: Segment[], { units }: UnitList): boole
   const usableWordCount = countUsableWords(units);
   const laterWordCount = countUsableWords(units.slice(leads[0].index)) - wordCount;
   const coverage = wordCount / usableWordCount;
-  const hasTips =
-    coverage >= MIN_TIP_COVERAGE &&
-    getRatio(leads, ({ isImperative }) => isImperative) >= 0.5;
+  const hasTips = coverage >= MIN_TIP_COVERAGE && getCommandRatio(leads) >= 0.5;
   return (
     usableWordCount - wordCount > MAX_FRAME_WORD_COUNT &&
     (coverage + getMeanLeadRating(leads) < MIN_PROMINENCE ||
@@ -105,7 +108,7 @@ function isCatalogue(leads: Unit[]): boolean {
   return (
     leads.length > MAX_TIP_COUNT &&
     getMeanLeadRating(leads) < MIN_TIP_RATING &&
-    getRatio(leads, ({ isImperative }) => isImperative) < 0.5
+    getCommandRatio(leads) < 0.5
   );
 }
 
@@ -125,7 +128,7 @@ function getScore(
     0.22 * Math.min(leads.length, 6) -
     (leads[0].kind === 'heading' ? 0.9 : 0) +
     Math.min(coverage, 0.75) +
-    0.45 * getRatio(leads, (lead) => lead.isImperative) +
+    0.45 * getCommandRatio(leads) +
     (titleUnit?.promisedCount === leads.length ? 1 : 0) +
     (hasNumberedHeadings ? 0.3 : 0) -
     (leads.length < MIN_LEAD_COUNT ? 1.3 : 0) -
@@ -152,10 +155,7 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
   const isNumbered =
     getRatio(group.leads, (lead) => blocks[lead.blockIndex].isOrdered === true) > 0.5;
   const isList =
-    !hasHeadings ||
-    isNumbered ||
-    keepsPromise ||
-    getRatio(group.leads, (lead) => lead.isImperative) >= 0.6;
+    !hasHeadings || isNumbered || keepsPromise || getCommandRatio(group.leads) >= 0.6;
   const preambleSentences = units
     .slice(0, segments[0]?.lead?.index)
     .filter((unit) => unit.kind === 'sentence' && unit.quality > 0.5);
@@ -168,7 +168,7 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
     !isNumbered &&
     !keepsPromise &&
     !group.leads[0].isImperative &&
-    getRatio(group.leads, (lead) => lead.isImperative) > 0.5;
+    getCommandRatio(group.leads) > 0.5;
   // The first of a few sections introduces the others. The first of many is one more of them.
   const opensWithTopic = !isList && segments.length < MIN_COLLECTION_COUNT;
   if (!hasIntroduction && (opensWithTopic || opensWithStatement))
@@ -197,11 +197,7 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
   const namesSteps = [titleUnit, heading, leads[0]].some(
     (unit) => unit && PROCEDURE_PATTERN.test(unit.text)
   );
-  const isStory =
-    getRatio(
-      segments.flatMap((segment) => segment.units),
-      (unit) => unit.isNarrative
-    ) > 0.35;
+  const isStory = getRatio(getBodyUnits(segments), (unit) => unit.isNarrative) > 0.35;
   const tracksProgress =
     isList &&
     getRatio(segments, (segment) =>
@@ -229,7 +225,7 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
           tracksProgress ||
           (hasSteps &&
             (isNumbered || !hasHeadings) &&
-            getRatio(leads, (lead) => lead.isImperative) > 0.4 &&
+            getCommandRatio(leads) > 0.4 &&
             getRatio(leads, (lead) => lead.isFirstPerson) < 0.25)),
       heading,
       introduction: preamble,
