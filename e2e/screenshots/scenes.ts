@@ -237,7 +237,7 @@ export const SCENES: Record<string, (context: SceneContext) => Promise<void>> = 
     await capture('library');
     await app.openTab('Settings');
     await capture('settings');
-    await openUrl('/saved/unknown');
+    await openUrl('/unknown');
     await capture('not-found');
   },
 };

@@ -154,15 +154,18 @@ test.each([
   expect(screen.getByText("Couldn't share. Try again.")).toBeOnTheScreen();
 });
 
-test.each(['/unknown', '/saved/unknown-id'])(
-  '%s shows the not-found screen',
-  async (url) => {
-    await launchApp({}, url);
-    expect(screen.getByText('Nothing here')).toBeVisible();
-    await pressButton('Go to Create');
-    expect(screen).toHavePathname('/');
-  }
-);
+test('an unknown route shows the not-found screen', async () => {
+  await launchApp({}, '/unknown');
+  expect(screen.getByText('Nothing here')).toBeVisible();
+  await pressButton('Go to Create');
+  expect(screen).toHavePathname('/');
+});
+
+test('the route of a deleted output opens the Library and says why', async () => {
+  await launchApp({}, '/saved/deleted-id');
+  expect(screen).toHavePathname('/library');
+  expect(screen.getByText("That output isn't in your Library")).toBeOnTheScreen();
+});
 
 test('the error boundary recovers with the draft intact', async () => {
   const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});

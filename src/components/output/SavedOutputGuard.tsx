@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
 
-import { NotFoundScreen, Screen } from '@/components/navigation';
+import { Screen } from '@/components/navigation';
 import type { SavedOutput } from '@/storage';
 import { useLibraryStore } from '@/stores';
 
 import { LibraryErrorState } from './LibraryErrorState';
+import { MissingOutputRedirect } from './MissingOutputRedirect';
 
 /** Renders `screen` with the output that the route's `id` parameter names. */
 export function SavedOutputGuard({
@@ -23,6 +24,6 @@ export function SavedOutputGuard({
   if (storedOutput && storedOutput !== output) setOutput(storedOutput);
 
   if (output?.id === id) return <OutputScreen output={output} />;
-  if (status === 'ready') return <NotFoundScreen />;
+  if (status === 'ready') return <MissingOutputRedirect />;
   return <Screen>{status === 'failed' && <LibraryErrorState />}</Screen>;
 }
