@@ -220,6 +220,14 @@ describe('iOS', () => {
     expect(plist).toContain('<key>CFBundleDisplayName</key><string>Sixfold</string>');
   });
 
+  test('a release writes its debug information to a source map', () => {
+    const project = IOSConfig.XcodeUtils.getPbxproj(outputDirectory);
+
+    expect(project.getBuildProperty('SOURCEMAP_FILE', 'Release', 'Sixfold')).toBe(
+      '"$(DERIVED_FILE_DIR)/main.jsbundle.map"'
+    );
+  });
+
   test('the app adopts the scene life cycle', () => {
     expect(readPlist(APP_PLIST)).toContain('<key>UIApplicationSceneManifest</key>');
   });
