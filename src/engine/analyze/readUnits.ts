@@ -40,6 +40,7 @@ function createTitleSource(title: string): UnitSource {
     isBlockStart: true,
     isBlockEnd: true,
     isListItem: false,
+    depth: 0,
   };
 }
 

@@ -5,6 +5,7 @@ import { capitalize, toHeadline, trimSeparator } from '../text/sentenceCase';
 import { PAGE_REFERENCE_PATTERN } from './lexicon/patterns';
 import type { UnitKind, UnitSource } from './types';
 
+const MIN_CONTENTS_COUNT = 3;
 const MAX_LABEL_WORD_COUNT = 9;
 const MIN_LABELLED_WORD_COUNT = 4;
 const LIST_LABEL_PATTERN = /^([^:,.!?"“]{3,48})(?::| [–—-]) /;
@@ -38,6 +39,22 @@ function splitLabel(sentence: string, block: Block): [string, string] | null {
   return isLabel ? [label, remainder] : null;
 }
 
+/** The list items that repeat later headings, when there are enough for a table of contents. */
+function findContentsItems(blocks: Block[]): Set<Block> {
+  const getName = ({ sentences }: Block): string =>
+    toHeadline(sentences.join(' ')).toLowerCase();
+  const headingIndexes = new Map<string, number>();
+  blocks.forEach((block, index) => {
+    if (block.kind === 'heading') headingIndexes.set(getName(block), index);
+  });
+  if (headingIndexes.size < MIN_CONTENTS_COUNT) return new Set();
+  const items = blocks.filter(
+    (block, index) =>
+      block.kind === 'list_item' && index < (headingIndexes.get(getName(block)) ?? -1)
+  );
+  return new Set(items.length >= MIN_CONTENTS_COUNT ? items : []);
+}
+
 /** Flattens `blocks` into units. `sentenceTexts` omits headings and keeps labels attached. */
 export function splitUnits(blocks: Block[]): {
   sources: UnitSource[];
@@ -54,7 +71,9 @@ export function splitUnits(blocks: Block[]): {
   const labelCounts = new Map<string, number>();
   for (const [label] of labelParts.filter((parts) => parts !== null))
     labelCounts.set(label, (labelCounts.get(label) ?? 0) + 1);
+  const contentsItems = findContentsItems(blocks);
   blocks.forEach((block, blockIndex) => {
+    if (contentsItems.has(block)) return;
     const firstIndex = sources.length;
     if (block.kind === 'heading') headingIndex = firstIndex;
     const addUnit = (kind: UnitKind, text: string): void => {
@@ -68,6 +87,7 @@ export function splitUnits(blocks: Block[]): {
         isBlockStart: sources.length === firstIndex,
         isBlockEnd: false,
         isListItem: block.kind === 'list_item',
+        depth: block.depth,
         speaker: block.speaker,
       });
     };

@@ -31,6 +31,8 @@ export interface UnitSource {
   isBlockStart: boolean;
   isBlockEnd: boolean;
   isListItem: boolean;
+  /** The level of a heading, or the nesting of a list item. */
+  depth: number;
   speaker?: string;
 }
 

@@ -9,6 +9,7 @@ import {
 } from '../text/sentenceCase';
 import { NO_LIMIT, type TextSize } from '../text/textLimit';
 import type { Span } from '../types';
+import { phraseSeries } from './phraseSeries';
 import { rewriteText } from './rewriteText';
 import { createGeneratedSpan, createSourceSpan, markLead } from './spans';
 import { findFitting, type Voice } from './voice';
@@ -82,28 +83,42 @@ export function phraseWithinLimit(
   );
 }
 
+/** True when `next` completes `excerpt`, as a sentence does its label and an item its lead-in. */
+function isLeadIn({ text, unit, listRole }: Excerpt, next: Excerpt): boolean {
+  if (listRole === 'head')
+    return (
+      next.listRole === 'detail' &&
+      (unit.kind === 'label' || unit.isFragment) &&
+      !`${text} ${next.text}`.includes(': ')
+    );
+  return (
+    unit.kind === 'label' ||
+    (next.unit.parent === unit && (unit.needsNext || next.listRole === 'head'))
+  );
+}
+
 /** The text of `excerpt` with final punctuation. A chunk of a split sentence gets none. */
-function getSentenceText(
-  { text, unit, isClipped }: Excerpt,
-  next: Excerpt | undefined
-): string {
+function getSentenceText(excerpt: Excerpt, next: Excerpt | undefined): string {
+  const { text, unit, isClipped } = excerpt;
   if (isClipped && !isTerminated(text) && unit.kind === 'sentence') return text;
-  const isLeadIn =
-    unit.kind === 'label' || (unit.needsNext && next?.unit.parent === unit);
-  if (isLeadIn && next && !isTerminated(text)) return `${trimSeparator(text)}:`;
+  if (next && isLeadIn(excerpt, next) && !isTerminated(text))
+    return `${trimSeparator(text)}:`;
   if (!next && /[:：]$/.test(text)) return terminate(trimSeparator(text) || text);
   return terminate(text.replace(/[,;] (?:and|or)$/, ''));
 }
 
 function getSeparator(previous: Excerpt, current: Excerpt, layout: Layout): string {
   const startsItem =
-    current.unit.isListItem && current.unit.blockIndex !== previous.unit.blockIndex;
+    current.listRole === 'head' ||
+    (current.unit.isListItem && current.unit.blockIndex !== previous.unit.blockIndex);
   const leavesItem = previous.unit.isListItem && !current.unit.isListItem;
   const startsParagraph =
     layout === 'paragraphs' &&
     current.unit.blockIndex !== previous.unit.blockIndex &&
     !previous.unit.needsNext;
-  if (layout !== 'inline' && (startsItem || leavesItem || startsParagraph)) return '\n';
+  const startsLine =
+    current.listRole !== 'detail' && (startsItem || leavesItem || startsParagraph);
+  if (layout !== 'inline' && startsLine) return '\n';
   return hasCjk(previous.text.slice(-2)) ? '' : ' ';
 }
 
@@ -118,8 +133,8 @@ function continuesQuotation(first?: Excerpt, second?: Excerpt): boolean {
   );
 }
 
-function isSubordinateItem({ unit }: Excerpt): boolean {
-  return unit.parent !== null && unit.isBlockStart;
+function isBulleted({ unit, listRole }: Excerpt): boolean {
+  return listRole ? listRole === 'head' : unit.parent !== null && unit.isBlockStart;
 }
 
 /** Joins `excerpts` as sentences. The first `leadCount` of them are marked as the lead. */
@@ -133,10 +148,11 @@ export function phrasePassage(
   const hasBullets =
     layout !== 'inline' &&
     voice.request.format !== 'carousel' &&
-    excerpts.filter(isSubordinateItem).length > 1;
+    excerpts.slice(1).some(isBulleted);
+  const seriesTexts = phraseSeries(voice.analysis, excerpts, layout === 'inline');
   return excerpts.flatMap((excerpt, index) => {
     const next: Excerpt | undefined = excerpts[index + 1];
-    let text = getSentenceText(excerpt, next);
+    let text = seriesTexts.get(excerpt) ?? getSentenceText(excerpt, next);
     if (continuesQuotation(excerpts[index - 1], excerpt)) text = text.slice(1);
     if (continuesQuotation(excerpt, next)) text = text.slice(0, -1);
     const spans = phraseText(voice, excerpt, text);
@@ -144,7 +160,7 @@ export function phrasePassage(
       ...(index > 0
         ? [createSourceSpan(getSeparator(excerpts[index - 1], excerpt, layout))]
         : []),
-      ...(hasBullets && isSubordinateItem(excerpt) ? [createGeneratedSpan(BULLET)] : []),
+      ...(hasBullets && isBulleted(excerpt) ? [createGeneratedSpan(BULLET)] : []),
       ...(index < leadCount ? markLead(spans) : spans),
     ];
   });
@@ -158,7 +174,7 @@ export function splitPoint({ lead, support }: Point): {
   const [first] = support;
   if (
     lead ||
-    (isSubordinateItem(first) && support.slice(1).some(isSubordinateItem)) ||
+    (isBulleted(first) && support.slice(1).some(isBulleted)) ||
     first.size.wordCount > MAX_LEAD_WORD_COUNT ||
     (first.unit.needsNext && first.unit.kind === 'sentence' && !first.text.endsWith(':'))
   ) {

@@ -53,6 +53,7 @@ export function canElaborate(lead: Excerpt, support: Excerpt): boolean {
     support.unit !== lead.unit &&
     !support.text.startsWith(lead.text) &&
     !lead.unit.isQuestion &&
+    !support.listRole &&
     acceptsConnector(support)
   );
 }

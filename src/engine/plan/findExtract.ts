@@ -2,6 +2,7 @@ import type { SourceAnalysis, Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
 import { getJumpRisk } from './jumpRisk';
 import {
+  getDetachedItemCost,
   getEntryCost,
   getExitCost,
   getFirstUnit,
@@ -206,7 +207,10 @@ export function findExtract(
       add(path, passage, path.score + passage.score - cost, path.runStart);
     });
     if (passage.needsPrevious) return;
-    const entryScore = passage.score - weights.gapContext * unit.ratings.context;
+    const entryScore =
+      passage.score -
+      weights.gapContext * unit.ratings.context -
+      getDetachedItemCost(unit);
     const maxEarlierWordCount = maxWordCount - passage.size.wordCount;
     exits.forEach((exit) => {
       if (exit.path.wordCount > maxEarlierWordCount) return;

@@ -23,7 +23,10 @@ const SCORES = {
   excessWord: -0.03,
   secondSentence: -0.1,
   clipped: -0.15,
+  /** Outside the introduction of prose, and of a list, where it is a detail of one point. */
   outsideIntroduction: -0.3,
+  insidePoint: -0.8,
+  listItem: -0.25,
   /** A likely takeaway is needed at the end. */
   closing: -1,
   spokenImportance: 1,
@@ -62,9 +65,9 @@ function scoreHeadline(headline: Passage): number {
 function scoreHook(
   { analysis }: Selection,
   hook: Passage,
-  isInIntroduction: boolean
+  positionScore: number
 ): number {
-  const { ratings, isQuestion, namesSubject } = getFirstUnit(hook);
+  const { ratings, isQuestion, namesSubject, isListItem } = getFirstUnit(hook);
 
   return (
     SCORES.base +
@@ -76,7 +79,8 @@ function scoreHook(
     SCORES.excessWord * Math.max(0, hook.size.wordCount - IDEAL_WORD_COUNT) +
     SCORES.secondSentence * (hook.excerpts.length - 1) +
     (hook.isClipped ? SCORES.clipped : 0) +
-    (isInIntroduction || analysis.isSpeech ? 0 : SCORES.outsideIntroduction) +
+    (analysis.isSpeech ? 0 : positionScore) +
+    (isListItem ? SCORES.listItem : 0) +
     (analysis.isSpeech
       ? SCORES.spokenImportance * ratings.importance +
         (namesSubject ? 0 : SCORES.spokenAside)
@@ -94,6 +98,8 @@ export function findSentenceHooks(
 ): Passage[] {
   const isHeadline = hookKind === 'headline';
   const introduction = new Set(outline.introduction);
+  const lateScore =
+    SCORES[outline.kind === 'passages' ? 'outsideIntroduction' : 'insidePoint'];
   const leads = new Set(
     outline.segments.flatMap(({ lead }) => (lead ? [lead.index, lead.index + 1] : []))
   );
@@ -131,7 +137,7 @@ export function findSentenceHooks(
           ...hook,
           score: isHeadline
             ? scoreHeadline(hook)
-            : scoreHook(selection, hook, introduction.has(unit)),
+            : scoreHook(selection, hook, introduction.has(unit) ? 0 : lateScore),
         })),
       1
     )

@@ -1,11 +1,14 @@
+import { findNestedList } from '../analyze/outline/nestedList';
 import type { Unit } from '../analyze/types';
 import type { TextSize } from '../text/textLimit';
+import { subtractSize, sumSizes } from './excerpts';
+import { findListSupport } from './findListSupport';
 import { findExtract, type Extract } from './findExtract';
 import { narrowPool } from './narrowPool';
 import { omitFiller } from './omitFiller';
 import { createPassage, getForms, type FormOptions } from './passages';
 import { getFirstUnit, getLastUnit } from './scores';
-import type { Selection } from './selection';
+import { isIncluded, type Selection } from './selection';
 import { isSelfSufficient } from './selectSegments';
 import { getRelation, repeatsLead, scoreLastUnit } from './supportScores';
 import type { Excerpt, Passage, Point } from './types';
@@ -21,6 +24,8 @@ export interface SupportTarget extends FormOptions {
 
 /** For starting after the first sentence, which under a lead leaves no visible gap. */
 const LATE_START_SCORE = -0.1;
+const LIST_SCORE = 0.3;
+const MIN_PREAMBLE_WORD_COUNT = 8;
 
 function canSkipAfter(lead: Unit): boolean {
   return lead.kind === 'heading' || (!lead.needsNext && !lead.isQuestion);
@@ -81,16 +86,58 @@ function findSupportExtract(
   });
 }
 
+/** The list under the lead of `point`, after as much of the text before it as the target has space for. */
+function findListedExcerpts(
+  selection: Selection,
+  point: Point,
+  target: SupportTarget
+): Excerpt[] {
+  const list = point.lead && findNestedList(point.pool);
+  if (!list || point.pool.some((unit) => isIncluded(selection, unit))) return [];
+  const listed = findListSupport(selection, list, target, target.minWordCount);
+  const minWordCount = target.minWordCount - sumSizes(listed).wordCount;
+  const needsPreamble = listed[0]?.unit.needsPrevious && listed[0].unit === list.leadIn;
+  if (listed.length === 0 || (minWordCount < MIN_PREAMBLE_WORD_COUNT && !needsPreamble))
+    return listed;
+  const start = (list.leadIn ?? list.entries[0].head).index;
+  // Text before the list never moves the list into another point.
+  const totalLimit = subtractSize(target.limit, listed);
+  const preamble = findSupportExtract(
+    selection,
+    {
+      ...point,
+      pool: point.pool.filter(({ index, isListItem }) => index < start && !isListItem),
+    },
+    {
+      ...target,
+      limit: totalLimit,
+      totalLimit,
+      minWordCount,
+      isRequired: false,
+    }
+  );
+  const earlier = listExcerpts(preamble);
+  const isDetached =
+    needsPreamble && (earlier.at(-1) ?? point.lead)?.unit.index !== start - 1;
+  return [...earlier, ...listed.slice(isDetached ? 1 : 0)];
+}
+
+function listExcerpts(extract: Extract | null): Excerpt[] {
+  return extract?.steps.flatMap(({ excerpts }) => excerpts) ?? [];
+}
+
 /** The sentences of `point.pool` that best follow its lead, and their score. */
 export function findSupport(
   selection: Selection,
   point: Point,
   target: SupportTarget
 ): { excerpts: Excerpt[]; score: number } {
+  const listed = findListedExcerpts(selection, point, target);
+  if (listed.length > 0) return { excerpts: listed, score: LIST_SCORE };
   const extract =
     target.totalLimit.wordCount > 0 ? findSupportExtract(selection, point, target) : null;
   return {
-    excerpts: extract?.steps.flatMap(({ excerpts }) => excerpts) ?? [],
+    excerpts: listExcerpts(extract),
     score: extract?.score ?? -Infinity,
   };
 }

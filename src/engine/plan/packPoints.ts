@@ -9,7 +9,8 @@ const BREAK_COSTS = {
   afterTopicSentence: 1.2,
   beforeDependent: 0.45,
   afterLeadIn: 5,
-  insideList: 2.5,
+  insideList: 3.5,
+  afterFirstItem: 1.5,
   insideItem: 1.5,
   /** By the context rating of a sentence that a heading would separate from the one before it. */
   headedContext: 1.5,
@@ -48,11 +49,14 @@ function isHeadingLine(unit: Unit): boolean {
 }
 
 function isAdjacent(left: Excerpt, right: Excerpt): boolean {
-  return left.unit.index + 1 === right.unit.index;
+  return left.unit.index + 1 === right.unit.index || right.listRole !== undefined;
 }
 
 function getBreakCost(previous: Excerpt, next: Excerpt, budget: FormatBudget): number {
-  if (previous.unit.kind !== 'sentence') return BREAK_COSTS.afterLeadIn;
+  if (next.listRole === 'detail') return BREAK_COSTS.afterLeadIn;
+  if (next.listRole && previous.listRole) return BREAK_COSTS.insideList;
+  if (previous.unit.kind !== 'sentence' && !previous.listRole)
+    return BREAK_COSTS.afterLeadIn;
   const headingBonus = canBeHeading(next.unit)
     ? HEADING_BREAK_WEIGHT * budget.shortLeadBonus
     : 0;
@@ -66,6 +70,9 @@ function getBreakCost(previous: Excerpt, next: Excerpt, budget: FormatBudget): n
       ? 0
       : BREAK_COSTS[previous.unit.isBlockStart ? 'afterTopicSentence' : 'midParagraph']) +
     (next.unit.parent ? BREAK_COSTS.insideList : 0) +
+    (next.unit.parent?.blockIndex === previous.unit.blockIndex - 1
+      ? BREAK_COSTS.afterFirstItem
+      : 0) +
     (next.unit.isListItem && !next.unit.isBlockStart ? BREAK_COSTS.insideItem : 0) +
     (budget.hasHeadedSections && isHeadingLine(previous.unit)
       ? BREAK_COSTS.afterTopicSentence

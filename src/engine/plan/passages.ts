@@ -151,7 +151,13 @@ export function restoreConnectives(
       before.unit.index === unit.index - 1 &&
       (position > 0 || unit.isReversal) &&
       !isItemStart(unit);
-    if (!isJoined || excerpt.isClipped || excerpt.text === unit.text || unit.isEnumerated)
+    if (
+      !isJoined ||
+      excerpt.listRole ||
+      excerpt.isClipped ||
+      excerpt.text === unit.text ||
+      unit.isEnumerated
+    )
       return;
     restored[position] = createExcerpt(unit, unit.text);
     if (!isWithinLimit(sumSizes(restored), limit)) restored[position] = excerpt;

@@ -38,7 +38,6 @@ const SHARE_RATIOS = { min: 0.65, max: 1.7 };
 const AMPLE_SHARE_WORD_COUNT = 12;
 /** The share of the target length by which the points may exceed it. Under a limit, Expand needs the space. */
 const OVERRUN_RATIOS = { limited: 0.08, unlimited: 0.2 };
-const MIN_SUBHEADING_COUNT = 3;
 
 function createLead(
   selection: Selection,
@@ -55,31 +54,6 @@ function createLead(
         ...getShortForms(unit, selection.analysis.isEnglish),
       ];
   return forms.find((form) => isWithinLimit(sumSizes([form]), limit)) ?? null;
-}
-
-/** The subheadings of a section whose heading only names a topic, when all of them fit. */
-function findSubheadings(
-  selection: Selection,
-  plan: Plan,
-  point: Point,
-  budget: FormatBudget
-): Excerpt[] {
-  const { lead, pool, isListed } = point;
-  if (lead?.unit.kind !== 'heading' || isListed || budget.hasHeadedSections) return [];
-  const subheadings = pool.filter(({ kind }) => kind === 'heading');
-  const excerpts = subheadings.map((unit) => createExcerpt(unit, unit.standaloneText));
-  const isInformative = (unit: Unit): boolean =>
-    unit.stems.length >= 2 &&
-    !unit.isQuestion &&
-    unit.dependency < 1 &&
-    isAvailable(selection, unit);
-  const size = sumSizes(excerpts);
-  const isUsable =
-    subheadings.length >= MIN_SUBHEADING_COUNT &&
-    subheadings.every(isInformative) &&
-    size.wordCount <= budget.pointWordCount &&
-    isWithinLimit(size, getRemainingLimit(plan, budget, point));
-  return isUsable ? excerpts : [];
 }
 
 /** Adds about `wordCount` words of support to `point`, which may continue in one further point. */
@@ -153,7 +127,6 @@ export function planPoints(
       const excerpt = createLead(selection, step, getRemainingLimit(plan, budget, point));
       if (excerpt) point.support.push(excerpt);
     }
-    point.support.push(...findSubheadings(selection, plan, point, budget));
     markUsed(selection, getPointExcerpts(point));
     plan.points.push(point);
   }

@@ -1,5 +1,6 @@
 import { isMaxim } from '../analyze/isMaxim';
 import { CONCLUSION_HEADING_PATTERN } from '../analyze/lexicon/patterns';
+import { findNestedList, hasListedSections } from '../analyze/outline/nestedList';
 import { getRatio } from '../analyze/outline/segments';
 import type { Outline, Segment, SourceAnalysis, Unit } from '../analyze/types';
 import { findClosings } from './findFrames';
@@ -30,9 +31,18 @@ const COSTS = {
 /** After the last point, these words can only mean the points together. */
 const REFERS_TO_POINTS_PATTERN = /^(?:All (?:of )?(?:these|the above)|These)\b/;
 
+function hasListedCommands(segments: Segment[]): boolean {
+  const entries = segments.flatMap(({ units }) => findNestedList(units)?.entries ?? []);
+  return (
+    hasListedSections(segments) &&
+    getRatio(entries, ({ head }) => head.isImperative) > 0.45
+  );
+}
+
 export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean {
   return (
     isProcedure ||
+    (kind !== 'passages' && hasListedCommands(segments)) ||
     (kind === 'list' &&
       getRatio(segments, ({ lead }) => lead?.isImperative === true) > 0.45 &&
       getRatio(segments, ({ lead }) => lead?.isFirstPerson === true) < 0.25)
@@ -71,6 +81,8 @@ function getFormCost({ excerpts }: Passage): number {
 function getReservedUnits({ isEnglish }: SourceAnalysis, segment: Segment): Unit[] {
   const { lead, units } = segment;
   if (!lead) return [];
+  const list = isEnglish ? findNestedList(units) : null;
+  if (list) return [lead, units[0], ...list.entries.map(({ head }) => head)];
   return isEnglish && !hasSpareUnit(segment) ? [lead, ...units] : [lead, units[0]];
 }
 

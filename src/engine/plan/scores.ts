@@ -10,6 +10,8 @@ const COSTS = {
   insideList: 0.6,
   afterFirstItem: 3,
   insideCountedList: 2,
+  detachedItem: 0.8,
+  detachedSubitem: 1.5,
   beforeReversal: 0.3,
   beforeCorrection: 0.7,
   insideAccount: 0.3,
@@ -58,11 +60,18 @@ export function scoreExcerpt(
   );
 }
 
+/** The cost of showing `unit` without the heading, the lead-in or the item that its list is under. */
+export function getDetachedItemCost({ isListItem, parent, isImperative }: Unit): number {
+  if (!isListItem || isImperative) return 0;
+  return parent ? COSTS.detachedSubitem : COSTS.detachedItem;
+}
+
 /** The cost of showing `passage` without the text before it. */
 export function getEntryCost(analysis: SourceAnalysis, passage: Passage): number {
+  const unit = getFirstUnit(passage);
   return passage.needsPrevious
     ? Infinity
-    : getWeights(analysis).context * getFirstUnit(passage).ratings.context;
+    : getWeights(analysis).context * unit.ratings.context + getDetachedItemCost(unit);
 }
 
 /** The first sentence of a paragraph, and the author's own account, lead up to a point that comes later. */

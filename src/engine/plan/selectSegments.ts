@@ -8,6 +8,7 @@ import {
   getSegmentUnits,
   sumWords,
 } from '../analyze/outline/segments';
+import { findNestedList, hasListedSections } from '../analyze/outline/nestedList';
 import { hasSeries } from '../analyze/outline/series';
 import type { Outline, Segment, Unit } from '../analyze/types';
 import { isAvailable, type Selection } from './selection';
@@ -83,7 +84,11 @@ export function hasTinySections({ kind, segments }: Outline): boolean {
 /** True for sections that are parallel, so that an omitted one is missed. */
 function isCollection({ segments }: Outline): boolean {
   const leads = getLeads(segments);
-  return hasSeries(leads) || getMeanLeadRating(leads) >= MIN_LEAD_RATINGS.collection;
+  return (
+    hasSeries(leads) ||
+    hasListedSections(segments) ||
+    getMeanLeadRating(leads) >= MIN_LEAD_RATINGS.collection
+  );
 }
 
 /** One excerpt stands for a section only when the section is short, collects advice or has its point as its heading. */
@@ -92,7 +97,8 @@ function hasSelfContainedSections(outline: Outline): boolean {
   const leads = getLeads(segments);
   // A heading that recurs under several parents means nothing without its parent.
   if (leads.some(({ isRepeated }) => isRepeated)) return false;
-  if (hasTinySections(outline) || hasSeries(leads)) return true;
+  if (hasTinySections(outline) || hasSeries(leads) || hasListedSections(segments))
+    return true;
   if (isCollection(outline) && leads.length > MIN_HEADED_COUNT) return true;
   if (getMeanLeadRating(leads) < MIN_LEAD_RATINGS.points) return false;
   const wordCount = sumWords(getBodyUnits(segments));
@@ -225,7 +231,7 @@ export function selectSegments(
     ({ lead, units }) =>
       lead &&
       !STRUCTURAL_HEADING_PATTERN.test(lead.standaloneText) &&
-      (isSelfSufficient(lead) || units.some(isStatement))
+      (isSelfSufficient(lead) || units.some(isStatement) || findNestedList(units))
   );
   if (headed.length < MIN_HEADED_COUNT || !hasSelfContainedSections(outline)) return [];
   const count = isCollection(outline)

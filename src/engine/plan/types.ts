@@ -10,6 +10,8 @@ export interface Excerpt {
   isClipped: boolean;
   /** True for a sentence that the user selected. Its words are never changed. */
   isRequired: boolean;
+  /** In a list under a lead: the start of an entry, or a sentence that continues it. */
+  listRole?: 'head' | 'detail';
 }
 
 /** Consecutive text of the source, as a candidate for a part of the output. */

@@ -2,7 +2,7 @@ import { hasCjk } from './countWords';
 
 const TERMINATED_PATTERN = /[.!?…:。！？：؟।]["'”’)\]」』）]*$/;
 const TRAILING_SEPARATOR_PATTERN = /[\s,;:，；：、–—-]{1,8}$/;
-const LOWERCASE_FIRST_WORD_PATTERN = /^[a-zß-ÿ'’-]+(?:[\s,:;!?]|\.?$)/;
+const LOWERCASE_FIRST_WORD_PATTERN = /^[a-zß-ÿ'’-]+(?:[\s,;!?]|:(?!\/)|\.?$)/;
 const WORD_END_PATTERN = /[\w\u00c0-\u1fff\u3040-\ud7ff%)"'”’+]$/;
 const URL_END_PATTERN = /(?:https?:\/\/|www\.)\S+$/;
 const SUFFIX_LENGTH = 6;

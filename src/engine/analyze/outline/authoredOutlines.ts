@@ -7,6 +7,7 @@ import {
 import { isProhibitedItem } from '../isProhibitedItem';
 import type { Outline, Segment, Unit, UnitList } from '../types';
 import { findLeadGroups, type LeadGroup } from './leadGroups';
+import { findNestedList, hasListedSections } from './nestedList';
 import {
   getBodyUnits,
   getLeads,
@@ -36,6 +37,7 @@ const MIN_PROMINENCE = 0.5;
 const MAX_ENDING_RATIO = 1.5;
 /** Commands with this share of the source are its points, however much text follows them. */
 const MIN_TIP_COVERAGE = 0.2;
+const MIN_GUIDE_SHARE = 0.45;
 const MAX_TIP_COUNT = 12;
 const MIN_TIP_RATING = 0.16;
 
@@ -130,7 +132,8 @@ function getScore(
     Math.min(coverage, 0.75) +
     0.45 * getCommandRatio(leads) +
     (titleUnit?.promisedCount === leads.length ? 1 : 0) +
-    (hasNumberedHeadings ? 0.3 : 0) -
+    (hasNumberedHeadings ? 0.3 : 0) +
+    (hasListedSections(segments) ? 1.5 * coverage : 0) -
     (leads.length < MIN_LEAD_COUNT ? 1.3 : 0) -
     (leads.length > MAX_COMFORTABLE_LEAD_COUNT ? 0.15 : 0) -
     (coverage < 0.2 ? 0.4 : 0)
@@ -170,7 +173,10 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
     !group.leads[0].isImperative &&
     getCommandRatio(group.leads) > 0.5;
   // The first of a few sections introduces the others. The first of many is one more of them.
-  const opensWithTopic = !isList && segments.length < MIN_COLLECTION_COUNT;
+  const opensWithTopic =
+    !isList &&
+    (segments.length < MIN_COLLECTION_COUNT || hasListedSections(segments)) &&
+    !findNestedList(segments[0]?.units ?? []);
   if (!hasIntroduction && (opensWithTopic || opensWithStatement))
     segments = segments.slice(1);
   const leads = getLeads(segments);
@@ -178,8 +184,10 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
     return null;
   if (getRatio(leads, (lead) => lead.size.wordCount > MAX_LEAD_WORD_COUNT) > 0.4)
     return null;
-  if (!keepsPromise && (isAside(leads, segments, source) || isCatalogue(leads)))
-    return null;
+  const isMinor =
+    isAside(leads, segments, source) ||
+    (isCatalogue(leads) && !hasListedSections(segments));
+  if (!keepsPromise && isMinor) return null;
 
   const preamble = units.slice(0, leads[0].index);
   const heading = findParentHeading(preamble, leads, source);
@@ -240,5 +248,18 @@ function createOutline(group: LeadGroup, source: UnitList): ScoredOutline | null
 
 /** The outlines that the author's headings, lists and parallel paragraphs give. */
 export function findAuthoredOutlines(source: UnitList): ScoredOutline[] {
-  return findLeadGroups(source).flatMap((group) => createOutline(group, source) ?? []);
+  const outlines = findLeadGroups(source).flatMap(
+    (group) => createOutline(group, source) ?? []
+  );
+  // Where most sections are lists, one of those lists cannot stand for the source.
+  const guideWordCount = Math.max(
+    ...outlines.map(({ outline: { segments } }) =>
+      hasListedSections(segments) ? countOutlinedWords(segments) : 0
+    )
+  );
+  return outlines.filter(
+    ({ outline: { segments } }) =>
+      segments.length === source.titleUnit?.promisedCount ||
+      countOutlinedWords(segments) >= MIN_GUIDE_SHARE * guideWordCount
+  );
 }
