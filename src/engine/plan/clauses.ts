@@ -13,7 +13,7 @@ const ENCLOSURE_PATTERN = /["“”()]/;
 const SCOPE_PATTERN =
   /\b(?:if|when|unless|imagine|suppose|say|says|said|thought|think|told|myth|assumed?|believed|mistake|wrong|lie)\b/i;
 const ANAPHORIC_PATTERN =
-  /\b(?:also|too|instead|then|there|either|else|same|ones)\b|\bone[.!]?$/;
+  /\b(?:also|too|instead|then|there|either|else|same|ones|still|[Tt]he other|do so)\b|\bone[.!]?$/;
 /** The author's frame around a lesson: "I've learned that", "The truth is,". */
 const LESSON_FRAME_PATTERN =
   /^(?:(?:[\w ]+, )?(?:I|we)(?:['’]ve| have)? (?:\w+ly |also |now )?(?:learn(?:ed|t)|reali[sz]ed?|come to (?:reali[sz]e|believe)|know|believe) that|(?:just |always )?remember(?: that|[,:])|keep in mind that|it turns out(?: that|,)|(?:the|my) (?:\w+ ){0,2}(?:truth|point|lesson|takeaway|reality|key|moral|advice)(?: here| of the story)? is(?: that|[,:])|at the end of the day,|(?:the|my) (?:\w+ ){0,2}(?:advice|lesson|takeaway|thing(?: that)? (?:you|we) can do(?: for (?:\w+ ){0,1}\w+)?) is to) (.+)$/i;
@@ -54,7 +54,7 @@ export function splitAtLastClause(unit: Unit): [string, string] | null {
   const isCommand = !match[0].startsWith(',') && isImperative(tokens);
   const isDivisible =
     countWords(head) >= MIN_CLAUSE_WORD_COUNT &&
-    !/[—–]| - /.test(head) &&
+    !/[—–]| - |^Not only /.test(head) &&
     hasMainClause(head, unit) &&
     (isCommand || isClause(tokens));
   return isDivisible ? [terminate(head), capitalize(tail)] : null;
@@ -65,8 +65,11 @@ export function findClosingStatement(unit: Unit): string | null {
   const { standaloneText, isQuestion, needsNext } = unit;
   if (isQuestion || needsNext || ENCLOSURE_PATTERN.test(standaloneText)) return null;
   const clauses = splitAtLastClause(unit);
+  // In "Oil the chain, and it will last" the command is the last clause's condition.
+  const isConsequence =
+    unit.isImperative && /^And (?:I|we|you|an?|the) /.test(clauses?.[1] ?? '');
   const lastClause =
-    clauses && !SCOPE_PATTERN.test(clauses[0])
+    clauses && !SCOPE_PATTERN.test(clauses[0]) && !isConsequence
       ? clauses[1].replace(CONJUNCTION_PATTERN, '')
       : undefined;
   const statement = LESSON_FRAME_PATTERN.exec(standaloneText)?.[1] ?? lastClause;
@@ -76,5 +79,5 @@ export function findClosingStatement(unit: Unit): string | null {
     tokens.length >= MIN_CLAUSE_WORD_COUNT &&
     !isFragment(tokens) &&
     getPronounDependency(tokens, statement) === 0;
-  return isIndependent ? capitalize(statement) : null;
+  return isIndependent ? terminate(capitalize(statement)) : null;
 }
