@@ -18,7 +18,7 @@ const LEADING_COUNT_PATTERN =
 const TAIL_PATTERN =
   /, not |, (?=[^,]+,? and )| (?:to|for|with|in|into|on|about|after|before|when|that|at|from|while|by|without|using|as) | & (?=\w+ \w)|,? and (?=how|why|what)/gi;
 const OPEN_ENDING_PATTERN =
-  /, |[:("“]|\b(?:how|ways?|time|tips|guide|need|want|learned|is|are|up|set|go|do|and|the|an?|\w+(?:ing|ally))$/i;
+  /, |[:("“]|\b(?:how|ways?|time|tips|guide|needs?|wants?|learned|is|are|be|been|easier|harder|easy|hard|up|set|go|do|and|the|an?|\w+(?:ing|ally))$/i;
 const DEPENDENT_PART_PATTERN = /[()"“”]|^(?:it|this|that|they|but|and|or)\b/i;
 /** A statement that opens otherwise may change its meaning without its last phrase. */
 const QUESTION_WORD_PATTERN = /^(?:how|why|what|\d+) /i;

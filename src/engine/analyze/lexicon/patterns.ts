@@ -5,12 +5,12 @@ const createUnion = (sources: string[]): RegExp => new RegExp(sources.join('|'),
 
 /** Connectives that can be removed with or without a following comma. */
 const BARE_CONNECTIVES = toAlternation(`and yet, and, but,
-  so(?! (?:far|much|many|long|that|do|does|did|is|was|few|little|often|began|begins|ends|\\w+ that)\\b),
-  yet(?! another), also, then, finally, lastly, additionally, furthermore, moreover,
+  so(?! (?:far|much|many|long|that|do|does|did|can|will|is|was|few|little|often|began|begins|ends|\\w+ that)\\b),
+  yet(?! another), also, then(?! (?:comes?|came|starts|begins|began|follows)\\b), finally, lastly, additionally, furthermore, moreover,
   of course, in fact, okay, ok, anyway, yeah, alright, basically, fortunately,
   unfortunately, luckily, instead(?! of), because(?= in the end| at the end| ultimately),
   however(?= (?:I|we|you|it|they|the|this|there|if|when|using)\\b), in the end(?!-| of),
-  ultimately`);
+  ultimately, tl;?dr(?= \\w)`);
 /** Connectives that are also ordinary words, so that a comma is required. */
 const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, last,
   first off, first of all, first, firstly, second off, second of all, second, secondly,
@@ -100,7 +100,8 @@ export const POSTSCRIPT_HEADING_PATTERN = new RegExp(
   `^(?:${POSTSCRIPT_HEADINGS})(?:$|:| \\(| \\d)`,
   'i'
 );
-const QUALIFIER = '(?:additional |more |other |further |related |useful |misc )?';
+const QUALIFIER =
+  '(?:additional |more |other |further |related |misc )?(?:useful |helpful )?';
 const BACK_MATTER_HEADINGS = toAlternation(`${QUALIFIER}(?:resources|reading|links),
   ${QUALIFIER}(?:posts|articles), references?, footnotes, sources, acknowledge?ments?,
   credits, thanks, thank you, contributors, about (?:the authors?|me|us), attendees,
@@ -134,14 +135,15 @@ export const STRUCTURAL_HEADING_PATTERN = new RegExp(
 );
 /** A file or a diary entry is named for its author, not for a reader. */
 export const WORKING_TITLE_PATTERN =
-  /\b(?:ideas|draft|notes|untitled|stuff|weekly|updates?)\b\W*\d*$|\bstuff for\b|#\d+\W*$|\d{4}-\d\d/i;
+  /(?:^(?:\S+ ){0,3}(?:ideas|notes)|\b(?:draft|untitled|stuff|weekly|(?:weekly|meeting) notes|updates?))\b\W*\d*$|\bstuff for\b|#\d+\W*$|\d{4}-\d\d/i;
 export const SPONSOR_PATTERN =
   /(?:brought to you by|sponsored by|[Oo]ur sponsor,?) ([A-Z][\w.]*\w)/;
 /** Introduces a list whose order is free, even when it is numbered. */
 export const TIP_PATTERN =
   /\b(?:tips|ways|reasons|lessons|ideas|rules|mistakes|things)\b/i;
 /** A page number before a reading note. */
-export const PAGE_REFERENCE_PATTERN = /^(?:pg?|page)\.? ?\d+(?:[-–]\d+)?: (?=\S)/i;
+export const PAGE_REFERENCE_PATTERN =
+  /^(?:(?:[Pp]g?|[Pp]age)\.? ?\d+(?:[-–]\d+)?: (?=\S)|pg?\.?\d+ (?=[A-Z][a-z]))/;
 /** Connectives and demonstratives of Spanish, Portuguese, French and German. */
 const FOREIGN_OPENINGS = toAlternation(`sin embargo, pero, por lo tanto, por eso,
   por ejemplo, además, esto, eso, estas?, estos, mas, porém, no entanto, por isso,

@@ -5,8 +5,9 @@ const FRONT_MATTER_PATTERN =
 /** Pelican and MultiMarkdown write the fields with no fence. The groups match FRONT_MATTER_PATTERN's. */
 const BARE_FRONT_MATTER_PATTERN =
   /^()(title:.+(?:\n(?:date|authors?|slug|category|tags|status|summary|modified|lang):.*){2,})(?:\n|$)/i;
-/** A YAML or TOML title, including a folded value on the following indented lines. */
-const TITLE_PATTERN = /^title *[:=] *(?:[>|][+-]?)?(.*(?:\n +.+)*)/im;
+/** A YAML or TOML title, including a quoted or a folded value that continues on the next lines. */
+const TITLE_PATTERN =
+  /^title *[:=] *(?:[>|][+-]?)?("[^"\n]+\n[^"\n:]+"$|.*(?:\n +.+)*)/im;
 
 function matchFrontMatter(text: string): RegExpExecArray | null {
   return FRONT_MATTER_PATTERN.exec(text) ?? BARE_FRONT_MATTER_PATTERN.exec(text);
