@@ -50,3 +50,21 @@ test.each([
 ])('"%s" is not cut before its main clause ends', (sentence) => {
   expect(getShortForms(analyzeSource(sentence).units[0], true)).toEqual([]);
 });
+
+test.each([
+  ['a page after a quotation', '“Oil every chain.” -24', '“Oil every chain.”'],
+  ['a page in brackets', 'Oil every chain (p. 24).', 'Oil every chain.'],
+  ['a bare page', 'Oil every chain (24).', 'Oil every chain.'],
+  ['a superscript', 'Oil every chain.²', 'Oil every chain.'],
+  ['an asterisk', 'Oil every chain*.', 'Oil every chain.'],
+  ['a linked citation', 'Oil every chain. [[2]](#notes)', 'Oil every chain.'],
+  ['an anchor', 'Oil every chain.<a href="#note-1">1</a>', 'Oil every chain.'],
+  ['a wiki tag', 'Oil every chain. [[Habits]] [[Bikes]]', 'Oil every chain.'],
+])('%s is removed', (_, text, expected) => {
+  const { sentences } = analyzeSource(`# Chains\n\n${text}`);
+  expect(sentences.map((sentence) => sentence.text)).toEqual([expected]);
+});
+
+test('a year in brackets stays', () => {
+  expect(getSentence('We opened the second shop (2019).')).toContain('(2019)');
+});

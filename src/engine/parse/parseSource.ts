@@ -5,6 +5,7 @@ import { isEnglishText } from './language';
 import {
   collapseWhitespace,
   removeFootnoteMarks,
+  removePageCitations,
   normalizeLineEndings,
   normalizeText,
 } from './normalizeText';
@@ -43,7 +44,7 @@ function parseDraft(text: string): Draft {
 
 function splitBlock({ text, boldPrefix, ...fields }: DraftBlock): Block {
   const cleanText = collapseWhitespace(
-    removeFootnoteMarks(text.replace(FINAL_CHECKBOX_PATTERN, ''))
+    removePageCitations(removeFootnoteMarks(text.replace(FINAL_CHECKBOX_PATTERN, '')))
   );
   const sentences = fields.kind === 'heading' ? [cleanText] : splitSentences(cleanText);
   const block: Block = Object.assign(fields, {

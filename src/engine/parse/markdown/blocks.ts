@@ -16,6 +16,7 @@ const BOLD_LINE_PATTERN = /^\*\*[^*]+\*\*:?$/;
 const BOLD_LABEL_PATTERN = /^\*\*[^*]+(?::\*\*|\*\*:)/;
 /** An italic line under an image. */
 const CAPTION_PATTERN = /^(?:\*[^*]{1,200}\*|_[^_]{1,200}_)$/;
+const TABLE_BORDER_PATTERN = /^[| :-]+$/;
 const ATTRIBUTION_PATTERN = /^(?:[—–―]|--) ?\S/;
 
 type Container = Pick<DraftBlock, 'kind' | 'depth' | 'isOrdered'>;
@@ -67,6 +68,8 @@ function readParagraph(markdown: string, container: Container, reader: Reader): 
       depth: 0,
       isOrdered: line.marker === 'number',
     } as const;
+    // The cell borders of a row of images are no text.
+    if (hasImage && TABLE_BORDER_PATTERN.test(content.text)) content.text = '';
     if (content.text) reader.blocks.push({ ...(isItem ? item : container), ...content });
     if (hasImage) markRemovedContent(reader);
   }

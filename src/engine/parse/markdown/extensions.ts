@@ -72,11 +72,28 @@ const REWRITES: Rewrite[] = [
     pattern: / ?\[<sup>\d+<\/sup>\]\([^()]*\)|(?<=[.,!?”])<sup>\d+<\/sup>/g,
     replacement: '',
   },
-  { trigger: '](#', pattern: /(?<=\S)\[\[?\d{1,2}\]?\]\(#[^()]*\)/g, replacement: '' },
+  {
+    trigger: '](#',
+    pattern: /(?:(?<=\S)\[\d{1,2}\]| ?\[\[\d{1,2}\]\])\(#[^()]*\)/g,
+    replacement: '',
+  },
+  {
+    trigger: '<a href="#',
+    pattern: /(?<=\S)<a href="#[^<>]*>\[?\d{1,2}\]?<\/a>/g,
+    replacement: '',
+  },
+  // The marker of a definition under its term
+  { trigger: '\n: ', pattern: /^: +/gm, replacement: '' },
   // The ASCII form of a dash, outside a URL
   { trigger: '---', pattern: /(?<=(?:^|\s)[A-Za-z]+)---(?=[A-Za-z])/g, replacement: '—' },
   // Bracketed links from a transcript to the times of its video
   { trigger: ')]', pattern: /\[\[\d[\d:]{3,7}\]\([^()]*\)\]/g, replacement: '' },
+  // Wiki links that tag a finished line
+  {
+    trigger: ']]',
+    pattern: /(?<=[.!?)"”])(?: +\[\[[^[\]\n]+\]\])+$|(?: +\[\[[^[\]\n]+\]\]){2,}$/gm,
+    replacement: '',
+  },
   // Embeds, wiki links, highlights and block identifiers
   { trigger: '![[', pattern: /!\[\[[^[\]\n]+\]\]/g, replacement: '![]()' },
   {
