@@ -19,9 +19,12 @@ import type { SentenceRole, Unit } from './types';
 
 /** A line that the next one completes, with no colon between them. */
 const UNFINISHED_PATTERN =
-  /,$| (?:as|like|is|are|that|the|an?|including|says?|said|(?:when|if) (?:you|we))$/;
+  /,$| (?:as|like|is|are|that|the|an?|and|but|or|because|including|says?|said|(?:when|if) (?:you|we))$/;
 const POINTING_PATTERN =
   /\b(?:this|following) (?:\w+ )?\w+:$|\b(?:like this|like so|below|look(?:s|ed)? like.{0,30}):$/;
+const DENIAL_PATTERN =
+  /^(?!.*(?:\b[Ii]f | - )).*(?:\b(?:is|are|was)(?: not|n['’]t)|['’](?:s|re) not) [^,;:—–]*\.$/;
+const CORRECTION_PATTERN = /^(?:It(?:['’]s| is| was)|They(?:['’]re| are)) (?!not )/;
 const BACK_MATTER_START_RATIO = 0.7;
 const CLOSING_START_RATIO = 0.92;
 const MAX_TRAILING_WORD_COUNT = 8;
@@ -44,10 +47,13 @@ function getRole({ cues, isImperative, isNarrative, hasNumber }: Unit): Sentence
 
 /** A lead-in to removed code or to an image becomes a sentence, where it can be one. */
 function detachLeadIn(unit: Unit): void {
-  const closedText =
-    unit.cues.has('signpost') || POINTING_PATTERN.test(unit.text)
-      ? null
-      : closeLeadIn(unit.text);
+  const needsContent =
+    unit.isFragment ||
+    unit.promisedCount !== null ||
+    unit.cues.has('signpost') ||
+    unit.tokens.some(({ classes }) => classes.demonstrative) ||
+    POINTING_PATTERN.test(unit.text);
+  const closedText = needsContent ? null : closeLeadIn(unit.text);
   unit.quality *= closedText ? 0.6 : 0;
   unit.text = closedText ?? unit.text;
   unit.standaloneText = closeLeadIn(unit.standaloneText) ?? unit.standaloneText;
@@ -60,6 +66,15 @@ function hasLostSequel(unit: Unit, next: Unit | undefined, blocks: Block[]): boo
   const pointsAtObject =
     blocks[next.blockIndex].kind === 'paragraph' && POINTING_PATTERN.test(unit.text);
   return pointsAtObject || blocks[unit.blockIndex].precedesRemovedContent === true;
+}
+
+/** "The problem isn't the oven." says what is true only with the next sentence: "It's the flour." */
+function isCorrectedByNext({ text }: Unit, next: Unit): boolean {
+  return (
+    next.dependency === 1 &&
+    CORRECTION_PATTERN.test(next.text) &&
+    DENIAL_PATTERN.test(text)
+  );
 }
 
 function needsNext(unit: Unit, next: Unit | undefined): boolean {
@@ -81,6 +96,7 @@ function needsNext(unit: Unit, next: Unit | undefined): boolean {
   return (
     isSignpost ||
     trailsIntoNext ||
+    isCorrectedByNext(unit, next) ||
     (unit.cues.has('concession') && (next.isReversal || next.dependency === 1))
   );
 }

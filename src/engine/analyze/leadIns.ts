@@ -6,7 +6,9 @@ import { WORD_ENTRIES } from './wordEntries';
 /** Words outside the closed classes that take what follows as their complement. */
 const OPEN_WORDS = createWordSet(`
   that here either got including includes included following follows example e.g. says
-  said wrote writes argues asks explains asserts need wonder
+  said wrote writes argues asks explains asserts need wonder using namely headed titled
+  entitled called named labelled labeled involves involve contains contain requires require
+  states stated reads recommends suggests
 `);
 /** Before a verb, these words show that it is not a noun: "to track", "that means". */
 const VERB_MARKERS = createWordSet('to that this which it you');

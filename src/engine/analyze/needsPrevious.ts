@@ -13,6 +13,12 @@ const ELLIPTICAL_ENDING_PATTERN =
 const MODAL_ENDING_PATTERN = /\b(?:will|would|could|to|you):$/;
 const LIST_CONTINUATION_PATTERN = /^[a-z]|^\w+ing /;
 const SUBJECTLESS_OPENINGS = new Set(['is', 'are', 'was', 'were', 'has', 'would']);
+const CONCESSIVE_OPENINGS = new Set(['though', 'although', 'whereas']);
+const ARTICLES = new Set(['a', 'an', 'the']);
+const RELATIVE_PRONOUNS = new Set(['that', 'who', 'which']);
+/** After one of these words, a verb form is an infinitive, a participle or a noun. */
+const NON_FINITE_MARKERS = new Set(['to', 'a', 'an', 'the', 'of', 'is', 'are', 'were']);
+const MAX_NOUN_PHRASE_LENGTH = 4;
 const MAX_FRAGMENT_WORD_COUNT = 8;
 const MAX_BARE_ITEM_WORD_COUNT = 3;
 
@@ -35,6 +41,25 @@ function isInfinitivePhrase({ tokens }: Unit): boolean {
       (classes.interrogative ?? classes.auxiliary ?? classes.subjectPronoun)
   );
   return !clauseStart?.classes.auxiliary && !clauseStart?.classes.subjectPronoun;
+}
+
+/** "Though the glaze had dried." has no main clause. */
+function isSubordinateClause({ tokens }: Unit): boolean {
+  const opensClause =
+    CONCESSIVE_OPENINGS.has(tokens[0]?.word) ||
+    (tokens[0]?.word === 'as' && tokens[1]?.word === 'if');
+  return opensClause && !tokens.some((token) => token.isPunctuation);
+}
+
+/** "A glaze that never cracks." is a noun with a relative clause, and has no second verb. */
+function isRelativePhrase({ tokens, isQuestion }: Unit): boolean {
+  if (isQuestion || !ARTICLES.has(tokens[0]?.word)) return false;
+  const pronounIndex = tokens.findIndex(({ word }) => RELATIVE_PRONOUNS.has(word));
+  if (pronounIndex < 2 || pronounIndex > MAX_NOUN_PHRASE_LENGTH) return false;
+  const verbIndexes = tokens.flatMap((token, index) =>
+    token.isVerb && !NON_FINITE_MARKERS.has(tokens[index - 1]?.word) ? [index] : []
+  );
+  return verbIndexes.length === 1 && verbIndexes[0] === pronounIndex + 1;
 }
 
 /** False for "For cheaper clay, dig it up", whose command has no finite form. */
@@ -76,7 +101,11 @@ function continuesBlock(unit: Unit, previous: Unit): boolean {
     !unit.isQuestion &&
     unit.size.wordCount <= MAX_FRAGMENT_WORD_COUNT;
   return (
-    isShortAnswer || isVerbless(unit) || lacksSubject(unit) || isInfinitivePhrase(unit)
+    isShortAnswer ||
+    isVerbless(unit) ||
+    lacksSubject(unit) ||
+    isInfinitivePhrase(unit) ||
+    isRelativePhrase(unit)
   );
 }
 
@@ -86,7 +115,12 @@ function continuesPreviousBlock(unit: Unit, block: Block, leadIn: Unit | null): 
   if (leadIn && MODAL_ENDING_PATTERN.test(leadIn.text)) return true;
   if (unit.isImperative || unit.isEnumerated) return false;
   if (leadIn)
-    return unit.isFragment || LIST_CONTINUATION_PATTERN.test(block.sentences[0]);
+    return (
+      unit.isFragment ||
+      isInfinitivePhrase(unit) ||
+      isRelativePhrase(unit) ||
+      LIST_CONTINUATION_PATTERN.test(block.sentences[0])
+    );
   const maxWordCount = unit.isListItem
     ? MAX_BARE_ITEM_WORD_COUNT
     : MAX_FRAGMENT_WORD_COUNT;
@@ -100,7 +134,8 @@ export function needsPrevious(
   block: Block,
   leadIn: Unit | null
 ): boolean {
-  if (unit.dependency === 1 || isElliptical(unit)) return true;
+  if (unit.dependency === 1 || isElliptical(unit) || isSubordinateClause(unit))
+    return true;
   // A label of quality 0, such as "Note", is never shown.
   if (previous.kind === 'label') return previous.quality > 0;
   if (previous.kind === 'sentence' && opensWithPronounIt(unit)) return true;

@@ -10,21 +10,27 @@ export const MIN_SELECTABLE_QUALITY = 0.31;
 export const LAST_RESORT_QUALITY = 0.3;
 
 const LETTER_PATTERN = new RegExp('\\p{L}', 'u');
-const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/g;
+const ADDRESS_PATTERN = /(?:https?:\/\/|www\.|[#@])\S+/gi;
 /** Quoted markup, which a publishing tool would interpret, or the gap of a removed element. */
 const MARKUP_PATTERN =
   /<\/?[A-Za-z][^>]{0,80}>|\][([]|\{\w+\}|; ?\}|\) ?\{|\*\*|```|\{[{%]|=[{"]|\/>|<[A-Z][a-z]|↩|&#\d+;|^#+ | \.$/;
+/** TeX notation or a function call. */
+const NOTATION_PATTERN = /\$\$|\$[A-Za-z\\][^$]{0,40}\$|\\[a-z]{2,}\{|\w\("[^()]*\)/;
+/** "Note that r is the rate" explains a formula that the output does not have. */
+const VARIABLE_PATTERN =
+  /\b(?:where|that|and) [b-z] (?:is|denotes|represents|stands for) /;
 const EMAIL_PATTERN = /\w@\w+\.\w/;
 const HESITATION_PATTERN = /\b(?:[Uu]h|[Uu]mm)\b/;
 const CROSS_REFERENCE_PATTERN = /\((?:\w+, )?see /;
 const INTENTIONS = String.raw`Let(?:['’]s| us| me)|(?:I|We)(?:['’]ll| will| want(?:ed)? to|['’]d like to|(?:['’]m| am|['’]re) going to)`;
 const PRESENTATION_VERBS = parsePhrases(`talk, write about, discuss, describe, cover,
-  explain, show you, tell you, explore, examine, dissect, outline, highlight, go over,
+  explain, show you, tell you, share (?:\\w+ )?(?:my|some|a few|with you), explore, examine, dissect, outline, highlight, go over,
   go through, walk through, break (?:\\w+ )?down, dive, dig, look at, have a look, recap`);
 /** "Let's look at the data" and "I'll describe the method" only announce the content. */
 const PREVIEW_PATTERN = new RegExp(
-  `^(?:(?:${INTENTIONS}) (?:\\w+ )?(?:${PRESENTATION_VERBS.join('|')})\\b` +
-    `|Let['’]s (?:see|start|begin|get started)\\b|This is an? (?:post|story|article) about )`
+  `^(?:(?:Today,? |Here,? |In the next [^,]+, )?(?:${INTENTIONS}) (?:\\w+ )?(?:${PRESENTATION_VERBS.join('|')})\\b` +
+    `|Let(?:['’]s| me) (?:see|start|begin|get started|digress|go back|back up)\\b` +
+    `|This is an? (?:post|story|article|essay) (?:about|on|I) )`
 );
 /** A link on "here" or "this guide" points at something that the output does not have. */
 const POINTING_LINK_PATTERN = /^(?:here|this|these)\b|\b(?:here|this|these)$/i;
@@ -71,6 +77,9 @@ function isDirection(token: Token, index: number, tokens: Token[]): boolean {
   if (POSITION_MARKERS.has(tokens[index - 1]?.word)) return false;
   const next: Token | undefined = tokens[index + 1];
   if (!next || next.isPunctuation || next.classes.preposition) return true;
+  if (next.classes.conjunction) return tokens[index - 1]?.stem != null;
+  // An unlisted verb shows by its object: "The table below contains the results."
+  if (next.word.endsWith('s') && tokens[index + 2]?.classes.determiner) return true;
   return next.isVerb && !next.classes.nounOrVerb;
 }
 
@@ -79,6 +88,15 @@ function isPointer({ cues, tokens, text }: Unit): boolean {
     cues.has('pointer') ||
     (cues.has('visual') &&
       (tokens.some(isDirection) || CROSS_REFERENCE_PATTERN.test(text)))
+  );
+}
+
+function hasNotation(text: string): boolean {
+  const mayDefineVariable = text.startsWith('Note ') || text.includes('where ');
+  const mayHaveNotation = text.includes('$') || text.includes('("') || text.includes('{');
+  return (
+    (mayDefineVariable && VARIABLE_PATTERN.test(text)) ||
+    (mayHaveNotation && NOTATION_PATTERN.test(text))
   );
 }
 
@@ -99,6 +117,7 @@ export function getQuality(unit: Unit, block: Block, isSpeech: boolean): number 
   if (cues.has('announcement')) quality *= 0.7;
   if (TECHNICAL_TOKEN_PATTERN.test(text))
     quality *= hasWords(text) && !EMAIL_PATTERN.test(text) ? 0.45 : 0;
+  if (hasNotation(text)) quality *= 0.2;
   // In writing, "--" is a dash.
   if (TRAILING_OFF_PATTERN.test(text) || (isSpeech && text.includes('--')))
     quality *= isSpeech ? LAST_RESORT_QUALITY : 0.45;

@@ -74,6 +74,14 @@ const joinAfterExclaimedName: BoundaryRule = (candidate) =>
     ? false
     : undefined;
 
+/** A title may end with a terminator: "Who Moved My Kiln? is a short book". */
+const joinAfterTitle: BoundaryRule = ({ previousWord, nextText }) =>
+  /^(?:is|was|for|by|has) (?!(?:it|this|that|there|he|she|what)\b)[^?]*$/.test(
+    nextText
+  ) && previousWord !== ''
+    ? false
+    : undefined;
+
 /** A spaced question mark before a word and a spaced colon is an operator: "ready ? a : b". */
 const joinAtOperator: BoundaryRule = ({ terminator, previousWord, nextText }) =>
   terminator === '?' && previousWord === '' && /^[a-z]\w* : /.test(nextText)
@@ -110,6 +118,7 @@ const OTHER_TERMINATOR_RULES: BoundaryRule[] = [
   resolveEllipsis,
   joinAfterQuotation,
   joinAfterExclaimedName,
+  joinAfterTitle,
   joinAtOperator,
 ];
 

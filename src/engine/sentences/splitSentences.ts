@@ -37,7 +37,7 @@ function splitAtTerminators(text: string): string[] {
     const candidate = {
       terminator: match[1],
       closers: match[2],
-      previousWord: context.slice(wordStart).replace(/^["'“‘([⁃•]+/, ''),
+      previousWord: context.slice(wordStart).replace(/^(?:.*—|["'“‘([⁃•]+)/, ''),
       isFirstWord: wordStart === 0 || context.startsWith('• '),
       hasSpace: space !== '',
       nextText: text.slice(nextStart, nextStart + CONTEXT_LENGTH),

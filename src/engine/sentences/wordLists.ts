@@ -7,13 +7,13 @@ export function createWordSet(words: string): ReadonlySet<string> {
 /** Abbreviations that always introduce the next word: "Dr. Lee", "e.g. Manitoba". */
 export const PREFIX_ABBREVIATIONS = createWordSet(`
   mr mrs ms mx dr prof rev fr hon gov sen rep gen col lt sgt capt cmdr pres supt messrs
-  mt mme mlle sra srta dra e.g i.e eg ie cf vs v viz approx incl excl esp z.b bzw p.ej
+  mt mme mlle sra srta dra e.g i.e eg ie cf vs v viz et approx incl excl esp z.b bzw p.ej
 `);
 
 /** Ordinary words that are abbreviations only before a number: "No. 5", "fig. 2". */
 export const NUMBER_ABBREVIATIONS = createWordSet(`
   no nos n° nr p pp pg fig figs vol ch chap sec art para ep ext tel ca c op ref est min
-  max mar sat sun wed
+  max mar sat sun wed rs
 `);
 
 /** Abbreviations that can also end a sentence: "Briggs & Co. at noon", "pens, etc. We". */
