@@ -1,5 +1,5 @@
 import { isWithinLimit } from '../text/textLimit';
-import { getClosingLimit } from './budget';
+import { FILL_RATIO, getClosingLimit } from './budget';
 import {
   createPoint,
   getSmallerLimit,
@@ -24,8 +24,6 @@ const LENGTH_RATIOS = { min: 0.85, max: 1.08 };
 
 const MIN_SENTENCE_LIMIT = 18;
 const MAX_SHARE_RATIO = 1.5;
-/** Packing leaves a part of each point unused. */
-const FILL_RATIO = 0.78;
 const MAX_RETRY_COUNT = 3;
 const RETRY_RATIO = 0.9;
 /** Under this closing rating, most takeaways are graded as a detail. */

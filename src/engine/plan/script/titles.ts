@@ -95,6 +95,7 @@ export function findSpokenTitles(
     titleUnit.quality === 1 &&
     (titleUnit.stems.length > 1 ||
       titleUnit.isImperative ||
+      (!titleUnit.isFragment && titleUnit.size.wordCount === MAX_VAGUE_WORD_COUNT) ||
       titleUnit.size.wordCount > MAX_VAGUE_WORD_COUNT);
   const createHook = (text: string, score: number, needsNext = false): Passage => ({
     ...createTitlePassage(analysis, titleUnit, text, namesSubject ? score : SCORES.vague),
