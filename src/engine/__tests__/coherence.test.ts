@@ -100,9 +100,9 @@ describe('headed sections', () => {
     );
   });
 
-  test('a section with subheadings lists them', () => {
+  test('a section with subheadings lists each with its sentence', () => {
     expect(generateCarousel(GUIDE).body).toMatch(
-      /Sources of rust\sSoaking overnight\W+Acidic sauces\W+Damp cupboards/
+      /Sources of rust\sSoaking overnight: .+\sAcidic sauces: .+\sDamp cupboards: /
     );
   });
 

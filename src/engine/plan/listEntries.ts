@@ -22,7 +22,11 @@ function isUsable(selection: Selection, unit: Unit): boolean {
 }
 
 /** Up to `count` consecutive sentences under the head of `entry`, or all of its short subitems. */
-function selectDetails(selection: Selection, { details }: Entry, count: number): Unit[] {
+function selectDetails(
+  selection: Selection,
+  { head, details }: Entry,
+  count: number
+): Unit[] {
   if (count === 0) return [];
   const subitems =
     details[0]?.isBlockStart && details[0].isListItem ? findItems(details) : [];
@@ -36,6 +40,7 @@ function selectDetails(selection: Selection, { details }: Entry, count: number):
       position >= count ||
       unit.kind !== 'sentence' ||
       !isUsable(selection, unit) ||
+      (position === 0 && unit.dependency === 1 && head.kind === 'heading') ||
       (position > 0 && unit.isBlockStart && unit.isFragment)
   );
   const selected = details.slice(0, end < 0 ? undefined : end);
@@ -67,7 +72,9 @@ export function createEntry(
   const { head } = entry;
   const minCount = needsDetail(entry) ? 1 : 0;
   const details = selectDetails(selection, entry, Math.max(detailCount, minCount));
-  if (!isUsable(selection, head) || details.length < minCount) return [];
+  // Only a lead-in gives "This is…" something to refer to.
+  const isDangling = head.dependency === 1 && !head.parent;
+  if (!isUsable(selection, head) || isDangling || details.length < minCount) return [];
   return [
     { ...createExcerpt(head, head.standaloneText), listRole: 'head' },
     ...details.map((unit, position): Excerpt => ({

@@ -82,7 +82,12 @@ function getReservedUnits({ isEnglish }: SourceAnalysis, segment: Segment): Unit
   const { lead, units } = segment;
   if (!lead) return [];
   const list = isEnglish ? findNestedList(units) : null;
-  if (list) return [lead, units[0], ...list.entries.map(({ head }) => head)];
+  if (list)
+    return [
+      lead,
+      units[0],
+      ...list.entries.flatMap(({ head, details }) => [head, ...details.slice(0, 1)]),
+    ];
   return isEnglish && !hasSpareUnit(segment) ? [lead, ...units] : [lead, units[0]];
 }
 
