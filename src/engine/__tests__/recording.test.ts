@@ -46,6 +46,17 @@ describe('a long recording', () => {
     );
   });
 
+  test('of two similar stretches, takes the earlier one', () => {
+    const laterAnswer = ANSWER_SENTENCES.map((sentence) =>
+      sentence.replaceAll('chain', 'belt')
+    );
+    const sourceText = [
+      `Ana: ${ANSWER_SENTENCES.join(' ')}`,
+      createInterview(laterAnswer),
+    ].join('\n\n');
+    expect(generateThread(sourceText)).not.toContain('belt');
+  });
+
   test('omits talk about the recording', () => {
     expect(generateThread(createInterview(ANSWER_SENTENCES))).not.toContain('episode');
   });

@@ -110,8 +110,7 @@ export function getQuality(unit: Unit, block: Block, isSpeech: boolean): number 
   if (unit.kind !== 'sentence') return 1;
   let quality = Math.min(1, COMFORTABLE_WORD_COUNT / size.wordCount);
   if (isPointer(unit)) quality *= 0.2;
-  if (!isSpeech && PREVIEW_PATTERN.test(unit.standaloneText))
-    quality *= LAST_RESORT_QUALITY;
+  if (PREVIEW_PATTERN.test(unit.standaloneText)) quality *= LAST_RESORT_QUALITY;
   if (cues.has('stageDirection')) quality *= isSpeech ? LAST_RESORT_QUALITY : 0.7;
   if (cues.has('disfluency')) quality *= isSpeech ? 0.5 : 0.9;
   if (cues.has('announcement')) quality *= 0.7;

@@ -7,6 +7,7 @@ import {
   getAfterthoughtCost,
   getEarlyClosingCost,
   getLateOpeningCost,
+  getLateStartCost,
 } from './omissions';
 import {
   addScore,
@@ -92,6 +93,7 @@ export function findOpenings(
           opening,
           frameScore -
             lateCost -
+            getLateStartCost(analysis, unit) -
             (followsHook(unit) ? 0 : getEntryCost(analysis, opening)) -
             LONGER_PASSAGE_COST * (opening.excerpts.length - 1)
         )

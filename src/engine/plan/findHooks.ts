@@ -1,6 +1,7 @@
 import type { Outline, Unit } from '../analyze/types';
 import { isWithinLimit } from '../text/textLimit';
 import { createExcerpt, EXCERPT_OVERHEAD, measureHook } from './excerpts';
+import { getLateStartCost } from './omissions';
 import { createPassage, findPassages } from './passages';
 import { rateHeadline } from './rateHeadline';
 import { getExitCost, getFirstUnit, isStriking } from './scores';
@@ -31,6 +32,7 @@ const SCORES = {
   closing: -1,
   spokenImportance: 1,
   spokenAside: -0.3,
+  lateStart: -0.04,
 };
 
 /** For a subject or a title, on the same scale. */
@@ -83,6 +85,7 @@ function scoreHook(
     (isListItem ? SCORES.listItem : 0) +
     (analysis.isSpeech
       ? SCORES.spokenImportance * ratings.importance +
+        SCORES.lateStart * getLateStartCost(analysis, getFirstUnit(hook)) +
         (namesSubject ? 0 : SCORES.spokenAside)
       : 0) -
     (isQuestion && !hook.needsNext ? 0 : getExitCost(analysis, hook))

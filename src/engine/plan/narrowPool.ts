@@ -1,18 +1,21 @@
 import { sumWords } from '../analyze/outline/segments';
 import type { Unit } from '../analyze/types';
+import { getLateStartCost } from './omissions';
 import { isIncluded, type Selection } from './selection';
 
 /** The number of neighbours on each side whose merit counts for a unit. A recording is used in longer runs. */
 const RADII = { written: 2, spoken: 5 };
-const MERIT_WEIGHTS = { flaw: 1, context: 0.15, frame: 1.5 };
+const MERIT_WEIGHTS = { flaw: 1, context: 0.15, frame: 1.5, lateStart: 0.04 };
 /** The words that are retained for each word of the extract, and at least. */
 const RETAINED_WORD_RATIO = 2.5;
 const MIN_RETAINED_WORD_COUNT = 130;
 
-function getMerit({ values }: Selection, { index, ratings }: Unit): number {
+function getMerit({ values, analysis }: Selection, unit: Unit): number {
+  const { index, ratings } = unit;
   return (
     values[index] -
     MERIT_WEIGHTS.flaw * ratings.flaw -
+    MERIT_WEIGHTS.lateStart * getLateStartCost(analysis, unit) -
     MERIT_WEIGHTS.context * ratings.context +
     MERIT_WEIGHTS.frame * (ratings.opening + ratings.closing)
   );

@@ -1,5 +1,6 @@
 import { LAST_RESORT_QUALITY } from '../analyze/quality';
 import type { SourceAnalysis, Unit } from '../analyze/types';
+import { getWeights } from './weights';
 
 /** By unit index, what the units before it and from it on are worth. */
 interface OmissionTable {
@@ -11,6 +12,8 @@ interface OmissionTable {
 
 const HOUSEKEEPING_RATING = 0.35;
 const MAX_OMITTED_COUNT = 7;
+/** The number of a recording's sentences over which a late start costs little. */
+const START_SCALE = 8;
 const RATING_WEIGHTS = { opening: 3, closing: 4.5 };
 const AFTERTHOUGHT_COSTS = { listItem: 1.2, announcement: 0.6 };
 const tablesByAnalysis = new WeakMap<SourceAnalysis, OmissionTable>();
@@ -66,6 +69,11 @@ function getCost(
 export function getLateOpeningCost(skippedUnits: Unit[]): number {
   const ratings = skippedUnits.filter(isContent).map((unit) => unit.ratings.opening);
   return getCost(ratings.length, Math.max(0, ...ratings), 'opening');
+}
+
+/** The cost of starting at `unit`. The later a speaker says something, the more it assumes what came before. */
+export function getLateStartCost(analysis: SourceAnalysis, { index }: Unit): number {
+  return getWeights(analysis).lateStart * Math.log(1 + index / START_SCALE);
 }
 
 /** The cost of closing with `unit`: by the number of later sentences, and by the best closing among them. */

@@ -10,9 +10,11 @@ import {
 import { findExtract, type Extract } from './findExtract';
 import { findClosings, findOpenings } from './findFrames';
 import { narrowPool } from './narrowPool';
+import { getLateStartCost } from './omissions';
 import { packPoints } from './packPoints';
 import { getForms, restoreConnectives } from './passages';
 import { canFollowTitle } from './planOpening';
+import { getFirstUnit } from './scores';
 import { markUsed, type Selection } from './selection';
 import { listUnits } from './selectOutline';
 import type { Excerpt, FormatBudget, Passage, Plan } from './types';
@@ -58,7 +60,9 @@ function findProseExtract(
       : findOpenings(selection, pool, { limit: openingLimit }, hook),
     steps: pool.flatMap((unit) => getForms(selection, unit, stepOptions)),
     closings: findClosings(selection, pool, { limit: getClosingLimit(budget) }),
-    scoreBareStart: () => -(isEnglish ? absentOpening : FOREIGN_ABSENCE_COST),
+    scoreBareStart: (step) =>
+      -(isEnglish ? absentOpening : FOREIGN_ABSENCE_COST) -
+      getLateStartCost(selection.analysis, getFirstUnit(step)),
     scoreBareEnd: () => -(isEnglish ? absentClosing : FOREIGN_ABSENCE_COST),
     bodyLimit: getSmallerLimit(bodyLimit, {
       wordCount: FILL_RATIO * (maxPointCount + 1) * pointLimit.wordCount,

@@ -22,7 +22,7 @@ const SCORES = {
   /** For ending on the problem, before the section's "But". */
   beforeReversal: -0.5,
   /** For ending on a question, or on the common practice that the section goes on to correct. */
-  unanswered: -0.9,
+  unanswered: -1.2,
   /** For a sentence that announces itself as the point. */
   statedPoint: 0.8,
   fewKeywords: -0.3,

@@ -24,6 +24,8 @@ export const WRITTEN_WEIGHTS = {
   /** By the logarithm of the number of sentences before the opening or after the closing. */
   lateOpening: 0.3,
   earlyClosing: 0.7,
+  /** By the logarithm of the opening's position in a recording. */
+  lateStart: 0,
   /** For the tone's phrase in place of the author's opening or closing, in a written format. */
   absentOpening: 4,
   absentClosing: 4.4,
@@ -37,7 +39,7 @@ export type Weights = typeof WRITTEN_WEIGHTS;
 export const SPEECH_WEIGHTS: Weights = {
   importance: 4,
   flaw: 4,
-  certainFlaw: 0,
+  certainFlaw: 3,
   context: 1.6,
   distantContext: 0.8,
   sequel: 1.2,
@@ -45,15 +47,16 @@ export const SPEECH_WEIGHTS: Weights = {
   gap: 0.35,
   jump: 6,
   gapContext: 0.9,
-  distance: 0.004,
+  distance: 0.05,
 
   opening: 0.9,
   closing: 0.9,
   lateOpening: 0,
   earlyClosing: 0,
+  lateStart: 4,
   absentOpening: 9,
-  absentClosing: 5,
-  shortfall: 0.22,
+  absentClosing: 7,
+  shortfall: 0.35,
 };
 
 export function getWeights({ isSpeech }: SourceAnalysis): Weights {

@@ -32,7 +32,7 @@ export const CUE_PHRASES = {
     all rights reserved, my name is, you may know me, hope you enjoyed, hope this helps,
     hope that's helpful, hope this is helpful, hope you found, hope this was,
     if this helped, if you enjoyed, if you liked this, if you have any questions,
-    if you have questions, join us, find me on, find us on, joined by, joining us,
+    if you have questions, join us, ^join me, my co host, your host, find me on, find us on, joined by, joining us,
     on the show, art by, illustration by, illustrations by, illustrated by, edited by,
     image by, photos by, first appeared, ask me a, ask me anything, follow up post,
     these notes, to the podcast, to the show, to the channel, my guest, our guest,

@@ -5,7 +5,7 @@ import { createPoint } from '../excerpts';
 import { findExtract } from '../findExtract';
 import { findClosings, scoreEnding } from '../findFrames';
 import { narrowPool } from '../narrowPool';
-import { getEarlyClosingCost } from '../omissions';
+import { getEarlyClosingCost, getLateStartCost } from '../omissions';
 import { addScore, getForms, restoreConnectives } from '../passages';
 import { getFirstUnit, getLastUnit, scoreFrame } from '../scores';
 import type { Selection } from '../selection';
@@ -83,6 +83,7 @@ export function planProseBeats(
       hook?.needsNext
         ? -Infinity
         : scoreFrame(selection.analysis, 'opening', getFirstUnit(step).ratings.opening) -
+          getLateStartCost(selection.analysis, getFirstUnit(step)) -
           phraseCosts.setup,
     // A phrase does little harm after the author's own conclusion.
     scoreBareEnd: (last) => {
