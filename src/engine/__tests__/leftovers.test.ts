@@ -68,3 +68,17 @@ test.each([
 test('a year in brackets stays', () => {
   expect(getSentence('We opened the second shop (2019).')).toContain('(2019)');
 });
+
+test.each([
+  'Chains > Page 31 · Location 402',
+  'Highlight (yellow) - Location 402',
+  '- Your Highlight on page 31 | Location 402-404 | Added on Monday, 4 May 2020 08:15:00',
+])('the locator line "%s" is removed', (line) => {
+  const { sentences } = analyzeSource(
+    `${line}\nOil every chain.\n\n${line}\nCheck each brake.`
+  );
+  expect(sentences.map(({ text }) => text)).toEqual([
+    'Oil every chain.',
+    'Check each brake.',
+  ]);
+});

@@ -117,3 +117,19 @@ test('a table of contents with no heading leaves the sections as the points', ()
     ])
   ).toEqual(headings.map((heading) => ['heading', heading]));
 });
+
+test('tips that the author divides into several lists are one list', () => {
+  const explain = (tip) =>
+    `${tip}. Most people leave this until it is too late, and regret it on the day of the move.`;
+  const headings = ['Two months before', 'The last week'];
+  const sourceText = createArticle(
+    'Moving house without the panic',
+    'A house move goes wrong in small ways that a checklist can prevent.',
+    Object.fromEntries(
+      headings.map((heading) => [heading, createList(CHECKLISTS[heading].map(explain))])
+    )
+  );
+  const { body } = generateResult(sourceText, OPTIONS);
+  for (const tip of headings.flatMap((heading) => CHECKLISTS[heading]))
+    expect(body).toContain(tip);
+});

@@ -1,14 +1,13 @@
 import { MAX_SOURCE_LENGTH } from '../limit/sourceLength';
 import { splitSentences } from '../sentences/splitSentences';
+import {
+  removeFootnoteMarks,
+  removeLocatorLines,
+  removePageCitations,
+} from './citations';
 import type { Draft, DraftBlock, SourceParser } from './draft';
 import { isEnglishText } from './language';
-import {
-  collapseWhitespace,
-  removeFootnoteMarks,
-  removePageCitations,
-  normalizeLineEndings,
-  normalizeText,
-} from './normalizeText';
+import { collapseWhitespace, normalizeLineEndings, normalizeText } from './normalizeText';
 import { parseDocument } from './parseDocument';
 import { parseEarlierPost } from './post/parseEarlierPost';
 import { parseTimedTranscript, parseUntimedTranscript } from './speech/parseTranscript';
@@ -65,7 +64,7 @@ function isCutMidSentence(sourceText: string): boolean {
 
 /** Reads any pasted text as a title and blocks of clean sentences. Never throws. */
 export function parseSource(sourceText: string): ParsedSource {
-  const draft = parseDraft(normalizeText(sourceText));
+  const draft = parseDraft(removeLocatorLines(normalizeText(sourceText)));
   const allBlocks = draft.blocks
     .filter(({ text }) => !TIME_MARKER_PATTERN.test(text))
     .map(splitBlock);

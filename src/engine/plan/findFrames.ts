@@ -135,6 +135,9 @@ export function scoreEnding(
 }
 
 function scoreClosing({ analysis }: Selection, closing: Passage): number {
+  // The last item of a list does not belong with the paragraph after it.
+  if (getFirstUnit(closing).isListItem && !getLastUnit(closing).isListItem)
+    return -Infinity;
   if (
     closing.excerpts.every(
       ({ unit }) => unit.isFragment && unit.size.wordCount <= MAX_SIGNATURE_WORD_COUNT

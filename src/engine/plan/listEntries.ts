@@ -3,6 +3,7 @@ import { endsWithColon } from '../analyze/leadIns';
 import { findItems, type Entry, type NestedList } from '../analyze/outline/nestedList';
 import { MIN_SELECTABLE_QUALITY } from '../analyze/quality';
 import type { Unit } from '../analyze/types';
+import { isTerminated } from '../text/sentenceCase';
 import { createExcerpt } from './excerpts';
 import { isAvailable, type Selection } from './selection';
 import type { Excerpt } from './types';
@@ -55,8 +56,8 @@ function needsDetail({ head, details }: Entry): boolean {
   if (head.kind === 'sentence')
     return (
       head.needsNext ||
-      (head.isFragment &&
-        !head.isImperative &&
+      (!head.isImperative &&
+        !isTerminated(head.text) &&
         isItemStart(details[0]) &&
         !details[0].isFragment)
     );

@@ -157,12 +157,15 @@ export function planPoints(
   });
 
   const isSeries = hasSeries(getLeads(segments));
-  const standsAlone = ({ lead }: Point): boolean =>
-    lead !== null &&
-    (isSeries ||
-      lead.isRequired ||
-      lead.unit.isImperative ||
-      (isListed && (isSelfSufficient(lead.unit) || !lead.unit.needsNext)));
+  const keepsNames =
+    isTight || selection.analysis.titleUnit?.promisedCount === segments.length;
+  const standsAlone = ({ lead, pool }: Point): boolean => {
+    if (!lead) return false;
+    const { unit, isRequired } = lead;
+    if (isSeries || isRequired || unit.isImperative) return true;
+    const isUnexplainedName = unit.isFragment && pool.length > 0 && !keepsNames;
+    return isListed && (isSelfSufficient(unit) || !(unit.needsNext || isUnexplainedName));
+  };
   plan.points = plan.points.filter(
     (point) => point.support.length > 0 || standsAlone(point)
   );

@@ -23,7 +23,8 @@ const COMMA_CONNECTIVES = toAlternation(`however, now, well, still, plus, next, 
   importantly, interestingly, what['’]s more, remember, sadly, personally, for starters,
   as such, in any case, either way, by the way, to be clear`);
 const SUMMARY_LABELS = toAlternation(`main point, (?:the )?bottom line, (?:key )?takeaway,
-  (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip`);
+  (?:the )?lesson, tl;?dr, the crux is this, here['’]s the thing, note, pro tip, tip,
+  featured snippet, quick answer`);
 
 /** A bounded repetition would be unrolled, and compile five times slower. */
 export const CONNECTIVE_PATTERN = new RegExp(

@@ -4,6 +4,7 @@ import {
 } from '../lexicon/patterns';
 import type { Unit, UnitList } from '../types';
 import { getRatio, splitBefore, sumWords } from './segments';
+import { MIN_POINT_COUNT } from './series';
 import { trimHeadings } from './trimHeadings';
 
 /** Units that open parallel points, and the evidence that the author meant them as such. */
@@ -20,6 +21,7 @@ const PRIOR_SCORES = {
   bullets: 0.25,
   /** In notes, a list is the content rather than an aside. */
   noteBullets: 0.5,
+  mergedLists: 0.5,
   commands: 0.15,
   ordinals: 0.2,
   anaphora: 0.35,
@@ -28,6 +30,7 @@ const ANAPHORA_PATTERN = /^(?:They|Not|No|Never|Always|Stop|Because|You can|I le
 const MAX_BOLD_LEAD_WORD_COUNT = 18;
 /** An item with a higher flaw rating is navigation or housekeeping. */
 const MAX_LEAD_FLAW = 0.5;
+const MIN_TIP_RATIO = 0.5;
 const SUBSTANTIAL_ITEM_WORD_COUNT = 20;
 
 function findHeadingGroups(source: UnitList): LeadGroup[] {
@@ -114,6 +117,19 @@ function findListGroups({ units, blocks }: UnitList): LeadGroup[] {
   });
 }
 
+/** The items of all lists of explained tips together. Bare tips stay under their headings. */
+function mergeTipLists(groups: LeadGroup[]): LeadGroup[] {
+  const lists = groups.filter(
+    ({ leads, priorScore }) =>
+      priorScore !== PRIOR_SCORES.boldLeads &&
+      leads.length >= MIN_POINT_COUNT &&
+      getRatio(leads, ({ isBlockEnd }) => !isBlockEnd) >= MIN_TIP_RATIO &&
+      getRatio(leads, ({ isImperative }) => isImperative) >= MIN_TIP_RATIO
+  );
+  const leads = lists.flatMap((list) => list.leads);
+  return lists.length > 1 ? [{ leads, priorScore: PRIOR_SCORES.mergedLists }] : [];
+}
+
 function getLongestRun(leads: Unit[], maxBlockGap: number): Unit[] {
   return splitBefore(
     leads,
@@ -153,9 +169,11 @@ function findParagraphGroups({ units, isSpeech }: UnitList): LeadGroup[] {
 }
 
 export function findLeadGroups(source: UnitList): LeadGroup[] {
+  const listGroups = findListGroups(source);
   return [
     ...findHeadingGroups(source),
-    ...findListGroups(source),
+    ...listGroups,
+    ...mergeTipLists(listGroups),
     ...findParagraphGroups(source),
   ].filter(({ leads }) => leads.length >= 2);
 }
