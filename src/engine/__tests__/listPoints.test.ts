@@ -152,3 +152,12 @@ describe('takeaway', () => {
     );
   });
 });
+
+test('a name gets its explanation when that is longer than its share', () => {
+  const explanation =
+    'Studded tyres with a soft winter compound and a few hundred carbide spikes will hold a straight line across the frozen puddles on the canal path even in the first hours after a very hard frost has turned every towpath and cobbled lane in the old town to glass.';
+  const sourceText = createTipArticle({ Spikes: explanation });
+  expect(
+    generateResult(sourceText, { format: 'pro_post', tone: 'professional' }).body
+  ).toContain(explanation);
+});

@@ -33,6 +33,7 @@ interface Share {
 export const MIN_SHARE_WORD_COUNT = 9;
 /** A lead that needs support may exceed its share for one sentence of this length. */
 const MIN_REQUIRED_WORD_COUNT = 22;
+const LONG_SENTENCE_WORD_COUNT = 55;
 const SHARE_RATIOS = { min: 0.65, max: 1.7 };
 /** With this many words for each point, a lead without support would look unfinished. */
 const AMPLE_SHARE_WORD_COUNT = 12;
@@ -154,6 +155,13 @@ export function planPoints(
       maxWordCount: Math.min(SHARE_RATIOS.max * share, Math.max(share, spareWordCount)),
       isRequired: share > AMPLE_SHARE_WORD_COUNT || !isComplete(point),
     });
+    // A lead that needs support gets a long sentence when none fits its share.
+    if (point.support.length === 0 && !isTight && !isComplete(point))
+      addSupport(selection, plan, point, budget, {
+        wordCount: 0,
+        maxWordCount: LONG_SENTENCE_WORD_COUNT,
+        isRequired: true,
+      });
   });
 
   const isSeries = hasSeries(getLeads(segments));
