@@ -1,4 +1,4 @@
-import { analyzeSource } from '..';
+import { analyzeSource, getSourceWordRatio } from '..';
 import { generateResult, generateTexts } from './fixtures';
 import {
   createArticle,
@@ -56,6 +56,11 @@ describe('a guide whose sections are lists', () => {
     expect(
       findPoint(CHECKLIST, 'Keep in the car', { ...OPTIONS, format: 'blog_outline' })
     ).toMatch(/A kettle and two mugs, sheets for each bed, the toolbox, passports/i);
+  });
+
+  test("bullets do not lower the share of the author's words", () => {
+    const { sections } = generateResult(CHECKLIST, OPTIONS);
+    expect(getSourceWordRatio(sections.slice(1, -1))).toBe(1);
   });
 
   test('the last item is not the takeaway', () => {

@@ -59,7 +59,7 @@ function needsDetail({ head, details }: Entry): boolean {
       (!head.isImperative &&
         !isTerminated(head.text) &&
         isItemStart(details[0]) &&
-        !details[0].isFragment)
+        details.some(({ size }) => size.wordCount > MAX_SUBITEM_WORD_COUNT))
     );
   return !head.isImperative && head.size.wordCount < MIN_LABEL_WORD_COUNT;
 }
