@@ -1,4 +1,3 @@
-import type { Block } from '../parse/types';
 import { OPENING_QUOTE_PATTERN } from './lexicon/patterns';
 import { sumWords } from './outline/segments';
 import { LAST_RESORT_QUALITY } from './quality';
@@ -69,7 +68,7 @@ export function demoteAttributions(units: Unit[]): void {
 }
 
 /** Sets each list item's `parent`. */
-export function linkListItems(units: Unit[], blocks: Block[]): void {
+export function linkListItems(units: Unit[]): void {
   // By depth: the unit that introduces the items of that depth.
   let parents: (Unit | null)[] = [];
   for (const unit of units) {
@@ -77,7 +76,7 @@ export function linkListItems(units: Unit[], blocks: Block[]): void {
       parents = [unit.needsNext ? unit : null];
       continue;
     }
-    const { depth } = blocks[unit.blockIndex];
+    const { depth } = unit;
     unit.parent = parents[depth] ?? null;
     parents = parents.slice(0, depth + 1);
     parents[depth + 1] = unit;

@@ -112,10 +112,10 @@ function isBackMatterHeading({ text, key, cues }: Unit, isInTail: boolean): bool
 }
 
 /** Sets each unit's `role`. Everything under a heading of references or credits is boilerplate. */
-function assignRoles(units: Unit[], blocks: Block[]): void {
+function assignRoles(units: Unit[]): void {
   let backMatterDepth = Infinity;
   for (const unit of units) {
-    const { depth } = blocks[unit.blockIndex];
+    const { depth } = unit;
     // A table of contents near the start may be the parent of the real sections.
     const isInTail = unit.index > units.length * BACK_MATTER_START_RATIO;
     if (unit.kind === 'heading' && (depth <= backMatterDepth || !isInTail))
@@ -162,12 +162,12 @@ function assessContext(unit: Unit, units: Unit[], blocks: Block[]): void {
 
 /** Sets each unit's role, quality and links to its neighbours, in place. */
 export function assessUnits(units: Unit[], blocks: Block[], isSpeech: boolean): void {
-  assignRoles(units, blocks);
+  assignRoles(units);
   for (const unit of units) {
     unit.quality = getQuality(unit, blocks[unit.blockIndex], isSpeech);
     if (unit.kind !== 'heading') assessContext(unit, units, blocks);
   }
-  linkListItems(units, blocks);
+  linkListItems(units);
   for (const unit of units) {
     if (unit.index === 0 || unit.kind !== 'sentence') continue;
     const leadIn = unit.parent && endsWithColon(unit.parent) ? unit.parent : null;

@@ -48,6 +48,11 @@ const NUMBERED_REFERENCE_PATTERN =
   /. (?:step|option|tip|point|item|rule)s? #?\d\d?\b(?!:)|\b(?:figure|table|equation|section) \(?\d/i;
 const COMFORTABLE_WORD_COUNT = 26;
 
+/** False for a repeated unit, and for one that is only a last resort. */
+export function isSelectable({ isRepeated, quality }: Unit): boolean {
+  return !isRepeated && quality >= MIN_SELECTABLE_QUALITY;
+}
+
 /** False for text that is only emoji, symbols, URLs, handles or hashtags. */
 export function hasWords(text: string): boolean {
   return LETTER_PATTERN.test(text.replace(ADDRESS_PATTERN, ''));

@@ -9,13 +9,7 @@ import {
   getLateOpeningCost,
   getLateStartCost,
 } from './omissions';
-import {
-  addScore,
-  createPassage,
-  findPassages,
-  type FormOptions,
-  type PassageOptions,
-} from './passages';
+import { addScore, createPassage, findPassages, type PassageOptions } from './passages';
 import {
   getEntryCost,
   getExitCost,
@@ -27,7 +21,7 @@ import {
   scoreFrame,
 } from './scores';
 import { isAvailable, isIncluded, selectBest, type Selection } from './selection';
-import type { Passage } from './types';
+import type { FormOptions, Passage } from './types';
 import { getWeights } from './weights';
 
 /** The number of best-rated sentences that are tried. A recording has more that could serve. */
@@ -86,6 +80,7 @@ export function findOpenings(
           .slice(0, Math.min(unit.index, SCANNED_UNIT_COUNT))
           .filter((earlier) => isAvailable(selection, earlier))
       );
+    const lateStartCost = getLateStartCost(analysis, unit);
     return findPassages(selection, unit, options)
       .filter(({ start, end }) => start === unit.index && end <= poolEnd)
       .map((opening) =>
@@ -93,7 +88,7 @@ export function findOpenings(
           opening,
           frameScore -
             lateCost -
-            getLateStartCost(analysis, unit) -
+            lateStartCost -
             (followsHook(unit) ? 0 : getEntryCost(analysis, opening)) -
             LONGER_PASSAGE_COST * (opening.excerpts.length - 1)
         )

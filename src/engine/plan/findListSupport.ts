@@ -10,7 +10,7 @@ import { sumSizes } from './excerpts';
 import { createEntry, createLeadIn } from './listEntries';
 import { selectBest, type Selection } from './selection';
 import { isSelfSufficient } from './selectSegments';
-import type { Excerpt } from './types';
+import type { Excerpt, SupportTarget } from './types';
 
 /** The numbers of sentences under each head that are tried. */
 const DETAIL_COUNTS = [0, 1, 2, 4];
@@ -90,8 +90,7 @@ function selectEntries(
 export function findListSupport(
   selection: Selection,
   list: NestedList,
-  { limit, totalLimit }: { limit: TextSize; totalLimit: TextSize },
-  minWordCount: number
+  { limit, totalLimit, minWordCount }: SupportTarget
 ): Excerpt[] {
   const undivided = fitWholeList(selection, list, limit, minWordCount);
   if (undivided.length > 0) return undivided;

@@ -1,26 +1,17 @@
 import { findNestedList } from '../analyze/outline/nestedList';
 import type { Unit } from '../analyze/types';
-import type { TextSize } from '../text/textLimit';
 import { subtractSize, sumSizes } from './excerpts';
 import { findListSupport } from './findListSupport';
 import { findExtract, type Extract } from './findExtract';
 import { narrowPool } from './narrowPool';
 import { omitFiller } from './omitFiller';
-import { createPassage, getForms, type FormOptions } from './passages';
+import { createPassage, getForms } from './passages';
 import { getFirstUnit, getLastUnit } from './scores';
 import { isIncluded, type Selection } from './selection';
 import { isSelfSufficient } from './selectSegments';
 import { getRelation, repeatsLead, scoreLastUnit } from './supportScores';
-import type { Excerpt, Passage, Point } from './types';
+import type { Excerpt, Passage, Point, SupportTarget } from './types';
 import { getWeights } from './weights';
-
-export interface SupportTarget extends FormOptions {
-  /** The limit of all sentences together. `limit` is that of one. */
-  totalLimit: TextSize;
-  minWordCount: number;
-  /** True when the lead does not make the point by itself. */
-  isRequired: boolean;
-}
 
 /** For starting after the first sentence, which under a lead leaves no visible gap. */
 const LATE_START_SCORE = -0.1;
@@ -94,7 +85,7 @@ function findListedExcerpts(
 ): Excerpt[] {
   const list = point.lead && findNestedList(point.pool);
   if (!list || point.pool.some((unit) => isIncluded(selection, unit))) return [];
-  const listed = findListSupport(selection, list, target, target.minWordCount);
+  const listed = findListSupport(selection, list, target);
   const minWordCount = target.minWordCount - sumSizes(listed).wordCount;
   const needsPreamble = listed[0]?.unit.needsPrevious && listed[0].unit === list.leadIn;
   if (listed.length === 0 || (minWordCount < MIN_PREAMBLE_WORD_COUNT && !needsPreamble))

@@ -1,7 +1,7 @@
 import { isItemStart } from '../analyze/isItemStart';
 import { endsWithColon } from '../analyze/leadIns';
 import { findItems, type Entry, type NestedList } from '../analyze/outline/nestedList';
-import { MIN_SELECTABLE_QUALITY } from '../analyze/quality';
+import { isSelectable } from '../analyze/quality';
 import type { Unit } from '../analyze/types';
 import { isTerminated } from '../text/sentenceCase';
 import { createExcerpt } from './excerpts';
@@ -15,10 +15,7 @@ const MAX_FLAW = 0.6;
 
 function isUsable(selection: Selection, unit: Unit): boolean {
   return (
-    isAvailable(selection, unit) &&
-    unit.quality >= MIN_SELECTABLE_QUALITY &&
-    unit.ratings.flaw < MAX_FLAW &&
-    !unit.isRepeated
+    isAvailable(selection, unit) && isSelectable(unit) && unit.ratings.flaw < MAX_FLAW
   );
 }
 
@@ -30,7 +27,7 @@ function selectDetails(
 ): Unit[] {
   if (count === 0) return [];
   const subitems =
-    details[0]?.isBlockStart && details[0].isListItem ? findItems(details) : [];
+    details.length > 0 && isItemStart(details[0]) ? findItems(details) : [];
   const heads = subitems.map(({ head }) => head);
   const isBrief = (unit: Unit): boolean =>
     unit.size.wordCount <= MAX_SUBITEM_WORD_COUNT && !unit.needsNext;

@@ -1,5 +1,5 @@
 import { isItemStart } from '../analyze/isItemStart';
-import { MIN_SELECTABLE_QUALITY } from '../analyze/quality';
+import { isSelectable } from '../analyze/quality';
 import type { Unit } from '../analyze/types';
 import { isWithinLimit, type TextSize } from '../text/textLimit';
 import { splitAtLastClause } from './clauses';
@@ -7,16 +7,7 @@ import { createExcerpt, sumSizes } from './excerpts';
 import { scoreExcerpt } from './scores';
 import { isAvailable, isIncluded, type Selection } from './selection';
 import { getShortForms } from './shorten';
-import type { Excerpt, Passage } from './types';
-
-/** The sizes to which a sentence may be adapted. */
-export interface FormOptions {
-  limit: TextSize;
-  /** True in a script, where a sentence that fits may be shortened, or run into the next beat. */
-  isSpoken?: boolean;
-  /** False where a spoken sentence has no next beat to run into. */
-  dividesClauses?: boolean;
-}
+import type { Excerpt, FormOptions, Passage } from './types';
 
 export interface PassageOptions extends FormOptions {
   /** `MAX_SENTENCE_COUNT` by default. */
@@ -101,7 +92,7 @@ export function getForms(
       ? []
       : [createForm(createExcerpt(unit, unit.text, true))].filter(fits);
   }
-  if (unit.isRepeated || unit.quality < MIN_SELECTABLE_QUALITY) return [];
+  if (!isSelectable(unit)) return [];
   const forms = [createForm(createExcerpt(unit, unit.standaloneText))];
   if (unit.size.wordCount >= MIN_DIVISIBLE_WORD_COUNT && (isSpoken || !fits(forms[0])))
     forms.push(

@@ -1,15 +1,15 @@
 import { isMaxim } from '../analyze/isMaxim';
 import { CONCLUSION_HEADING_PATTERN } from '../analyze/lexicon/patterns';
 import { findNestedList, hasListedSections } from '../analyze/outline/nestedList';
-import { getRatio } from '../analyze/outline/segments';
+import { getCommandRatio, getRatio } from '../analyze/outline/segments';
 import type { Outline, Segment, SourceAnalysis, Unit } from '../analyze/types';
 import { findClosings } from './findFrames';
-import { addScore, type FormOptions } from './passages';
+import { addScore } from './passages';
 import { getEntryCost, getFirstUnit, getLastUnit } from './scores';
 import { isAvailable, pickCandidate, selectBest, type Selection } from './selection';
 import { listUnits } from './selectOutline';
 import { hasSpareUnit } from './selectSegments';
-import type { Passage } from './types';
+import type { FormOptions, Passage } from './types';
 
 const TAKEAWAY_TOLERANCE = 0.25;
 const CANDIDATE_COUNT = 6;
@@ -32,11 +32,9 @@ const COSTS = {
 const REFERS_TO_POINTS_PATTERN = /^(?:All (?:of )?(?:these|the above)|These)\b/;
 
 function hasListedCommands(segments: Segment[]): boolean {
+  if (!hasListedSections(segments)) return false;
   const entries = segments.flatMap(({ units }) => findNestedList(units)?.entries ?? []);
-  return (
-    hasListedSections(segments) &&
-    getRatio(entries, ({ head }) => head.isImperative) > 0.45
-  );
+  return getCommandRatio(entries.map(({ head }) => head)) > 0.45;
 }
 
 export function isAdviceList({ kind, isProcedure, segments }: Outline): boolean {

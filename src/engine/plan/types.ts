@@ -28,6 +28,23 @@ export interface Passage {
   score: number;
 }
 
+/** The sizes to which a sentence may be adapted. */
+export interface FormOptions {
+  limit: TextSize;
+  /** True in a script, where a sentence that fits may be shortened, or run into the next beat. */
+  isSpoken?: boolean;
+  /** False where a spoken sentence has no next beat to run into. */
+  dividesClauses?: boolean;
+}
+
+export interface SupportTarget extends FormOptions {
+  /** The limit of all sentences together. `limit` is that of one. */
+  totalLimit: TextSize;
+  minWordCount: number;
+  /** True when the lead does not make the point by itself. */
+  isRequired: boolean;
+}
+
 export interface Point {
   /** The author's heading, label or opening sentence. */
   lead: Excerpt | null;

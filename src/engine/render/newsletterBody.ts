@@ -51,7 +51,8 @@ function appendToLastSection(sections: Section[], spans: Span[]): Section[] {
   ];
 }
 
-function createPointSections(
+/** One section for each point. */
+function createHeadedSections(
   plan: Plan,
   voice: Voice,
   openingHeading: string
@@ -95,10 +96,18 @@ function createPointSections(
       sections[sections.length - 1] = appendParagraph(previous, section.spans);
     else sections.push(section);
   }
+  return sections;
+}
+
+function createPointSections(
+  plan: Plan,
+  voice: Voice,
+  openingHeading: string
+): Section[] {
   const isBare = ({ isListed, support }: Point): boolean =>
     isListed && support.length === 0;
   if (plan.points.length < MAX_SECTION_COUNT && !plan.points.some(isBare))
-    return sections;
+    return createHeadedSections(plan, voice, openingHeading);
 
   // A long list is one section, so that none of its items is lost.
   const isNumbered = !hasSeries(getLeads(plan.outline.segments));
@@ -113,13 +122,12 @@ function createPointSections(
     '\n'
   );
   const { heading } = plan.outline;
-  if (heading && isHeadingFree(heading, shownKeys))
+  if (heading && isHeadingFree(heading, getShownKeys(plan, voice)))
     return [createHeadedSection(heading.text, 'source', items)];
-  return [
-    voice.analysis.isEnglish
-      ? createHeadedSection(headings.list, 'generated', items)
-      : { ...sections[0], ...createSection(sections[0].label, items) },
-  ];
+  if (voice.analysis.isEnglish)
+    return [createHeadedSection(voice.phrases.headings.list, 'generated', items)];
+  const [first] = createHeadedSections(plan, voice, openingHeading);
+  return [{ ...first, ...createSection(first.label, items) }];
 }
 
 /** The opening or the closing section. In another language, its heading is the author's words. */

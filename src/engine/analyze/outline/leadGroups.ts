@@ -3,29 +3,28 @@ import {
   INTRODUCTION_HEADING_PATTERN,
 } from '../lexicon/patterns';
 import type { Unit, UnitList } from '../types';
-import { getRatio, splitBefore, sumWords } from './segments';
+import { getCommandRatio, getRatio, splitBefore, sumWords } from './segments';
 import { MIN_POINT_COUNT } from './series';
 import { trimHeadings } from './trimHeadings';
 
-/** Units that open parallel points, and the evidence that the author meant them as such. */
+export type LeadKind =
+  | 'headings'
+  | 'mixedHeadings'
+  | 'boldLeads'
+  | 'numberedItems'
+  | 'bullets'
+  | 'noteBullets'
+  | 'mergedLists'
+  | 'commands'
+  | 'ordinals'
+  | 'anaphora';
+
+/** Units that open parallel points, and what marks them as such. */
 export interface LeadGroup {
   leads: Unit[];
-  priorScore: number;
+  kind: LeadKind;
 }
 
-const PRIOR_SCORES = {
-  headings: 0.55,
-  mixedHeadings: 0,
-  boldLeads: 0.45,
-  numberedItems: 0.45,
-  bullets: 0.25,
-  /** In notes, a list is the content rather than an aside. */
-  noteBullets: 0.5,
-  mergedLists: 0.5,
-  commands: 0.15,
-  ordinals: 0.2,
-  anaphora: 0.35,
-};
 const ANAPHORA_PATTERN = /^(?:They|Not|No|Never|Always|Stop|Because|You can|I learned) /;
 const MAX_BOLD_LEAD_WORD_COUNT = 18;
 /** An item with a higher flaw rating is navigation or housekeeping. */
@@ -34,7 +33,7 @@ const MIN_TIP_RATIO = 0.5;
 const SUBSTANTIAL_ITEM_WORD_COUNT = 20;
 
 function findHeadingGroups(source: UnitList): LeadGroup[] {
-  const { units, blocks } = source;
+  const { units } = source;
   const headings = units.filter(
     ({ kind, quality, text }) =>
       kind === 'heading' &&
@@ -42,19 +41,20 @@ function findHeadingGroups(source: UnitList): LeadGroup[] {
       !INTRODUCTION_HEADING_PATTERN.test(text) &&
       !CONCLUSION_HEADING_PATTERN.test(text)
   );
-  const getDepth = (unit: Unit): number => blocks[unit.blockIndex].depth;
-  const groups = [...new Set(headings.map(getDepth))].map((depth) => ({
-    leads: trimHeadings(
-      headings.filter((unit) => getDepth(unit) === depth),
-      source
-    ),
-    priorScore: PRIOR_SCORES.headings,
-  }));
+  const groups = [...new Set(headings.map(({ depth }) => depth))].map(
+    (depth): LeadGroup => ({
+      leads: trimHeadings(
+        headings.filter((unit) => unit.depth === depth),
+        source
+      ),
+      kind: 'headings',
+    })
+  );
   const innermostHeadings = headings.filter(
     ({ index }) => units[index + 1]?.kind !== 'heading'
   );
   return groups.length > 1
-    ? [...groups, { leads: innermostHeadings, priorScore: PRIOR_SCORES.mixedHeadings }]
+    ? [...groups, { leads: innermostHeadings, kind: 'mixedHeadings' }]
     : groups;
 }
 
@@ -88,46 +88,46 @@ function findListGroups({ units, blocks }: UnitList): LeadGroup[] {
     getRatio(leads, (lead) => lead.needsPrevious) <= 0.5 ||
     sumWords(units.slice(leads[0].index, leads[leads.length - 1].index)) >
       SUBSTANTIAL_ITEM_WORD_COUNT * leads.length;
-  const bulletScore = isNotes ? PRIOR_SCORES.noteBullets : PRIOR_SCORES.bullets;
+  const bulletKind = isNotes ? 'noteBullets' : 'bullets';
 
-  return splitBefore(units, (unit) => unit.kind === 'heading').flatMap((section) => {
-    const starts = section.filter(
-      (unit) =>
-        unit.isBlockStart &&
-        unit.kind !== 'heading' &&
-        unit.quality > 0 &&
-        unit.ratings.flaw < MAX_LEAD_FLAW
-    );
-    const boldLeads = starts.filter(({ blockIndex }) => blocks[blockIndex].boldPrefix);
-    const items = starts.filter(
-      (unit) => unit.isListItem && blocks[unit.blockIndex].depth === 0
-    );
-    return [
-      {
-        leads: isEmphasis(boldLeads) ? [] : trimLongLeads(boldLeads),
-        priorScore: PRIOR_SCORES.boldLeads,
-      },
-      ...splitBefore(items, startsList)
-        .filter(canStandAlone)
-        .map((leads) => ({
-          leads,
-          priorScore: isNumbered(leads[0]) ? PRIOR_SCORES.numberedItems : bulletScore,
-        })),
-    ];
-  });
+  return splitBefore(units, (unit) => unit.kind === 'heading').flatMap(
+    (section): LeadGroup[] => {
+      const starts = section.filter(
+        (unit) =>
+          unit.isBlockStart &&
+          unit.kind !== 'heading' &&
+          unit.quality > 0 &&
+          unit.ratings.flaw < MAX_LEAD_FLAW
+      );
+      const boldLeads = starts.filter(({ blockIndex }) => blocks[blockIndex].boldPrefix);
+      const items = starts.filter((unit) => unit.isListItem && unit.depth === 0);
+      return [
+        {
+          leads: isEmphasis(boldLeads) ? [] : trimLongLeads(boldLeads),
+          kind: 'boldLeads',
+        },
+        ...splitBefore(items, startsList)
+          .filter(canStandAlone)
+          .map((leads): LeadGroup => ({
+            leads,
+            kind: isNumbered(leads[0]) ? 'numberedItems' : bulletKind,
+          })),
+      ];
+    }
+  );
 }
 
-/** The items of all lists of explained tips together. Bare tips stay under their headings. */
+/** The items of all bulleted lists of explained tips together. Bare tips stay under their headings. */
 function mergeTipLists(groups: LeadGroup[]): LeadGroup[] {
   const lists = groups.filter(
-    ({ leads, priorScore }) =>
-      priorScore !== PRIOR_SCORES.boldLeads &&
+    ({ leads, kind }) =>
+      (kind === 'bullets' || kind === 'noteBullets') &&
       leads.length >= MIN_POINT_COUNT &&
       getRatio(leads, ({ isBlockEnd }) => !isBlockEnd) >= MIN_TIP_RATIO &&
-      getRatio(leads, ({ isImperative }) => isImperative) >= MIN_TIP_RATIO
+      getCommandRatio(leads) >= MIN_TIP_RATIO
   );
   const leads = lists.flatMap((list) => list.leads);
-  return lists.length > 1 ? [{ leads, priorScore: PRIOR_SCORES.mergedLists }] : [];
+  return lists.length > 1 ? [{ leads, kind: 'mergedLists' }] : [];
 }
 
 function getLongestRun(leads: Unit[], maxBlockGap: number): Unit[] {
@@ -162,9 +162,9 @@ function findParagraphGroups({ units, isSpeech }: UnitList): LeadGroup[] {
     : starts.filter((unit) => unit.isImperative && !unit.needsPrevious);
   const ordinals = sentences.filter((unit) => unit.isEnumerated && !unit.needsPrevious);
   return [
-    { leads: getLongestRun(commands, 3), priorScore: PRIOR_SCORES.commands },
-    { leads: getLongestRun(ordinals, 4), priorScore: PRIOR_SCORES.ordinals },
-    { leads: findAnaphora(starts), priorScore: PRIOR_SCORES.anaphora },
+    { leads: getLongestRun(commands, 3), kind: 'commands' },
+    { leads: getLongestRun(ordinals, 4), kind: 'ordinals' },
+    { leads: findAnaphora(starts), kind: 'anaphora' },
   ];
 }
 

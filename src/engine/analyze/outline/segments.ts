@@ -48,3 +48,7 @@ export function splitBefore<Item>(
   }
   return groups;
 }
+
+export function getCommandRatio(units: Unit[]): number {
+  return getRatio(units, ({ isImperative }) => isImperative);
+}
